@@ -1,0 +1,91 @@
+import type { RecordKind } from '../model/record';
+import type { EditLabel } from './changes';
+import type { Stamp } from './clock';
+import { selectJson, type SqlConnection, type SqlReader, type SqlValue } from './database';
+import type { FieldMap } from './fields';
+
+export const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+
+/** A tree that has rested for a month still shows its latest edits. */
+const MIN_RETAINED_EDITS = 100;
+
+export type EditStatus = 'pending' | 'synced' | 'refused';
+
+/** What one edit did to one record. */
+export interface ChangeLogEntry {
+  entity: RecordKind;
+  entityId: string;
+  op: 'upsert' | 'delete';
+  /** The values that were written. */
+  payload: FieldMap;
+  /** The values that `payload` overwrote. Fields that had no value are left out. */
+  replaced: FieldMap;
+  /** The values of a remote edit that lost to a later write. */
+  superseded?: FieldMap;
+}
+
+export interface EditHeader {
+  id: string;
+  /** Edits without a label, such as the steps of an import, are not listed in History. */
+  label?: EditLabel;
+  /** Who made a remote edit. Absent for edits made on this device. */
+  author?: string;
+  /** Epoch milliseconds. */
+  clientTime: number;
+  stamp: Stamp;
+  status: EditStatus;
+}
+
+export interface LoggedEdit extends EditHeader {
+  entries: ChangeLogEntry[];
+  /** The records that arrived whole. Their values are not repeated in `entries`. */
+  recordIds?: string[];
+}
+
+const EDIT_JSON = `
+  '{"id":' || json_quote(id) || ',"clientTime":' || client_time || ',"stamp":' || json_quote(stamp)
+  || ',"status":' || json_quote(status) || coalesce(',"label":' || label, '')
+  || iif(author IS NULL, '', ',"author":' || json_quote(author))
+  || coalesce(',"recordIds":' || record_ids, '') || ',"entries":' || entries || '}'`;
+
+/** Appends `edits`. An edit that is already in the log keeps its first entry. */
+export async function appendEdits(
+  connection: SqlConnection,
+  treeKey: number,
+  edits: LoggedEdit[],
+): Promise<void> {
+  await connection.executeStatement(
+    `INSERT OR IGNORE INTO change_log (tree_key, id, label, author, client_time, stamp, status, entries, record_ids)
+     SELECT ?, value->>'id', value->>'label', value->>'author', value->>'clientTime', value->>'stamp',
+            value->>'status', value->>'entries', value->>'recordIds'
+     FROM json_each(?)`,
+    [treeKey, JSON.stringify(edits)],
+  );
+}
+
+/** Selects a tree's edits. `clauses` is constant SQL that starts with a condition; values go in `params`. */
+export function selectEdits(
+  reader: SqlReader,
+  treeKey: number,
+  clauses: string,
+  params: SqlValue[],
+): Promise<LoggedEdit[]> {
+  return selectJson(
+    reader,
+    `SELECT ${EDIT_JSON} AS json FROM change_log WHERE tree_key = ? AND ${clauses}`,
+    [treeKey, ...params],
+  );
+}
+
+/** Removes edits past the retention period, except those that still await upload. */
+export async function pruneEdits(connection: SqlConnection, now: number): Promise<void> {
+  await connection.executeStatement(
+    `DELETE FROM change_log WHERE sequence IN (
+       SELECT sequence FROM (
+         SELECT sequence, client_time, status, storage_mode,
+                row_number() OVER (PARTITION BY tree_key ORDER BY sequence DESC) AS recency
+         FROM change_log JOIN trees USING (tree_key))
+       WHERE recency > ? AND client_time < ? AND (status != 'pending' OR storage_mode = 'local'))`,
+    [MIN_RETAINED_EDITS, now - RETENTION_MS],
+  );
+}

@@ -1,0 +1,125 @@
+import type { RecordKind, TreeRecord } from '../model/record';
+import { getStampTime } from './clock';
+import { selectJson, type SqlConnection, type SqlReader } from './database';
+import { createIndexEntry, getPersonLinks } from './record-index';
+import { getLatestStamp, getVisibleRecord, type RecordState } from './record-state';
+
+export interface RecordRow {
+  rowId: number;
+  state: RecordState;
+}
+
+/** An SQL expression that renders a row of `records` as the JSON of its `RecordState`. */
+export const STATE_JSON = `
+  '{"kind":' || json_quote(kind) || ',"id":' || json_quote(id) || ',"stamp":' || json_quote(stamp)
+  || coalesce(',"stamps":' || stamps, '') || coalesce(',"record":' || record, '')
+  || coalesce(',"fields":' || fields, '') || '}'`;
+
+/** Each statement takes the tree key and a JSON array of rows, and they run in this order. */
+const WRITE_STATEMENTS = {
+  records: `
+    INSERT OR REPLACE INTO records (row_id, tree_key, id, kind, is_visible, trashed_at, stamp, stamps, fields, record)
+    SELECT value->>0, ?1, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6, value->>7, value->>8
+    FROM json_each(?2)`,
+  staleIndexRows: `DELETE FROM record_index WHERE +tree_key = ?1 AND row_id IN (SELECT value FROM json_each(?2))`,
+  indexRows: `
+    INSERT INTO record_index (row_id, tree_key, kind, sort_name, search_text, birth_day, death_day, is_hidden, node)
+    SELECT value->>0, ?1, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6, value->>7
+    FROM json_each(?2)`,
+  staleLinks: `
+    DELETE FROM person_links WHERE (tree_key, person_id, role, row_id) IN
+    (SELECT CAST(?1 AS INTEGER), CAST(value->>0 AS TEXT), CAST(value->>1 AS TEXT), CAST(value->>2 AS INTEGER) FROM json_each(?2))`,
+  links: `
+    INSERT OR IGNORE INTO person_links (tree_key, person_id, role, row_id)
+    SELECT ?1, value->>0, value->>1, value->>2 FROM json_each(?2)`,
+  countDeltas: `
+    INSERT INTO record_counts (tree_key, kind, record_count) SELECT ?1, value->>0, value->>1 FROM json_each(?2) WHERE true
+    ON CONFLICT DO UPDATE SET record_count = record_count + excluded.record_count`,
+};
+
+type StatementName = keyof typeof WRITE_STATEMENTS;
+
+export async function readRows(
+  reader: SqlReader,
+  treeKey: number,
+  ids: readonly string[],
+): Promise<Map<string, RecordRow>> {
+  const rows = await selectJson<RecordRow>(
+    reader,
+    `SELECT '{"rowId":' || row_id || ',"state":' || ${STATE_JSON} || '}' AS json
+     FROM records WHERE tree_key = ? AND id IN (SELECT value FROM json_each(?))`,
+    [treeKey, JSON.stringify(ids)],
+  );
+  return new Map(rows.map((row) => [row.state.id, row]));
+}
+
+function createRecordTuple(rowId: number, state: RecordState): unknown[] {
+  const isVisible = getVisibleRecord(state) !== undefined;
+  const isInTrash = state.record?.deleted && !state.record.mergedInto;
+  const trashedAt = isInTrash ? getStampTime(getLatestStamp(state)) : null;
+  return [
+    rowId,
+    state.id,
+    state.kind,
+    isVisible,
+    trashedAt,
+    state.stamp,
+    state.stamps,
+    state.fields,
+    state.record,
+  ];
+}
+
+function createIndexTuple(rowId: number, record: TreeRecord): unknown[] {
+  const { sortName, searchText, birthDay, deathDay, node } = createIndexEntry(record);
+  const isHidden = 'hiddenFromExport' in record && record.hiddenFromExport === true;
+  return [rowId, record.kind, sortName, searchText, birthDay, deathDay, isHidden, node];
+}
+
+/** Writes merged `states`, one per record, over `previousRows` and updates everything derived from them. */
+export async function writeRows(
+  connection: SqlConnection,
+  treeKey: number,
+  states: Iterable<RecordState>,
+  previousRows: ReadonlyMap<string, RecordRow>,
+): Promise<void> {
+  let [{ lastRowId }] = await connection.selectRows<{ lastRowId: number }>(
+    'SELECT coalesce(max(row_id), 0) AS lastRowId FROM records',
+    [],
+  );
+  const rows: Record<StatementName, unknown[]> = {
+    records: [],
+    staleIndexRows: [],
+    indexRows: [],
+    staleLinks: [],
+    links: [],
+    countDeltas: [],
+  };
+  const countDeltas: Partial<Record<RecordKind, number>> = {};
+
+  for (const state of states) {
+    const previousRow = previousRows.get(state.id);
+    const rowId = previousRow?.rowId ?? ++lastRowId;
+    const before = getVisibleRecord(previousRow?.state);
+    const after = getVisibleRecord(state);
+    rows.records.push(createRecordTuple(rowId, state));
+    if (before) {
+      rows.staleIndexRows.push(rowId);
+      for (const { personId, role } of getPersonLinks(before))
+        rows.staleLinks.push([personId, role, rowId]);
+    }
+    if (after) {
+      rows.indexRows.push(createIndexTuple(rowId, after));
+      for (const { personId, role } of getPersonLinks(after))
+        rows.links.push([personId, role, rowId]);
+    }
+    countDeltas[state.kind] = (countDeltas[state.kind] ?? 0) + (after ? 1 : 0) - (before ? 1 : 0);
+  }
+  rows.countDeltas = Object.entries(countDeltas).filter(([, delta]) => delta !== 0);
+
+  for (const [name, sql] of Object.entries(WRITE_STATEMENTS)) {
+    const statementRows = rows[name as StatementName];
+    if (statementRows.length > 0)
+      await connection.executeStatement(sql, [treeKey, JSON.stringify(statementRows)]);
+  }
+}

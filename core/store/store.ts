@@ -1,0 +1,144 @@
+import type { MediaFiles } from '../files/media-files';
+import { UserError } from '../i18n/user-error';
+import { IdGenerator, type RandomBytes } from '../model/ids';
+import { TREE_SETTINGS_ID, type TreeSettings } from '../model/tree-settings';
+import { BulkWriter } from './bulk-write';
+import { pruneEdits } from './change-log';
+import type { EditLabel } from './changes';
+import { HybridClock } from './clock';
+import { Database, type SqlConnection } from './database';
+import { Emitter } from './emitter';
+import { migrateDatabase } from './migrations';
+import { restoreClock, type StoreContext } from './store-context';
+import { Tree } from './tree';
+import {
+  deleteTreeRows,
+  insertTreeRow,
+  selectTreeKeys,
+  selectTreeSummaries,
+  setTreeComplete,
+  type TreeSummary,
+} from './tree-rows';
+
+export interface StoreOptions {
+  connection: SqlConnection;
+  mediaFiles: MediaFiles;
+  /** Breaks ties between stamps. It must differ between devices, also after a device transfer. */
+  deviceId: string;
+  getRandomBytes: RandomBytes;
+  getTime?: () => number;
+}
+
+/** All trees on this device. */
+export class Store {
+  /** Emits a tree's id after the tree was added, changed or removed. */
+  readonly changes = new Emitter<string>();
+  private readonly treesById = new Map<string, Tree>();
+
+  private constructor(readonly context: StoreContext) {}
+
+  /** Migrates the database and removes what an interrupted import or deletion left behind. */
+  static async open({
+    connection,
+    mediaFiles,
+    deviceId,
+    getRandomBytes,
+    getTime = Date.now,
+  }: StoreOptions): Promise<Store> {
+    const database = new Database(connection);
+    const clock = new HybridClock(deviceId, getTime);
+    await connection.executeScript('PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY');
+    await migrateDatabase(database);
+    await restoreClock(database, clock);
+    const store = new Store({
+      database,
+      clock,
+      mediaFiles,
+      getTime,
+      ids: new IdGenerator(getRandomBytes),
+    });
+    const incompleteTrees: Tree[] = [];
+    for (const { id, treeKey, isComplete } of await selectTreeKeys(database)) {
+      const tree = new Tree(store.context, id, treeKey);
+      if (isComplete) store.registerTree(tree);
+      else incompleteTrees.push(tree);
+    }
+    // A cleanup that fails on a full disk must not lock users out. The next start repeats it.
+    await Promise.allSettled([
+      ...incompleteTrees.map((tree) => store.purgeTree(tree)),
+      database.runTransaction((transaction) => pruneEdits(transaction, getTime())),
+    ]);
+    return store;
+  }
+
+  listTrees(): Promise<TreeSummary[]> {
+    return selectTreeSummaries(this.context.database);
+  }
+
+  findTree(treeId: string): Tree | undefined {
+    return this.treesById.get(treeId);
+  }
+
+  getTree(treeId: string): Tree {
+    const tree = this.findTree(treeId);
+    if (!tree) throw new UserError('store:treeMissing');
+    return tree;
+  }
+
+  createTree(settings: Omit<TreeSettings, 'kind' | 'id'>): Promise<Tree> {
+    return this.buildTree({ textKey: 'store:treeCreated' }, (writer) =>
+      writer.writeRecords([{ ...settings, kind: 'settings', id: TREE_SETTINGS_ID }]),
+    );
+  }
+
+  /**
+   * Creates a tree that stays invisible until `populate` has written its records, the settings
+   * record among them. If `populate` throws or the app is killed, nothing of the tree remains.
+   */
+  async buildTree(
+    label: EditLabel,
+    populate: (writer: BulkWriter) => Promise<void>,
+  ): Promise<Tree> {
+    const { database, ids, getTime } = this.context;
+    const treeId = ids.createUuid();
+    const treeKey = await database.runTransaction((connection) =>
+      insertTreeRow(connection, treeId, getTime()),
+    );
+    const tree = new Tree(this.context, treeId, treeKey);
+    try {
+      const writer = new BulkWriter(this.context, tree);
+      await populate(writer);
+      await writer.writeHistoryRow(label);
+      await database.runTransaction((connection) => setTreeComplete(connection, treeKey, true));
+    } catch (error) {
+      // If the purge fails too, the next start repeats it; the first error is the one to report.
+      await this.purgeTree(tree).catch(() => undefined);
+      throw error;
+    }
+    this.registerTree(tree);
+    this.changes.emit(treeId);
+    return tree;
+  }
+
+  async deleteTree(treeId: string): Promise<void> {
+    const tree = this.getTree(treeId);
+    await this.context.database.runTransaction((connection) =>
+      setTreeComplete(connection, tree.key, false),
+    );
+    this.treesById.delete(treeId);
+    this.changes.emit(treeId);
+    await this.purgeTree(tree);
+  }
+
+  private registerTree(tree: Tree): void {
+    this.treesById.set(tree.id, tree);
+    tree.changes.subscribe(() => this.changes.emit(tree.id));
+  }
+
+  private async purgeTree(tree: Tree): Promise<void> {
+    await this.context.mediaFiles.deleteTreeFiles(tree.id);
+    await this.context.database.runTransaction((connection) =>
+      deleteTreeRows(connection, tree.key),
+    );
+  }
+}

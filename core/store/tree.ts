@@ -1,0 +1,139 @@
+import chunk from 'lodash/chunk';
+import type { TreeGraph } from '../graph/tree-graph';
+import { UserError } from '../i18n/user-error';
+import { createJob, type Job } from '../jobs/job';
+import type { IdGenerator } from '../model/ids';
+import type { RecordKind, RecordOfKind } from '../model/record';
+import type { Edit } from './changes';
+import { selectJson, type SqlConnection } from './database';
+import { Emitter } from './emitter';
+import { GraphCache } from './graph-cache';
+import { TreeHistory } from './history';
+import { LocalValues } from './local-values';
+import { READ_PAGE_SIZE, readRecordPages, readStatePages } from './record-pages';
+import { RecordQueries } from './record-queries';
+import type { RecordState } from './record-state';
+import { stampChanges } from './stamp-changes';
+import type { StoreContext } from './store-context';
+import { selectRole } from './tree-rows';
+import type { TreeReader } from './tree-reader';
+import { writeEdits, type RecordTransition, type StampedEdit } from './write-edits';
+
+/** One tree on this device. */
+export class Tree implements TreeReader {
+  readonly ids: IdGenerator;
+  readonly queries: RecordQueries;
+  readonly history: TreeHistory;
+  readonly localValues: LocalValues;
+  /** Emits the changed records after each committed write. */
+  readonly changes = new Emitter<RecordTransition[]>();
+  private readonly graphCache: GraphCache;
+
+  constructor(
+    private readonly context: StoreContext,
+    readonly id: string,
+    readonly key: number,
+  ) {
+    this.ids = context.ids;
+    this.queries = new RecordQueries(context.database, key);
+    this.history = new TreeHistory(context, key);
+    this.localValues = new LocalValues(context.database, key);
+    this.graphCache = new GraphCache(
+      context.database,
+      key,
+      async () => (await this.countRecords('person')) + (await this.countRecords('family')),
+    );
+  }
+
+  async getRecords<Kind extends RecordKind>(
+    kind: Kind,
+    ids: Iterable<string>,
+  ): Promise<Map<string, RecordOfKind<Kind>>> {
+    const recordsById = new Map<string, RecordOfKind<Kind>>();
+    for (const idPage of chunk([...new Set(ids)], READ_PAGE_SIZE)) {
+      const records = await selectJson<RecordOfKind<Kind>>(
+        this.context.database,
+        `SELECT record AS json FROM records
+         WHERE tree_key = ? AND kind = ? AND is_visible AND id IN (SELECT value FROM json_each(?))`,
+        [this.key, kind, JSON.stringify(idPage)],
+      );
+      for (const record of records) recordsById.set(record.id, record);
+    }
+    return recordsById;
+  }
+
+  readPages<Kind extends RecordKind>(kind: Kind): AsyncIterable<RecordOfKind<Kind>[]> {
+    return readRecordPages(this.context.database, this.key, kind);
+  }
+
+  /** Yields every record with its stamps, deleted ones included, for backup and upload. */
+  readStatePages(): AsyncIterable<RecordState[]> {
+    return readStatePages(this.context.database, this.key);
+  }
+
+  async countRecords(kind: RecordKind): Promise<number> {
+    const [row] = await this.context.database.selectRows<{ recordCount: number }>(
+      'SELECT record_count AS recordCount FROM record_counts WHERE tree_key = ? AND kind = ?',
+      [this.key, kind],
+    );
+    return row?.recordCount ?? 0;
+  }
+
+  getGraph(job: Job = createJob()): Promise<TreeGraph> {
+    return this.graphCache.getGraph(job);
+  }
+
+  /** Frees the graph's memory. The next `getGraph` loads it again. */
+  releaseGraph(): void {
+    this.graphCache.clearGraph();
+  }
+
+  readMediaFile(fileKey: string): Promise<Uint8Array | undefined> {
+    return this.context.mediaFiles.readFile(this.id, fileKey);
+  }
+
+  writeMediaFile(fileKey: string, bytes: Uint8Array): Promise<void> {
+    return this.context.mediaFiles.writeFile(this.id, fileKey, bytes);
+  }
+
+  /** Commits a local edit atomically. Returns its id, or undefined when it changed nothing. */
+  async commitEdit({ label, changes }: Edit): Promise<string | undefined> {
+    const id = this.ids.createUuid();
+    const transitions = await this.applyEdits(async (connection) => {
+      const role = await selectRole(connection, this.key);
+      if (role === undefined) throw new UserError('store:treeMissing');
+      if (role === 'viewer') throw new UserError('store:readOnly');
+      const stamp = this.context.clock.createStamp();
+      const states = await stampChanges(connection, this.key, changes, stamp);
+      if (states.length === 0) return [];
+      return [{ id, label, stamp, states, clientTime: this.context.getTime(), status: 'pending' }];
+    });
+    return transitions.length > 0 ? id : undefined;
+  }
+
+  /** Reverts an edit with a new one. Returns its id, or undefined when nothing was left to revert. */
+  async undoEdit(editId: string): Promise<string | undefined> {
+    return this.commitEdit({
+      label: { textKey: 'store:undone' },
+      changes: await this.history.getUndoChanges(editId),
+    });
+  }
+
+  /**
+   * Writes the edits that `prepareEdits` returns and notifies subscribers. `prepareEdits` runs in
+   * the same transaction, so it can store a sync cursor atomically with them.
+   */
+  async applyEdits(
+    prepareEdits: (connection: SqlConnection) => Promise<StampedEdit[]>,
+  ): Promise<RecordTransition[]> {
+    const transitions = await this.context.database.runTransaction(async (connection) => {
+      const edits = await prepareEdits(connection);
+      return edits.length > 0 ? writeEdits(this.context, connection, this.key, edits) : [];
+    });
+    if (transitions.length > 0) {
+      this.graphCache.applyTransitions(transitions);
+      this.changes.emit(transitions);
+    }
+    return transitions;
+  }
+}

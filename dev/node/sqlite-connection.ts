@@ -1,0 +1,32 @@
+import type { SqlConnection, SqlValue } from '@kinbough/core/store/database';
+import Sqlite from 'better-sqlite3';
+
+export interface NodeSqlConnection extends SqlConnection {
+  close(): void;
+}
+
+/** better-sqlite3 treats `?1` as a parameter named "1". */
+function createBindings(sql: string, params: SqlValue[]): unknown[] {
+  if (!sql.includes('?1')) return params;
+  return [Object.fromEntries(params.map((value, index) => [index + 1, value]))];
+}
+
+/** Opens SQLite under Node with the journal settings that phones use. `path` may be `:memory:`. */
+export function openSqliteConnection(path: string): NodeSqlConnection {
+  const database = new Sqlite(path);
+  database.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  return {
+    async executeScript(sql) {
+      database.exec(sql);
+    },
+    async executeStatement(sql, params) {
+      database.prepare(sql).run(...createBindings(sql, params));
+    },
+    async selectRows<Row>(sql: string, params: SqlValue[]) {
+      return database.prepare(sql).all(...createBindings(sql, params)) as Row[];
+    },
+    close() {
+      database.close();
+    },
+  };
+}
