@@ -1,3 +1,4 @@
+import type { Translate } from '../i18n/locale';
 import type { Person, PersonName } from './person';
 
 function joinParts(parts: (string | undefined)[]): string {
@@ -30,4 +31,9 @@ export function formatName(name: PersonName | undefined): string {
 /** Formats the person's primary name. The result is empty for an unnamed person. */
 export function formatPersonName(person: Person): string {
   return formatName(getPrimaryName(person));
+}
+
+/** Returns the primary name, or "Unnamed" in the user's language. */
+export function getDisplayName(person: Person, t: Translate): string {
+  return formatPersonName(person) || t('model:unnamed');
 }

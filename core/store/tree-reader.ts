@@ -42,3 +42,19 @@ export async function readAllRecords<Kind extends RecordKind>(
   for await (const page of reader.readPages(kind)) records.push(...page);
   return records;
 }
+
+/** Returns the home person, or the first person when none is set or it is gone. */
+export async function getHomePerson(
+  reader: TreeReader,
+): Promise<RecordOfKind<'person'> | undefined> {
+  const homePerson = await getRecord(
+    reader,
+    'person',
+    (await getTreeSettings(reader)).homePersonId,
+  );
+  if (homePerson) return homePerson;
+  for await (const page of reader.readPages('person')) {
+    if (page.length > 0) return page[0];
+  }
+  return undefined;
+}

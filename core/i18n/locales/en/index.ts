@@ -14,6 +14,7 @@ import plausibility from './plausibility.json';
 import privacy from './privacy.json';
 import reports from './reports.json';
 import research from './research.json';
+import sample from './sample.json';
 import site from './site.json';
 import store from './store.json';
 import sync from './sync.json';
@@ -35,6 +36,7 @@ export const en = {
   privacy,
   reports,
   research,
+  sample,
   site,
   store,
   sync,

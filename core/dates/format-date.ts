@@ -1,0 +1,59 @@
+import { isExists } from 'date-fns/isExists';
+import { lightFormat } from 'date-fns/lightFormat';
+import type { DateFormat, Locale } from '../i18n/locale';
+import type { GenDate } from '../model/gen-date';
+import type { DatePart } from './parse-date-part';
+import { CALENDAR_MARKS, CALENDAR_MONTHS, DATE_VOCABULARIES } from './vocabulary';
+
+export type DateLocale = Pick<Locale, 'language' | 'dateFormat'>;
+
+const NUMERIC_PATTERNS: Partial<Record<DateFormat, string>> = {
+  dmy: 'dd/MM/yyyy',
+  mdy: 'MM/dd/yyyy',
+  ymd: 'yyyy-MM-dd',
+};
+
+function formatYearNumber(
+  { y, m, d, dualYear, calendar }: DatePart,
+  { language }: DateLocale,
+): string {
+  if (y < 0) return `${-y} ${DATE_VOCABULARIES[language].bc[0]}`;
+  if (dualYear !== undefined) return `${y}/${String(dualYear).slice(-2)}`;
+  // Padding keeps "Jan 010" from reading as the 10th of January.
+  const resemblesDay = m !== undefined && d === undefined && calendar !== 'french';
+  return String(y).padStart(resemblesDay ? 3 : 1, '0');
+}
+
+/** Partial, non-Gregorian and non-existent days use month names in every format. */
+function formatPart(part: DatePart, locale: DateLocale): string {
+  const { y, m, d, calendar = 'gregorian' } = part;
+  const pattern = NUMERIC_PATTERNS[locale.dateFormat];
+  const isCommonEra = y > 0 && calendar === 'gregorian' && !part.dualYear;
+  if (pattern && m && d && isCommonEra && isExists(y, m - 1, d)) {
+    return lightFormat(
+      new Date(y, m - 1, d),
+      locale.language === 'de' ? pattern.replaceAll('/', '.') : pattern,
+    );
+  }
+  const ownMonths = CALENDAR_MONTHS[calendar]?.names;
+  const month = m && (ownMonths ?? DATE_VOCABULARIES[locale.language].shortMonths)[m - 1];
+  const day = d && (locale.language === 'de' ? `${d}.` : String(d));
+  const dayAndMonth = locale.dateFormat === 'monthNameDay' && d ? [month, `${d},`] : [day, month];
+  const mark = calendar !== 'gregorian' && !(ownMonths && m) && CALENDAR_MARKS[calendar];
+  return [...dayAndMonth, formatYearNumber(part, locale), mark].filter(Boolean).join(' ');
+}
+
+/** Formats `date` so that the parser reads it back. An unreadable date gives its text. */
+export function formatDate(date: GenDate | undefined, locale: DateLocale): string {
+  if (date?.y === undefined) return date?.raw ?? '';
+  const words = DATE_VOCABULARIES[locale.language];
+  const start = formatPart({ ...date, y: date.y }, locale);
+  if (date.qualifier === 'exact') return start;
+  const prefix = words[date.qualifier === 'fromTo' ? 'from' : date.qualifier][0];
+  if (date.y2 === undefined) return `${prefix} ${start}`;
+  const end = formatPart(
+    { y: date.y2, m: date.m2, d: date.d2, calendar: date.calendar2, dualYear: date.dualYear2 },
+    locale,
+  );
+  return `${prefix} ${start} ${words[date.qualifier === 'between' ? 'and' : 'to'][0]} ${end}`;
+}

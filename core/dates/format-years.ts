@@ -1,0 +1,69 @@
+import {
+  getBirthOrBaptism,
+  getDeathOrBurial,
+  hasDeathEvidence,
+  type EventOwner,
+  type LifeEvent,
+} from '../model/event';
+import type { Locale } from '../i18n/locale';
+import type { GenDate } from '../model/gen-date';
+import { getDayNumber } from './calendars';
+import { convertDayToGregorian } from './day-range';
+import { formatDate, type DateLocale } from './format-date';
+import type { DatePart } from './parse-date-part';
+
+function getCommonEraYear({ y, m = 6, d = 1, calendar }: DatePart): number {
+  if (calendar !== 'hebrew' && calendar !== 'french') return y;
+  return convertDayToGregorian(getDayNumber(calendar, y, m, d)).y;
+}
+
+/** Returns the year in which `date` starts, converting Hebrew and French Republican years. */
+export function getYear(date: GenDate | undefined): number | undefined {
+  return date?.y === undefined ? undefined : getCommonEraYear({ ...date, y: date.y });
+}
+
+/** Formats only the year, with its qualifier: "abt 1850", "1850…1855". Empty when there is none. */
+export function formatYear(date: GenDate | undefined, locale: DateLocale): string {
+  if (date?.y === undefined) return '';
+  const start: GenDate = {
+    qualifier: date.qualifier,
+    y: getYear(date),
+    dualYear: date.dualYear,
+    raw: '',
+  };
+  if (date.y2 === undefined) return formatDate(start, locale);
+  const endYear = getCommonEraYear({
+    y: date.y2,
+    m: date.m2,
+    d: date.d2,
+    calendar: date.calendar2,
+  });
+  const years = new Set([start.y, endYear]);
+  return Array.from(years, (y) => formatDate({ qualifier: 'exact', y, raw: '' }, locale)).join('…');
+}
+
+/** Formats the date of a birth or death with `format`, labelling a baptism or burial that substitutes. */
+export function formatVitalDate(
+  event: LifeEvent | undefined,
+  locale: Locale,
+  format = formatYear,
+): string {
+  const date = format(event?.date, locale);
+  if (!event || !date || ['birth', 'death', 'stillbirth'].includes(event.type)) return date;
+  return locale.t(`dates:substitute.${event.type}`, { date });
+}
+
+/** Formats "1901–1975", "b. 1901" or "d. 1975". A baptism or burial that substitutes is labelled. */
+export function formatLifeYears(person: EventOwner, locale: Locale): string {
+  const birth = getBirthOrBaptism(person);
+  const death = getDeathOrBurial(person);
+  const birthYear = formatVitalDate(birth, locale);
+  const deathYear = formatVitalDate(death, locale);
+  if (birthYear && hasDeathEvidence(person)) {
+    const separator = `${birthYear}${deathYear}`.includes(' ') ? ' – ' : '–';
+    return birthYear + separator + (deathYear || '?');
+  }
+  if (birthYear && birth?.type === 'birth') return locale.t('dates:bornYear', { year: birthYear });
+  if (deathYear && death?.type === 'death') return locale.t('dates:diedYear', { year: deathYear });
+  return birthYear || deathYear;
+}
