@@ -1,0 +1,88 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
+import { FullScreenMessage } from '@/components/screen/FullScreenMessage';
+import { LoadingState } from '@/components/screen/QueryContent';
+import { Button } from '@/components/ui/Button';
+import type { Platform } from '@/platform/platform';
+import { ServicesContext, startServices, type AppServices } from '@/services/app-services';
+import { describeError } from '@/services/errors';
+import { useSettings } from '@/state/settings';
+import { AppThemeProvider } from '@/theme/AppThemeProvider';
+import { RootNavigator } from './root-navigator';
+
+type StartupState =
+  | { status: 'starting' }
+  | { status: 'suspended' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'ready'; services: AppServices };
+
+function useStartup(platform: Platform): StartupState {
+  const [state, setState] = useState<StartupState>({ status: 'starting' });
+  useEffect(() => {
+    const startApp = async (): Promise<void> => {
+      await useSettings.persist.rehydrate();
+      const services = await startServices(platform, () => setState({ status: 'suspended' }));
+      setState({ status: 'ready', services });
+    };
+    startApp().catch((error: unknown) => setState({ status: 'failed', error }));
+  }, [platform]);
+  return state;
+}
+
+function AppContent({ platform }: { platform: Platform }): ReactElement {
+  const { t } = useTranslation();
+  const state = useStartup(platform);
+  switch (state.status) {
+    case 'starting':
+      return <LoadingState />;
+    case 'suspended':
+      return (
+        <FullScreenMessage
+          icon="albums-outline"
+          title={t('common:otherTab.title')}
+          message={t('common:otherTab.message')}
+        >
+          <Button label={t('common:otherTab.useHere')} onPress={platform.restartApp} />
+        </FullScreenMessage>
+      );
+    case 'failed':
+      return (
+        <FullScreenMessage
+          icon="alert-circle-outline"
+          title={t('common:errors.startup')}
+          message={describeError(state.error)}
+        >
+          <Button label={t('common:retry')} onPress={platform.restartApp} />
+        </FullScreenMessage>
+      );
+    case 'ready':
+      return (
+        <ServicesContext value={state.services}>
+          <QueryClientProvider client={state.services.queryClient}>
+            <OverlayHost>
+              <RootNavigator />
+            </OverlayHost>
+          </QueryClientProvider>
+        </ServicesContext>
+      );
+  }
+}
+
+/** Builds the app's root component on `platform`. */
+export function createApp(platform: Platform): ComponentType {
+  return function App() {
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <AppThemeProvider>
+            <AppContent platform={platform} />
+          </AppThemeProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

@@ -1,0 +1,67 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
+import { ScreenBoundary } from '@/components/screen/ScreenBoundary';
+import { TreeScope } from '@/components/screen/TreeScope';
+import type { StackParamList } from '@/navigation/routes';
+import type { Theme } from '@/theme/theme';
+import { createLinkingOptions, SCREENS } from './screens';
+import { TreeTabs } from './tabs/tree-tabs';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.page,
+      text: colors.text,
+      border: colors.divider,
+      notification: colors.destructive,
+    },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const [linking] = useState(createLinkingOptions);
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        initialRouteName="Trees"
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <TreeScope params={route.params}>
+            <ScreenBoundary>{children}</ScreenBoundary>
+          </TreeScope>
+        )}
+      >
+        <Stack.Screen name="TreeTabs" component={TreeTabs} />
+        {SCREENS.map(([name, { component, isEditor }]) => (
+          // Editors are not native modals, which would cover the app's toasts and dialogs on iOS.
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={
+              isEditor ? { animation: 'slide_from_bottom', gestureEnabled: false } : undefined
+            }
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

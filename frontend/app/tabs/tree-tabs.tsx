@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { ScreenBoundary } from '@/components/screen/ScreenBoundary';
+import { Icon } from '@/components/ui/Icon';
+import { useTree } from '@/hooks/use-tree';
+import type { TabParamList } from '@/navigation/routes';
+import { FEATURES } from '../features';
+import { MoreScreen } from './more';
+import { TAB_DEFINITIONS } from './tab-definitions';
+
+type TabName = keyof TabParamList;
+
+const TAB_BAR_HEIGHT = 56;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TAB_COMPONENTS: Record<TabName, ComponentType> = Object.assign(
+  { More: MoreScreen },
+  ...FEATURES.map(({ tabs }) => tabs),
+);
+
+const TAB_NAMES = (Object.keys(TAB_DEFINITIONS) as TabName[]).filter(
+  (name) => name in TAB_COMPONENTS,
+);
+
+export function TreeTabs(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const tree = useTree();
+
+  useEffect(() => () => tree.releaseGraph(), [tree]);
+
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`common:tabs.${route.name}`),
+        tabBarInactiveTintColor: colors.muted,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={TAB_DEFINITIONS[route.name].icon}
+            size={24}
+            color={focused ? 'accent' : 'muted'}
+          />
+        ),
+      })}
+    >
+      {TAB_NAMES.map((name) => (
+        <Tab.Screen key={name} name={name} component={TAB_COMPONENTS[name]} />
+      ))}
+    </Tab.Navigator>
+  );
+}

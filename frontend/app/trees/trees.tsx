@@ -1,0 +1,89 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryContent } from '@/components/screen/QueryContent';
+import { Screen } from '@/components/screen/Screen';
+import { ScrollContent } from '@/components/screen/ScrollContent';
+import { TreeNameSheet } from '@/components/trees/TreeNameSheet';
+import { TreeRow } from '@/components/trees/TreeRow';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column } from '@/components/ui/layout';
+import { useOpenSample } from '@/components/welcome/use-open-sample';
+import { useTreeList } from '@/hooks/use-tree';
+import { useAppNavigation } from '@/navigation/routes';
+import { useServices } from '@/services/app-services';
+import { useSettings } from '@/state/settings';
+
+export function TreesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useServices();
+  const navigation = useAppNavigation();
+  const treeList = useTreeList();
+  const openSample = useOpenSample();
+  const [isNaming, setIsNaming] = useState(false);
+
+  const createTree = async (name: string): Promise<void> => {
+    const { authorName, authorNote } = useSettings.getState();
+    const tree = await store.createTree({
+      name,
+      authorName: authorName || undefined,
+      authorNote: authorNote || undefined,
+    });
+    navigation.navigate('TreeTabs', { treeId: tree.id });
+  };
+
+  const addTreeButtons = (
+    <Column>
+      <Button icon="add" label={t('trees:newTree')} onPress={() => setIsNaming(true)} />
+    </Column>
+  );
+
+  return (
+    <Screen
+      variant="root"
+      title={t('trees:title')}
+      helpKey="trees:help"
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label={t('settings:title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      <ScrollContent>
+        <QueryContent query={treeList}>
+          {(trees) =>
+            trees.length === 0 ? (
+              <EmptyState
+                icon="leaf-outline"
+                title={t('trees:empty.title')}
+                message={t('trees:empty.message')}
+              >
+                {addTreeButtons}
+                <Button variant="link" label={t('welcome:trySample')} onPress={openSample} />
+              </EmptyState>
+            ) : (
+              <>
+                <Column>
+                  {trees.map((summary) => (
+                    <TreeRow key={summary.id} summary={summary} />
+                  ))}
+                </Column>
+                {addTreeButtons}
+              </>
+            )
+          }
+        </QueryContent>
+      </ScrollContent>
+      <TreeNameSheet
+        title={t('trees:newTree')}
+        submitLabel={t('trees:create')}
+        isOpen={isNaming}
+        onClose={() => setIsNaming(false)}
+        onSubmit={createTree}
+      />
+    </Screen>
+  );
+}

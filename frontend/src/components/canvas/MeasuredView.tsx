@@ -1,0 +1,19 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+import type { Size } from './camera';
+
+/** Fills its parent and renders `children` once its size is known. */
+export function MeasuredView({ children }: { children: (size: Size) => ReactNode }): ReactElement {
+  const [size, setSize] = useState<Size>();
+  const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void => {
+    const { width, height } = nativeEvent.layout;
+    // A screen lower in the browser's stack reports a size of zero.
+    const isShown = width > 0 && height > 0;
+    if (isShown && (width !== size?.width || height !== size.height)) setSize({ width, height });
+  };
+  return (
+    <View style={{ flex: 1, overflow: 'hidden' }} onLayout={handleLayout}>
+      {size && children(size)}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import debounce from 'lodash/debounce';
+import { useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { useTree } from '@/hooks/use-tree';
+
+const AUTOSAVE_DELAY_MS = 300;
+
+/** An unsaved form. It keeps the values it started from, so that saving it writes only the user's changes. */
+export interface Draft<Values> {
+  initialValues: Values;
+  values: Values;
+}
+
+export function getDraftName(draftKey: string): string {
+  return `draft/${draftKey}`;
+}
+
+/** Stores `draft` shortly after each change; undefined removes it. Returns a function that removes it at once. */
+export function useDraftAutosave<Values>(
+  draftKey: string,
+  draft: Draft<Values> | undefined,
+): () => Promise<void> {
+  const tree = useTree();
+  const saveDraft = useMemo(
+    () =>
+      debounce(
+        // A draft that cannot be stored must not interrupt typing. Saving the form reports the cause.
+        (value?: Draft<Values>) =>
+          tree.localValues.setValue(getDraftName(draftKey), value).catch(() => undefined),
+        AUTOSAVE_DELAY_MS,
+      ),
+    [tree, draftKey],
+  );
+
+  useEffect(() => {
+    void saveDraft(draft);
+  }, [saveDraft, draft]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => void saveDraft.flush());
+    return () => {
+      subscription.remove();
+      void saveDraft.flush();
+    };
+  }, [saveDraft]);
+
+  return async () => {
+    void saveDraft(undefined);
+    await saveDraft.flush();
+  };
+}

@@ -1,0 +1,128 @@
+import { useEffect, useId, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useOverlays } from '@/state/overlays';
+import { RADII, SPACING } from '@/theme/theme';
+import { OverlayHost } from './OverlayHost';
+import { Scrim } from './Scrim';
+import { SlideIn } from './SlideIn';
+
+export interface SheetControl {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface SheetProps extends PropsWithChildren, SheetControl {
+  title: string;
+  /** Gives the sheet a fixed height and no scroll view, for content that is a list itself. */
+  hasList?: boolean;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  /** iOS only: called once the sheet is gone, when another modal can be presented. */
+  onDismiss?: () => void;
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  panel: {
+    width: '100%',
+    maxWidth: 640,
+    maxHeight: '88%',
+    alignSelf: 'center',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: SPACING.md,
+    paddingLeft: SPACING.gutter,
+  },
+  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter, gap: SPACING.md },
+});
+
+function SheetContent({ title, hasList, footer, onClose, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetId = useId();
+
+  useEffect(() => {
+    useOverlays.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
+    return () =>
+      useOverlays.setState(({ sheetIds }) => ({
+        sheetIds: sheetIds.filter((id) => id !== sheetId),
+      }));
+  }, [sheetId]);
+
+  return (
+    <GestureHandlerRootView>
+      <OverlayHost sheetId={sheetId}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { paddingTop: insets.top }]}
+        >
+          <Scrim onPress={onClose} />
+          <SlideIn
+            fromY={48}
+            style={[
+              styles.panel,
+              hasList && { flex: 1 },
+              {
+                backgroundColor: colors.page,
+                borderColor: colors.border,
+                paddingBottom: insets.bottom,
+              },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              <IconButton icon="close" color="text" label={t('common:close')} onPress={onClose} />
+            </View>
+            {hasList ? (
+              children
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer ? (
+              <View style={[styles.content, { paddingTop: SPACING.sm }]}>{footer}</View>
+            ) : null}
+          </SlideIn>
+        </KeyboardAvoidingView>
+      </OverlayHost>
+    </GestureHandlerRootView>
+  );
+}
+
+/** A bottom sheet. On iOS a second sheet can open only from inside the first one's children. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={props.title}
+      visible={props.isOpen}
+      onRequestClose={props.onClose}
+      onDismiss={props.onDismiss}
+    >
+      <SheetContent {...props} />
+    </Modal>
+  );
+}

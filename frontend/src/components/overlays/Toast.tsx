@@ -1,0 +1,87 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { Button } from '@/components/ui/Button';
+import { IconDisc } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { hideToast, type ToastRequest } from '@/state/overlays';
+import { RADII, SPACING, tintColor } from '@/theme/theme';
+import { SlideIn } from './SlideIn';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 7000;
+
+/** The toast sits below the header, so Back and Save stay within reach. */
+const HEADER_CLEARANCE = 66;
+
+const styles = StyleSheet.create({
+  layer: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: 480,
+    padding: SPACING.sm,
+    borderRadius: RADII.dialog,
+    borderWidth: 1,
+  },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACING.md,
+  },
+});
+
+export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { message, action } = toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View role="status" style={[styles.layer, { top: top + HEADER_CLEARANCE }]}>
+      <SlideIn
+        fromY={-24}
+        style={[
+          styles.toast,
+          {
+            backgroundColor: colors.toast,
+            borderColor: tintColor(colors.gold, 0.4),
+            boxShadow: `0 6px 20px ${tintColor(colors.onGold, 0.3)}`,
+          },
+        ]}
+      >
+        <Touchable onPress={hideToast} style={styles.message}>
+          <IconDisc name="checkmark" color="success" size={40} />
+          <Text variant="strongLabel">{message}</Text>
+        </Touchable>
+        {action && (
+          <Button
+            isPill
+            variant="link"
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </SlideIn>
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { EmptyState } from '@/components/ui/EmptyState';
+
+/** Replaces a screen that cannot be shown. It needs neither navigation nor the store. */
+export function FullScreenMessage(props: ComponentProps<typeof EmptyState>): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <SafeAreaView style={{ flex: 1, backgroundColor: colors.page }}>
+      <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+        <EmptyState {...props} />
+      </ScrollView>
+    </SafeAreaView>
+  );
+}

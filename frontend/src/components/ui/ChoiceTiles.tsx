@@ -1,0 +1,77 @@
+import chunk from 'lodash/chunk';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { SPACING, tintColor } from '@/theme/theme';
+import type { ChoiceProps } from './choice';
+import { Icon } from './Icon';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { TouchableCard } from './Touchable';
+
+export interface ChoiceTilesProps<Value> extends ChoiceProps<Value> {
+  columnCount?: number;
+  isLabelHidden?: boolean;
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    borderWidth: 2,
+    paddingHorizontal: SPACING.xs,
+  },
+});
+
+export function ChoiceTiles<Value>({
+  label,
+  isLabelHidden,
+  choices,
+  value,
+  onChange,
+  columnCount = choices.length,
+}: ChoiceTilesProps<Value>): ReactElement {
+  const { colors } = useTheme();
+  const selectedStyle = { borderColor: colors.accent, backgroundColor: tintColor(colors.gold) };
+  return (
+    <Column $gap="sm" role="radiogroup" aria-label={label}>
+      {!isLabelHidden && (
+        <Text variant="label" color="secondary">
+          {label}
+        </Text>
+      )}
+      {chunk(choices, columnCount).map((rowChoices, rowIndex) => (
+        <Row key={rowIndex} $gap="sm" $align="stretch">
+          {rowChoices.map((choice) => {
+            const isSelected = choice.value === value;
+            const color = isSelected ? 'accent' : 'secondary';
+            return (
+              <TouchableCard
+                key={String(choice.value)}
+                role="radio"
+                aria-checked={isSelected}
+                onPress={() => onChange(choice.value)}
+                style={[styles.tile, isSelected && selectedStyle]}
+              >
+                {choice.icon && <Icon name={choice.icon} size={24} color={color} />}
+                <Text
+                  variant={choice.detail ? 'strongLabel' : 'detail'}
+                  color={color}
+                  align="center"
+                >
+                  {choice.label}
+                </Text>
+                {choice.detail ? (
+                  <Text variant="caption" color="secondary" align="center">
+                    {choice.detail}
+                  </Text>
+                ) : null}
+              </TouchableCard>
+            );
+          })}
+        </Row>
+      ))}
+    </Column>
+  );
+}

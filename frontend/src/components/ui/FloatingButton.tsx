@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
+import { useBottomInset } from '@/components/screen/content-style';
+import { SPACING, tintColor } from '@/theme/theme';
+import { IconButton } from './IconButton';
+
+const DIAMETER = 56;
+
+/** The gold "+" of a screen. Place it last inside `Screen`. */
+export function FloatingButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}): ReactElement {
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  return (
+    <IconButton
+      icon="add"
+      size={28}
+      color="onGold"
+      label={label}
+      onPress={onPress}
+      style={{
+        position: 'absolute',
+        right: SPACING.section,
+        bottom: SPACING.gutter + bottomInset,
+        width: DIAMETER,
+        height: DIAMETER,
+        borderRadius: DIAMETER / 2,
+        backgroundColor: colors.gold,
+        boxShadow: `0 4px 8px ${tintColor(colors.gold, 0.3)}`,
+      }}
+    />
+  );
+}

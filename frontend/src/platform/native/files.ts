@@ -1,0 +1,59 @@
+import { Asset } from 'expo-asset';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+import { File, FileMode, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { sanitizeFileName } from '../file-name';
+import type { Files, PickedFile } from '../platform';
+
+function openPickedFile({ uri, name, mimeType }: DocumentPickerAsset): PickedFile {
+  const file = new File(uri);
+  const { size } = file;
+  return {
+    name,
+    mimeType,
+    size,
+    async readBytes(offset, length) {
+      if (offset >= size) return new Uint8Array();
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return handle.readBytes(Math.min(length, size - offset));
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
+export const files: Files = {
+  async pickFiles({ mimeTypes, multiple } = {}) {
+    const { assets } = await getDocumentAsync({
+      type: mimeTypes,
+      multiple,
+      copyToCacheDirectory: true,
+    });
+    return assets?.map(openPickedFile) ?? [];
+  },
+
+  async createOutputFile(requestedName, mimeType, write) {
+    const name = sanitizeFileName(requestedName);
+    const file = new File(Paths.cache, 'exports', name);
+    file.create({ intermediates: true, overwrite: true });
+    try {
+      await write({ writeBytes: async (bytes) => file.write(bytes, { append: true }) });
+    } catch (error) {
+      file.delete();
+      throw error;
+    }
+    return {
+      name,
+      size: file.size,
+      shareFile: () => shareAsync(file.uri, { mimeType, dialogTitle: name }),
+    };
+  },
+
+  async readAsset(assetModule) {
+    const asset = await Asset.fromModule(assetModule).downloadAsync();
+    return new File(asset.localUri ?? asset.uri).bytes();
+  },
+};

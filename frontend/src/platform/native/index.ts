@@ -1,0 +1,16 @@
+import { reloadAppAsync } from 'expo';
+import type { Platform } from '../platform';
+import { getRandomBytes } from '../random-bytes';
+import { openDatabase } from './database';
+import { getDeviceId } from './device-id';
+import { files } from './files';
+import { mediaFiles } from './media-files';
+
+export const nativePlatform: Platform = {
+  openDatabase,
+  getDeviceId,
+  getRandomBytes,
+  restartApp: () => void reloadAppAsync(),
+  files,
+  mediaFiles,
+};

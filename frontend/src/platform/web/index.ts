@@ -1,0 +1,15 @@
+import type { Platform } from '../platform';
+import { getRandomBytes } from '../random-bytes';
+import { openDatabase } from './database';
+import { getDeviceId } from './device-id';
+import { files } from './files';
+import { mediaFiles } from './media-files';
+
+export const webPlatform: Platform = {
+  openDatabase,
+  getDeviceId,
+  getRandomBytes,
+  restartApp: () => location.reload(),
+  files,
+  mediaFiles,
+};

@@ -1,0 +1,51 @@
+import { Store } from '@kinbough/core/store/store';
+import { QueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import type { Platform } from '@/platform/platform';
+
+/** The long-lived objects that screens work with. */
+export interface AppServices {
+  platform: Platform;
+  store: Store;
+  queryClient: QueryClient;
+}
+
+export const TREE_LIST_QUERY_KEY = ['trees'];
+
+export function getTreeQueryKey(treeId: string): unknown[] {
+  return ['tree', treeId];
+}
+
+/** Opens the store. `onDatabaseLost` is called when another browser tab takes the database over. */
+export async function startServices(
+  platform: Platform,
+  onDatabaseLost: () => void,
+): Promise<AppServices> {
+  const store = await Store.open({
+    connection: await platform.openDatabase(onDatabaseLost),
+    deviceId: await platform.getDeviceId(),
+    mediaFiles: platform.mediaFiles,
+    getRandomBytes: platform.getRandomBytes,
+  });
+  // Most queries read SQLite, so they run offline and stay fresh until the store reports a change.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  store.changes.subscribe((treeId) => {
+    void queryClient.invalidateQueries({ queryKey: TREE_LIST_QUERY_KEY });
+    if (store.findTree(treeId))
+      void queryClient.invalidateQueries({ queryKey: getTreeQueryKey(treeId) });
+  });
+  return { platform, store, queryClient };
+}
+
+export const ServicesContext = createContext<AppServices | undefined>(undefined);
+
+export function useServices(): AppServices {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

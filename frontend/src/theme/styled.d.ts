@@ -1,0 +1,9 @@
+import 'styled-components/native';
+import type { Theme } from './theme';
+
+declare module 'styled-components/native' {
+  export interface DefaultTheme {
+    isDark: Theme['isDark'];
+    colors: Theme['colors'];
+  }
+}
