@@ -16,7 +16,7 @@ export interface PeopleSort {
 const COLUMNS: SortColumn[] = ['name', 'hidden', 'birth', 'death'];
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  header: { flexDirection: 'row', paddingHorizontal: SPACING.md, gap: SPACING.xs },
   cell: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 2 },
 });
 

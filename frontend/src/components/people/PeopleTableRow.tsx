@@ -23,10 +23,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 70,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    gap: SPACING.xs,
   },
-  name: { flex: 1, marginHorizontal: SPACING.md },
+  name: { flex: 1, marginLeft: SPACING.sm },
 });
 
 export const PeopleTableRow = memo(function PeopleTableRow({
