@@ -1,0 +1,113 @@
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import { getOtherPartnerId, type ChildRelation } from '../model/family';
+import type { FamilyNode, PersonNode } from './nodes';
+import { getLineParents, type ParentLine } from './parent-line';
+import type { ParentEdge, TreeGraph } from './tree-graph';
+
+/** Ahnentafel numbers of later generations exceed `Number.MAX_SAFE_INTEGER`. */
+export const MAX_ANCESTOR_GENERATIONS = 52;
+
+/** One appearance of a person in a pedigree. */
+export interface Ancestor {
+  person: PersonNode;
+  /** The ahnentafel number: the root is 1, the father of n is 2n and the mother 2n + 1. */
+  number: number;
+  /** The root is generation 1. */
+  generation: number;
+  /** The appearance that this one is a parent of. The root has no `child`, `family` or `relation`. */
+  child?: Ancestor;
+  family?: FamilyNode;
+  relation?: ChildRelation;
+  /** Father before mother, additional parents last. Empty for a repeat and in the last generation. */
+  parents: Ancestor[];
+  /** Marks a second father or mother, and their ancestors. They share numbers with the first ones. */
+  isAdditional: boolean;
+  /** The first appearance of the same person. */
+  repeatOf?: Ancestor;
+}
+
+export interface AncestorOptions {
+  /** Counts the root. */
+  generations: number;
+  line: ParentLine;
+  /** Keeps one father and one mother a person, so that numbers are unique. */
+  omitsAdditionalParents?: boolean;
+  /** Follows a repeated branch again. The result can then grow as 2 to the power of `generations`. */
+  expandsRepeats?: boolean;
+}
+
+/** Returns 0 for the father's position and 1 for the mother's. Partner order decides where sex does not. */
+export function getParentSlot(
+  graph: TreeGraph,
+  { parent, family }: Omit<ParentEdge, 'relation'>,
+): 0 | 1 {
+  const otherSex = graph.getPerson(getOtherPartnerId(family, parent.id))?.sex;
+  if (parent.sex !== otherSex) {
+    if (parent.sex === 'm' || otherSex === 'f') return 0;
+    if (parent.sex === 'f' || otherSex === 'm') return 1;
+  }
+  return family.partner1Id === parent.id ? 0 : 1;
+}
+
+const RELATION_PRIORITY: Record<ChildRelation, number> = {
+  birth: 0,
+  adopted: 1,
+  foster: 2,
+  step: 3,
+  other: 4,
+};
+
+function createParents(graph: TreeGraph, child: Ancestor, line: ParentLine): Ancestor[] {
+  const edges = sortBy(
+    getLineParents(graph, child.person.id, line),
+    ({ relation }) => RELATION_PRIORITY[relation],
+  );
+  const firstParents: Ancestor[] = [];
+  const additionalParents: Ancestor[] = [];
+  for (const edge of uniqBy(edges, 'parent')) {
+    const number = 2 * child.number + getParentSlot(graph, edge);
+    const isSlotTaken = firstParents.some((parent) => parent.number === number);
+    (isSlotTaken ? additionalParents : firstParents).push({
+      person: edge.parent,
+      number,
+      generation: child.generation + 1,
+      child,
+      family: edge.family,
+      relation: edge.relation,
+      parents: [],
+      isAdditional: isSlotTaken || child.isAdditional,
+    });
+  }
+  return [...sortBy(firstParents, 'number'), ...sortBy(additionalParents, 'number')];
+}
+
+/**
+ * Lists the root and its ancestors, generation by generation in ahnentafel order. The result is
+ * empty when `rootId` is not in `graph`.
+ */
+export function listAncestors(
+  graph: TreeGraph,
+  rootId: string,
+  options: AncestorOptions,
+): Ancestor[] {
+  const person = graph.getPerson(rootId);
+  if (!person) return [];
+  const generations = Math.min(options.generations, MAX_ANCESTOR_GENERATIONS);
+  const ancestors: Ancestor[] = [
+    { person, number: 1, generation: 1, parents: [], isAdditional: false },
+  ];
+  const firstAppearances = new Map<PersonNode, Ancestor>();
+  // The loop also visits the entries that it appends.
+  for (const ancestor of ancestors) {
+    ancestor.repeatOf = firstAppearances.get(ancestor.person);
+    if (!ancestor.repeatOf) firstAppearances.set(ancestor.person, ancestor);
+    if (ancestor.generation >= generations || (ancestor.repeatOf && !options.expandsRepeats))
+      continue;
+    ancestor.parents = createParents(graph, ancestor, options.line).filter(
+      ({ isAdditional }) => !(isAdditional && options.omitsAdditionalParents),
+    );
+    ancestors.push(...ancestor.parents);
+  }
+  return ancestors;
+}
