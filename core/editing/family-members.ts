@@ -1,0 +1,115 @@
+import { UserError } from '../i18n/user-error';
+import {
+  getPartnerIds,
+  type ChildLink,
+  type ChildRelation,
+  type Family,
+  type Partners,
+} from '../model/family';
+import type { Person } from '../model/person';
+import { assertNoNewCycle } from './ancestry-check';
+import { appendChildLink } from './reorder-children';
+import { getChildIds, type WorkingSet } from './working-set';
+
+export type PartnerSlot = keyof Partners;
+
+export const PARTNER_SLOTS: readonly PartnerSlot[] = ['partner1Id', 'partner2Id'];
+
+/** The field of a child link that holds the relation to each partner. */
+export const RELATION_FIELDS = { partner1Id: 'relToP1', partner2Id: 'relToP2' } as const;
+
+export function buildEmptyFamily(id: string): Family {
+  return { kind: 'family', id, type: 'unknown', children: [], events: [] };
+}
+
+export function hasFreeSlot(family: Family): boolean {
+  return getPartnerIds(family).length < 2;
+}
+
+/** Returns `link` with its relation to the partner `parentId` of `family`. */
+export function setRelation(
+  family: Partners,
+  link: ChildLink,
+  parentId: string | undefined,
+  relation: ChildRelation | undefined,
+): ChildLink {
+  const slot = PARTNER_SLOTS.find((name) => parentId && family[name] === parentId);
+  return slot ? { ...link, [RELATION_FIELDS[slot]]: relation } : link;
+}
+
+/** Returns `family` with `partner` in a free slot, related to all its children by `relation`. */
+export function addPartner(family: Family, partner: Person, relation?: ChildRelation): Family {
+  if (getPartnerIds(family).includes(partner.id)) return family;
+  const slots = partner.sex === 'f' ? [...PARTNER_SLOTS].reverse() : PARTNER_SLOTS;
+  const slot = slots.find((name) => family[name] === undefined);
+  if (!slot) throw new UserError('editing:errors.familyFull');
+  const joined = { ...family, [slot]: partner.id };
+  return {
+    ...joined,
+    children: family.children.map((link) => setRelation(joined, link, partner.id, relation)),
+  };
+}
+
+/** Returns `family` with `link` among its children. */
+export async function addChild(
+  records: WorkingSet,
+  family: Family,
+  link: ChildLink,
+): Promise<Family> {
+  const siblingIds = getChildIds(family);
+  if (siblingIds.includes(link.childId)) return family;
+  const persons = await records.getRecords('person', [...siblingIds, link.childId]);
+  if (!persons.has(link.childId)) throw new UserError('editing:errors.missingRecord');
+  return { ...family, children: appendChildLink(family.children, link, persons) };
+}
+
+/** Returns `family` without `personId` as a partner or a child. */
+export function removeMember(family: Family, personId: string): Family {
+  const remainder = {
+    ...family,
+    children: family.children
+      .filter(({ childId }) => childId !== personId)
+      .map((link) => setRelation(family, link, personId, undefined)),
+  };
+  for (const slot of PARTNER_SLOTS) {
+    if (remainder[slot] === personId) remainder[slot] = undefined;
+  }
+  return remainder;
+}
+
+export function countMembers(family: Family): number {
+  return getPartnerIds(family).length + family.children.length;
+}
+
+function isRedundant(family: Family): boolean {
+  const hasDetails = [family.events, family.notes, family.citations, family.media].some(
+    (items) => items?.length,
+  );
+  return countMembers(family) < (hasDetails ? 1 : 2);
+}
+
+/**
+ * Writes a family to the working set, as a new one when `before` is absent. Refuses a new cycle,
+ * and deletes a family that links nobody and records nothing.
+ */
+export async function saveFamily(
+  records: WorkingSet,
+  before: Family | undefined,
+  after: Family,
+): Promise<Family> {
+  await assertNoNewCycle(records, before, after);
+  if (!before) return records.createRecord(after);
+  if (isRedundant(after)) records.deleteRecord(before);
+  else records.updateRecord(before, after);
+  return after;
+}
+
+/** Removes a partner or child from a family. The person stays in the tree. */
+export async function unlinkPerson(
+  records: WorkingSet,
+  familyId: string,
+  personId: string,
+): Promise<void> {
+  const family = await records.requireRecord('family', familyId);
+  await saveFamily(records, family, removeMember(family, personId));
+}

@@ -1,0 +1,98 @@
+import isEmpty from 'lodash/isEmpty';
+import { UserError } from '../i18n/user-error';
+import type { IdGenerator } from '../model/ids';
+import { getPartnerIds, type Family } from '../model/family';
+import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
+import { createRecord, deleteRecord, updateRecord, type RecordChange } from '../store/changes';
+import type { Tree } from '../store/tree';
+
+type FamilyRole = 'partner' | 'child';
+
+/** `before` is absent for a new record, `after` for a deleted one. */
+interface PendingRecord {
+  before?: TreeRecord;
+  after?: TreeRecord;
+}
+
+export function getChildIds(family: Family): string[] {
+  return family.children.map(({ childId }) => childId);
+}
+
+/**
+ * A tree with uncommitted changes laid over it. Edit builders read and write through it, so that
+ * any number of them compose into one edit.
+ */
+export class WorkingSet {
+  readonly ids: IdGenerator;
+  private readonly pendingRecords = new Map<string, PendingRecord>();
+
+  constructor(readonly tree: Tree) {
+    this.ids = tree.ids;
+  }
+
+  /** Returns the existing records among `ids`, by id. */
+  async getRecords<Kind extends RecordKind>(
+    kind: Kind,
+    ids: readonly string[],
+  ): Promise<Map<string, RecordOfKind<Kind>>> {
+    const storedIds = ids.filter((id) => !this.pendingRecords.has(id));
+    const records = await this.tree.getRecords(kind, storedIds);
+    for (const id of ids) {
+      const record = this.pendingRecords.get(id)?.after;
+      if (record?.kind === kind) records.set(id, record as RecordOfKind<Kind>);
+    }
+    return records;
+  }
+
+  /** Throws a `UserError` when the record does not exist. */
+  async requireRecord<Kind extends RecordKind>(
+    kind: Kind,
+    id: string,
+  ): Promise<RecordOfKind<Kind>> {
+    const record = (await this.getRecords(kind, [id])).get(id);
+    if (!record) throw new UserError('editing:errors.missingRecord');
+    return record;
+  }
+
+  /** Returns the families in which any of `personIds` has `role`. */
+  async getFamilies(personIds: readonly string[], role: FamilyRole): Promise<Family[]> {
+    const storedFamilies = await this.tree.queries.getFamilies(personIds, [role]);
+    const families = storedFamilies.filter(({ id }) => !this.pendingRecords.has(id));
+    for (const { after } of this.pendingRecords.values()) {
+      if (after?.kind !== 'family') continue;
+      const memberIds = role === 'partner' ? getPartnerIds(after) : getChildIds(after);
+      if (memberIds.some((id) => personIds.includes(id))) families.push(after);
+    }
+    return families;
+  }
+
+  createRecord<Value extends TreeRecord>(record: Value): Value {
+    this.pendingRecords.set(record.id, { after: record });
+    return record;
+  }
+
+  /** Only the fields in which the last `after` differs from the first `before` are written. */
+  updateRecord<Value extends TreeRecord>(before: Value, after: Value): Value {
+    this.pendingRecords.set(after.id, { ...this.getPendingRecord(before), after });
+    return after;
+  }
+
+  deleteRecord(record: TreeRecord): void {
+    this.pendingRecords.set(record.id, { before: this.getPendingRecord(record).before });
+  }
+
+  /** Returns the `changes` of the edit. */
+  getChanges(): RecordChange[] {
+    const changes: RecordChange[] = [];
+    for (const { before, after } of this.pendingRecords.values()) {
+      if (before && after) changes.push(updateRecord(before, after));
+      else if (after) changes.push(createRecord(after));
+      else if (before) changes.push(deleteRecord(before));
+    }
+    return changes.filter(({ fields }) => !isEmpty(fields));
+  }
+
+  private getPendingRecord(record: TreeRecord): PendingRecord {
+    return this.pendingRecords.get(record.id) ?? { before: record };
+  }
+}
