@@ -38,6 +38,8 @@ const MIGRATIONS: string[] = [
   );
   CREATE UNIQUE INDEX records_by_id ON records (tree_key, id);
   CREATE INDEX records_by_kind ON records (tree_key, kind, id) WHERE is_visible;
+  CREATE INDEX records_with_hidden_entries ON records (tree_key, id)
+    WHERE instr(record, '"hiddenFromExport":true');
   CREATE INDEX records_in_trash ON records (tree_key, trashed_at) WHERE trashed_at IS NOT NULL;
 
   CREATE TABLE record_index (

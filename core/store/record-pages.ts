@@ -1,4 +1,4 @@
-import type { RecordKind, RecordOfKind } from '../model/record';
+import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
 import { selectJson, type SqlReader, type SqlValue } from './database';
 import { STATE_JSON } from './record-rows';
 import type { RecordState } from './record-state';
@@ -35,6 +35,18 @@ export function readRecordPages<Kind extends RecordKind>(
     reader,
     'SELECT record AS json FROM records WHERE tree_key = ? AND kind = ? AND is_visible',
     [treeKey, kind],
+  );
+}
+
+export function readPagesWithHiddenEntries(
+  reader: SqlReader,
+  treeKey: number,
+): AsyncIterable<TreeRecord[]> {
+  return selectPages<TreeRecord>(
+    reader,
+    `SELECT record AS json FROM records INDEXED BY records_with_hidden_entries
+     WHERE tree_key = ? AND is_visible AND instr(record, '"hiddenFromExport":true')`,
+    [treeKey],
   );
 }
 

@@ -97,6 +97,16 @@ export class RecordQueries {
     );
   }
 
+  /** Tells whether the JSON of any record contains one of `texts`, ignoring case. It scans the tree inside SQLite. */
+  async hasRecordWithText(texts: readonly string[]): Promise<boolean> {
+    const rows = await this.reader.selectRows(
+      `SELECT 1 FROM records WHERE tree_key = ? AND is_visible
+       AND (${texts.map(() => 'record LIKE ?').join(' OR ')}) LIMIT 1`,
+      [this.treeKey, ...texts.map((text) => `%${text}%`)],
+    );
+    return rows.length > 0;
+  }
+
   /** Returns the records that hold the id `recordId` in any field. It scans the tree inside SQLite. */
   findReferrers(
     recordId: string,

@@ -2,6 +2,7 @@ import type { TreeGraph } from '../graph/tree-graph';
 import type { Job } from '../jobs/job';
 import type { RecordKind, RecordOfKind } from '../model/record';
 import { TREE_SETTINGS_ID, type TreeSettings } from '../model/tree-settings';
+import { READ_PAGE_SIZE } from './record-pages';
 
 /** What jobs read a tree through. The stored tree and the exportable tree both implement it. */
 export interface TreeReader {
@@ -41,6 +42,20 @@ export async function readAllRecords<Kind extends RecordKind>(
   const records: RecordOfKind<Kind>[] = [];
   for await (const page of reader.readPages(kind)) records.push(...page);
   return records;
+}
+
+/** Yields the existing records among `ids` in pages, and reports progress after each. */
+export async function* readRecordsInPages<Kind extends RecordKind>(
+  reader: TreeReader,
+  kind: Kind,
+  ids: readonly string[],
+  job: Job,
+): AsyncIterable<RecordOfKind<Kind>[]> {
+  for (let start = 0; start < ids.length; start += READ_PAGE_SIZE) {
+    const pageIds = ids.slice(start, start + READ_PAGE_SIZE);
+    yield [...(await reader.getRecords(kind, pageIds)).values()];
+    await job.reportProgress((start + pageIds.length) / ids.length);
+  }
 }
 
 /** Returns the home person, or the first person when none is set or it is gone. */

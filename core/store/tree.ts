@@ -3,14 +3,19 @@ import type { TreeGraph } from '../graph/tree-graph';
 import { UserError } from '../i18n/user-error';
 import { createJob, type Job } from '../jobs/job';
 import type { IdGenerator } from '../model/ids';
-import type { RecordKind, RecordOfKind } from '../model/record';
+import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
 import type { Edit } from './changes';
 import { selectJson, type SqlConnection } from './database';
 import { Emitter } from './emitter';
 import { GraphCache } from './graph-cache';
 import { TreeHistory } from './history';
 import { LocalValues } from './local-values';
-import { READ_PAGE_SIZE, readRecordPages, readStatePages } from './record-pages';
+import {
+  READ_PAGE_SIZE,
+  readPagesWithHiddenEntries,
+  readRecordPages,
+  readStatePages,
+} from './record-pages';
 import { RecordQueries } from './record-queries';
 import type { RecordState } from './record-state';
 import { stampChanges } from './stamp-changes';
@@ -64,6 +69,11 @@ export class Tree implements TreeReader {
 
   readPages<Kind extends RecordKind>(kind: Kind): AsyncIterable<RecordOfKind<Kind>[]> {
     return readRecordPages(this.context.database, this.key, kind);
+  }
+
+  /** Yields the records that are hidden or hold a hidden entry at any depth. An index finds them. */
+  readPagesWithHiddenEntries(): AsyncIterable<TreeRecord[]> {
+    return readPagesWithHiddenEntries(this.context.database, this.key);
   }
 
   /** Yields every record with its stamps, deleted ones included, for backup and upload. */

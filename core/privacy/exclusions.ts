@@ -1,0 +1,139 @@
+import type { FamilyNode } from '../graph/nodes';
+import type { TreeGraph } from '../graph/tree-graph';
+import type { Job } from '../jobs/job';
+import { getPartnerIds, type Partners } from '../model/family';
+import type { TreeRecord } from '../model/record';
+import type { Tree } from '../store/tree';
+import { readRecordsInPages } from '../store/tree-reader';
+import type { ExportOptions } from './export-options';
+import { isLiving } from './living';
+import { NameMatcher } from './name-matcher';
+import { collectScopeIds } from './scope';
+
+/** Which records an export removes or masks, and the names and imported ids that identify them. */
+export class Exclusions {
+  readonly privateNames = new NameMatcher();
+  readonly privateImportedIds = new Set<string>();
+  /** The persons and families that stay and have a hidden event. Their graph nodes are rebuilt. */
+  readonly idsWithHiddenEvents = new Set<string>();
+  hiddenPersonCount = 0;
+  /** False when nothing is hidden, masked or out of scope. */
+  isRestricted = false;
+
+  private readonly removedIds = new Set<string>();
+  private livingById?: Map<string, boolean>;
+
+  /** Reads only the records that have a hidden entry or are masked. */
+  static async load(
+    tree: Tree,
+    options: ExportOptions,
+    today: number,
+    job: Job,
+  ): Promise<Exclusions> {
+    const { includeHidden = false, maskLiving, scope } = options;
+    const exclusions = new Exclusions();
+    if (!includeHidden) {
+      for await (const page of tree.readPagesWithHiddenEntries()) {
+        for (const record of page) exclusions.addHiddenEntries(record);
+        await job.reportProgress(0);
+      }
+    }
+    if (!maskLiving && !scope && exclusions.hiddenPersonCount === 0) return exclusions;
+
+    exclusions.isRestricted = true;
+    const graph = await tree.getGraph(job.createSubJob(0, 0.5));
+    if (scope) {
+      const scopeIds = await collectScopeIds(
+        graph,
+        scope,
+        includeHidden,
+        job.createSubJob(0.5, 0.6),
+      );
+      exclusions.removeOutsideScope(graph, scopeIds);
+    }
+    for (const family of graph.families.values()) {
+      if (exclusions.isDissolved(family)) exclusions.removedIds.add(family.id);
+      if (job.shouldYield()) await job.reportProgress(0.6);
+    }
+    if (maskLiving)
+      await exclusions.maskLivingPersons(tree, graph, today, job.createSubJob(0.6, 1));
+    return exclusions;
+  }
+
+  isRemoved(recordId: string | undefined): boolean {
+    return recordId !== undefined && this.removedIds.has(recordId);
+  }
+
+  /** A person whom sync adds during the export is masked too. */
+  isMasked(personId: string | undefined): boolean {
+    if (!this.livingById || personId === undefined) return false;
+    return this.livingById.get(personId) ?? true;
+  }
+
+  /** Tells whether `recordId`, of any kind, is removed or is a masked person. */
+  isWithheld(recordId: string | undefined): boolean {
+    if (recordId === undefined) return false;
+    return this.removedIds.has(recordId) || this.livingById?.get(recordId) === true;
+  }
+
+  /** Tells whether a family's own details describe a masked person, or removed persons only. */
+  hasPrivateUnion(family: Partners): boolean {
+    const partnerIds = getPartnerIds(family);
+    if (partnerIds.some((id) => this.isMasked(id))) return true;
+    return partnerIds.length > 0 && partnerIds.every((id) => this.isRemoved(id));
+  }
+
+  private addHiddenEntries(record: TreeRecord): void {
+    this.isRestricted = true;
+    if ('hiddenFromExport' in record && record.hiddenFromExport) {
+      this.removedIds.add(record.id);
+      if (record.importedId) this.privateImportedIds.add(record.importedId);
+    } else if ('events' in record && record.events.some((event) => event.hiddenFromExport)) {
+      this.idsWithHiddenEvents.add(record.id);
+    }
+    if (record.kind !== 'person') return;
+    if (record.hiddenFromExport) this.hiddenPersonCount++;
+    for (const name of record.names) {
+      if (record.hiddenFromExport || name.hiddenFromExport) this.privateNames.addName(name);
+    }
+  }
+
+  private removeOutsideScope(graph: TreeGraph, scopeIds: ReadonlySet<string>): void {
+    for (const ids of [graph.persons.keys(), graph.families.keys()]) {
+      for (const id of ids) {
+        if (!scopeIds.has(id)) this.removedIds.add(id);
+      }
+    }
+  }
+
+  /** Tells whether removing persons leaves `family` with no partner and no pair of siblings. */
+  private isDissolved(family: FamilyNode): boolean {
+    const partnerIds = getPartnerIds(family);
+    if (partnerIds.some((id) => !this.isRemoved(id))) return false;
+    const childCount = family.children.filter(({ childId }) => !this.isRemoved(childId)).length;
+    const hasLostMember = partnerIds.length > 0 || childCount < family.children.length;
+    return hasLostMember && childCount < 2;
+  }
+
+  private async maskLivingPersons(
+    tree: Tree,
+    graph: TreeGraph,
+    today: number,
+    job: Job,
+  ): Promise<void> {
+    this.livingById = new Map();
+    const livingIds: string[] = [];
+    for (const personId of graph.persons.keys()) {
+      const isAlive = isLiving(graph, personId, today);
+      this.livingById.set(personId, isAlive);
+      if (isAlive) livingIds.push(personId);
+      if (job.shouldYield()) await job.reportProgress(0);
+    }
+    for await (const page of readRecordsInPages(tree, 'person', livingIds, job)) {
+      for (const { names, importedId } of page) {
+        for (const name of names) this.privateNames.addName(name);
+        if (importedId) this.privateImportedIds.add(importedId);
+      }
+    }
+  }
+}

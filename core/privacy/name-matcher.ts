@@ -1,0 +1,78 @@
+import type { PersonName } from '../model/person';
+import { foldText } from '../text/fold';
+
+/** A run of letters, a run of digits, or one character of a script that is written without spaces. */
+const WORD =
+  /[A-Za-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u02af\u02c0-\u1fff]+|\d+|[\u3040-\ud7af\uf900-\ufaff]/g;
+
+/** Shorter one-word names are initials or placeholders such as "NN". */
+const MIN_KEY_LENGTH = 3;
+
+export interface NameMatch {
+  key: string;
+  start: number;
+  end: number;
+}
+
+function createKeys(spellings: (string | undefined)[][]): string[] {
+  return spellings
+    .map((parts) => foldText((parts.join(' ').match(WORD) ?? []).join(' ')))
+    .filter((key) => key.length >= MIN_KEY_LENGTH);
+}
+
+/** Returns the keys of a complete name in both orders. A key is folded words joined by spaces. */
+export function getFullNameKeys({ given, surnamePrefix, surname, suffix }: PersonName): string[] {
+  if (!given && !surname) return [];
+  return createKeys([
+    [given, surnamePrefix, surname],
+    [surnamePrefix, surname, given],
+    ...(suffix ? [[given, surnamePrefix, surname, suffix]] : []),
+  ]);
+}
+
+/** Returns the keys of everyday forms: the surname with the first given name or the nickname. */
+function getShortNameKeys({ given, nickname, surnamePrefix, surname }: PersonName): string[] {
+  if (!surname) return [];
+  const shortNames = [given?.split(' ')[0], nickname].filter(Boolean);
+  return createKeys(shortNames.map((shortName) => [shortName, surnamePrefix, surname]));
+}
+
+/** Finds names in free text, ignoring case, accents and the punctuation between words. */
+export class NameMatcher {
+  private readonly keys = new Set<string>();
+  /** Every leading word sequence of every key, the keys included. */
+  private readonly keyPrefixes = new Set<string>();
+  /** Maps "annaberg", as in a file name or an e-mail address, to the key "anna berg". */
+  private readonly keysByJoinedForm = new Map<string, string>();
+
+  addName(name: PersonName): void {
+    for (const key of [...getFullNameKeys(name), ...getShortNameKeys(name)]) {
+      if (this.keys.has(key)) continue;
+      this.keys.add(key);
+      const words = key.split(' ');
+      this.keysByJoinedForm.set(words.join(''), key);
+      words.forEach((_, index) => this.keyPrefixes.add(words.slice(0, index + 1).join(' ')));
+    }
+  }
+
+  /** Returns every occurrence, ordered by `start`. Occurrences can overlap. */
+  findMatches(text: string): NameMatch[] {
+    const matches: NameMatch[] = [];
+    if (this.keys.size === 0) return matches;
+    const words = Array.from(text.matchAll(WORD), (match) => ({
+      folded: foldText(match[0]),
+      start: match.index,
+      end: match.index + match[0].length,
+    }));
+    words.forEach(({ folded, start, end }, firstIndex) => {
+      const joinedKey = this.keysByJoinedForm.get(folded);
+      if (joinedKey) matches.push({ key: joinedKey, start, end });
+      let key = folded;
+      for (let index = firstIndex + 1; index < words.length && this.keyPrefixes.has(key); index++) {
+        key += ` ${words[index].folded}`;
+        if (this.keys.has(key)) matches.push({ key, start, end: words[index].end });
+      }
+    });
+    return matches;
+  }
+}
