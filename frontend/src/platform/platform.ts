@@ -2,6 +2,7 @@ import type { ByteSink, InputFile } from '@kinbough/core/files/byte-streams';
 import type { MediaFiles } from '@kinbough/core/files/media-files';
 import type { RandomBytes } from '@kinbough/core/model/ids';
 import type { SqlConnection } from '@kinbough/core/store/database';
+import type { Images } from './images';
 
 export interface PickedFile extends InputFile {
   mimeType?: string;
@@ -47,4 +48,5 @@ export interface Platform {
   restartApp(): void;
   files: Files;
   mediaFiles: DisplayableMediaFiles;
+  images: Images;
 }

@@ -5,7 +5,11 @@ import { shareAsync } from 'expo-sharing';
 import { sanitizeFileName } from '../file-name';
 import type { Files, PickedFile } from '../platform';
 
-function openPickedFile({ uri, name, mimeType }: DocumentPickerAsset): PickedFile {
+export function openPickedFile({
+  uri,
+  name,
+  mimeType,
+}: Pick<DocumentPickerAsset, 'uri' | 'name' | 'mimeType'>): PickedFile {
   const file = new File(uri);
   const { size } = file;
   return {

@@ -4,6 +4,7 @@ import { getRandomBytes } from '../random-bytes';
 import { openDatabase } from './database';
 import { getDeviceId } from './device-id';
 import { files } from './files';
+import { images } from './images';
 import { mediaFiles } from './media-files';
 
 export const nativePlatform: Platform = {
@@ -13,4 +14,5 @@ export const nativePlatform: Platform = {
   restartApp: () => void reloadAppAsync(),
   files,
   mediaFiles,
+  images,
 };

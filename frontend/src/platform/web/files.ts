@@ -5,7 +5,7 @@ import type { Files, PickedFile } from '../platform';
 
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
 
-function openPickedFile(file: File): PickedFile {
+export function openPickedFile(file: File): PickedFile {
   return {
     name: file.name,
     size: file.size,

@@ -3,6 +3,7 @@ import { getRandomBytes } from '../random-bytes';
 import { openDatabase } from './database';
 import { getDeviceId } from './device-id';
 import { files } from './files';
+import { images } from './images';
 import { mediaFiles } from './media-files';
 
 export const webPlatform: Platform = {
@@ -12,4 +13,5 @@ export const webPlatform: Platform = {
   restartApp: () => location.reload(),
   files,
   mediaFiles,
+  images,
 };
