@@ -38,6 +38,8 @@ export interface FamilyNode extends Partners {
   type: FamilyType;
   children: ChildEdge[];
   marriage?: DayRange;
+  /** The union ended in divorce or annulment, and the couple did not marry again. */
+  dissolved?: true;
   /** The sort days of the first and the last dated event. */
   eventSpan?: DayRange;
   hidden?: true;
@@ -68,6 +70,16 @@ export function createPersonNode(person: Person): PersonNode {
   };
 }
 
+function isDissolved({ events }: Family): boolean {
+  const hasMarriageAfter = (day: number): boolean =>
+    events.some(({ type, date }) => type === 'marriage' && (getSortDay(date) ?? -Infinity) > day);
+  return events.some(
+    ({ type, date }) =>
+      (type === 'divorce' || type === 'annulment') &&
+      !hasMarriageAfter(getDayRange(date)?.[1] ?? Infinity),
+  );
+}
+
 export function createFamilyNode(family: Family): FamilyNode {
   return {
     id: family.id,
@@ -82,6 +94,7 @@ export function createFamilyNode(family: Family): FamilyNode {
       hidden: hiddenFromExport || undefined,
     })),
     marriage: getDayRange(getPreferredEvent(family, 'marriage')?.date),
+    dissolved: isDissolved(family) || undefined,
     eventSpan: getEventSpan(family),
     hidden: family.hiddenFromExport || undefined,
   };

@@ -1,0 +1,47 @@
+import { getDayNumber, getMonthEnd } from '../dates/calendars';
+import { convertDayToGregorian } from '../dates/day-range';
+import { countYearsElapsed, type Anniversary } from './anniversary';
+
+export const UPCOMING_DAY_COUNT = 30;
+
+export interface UpcomingAnniversary extends Anniversary {
+  /** 0 means today. */
+  daysUntil: number;
+  yearsElapsed: number;
+}
+
+/** Returns the Julian day number of `date` in the device's time zone. */
+export function getLocalDay(date: Date): number {
+  return getDayNumber('gregorian', date.getFullYear(), date.getMonth() + 1, date.getDate());
+}
+
+/** In a common year, 29 February falls on the 28th. */
+function getOccurrenceDay({ m, d }: Anniversary, year: number): number {
+  return Math.min(getDayNumber('gregorian', year, m, d), getMonthEnd('gregorian', year, m));
+}
+
+/** Keeps the anniversaries from `today`, a Julian day number, to `dayCount` days later. */
+export function filterUpcoming(
+  anniversaries: Anniversary[],
+  today: number,
+  dayCount = UPCOMING_DAY_COUNT,
+): UpcomingAnniversary[] {
+  const currentYear = convertDayToGregorian(today).y;
+  const upcoming: UpcomingAnniversary[] = [];
+  for (const anniversary of anniversaries) {
+    const hasPassed = getOccurrenceDay(anniversary, currentYear) < today;
+    const year = hasPassed ? currentYear + 1 : currentYear;
+    const daysUntil = getOccurrenceDay(anniversary, year) - today;
+    const yearsElapsed = countYearsElapsed(anniversary, year);
+    if (daysUntil <= dayCount && yearsElapsed > 0)
+      upcoming.push({ ...anniversary, daysUntil, yearsElapsed });
+  }
+  return upcoming;
+}
+
+/** Orders by day. Within a day the most recent events come first, as they concern the living. */
+export function compareUpcoming(a: UpcomingAnniversary, b: UpcomingAnniversary): number {
+  return (
+    a.daysUntil - b.daysUntil || a.yearsElapsed - b.yearsElapsed || (a.ownerId < b.ownerId ? -1 : 1)
+  );
+}

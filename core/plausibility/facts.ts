@@ -1,0 +1,124 @@
+import { getDayNumber, getMonthEnd } from '../dates/calendars';
+import { getDayRange, MIN_DAY, type DayRange } from '../dates/day-range';
+import { getPreferredEvent, type EventType, type LifeEvent } from '../model/event';
+import { getPartnerIds, getRelationToParent, type Family } from '../model/family';
+import type { Calendar } from '../model/gen-date';
+import type { Person, Sex } from '../model/person';
+import type { FindingEvent } from './finding';
+
+export interface DatedEvent extends FindingEvent {
+  range: DayRange;
+}
+
+/** What the rules need of a person. Of rival events only the preferred one counts. */
+export interface PersonFacts {
+  id: string;
+  sex: Sex;
+  isMarkedLiving: boolean;
+  /** The birth, or else the baptism with a range that is open towards the past. */
+  birth?: DatedEvent;
+  baptism?: DatedEvent;
+  /** The death, or else the burial with a range that is open towards the past. */
+  death?: DatedEvent;
+  burial?: DatedEvent;
+  invalidEvents: FindingEvent[];
+}
+
+export interface FamilyFacts {
+  id: string;
+  partners: { id: string; birthChildIds: string[] }[];
+  /** The children with no link other than birth. */
+  birthChildIds: string[];
+  marriage?: DatedEvent;
+  invalidEvents: FindingEvent[];
+}
+
+function findDatedEvent(owner: Person | Family, types: EventType[]): DatedEvent | undefined {
+  for (const type of types) {
+    const event = getPreferredEvent(owner, type);
+    const range = getDayRange(event?.date);
+    if (event?.date && range)
+      return { ownerId: owner.id, eventId: event.id, type, date: event.date, range };
+  }
+  return undefined;
+}
+
+/** Adults are baptised and remains are reburied, so a substitute gives only the latest day. */
+function convertToUpperBound(event: DatedEvent | undefined): DatedEvent | undefined {
+  return event && { ...event, range: [MIN_DAY, event.range[1]] };
+}
+
+function isInvalidDay(
+  y?: number,
+  m?: number,
+  d?: number,
+  calendar: Calendar = 'gregorian',
+): boolean {
+  if (y === undefined || m === undefined || d === undefined) return false;
+  return d < 1 || getDayNumber(calendar, y, m, 1) + d - 1 > getMonthEnd(calendar, y, m);
+}
+
+function hasInvalidDay(event: LifeEvent): event is LifeEvent & Pick<FindingEvent, 'date'> {
+  if (!event.date) return false;
+  const { y, m, d, dualYear, calendar, y2, m2, d2, dualYear2, calendar2 } = event.date;
+  return (
+    isInvalidDay(dualYear ?? y, m, d, calendar) || isInvalidDay(dualYear2 ?? y2, m2, d2, calendar2)
+  );
+}
+
+function findInvalidEvents(owner: Person | Family): FindingEvent[] {
+  return owner.events
+    .filter(hasInvalidDay)
+    .map(({ id, type, date }) => ({ ownerId: owner.id, eventId: id, type, date }));
+}
+
+/** The facts of the persons and families that a check can see. */
+export class FactIndex {
+  readonly persons = new Map<string, PersonFacts>();
+  readonly families = new Map<string, FamilyFacts>();
+  private readonly unionsByPartner = new Map<string, FamilyFacts[]>();
+
+  /** `today` is a Julian day number. */
+  constructor(readonly today: number) {}
+
+  addPerson(person: Person): void {
+    const baptism = findDatedEvent(person, ['baptism', 'christening']);
+    const burial = findDatedEvent(person, ['burial', 'cremation']);
+    this.persons.set(person.id, {
+      id: person.id,
+      sex: person.sex,
+      isMarkedLiving: person.living === true,
+      birth: findDatedEvent(person, ['birth', 'stillbirth']) ?? convertToUpperBound(baptism),
+      baptism,
+      death: findDatedEvent(person, ['death', 'stillbirth']) ?? convertToUpperBound(burial),
+      burial,
+      invalidEvents: findInvalidEvents(person),
+    });
+  }
+
+  addFamily(family: Family): void {
+    const facts: FamilyFacts = {
+      id: family.id,
+      partners: [...new Set(getPartnerIds(family))].map((id) => ({
+        id,
+        birthChildIds: family.children
+          .filter((link) => getRelationToParent(family, link, id) === 'birth')
+          .map(({ childId }) => childId),
+      })),
+      birthChildIds: family.children
+        .filter(
+          ({ relToP1 = 'birth', relToP2 = 'birth' }) => relToP1 === 'birth' && relToP2 === 'birth',
+        )
+        .map(({ childId }) => childId),
+      marriage: findDatedEvent(family, ['marriage']),
+      invalidEvents: findInvalidEvents(family),
+    };
+    this.families.set(family.id, facts);
+    for (const { id } of facts.partners)
+      this.unionsByPartner.set(id, [...this.getUnions(id), facts]);
+  }
+
+  getUnions(personId: string): FamilyFacts[] {
+    return this.unionsByPartner.get(personId) ?? [];
+  }
+}
