@@ -34,6 +34,14 @@ export function getPartnerIds(family: Partners): string[] {
   return [family.partner1Id, family.partner2Id].filter((id) => id !== undefined);
 }
 
+export function getChildIds(family: Family): string[] {
+  return family.children.map(({ childId }) => childId);
+}
+
+export function getMemberIds(family: Family): string[] {
+  return [...getPartnerIds(family), ...getChildIds(family)];
+}
+
 export function getOtherPartnerId(family: Partners, personId: string): string | undefined {
   return family.partner1Id === personId ? family.partner2Id : family.partner1Id;
 }

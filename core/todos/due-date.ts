@@ -1,21 +1,11 @@
-import { formatISO } from 'date-fns/formatISO';
-import { isExists } from 'date-fns/isExists';
 import { formatDate, type DateLocale } from '../dates/format-date';
+import { convertToIsoDate } from '../dates/iso-date';
 import { getNumericOrder, parseDate } from '../dates/parse-date';
 import type { DateFormat } from '../i18n/locale';
 
 /** Reads one existing Gregorian day as an ISO 8601 date. Returns undefined for any other text. */
 export function parseDueDate(text: string, dateFormat: DateFormat): string | undefined {
-  const {
-    qualifier,
-    calendar = 'gregorian',
-    y,
-    m,
-    d,
-  } = parseDate(text, getNumericOrder(dateFormat));
-  if (qualifier !== 'exact' || calendar !== 'gregorian' || !y || !m || !d) return undefined;
-  if (!isExists(y, m - 1, d)) return undefined;
-  return formatISO(new Date(y, m - 1, d), { representation: 'date' });
+  return convertToIsoDate(parseDate(text, getNumericOrder(dateFormat)));
 }
 
 export function formatDueDate(isoDate: string, locale: DateLocale): string {

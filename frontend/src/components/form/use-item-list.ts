@@ -3,6 +3,7 @@ import { useTree } from '@/hooks/use-tree';
 
 export interface ItemList<Item> {
   items: Item[];
+  setItems: (items: Item[]) => void;
   /** Appends items with new ids, and returns them. */
   addItems: (fields: Omit<Item, 'id'>[]) => Item[];
   updateItem: (id: string, changes: Partial<Item>) => void;
@@ -15,6 +16,7 @@ export function useItemList<Item extends { id: string }>(name: string): ItemList
   const [{ value: items = [] }, , { setValue }] = useField<Item[] | undefined>(name);
   return {
     items,
+    setItems: (newItems) => void setValue(newItems),
     addItems(fields) {
       const newItems = fields.map((item) => ({ ...item, id: ids.createItemId() }) as Item);
       void setValue([...items, ...newItems]);
