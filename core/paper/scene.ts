@@ -57,6 +57,10 @@ export interface TextShape {
   /** Degrees clockwise around (`x`, `y`). */
   rotation?: number;
   opacity?: number;
+  /** Points added to each space. */
+  wordSpacing?: number;
+  /** Points added after each character. */
+  letterSpacing?: number;
 }
 
 export interface ImageShape extends Rect {

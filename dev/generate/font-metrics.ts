@@ -6,8 +6,8 @@ import { readNodeFont } from '../node/node-fonts';
 
 const OUTPUT_URL = new URL('../../core/paper/font-metrics.json', import.meta.url);
 const FIRST_CODE_POINT = 0x20;
-/** The scripts, punctuation and symbols of both fonts lie below this code point. */
-const CODE_POINT_LIMIT = 0x2800;
+/** The scripts, symbols and ligatures of both fonts lie below this code point. */
+const CODE_POINT_LIMIT = 0xfb05;
 const MIN_KERNING = 8;
 const KERNED_CHARACTERS = Array.from({ length: 94 }, (_, index) => String.fromCharCode(33 + index));
 
@@ -19,7 +19,8 @@ function listAdvanceRanges(font: Font): number[][] {
   const ranges: number[][] = [];
   let previousCodePoint = 0;
   for (let codePoint = FIRST_CODE_POINT; codePoint < CODE_POINT_LIMIT; codePoint++) {
-    if (!font.hasGlyphForCodePoint(codePoint)) continue;
+    const isPrivateUse = codePoint >= 0xe000 && codePoint <= 0xf8ff;
+    if (isPrivateUse || !font.hasGlyphForCodePoint(codePoint)) continue;
     if (codePoint !== previousCodePoint + 1) ranges.push([codePoint]);
     const { advanceWidth } = font.glyphForCodePoint(codePoint);
     ranges[ranges.length - 1].push(toThousandths(font, advanceWidth));

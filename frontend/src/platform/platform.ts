@@ -1,6 +1,7 @@
 import type { ByteSink, InputFile } from '@kinbough/core/files/byte-streams';
 import type { MediaFiles } from '@kinbough/core/files/media-files';
 import type { RandomBytes } from '@kinbough/core/model/ids';
+import type { Printing } from '@kinbough/core/paper/printing';
 import type { SqlConnection } from '@kinbough/core/store/database';
 import type { Images } from './images';
 
@@ -48,5 +49,6 @@ export interface Platform {
   restartApp(): void;
   files: Files;
   mediaFiles: DisplayableMediaFiles;
+  printing: Printing;
   images: Images;
 }

@@ -6,6 +6,7 @@ import { getDeviceId } from './device-id';
 import { files } from './files';
 import { images } from './images';
 import { mediaFiles } from './media-files';
+import { printing } from './printing';
 
 export const nativePlatform: Platform = {
   openDatabase,
@@ -14,5 +15,6 @@ export const nativePlatform: Platform = {
   restartApp: () => void reloadAppAsync(),
   files,
   mediaFiles,
+  printing,
   images,
 };

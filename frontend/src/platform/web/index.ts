@@ -5,6 +5,7 @@ import { getDeviceId } from './device-id';
 import { files } from './files';
 import { images } from './images';
 import { mediaFiles } from './media-files';
+import { printing } from './printing';
 
 export const webPlatform: Platform = {
   openDatabase,
@@ -13,5 +14,6 @@ export const webPlatform: Platform = {
   restartApp: () => location.reload(),
   files,
   mediaFiles,
+  printing,
   images,
 };

@@ -1,0 +1,84 @@
+import { PDFDocument, PDFHexString, PDFName } from 'pdf-lib';
+import type { Job } from '../../jobs/job';
+import type { ReadFont } from '../font-faces';
+import type { Bookmark, PageSequence, PdfOptions, RasterizeText } from '../printing';
+import { writePageContent } from './pdf-content';
+import { PdfResources } from './pdf-resources';
+
+export interface PdfWriterOptions extends PdfOptions {
+  readFont: ReadFont;
+  rasterizeText?: RasterizeText;
+}
+
+/** Draws `pages` at the end of `document`. */
+export async function appendPages(
+  document: PDFDocument,
+  pages: PageSequence,
+  options: PdfWriterOptions,
+  job: Job,
+): Promise<void> {
+  const resources = new PdfResources(document, options.rasterizeText);
+  const { context } = document;
+  let index = 0;
+  for (const scene of pages) {
+    const pageJob = job.createSubJob(index / pages.length, ++index / pages.length);
+    await resources.embedImages(scene, options.readImage, pageJob.createSubJob(0, 0.2));
+    const content = await writePageContent(scene, resources, pageJob.createSubJob(0.2, 1));
+    const { node } = document.addPage([scene.width, scene.height]);
+    node.set(PDFName.Resources, resources.ref);
+    node.set(
+      PDFName.Contents,
+      context.register(context.stream(content, { Filter: 'FlateDecode' })),
+    );
+    await pageJob.reportProgress(1);
+  }
+  await resources.embedFonts(options.readFont);
+}
+
+function addOutline(document: PDFDocument, bookmarks: readonly Bookmark[]): void {
+  const { context } = document;
+  const itemRefs = bookmarks.map(() => context.nextRef());
+  const outlineRef = context.register(
+    context.obj({
+      Type: 'Outlines',
+      First: itemRefs[0],
+      Last: itemRefs[itemRefs.length - 1],
+      Count: itemRefs.length,
+    }),
+  );
+  bookmarks.forEach(({ title, pageIndex }, index) => {
+    const item = context.obj({
+      Title: PDFHexString.fromText(title),
+      Parent: outlineRef,
+      Prev: itemRefs[index - 1],
+      Next: itemRefs[index + 1],
+      Dest: [document.getPage(pageIndex).ref, 'Fit'],
+    });
+    context.assign(itemRefs[index], item);
+  });
+  document.catalog.set(PDFName.of('Outlines'), outlineRef);
+}
+
+/** Adds the metadata and bookmarks of `options` and returns the finished file. */
+export function saveDocument(
+  document: PDFDocument,
+  { title, author, language, bookmarks }: PdfOptions,
+): Promise<Uint8Array> {
+  document.setTitle(title, { showInWindowTitleBar: true });
+  document.setCreator('Kinbough');
+  if (author) document.setAuthor(author);
+  if (language) document.setLanguage(language);
+  if (bookmarks?.length) addOutline(document, bookmarks);
+  return document.save({ useObjectStreams: false, objectsPerTick: 500 });
+}
+
+/** Load this module with `import()`: pdf-lib is large. */
+export async function writePdf(
+  pages: PageSequence,
+  options: PdfWriterOptions,
+  job: Job,
+): Promise<Uint8Array> {
+  const document = await PDFDocument.create();
+  await appendPages(document, pages, options, job);
+  return saveDocument(document, options);
+}

@@ -1,0 +1,48 @@
+import { createImageReader } from '@kinbough/core/paper/image-reader';
+import type { PaperImage, Printing, RasterizeText, ReadImage } from '@kinbough/core/paper/printing';
+import { rasterizeText } from '@kinbough/core/paper/rasterize-text';
+import type { Tree } from '@kinbough/core/store/tree';
+import { readNodeFont } from './node-fonts';
+
+const JPEG_QUALITY = 85;
+
+const rasterizeOnCanvas: RasterizeText = async (text, font, fill) => {
+  const { createCanvas, GlobalFonts } = await import('@napi-rs/canvas');
+  // This canvas falls back only to the families that are listed.
+  const families = GlobalFonts.families.map(({ family }) => JSON.stringify(family));
+  return rasterizeText(
+    createCanvas(1, 1).getContext('2d'),
+    text,
+    font,
+    fill,
+    [...families, 'sans-serif'].join(),
+  );
+};
+
+async function encodePicture(bytes: Uint8Array, maxSize: number): Promise<PaperImage> {
+  const { createCanvas, loadImage } = await import('@napi-rs/canvas');
+  const image = await loadImage(bytes);
+  const scale = Math.min(1, maxSize / Math.max(image.width, image.height));
+  const canvas = createCanvas(Math.ceil(image.width * scale), Math.ceil(image.height * scale));
+  const context = canvas.getContext('2d');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.drawImage(image, 0, 0, canvas.width, canvas.height);
+  return { bytes: await canvas.encode('jpeg', JPEG_QUALITY), mimeType: 'image/jpeg' };
+}
+
+export function createNodeImageReader(tree: Tree): ReadImage {
+  return createImageReader((fileKey) => tree.readMediaFile(fileKey), encodePicture);
+}
+
+export const nodePrinting: Printing = {
+  readFont: readNodeFont,
+  async writePdf(pages, options, job) {
+    const { writePdf } = await import('@kinbough/core/paper/pdf/write-pdf');
+    return writePdf(
+      pages,
+      { ...options, readFont: readNodeFont, rasterizeText: rasterizeOnCanvas },
+      job,
+    );
+  },
+};
