@@ -1,17 +1,20 @@
 import { strFromU8, strToU8 } from 'fflate';
 import type { Coordinates } from '../model/place';
 
-/** A country's first-level division (a state), or a second-level one (a county) within it. */
+/** A country, a first-level division (a state) within it, or a second-level one (a county). */
 export interface Region {
   countryCode: string;
   stateCode: string;
+  /** Empty for a country. */
   state: string;
+  /** Empty for a country or a state. */
   county: string;
+  /** A region's coordinates are the median of its towns'. */
+  coordinates: Coordinates;
 }
 
 export interface Town extends Region {
   name: string;
-  coordinates: Coordinates;
   population: number;
 }
 
@@ -22,9 +25,9 @@ export interface Town extends Region {
 export const LINE_PREFIXES = {
   /** format version */
   version: '!',
-  /** region id, country code, state code, state, county */
+  /** region id, country code, state code, state, county, latitude, longitude */
   region: '#',
-  /** region key, region id */
+  /** region key or upper-case country code, region id */
   regionName: '$',
   /** name key of an alternative name, name key of the town, region id */
   alias: '=',
@@ -60,16 +63,26 @@ export class Gazetteer {
     );
   }
 
-  /** Returns the states and counties with the key `regionKey`. A state has an empty `county`. */
+  /** Returns the states and counties with the key `regionKey`. */
   findRegions(regionKey: string): Region[] {
     return this.findRows('regionName', regionKey).map(([regionId]) => this.getRegion(regionId));
+  }
+
+  findCountry(countryCode: string): Region | undefined {
+    return this.findRegions(countryCode).at(0);
   }
 
   private getRegion(regionId: string): Region {
     let region = this.regionsById.get(regionId);
     if (!region) {
-      const [[countryCode, stateCode, state, county]] = this.findRows('region', regionId);
-      region = { countryCode, stateCode, state, county };
+      const [[countryCode, stateCode, state, county, lat, lng]] = this.findRows('region', regionId);
+      region = {
+        countryCode,
+        stateCode,
+        state,
+        county,
+        coordinates: { lat: Number(lat), lng: Number(lng) },
+      };
       this.regionsById.set(regionId, region);
     }
     return region;

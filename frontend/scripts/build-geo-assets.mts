@@ -6,6 +6,7 @@ import { dirname, join } from 'node:path';
 import { GAZETTEER_VERSION, LINE_PREFIXES } from '@kinbough/core/places/gazetteer';
 import type { GeoFileName } from '@kinbough/core/places/geo-data';
 import { getNameKey, getRegionKey } from '@kinbough/core/places/place-names';
+import groupBy from 'lodash/groupBy';
 
 const require = createRequire(import.meta.url);
 const OUTPUT_DIRECTORY = join(import.meta.dirname, '../assets/geo');
@@ -71,37 +72,49 @@ function readDivisionNames(fileName: string): Map<string, string> {
   return new Map(divisions.map(({ code, name }) => [code, name]));
 }
 
+function getMedian(values: number[]): number {
+  return values.sort((a, b) => a - b)[Math.floor(values.length / 2)];
+}
+
 function buildGazetteer(): Buffer {
   const stateNames = readDivisionNames('admin1.json');
   const countyNames = readDivisionNames('admin2.json');
   const lines = new Set<string>();
-  const regionIds = new Map<string, string>();
+  let regionCount = 0;
 
   const addLine = (lineType: keyof typeof LINE_PREFIXES, fields: (string | number)[]): void => {
     lines.add(`${LINE_PREFIXES[lineType]}${fields.join('\t')}\n`);
   };
-  const addRegion = (countryCode: string, stateCode: string, county: string): string => {
-    const path = `${countryCode}.${stateCode}.${county}`;
-    const existingId = regionIds.get(path);
-    if (existingId) return existingId;
-    const regionId = regionIds.size.toString(36);
-    const state = stateNames.get(`${countryCode}.${stateCode}`) ?? '';
-    const regionKey = getRegionKey(getNameKey(county || state));
-    regionIds.set(path, regionId);
-    addLine('region', [regionId, countryCode, stateCode, state, county]);
+  const addRegion = (regionKey: string, fields: string[], towns: GeoNamesTown[]): string => {
+    const regionId = (regionCount++).toString(36);
+    const center = [getMedian(towns.map(({ lat }) => lat)), getMedian(towns.map(({ lng }) => lng))];
+    addLine('region', [regionId, ...fields, ...center]);
     if (regionKey) addLine('regionName', [regionKey, regionId]);
     return regionId;
   };
+  const addTown = (town: GeoNamesTown, regionId: string): void => {
+    addLine('town', [town.key, regionId, town.name, town.lat, town.lng, town.population]);
+    for (const aliasKey of town.aliases.map(getNameKey)) {
+      if (aliasKey !== town.key) addLine('alias', [aliasKey, town.key, regionId]);
+    }
+  };
 
   addLine('version', [GAZETTEER_VERSION, 'GeoNames, CC BY 4.0']);
-  for (const town of readTowns()) {
-    const { key, countryCode, stateCode, countyCode } = town;
-    addRegion(countryCode, stateCode, '');
-    const county = countyNames.get(`${countryCode}.${stateCode}.${countyCode}`) ?? '';
-    const regionId = addRegion(countryCode, stateCode, county);
-    addLine('town', [key, regionId, town.name, town.lat, town.lng, town.population]);
-    for (const aliasKey of town.aliases.map(getNameKey)) {
-      if (aliasKey !== key) addLine('alias', [aliasKey, key, regionId]);
+  for (const [countryCode, countryTowns] of Object.entries(groupBy(readTowns(), 'countryCode'))) {
+    addRegion(countryCode, [countryCode, '', '', ''], countryTowns);
+    for (const [stateCode, stateTowns] of Object.entries(groupBy(countryTowns, 'stateCode'))) {
+      const state = stateNames.get(`${countryCode}.${stateCode}`) ?? '';
+      const stateFields = [countryCode, stateCode, state];
+      addRegion(getRegionKey(getNameKey(state)), [...stateFields, ''], stateTowns);
+      for (const [countyCode, towns] of Object.entries(groupBy(stateTowns, 'countyCode'))) {
+        const county = countyNames.get(`${countryCode}.${stateCode}.${countyCode}`) ?? '';
+        const regionId = addRegion(
+          getRegionKey(getNameKey(county)),
+          [...stateFields, county],
+          towns,
+        );
+        for (const town of towns) addTown(town, regionId);
+      }
     }
   }
   return Buffer.concat(Array.from(lines, (line) => Buffer.from(line)).sort(Buffer.compare));
