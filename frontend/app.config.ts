@@ -2,6 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const NAVY = '#0A1628';
 
+const { GOOGLE_MAPS_IOS_KEY, GOOGLE_MAPS_ANDROID_KEY } = process.env;
+
 const config: ExpoConfig = {
   name: 'Kinbough',
   slug: 'kinbough',
@@ -12,6 +14,10 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'app.kinbough', supportsTablet: true },
   android: {
     package: 'app.kinbough',
+    blockedPermissions: [
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       monochromeImage: './assets/images/adaptive-icon.png',
@@ -19,7 +25,29 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
+  extra: {
+    googleMapsKeys: {
+      ios: Boolean(GOOGLE_MAPS_IOS_KEY),
+      android: Boolean(GOOGLE_MAPS_ANDROID_KEY),
+    },
+  },
   plugins: [
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY,
+        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Kinbough adds the photos you choose to your family tree.',
+        cameraPermission:
+          'Kinbough uses the camera to photograph people and records for your family tree.',
+        microphonePermission: false,
+      },
+    ],
     'expo-sqlite',
     'expo-font',
     'expo-localization',
