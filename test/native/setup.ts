@@ -1,0 +1,32 @@
+import { format } from 'node:util';
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// expo-linking reads the scheme from the app's manifest, which exists only in a built app.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `kinbough:/${path}`,
+}));
+
+// React retries a failed render and only logs the error, so a logged error must fail the test.
+let loggedErrors = [];
+
+beforeEach(() => {
+  loggedErrors = [];
+  jest.spyOn(console, 'error').mockImplementation((...args) => {
+    const message = format(...args);
+    // The store is real, so its queries settle between the testing library's act() scopes.
+    if (!message.includes('not wrapped in act')) loggedErrors.push(message);
+  });
+});
+
+afterEach(() => {
+  expect(loggedErrors).toEqual([]);
+});
