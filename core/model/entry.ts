@@ -5,6 +5,11 @@ export interface UnreadNode {
   /** The id of the record that the structure points to, when its value was a pointer. */
   recordId?: string;
   children?: UnreadNode[];
+  /**
+   * Set when the structure restates or qualifies a field of its entry. It names the field and holds a
+   * checksum of the imported value, so that export omits the structure once the field is edited.
+   */
+  basis?: string;
 }
 
 /**

@@ -1,0 +1,67 @@
+import type { Tree } from '../store/tree';
+import type { GedcomEncoding } from './encodings';
+
+const RECEIPT_KEY = 'importReceipt';
+
+export type ImportProblemKind =
+  | 'unreadableDate'
+  | 'ambiguousDate'
+  | 'danglingPointer'
+  | 'duplicateId'
+  | 'oneSidedLink'
+  | 'partnerConflict'
+  | 'malformedLine'
+  | 'skippedLevel'
+  | 'missingTrailer';
+
+/** Its message is the text `gedcom:problems.<kind>` with the parameter `text`. */
+export interface ImportProblem {
+  kind: ImportProblemKind;
+  line: number;
+  /** An excerpt from the file. */
+  text: string;
+  /** The person concerned; for a family, one of its members. */
+  personId?: string;
+}
+
+export interface MissingMedia {
+  mediaId: string;
+  path: string;
+}
+
+export interface ImportReceipt {
+  version: 1;
+  fileName: string;
+  /** Epoch milliseconds. */
+  importedAt: number;
+  encoding: GedcomEncoding;
+  gedcomVersion?: string;
+  /** The program that wrote the file. */
+  program?: string;
+  counts: Record<'persons' | 'families' | 'sources' | 'places' | 'media' | 'todos', number>;
+  /** The structures that were kept without being read, the most frequent tag first. */
+  unreadTags: { tag: string; count: number }[];
+  problemCount: number;
+  /** In line order. It holds at most `MAX_LISTED_PROBLEMS` of the `problemCount` problems. */
+  problems: ImportProblem[];
+  /** The pictures and documents that the file names but did not bring along. */
+  missingMedia: MissingMedia[];
+}
+
+export function saveImportReceipt(tree: Tree, receipt: ImportReceipt): Promise<void> {
+  return tree.localValues.setValue(RECEIPT_KEY, receipt);
+}
+
+/** Returns the receipt of a tree imported on this device. Media relinked or deleted since are no longer listed. */
+export async function getImportReceipt(tree: Tree): Promise<ImportReceipt | undefined> {
+  const receipt = await tree.localValues.getValue<ImportReceipt>(RECEIPT_KEY);
+  if (!receipt) return undefined;
+  const mediaById = await tree.getRecords(
+    'media',
+    receipt.missingMedia.map(({ mediaId }) => mediaId),
+  );
+  const missingMedia = receipt.missingMedia.filter(
+    ({ mediaId }) => mediaById.has(mediaId) && !mediaById.get(mediaId)?.fileKey,
+  );
+  return { ...receipt, missingMedia };
+}

@@ -1,0 +1,140 @@
+import { FACT_TYPES, type EventType, type LifeEvent } from '../../model/event';
+import { createSpellingLookup } from './field';
+
+export type OwnerKind = 'person' | 'family';
+export type EventKind = Pick<LifeEvent, 'type' | 'customLabel'>;
+
+/** Starts the note that holds a description which GEDCOM does not allow on the event's own line. */
+export const DESCRIPTION_PREFIX = 'Description: ';
+
+const STANDARD_TAGS: Record<OwnerKind, Partial<Record<EventType, string>>> = {
+  person: {
+    birth: 'BIRT',
+    baptism: 'BAPM',
+    christening: 'CHR',
+    death: 'DEAT',
+    burial: 'BURI',
+    cremation: 'CREM',
+    adoption: 'ADOP',
+    residence: 'RESI',
+    census: 'CENS',
+    emigration: 'EMIG',
+    immigration: 'IMMI',
+    naturalization: 'NATU',
+    graduation: 'GRAD',
+    retirement: 'RETI',
+    will: 'WILL',
+    probate: 'PROB',
+    confirmation: 'CONF',
+    firstCommunion: 'FCOM',
+    adultChristening: 'CHRA',
+    barMitzvah: 'BARM',
+    basMitzvah: 'BASM',
+    blessing: 'BLES',
+    ordination: 'ORDN',
+    occupation: 'OCCU',
+    education: 'EDUC',
+    religion: 'RELI',
+    title: 'TITL',
+    nationality: 'NATI',
+    physicalDescription: 'DSCR',
+    property: 'PROP',
+    caste: 'CAST',
+    nationalId: 'IDNO',
+    socialSecurityNumber: 'SSN',
+    childCount: 'NCHI',
+    marriageCount: 'NMR',
+    customFact: 'FACT',
+    custom: 'EVEN',
+  },
+  family: {
+    marriage: 'MARR',
+    engagement: 'ENGA',
+    marriageBanns: 'MARB',
+    marriageContract: 'MARC',
+    marriageLicense: 'MARL',
+    marriageSettlement: 'MARS',
+    divorceFiling: 'DIVF',
+    divorce: 'DIV',
+    annulment: 'ANUL',
+    residence: 'RESI',
+    census: 'CENS',
+    childCount: 'NCHI',
+    custom: 'EVEN',
+  },
+};
+
+/** The TYPE of an EVEN structure for the event types that have no standard tag. */
+const TYPE_LABELS = {
+  stillbirth: ['Stillbirth'],
+  militaryService: ['Military Service'],
+  separation: ['Separation'],
+};
+const findLabelledType = createSpellingLookup(TYPE_LABELS);
+const LABEL_SEPARATOR = ': ';
+
+const KINDS_BY_TAG = new Map<string, EventKind>([
+  ...Object.entries({ ...STANDARD_TAGS.person, ...STANDARD_TAGS.family }).map(
+    ([type, tag]): [string, EventKind] => [tag, { type: type as EventType }],
+  ),
+  ['_MILT', { type: 'militaryService' }],
+  ['_MILI', { type: 'militaryService' }],
+  ['_SEPR', { type: 'separation' }],
+  ['_EMPLOY', { type: 'occupation' }],
+  ['_DEG', { type: 'graduation' }],
+  ['_ATTR', { type: 'customFact' }],
+  ['_FUN', { type: 'custom', customLabel: 'Funeral' }],
+  ['_CIRC', { type: 'custom', customLabel: 'Circumcision' }],
+  ['_ELEC', { type: 'custom', customLabel: 'Election' }],
+  ['_EXCM', { type: 'custom', customLabel: 'Excommunication' }],
+  ['_MISN', { type: 'custom', customLabel: 'Mission' }],
+]);
+
+const VALUE_TAGS = new Set(['EVEN', ...FACT_TYPES.map((type) => STANDARD_TAGS.person[type])]);
+const MAX_LINE_DESCRIPTION_LENGTH = 90;
+
+export function isEventTag(tag: string): boolean {
+  return KINDS_BY_TAG.has(tag);
+}
+
+/** Returns what an event with `tag` and the TYPE value `typeText` is. */
+export function parseEventKind(tag: string, typeText: string | undefined): EventKind {
+  const kind = KINDS_BY_TAG.get(tag) ?? { type: 'custom' };
+  if (typeText === undefined) return kind;
+  const [label] = typeText.split(LABEL_SEPARATOR, 1);
+  const type = tag === 'EVEN' ? findLabelledType(label) : undefined;
+  if (!type) return { type: kind.type, customLabel: typeText };
+  return { type, customLabel: typeText.slice(label.length + LABEL_SEPARATOR.length) || undefined };
+}
+
+/** Returns the imported tag while it still fits the event's type, and otherwise the standard one. */
+export function getEventTag({ type, gedcomHints }: LifeEvent, ownerKind: OwnerKind): string {
+  const importedTag = gedcomHints?.tag;
+  if (importedTag && KINDS_BY_TAG.get(importedTag)?.type === type) return importedTag;
+  return STANDARD_TAGS[ownerKind][type] ?? 'EVEN';
+}
+
+/** Returns the TYPE value that `parseEventKind` reads back as `kind` under `tag`. */
+export function formatEventType({ type, customLabel }: EventKind, tag: string): string | undefined {
+  const kindOfTag = KINDS_BY_TAG.get(tag);
+  if (kindOfTag?.type === type || type === 'customFact')
+    return customLabel === kindOfTag?.customLabel ? undefined : customLabel;
+  const label = type in TYPE_LABELS ? TYPE_LABELS[type as keyof typeof TYPE_LABELS][0] : type;
+  return customLabel ? label + LABEL_SEPARATOR + customLabel : label;
+}
+
+/**
+ * Returns the value that GEDCOM 5.5.1 wants on the line of `event`: a fact's description where it
+ * fits, or Y, without which readers discard an event that has no date and no place.
+ */
+export function formatEventValue({ description, date, placeId }: LifeEvent, tag: string): string {
+  if (!VALUE_TAGS.has(tag)) return date || placeId || tag === 'RESI' ? '' : 'Y';
+  if (!description) return '';
+  const fitsLine = description.length <= MAX_LINE_DESCRIPTION_LENGTH && !description.includes('\n');
+  return fitsLine || tag === 'DSCR' ? description : '';
+}
+
+/** Tells whether `value`, on the line of an event with `tag`, is a description and not the flag Y. */
+export function isDescription(value: string, tag: string): boolean {
+  return value !== '' && (VALUE_TAGS.has(tag) || value.toUpperCase() !== 'Y');
+}

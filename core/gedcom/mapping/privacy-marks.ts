@@ -1,0 +1,18 @@
+import { parseFlag } from './fields';
+
+export interface PrivacyMark {
+  tag: string;
+  value: string;
+}
+
+/** The standard mark, which GEDCOM 5.5.1 allows on persons, families and events only. */
+export const RESTRICTION_MARK: PrivacyMark = { tag: 'RESN', value: 'confidential' };
+export const EXTENSION_MARK: PrivacyMark = { tag: '_PRIV', value: 'Y' };
+
+const FLAG_TAGS = new Set(['_PRIV', '_PRIVATE', '_PRIVACY', '_HID']);
+
+/** `RESN locked` only forbids editing, and `RESN none` means public. */
+export function isPrivacyMark({ tag, value = '' }: { tag: string; value?: string }): boolean {
+  if (tag === 'RESN' || tag === '_RESN') return /confidential|privacy/i.test(value);
+  return FLAG_TAGS.has(tag) && parseFlag(value) !== false;
+}

@@ -1,0 +1,133 @@
+import { readDate } from '../../dates/parse-date';
+import type { EventOwner, LifeEvent, Participant } from '../../model/event';
+import { createBasis } from '../mapping/basis';
+import {
+  DESCRIPTION_PREFIX,
+  formatEventType,
+  formatEventValue,
+  getEventTag,
+  isDescription,
+  parseEventKind,
+  type OwnerKind,
+} from '../mapping/event-tags';
+import {
+  EVENT_FIELDS,
+  getParticipantTag,
+  parseFlag,
+  PARTICIPANT_FIELDS,
+  PARTICIPANT_TAGS,
+} from '../mapping/fields';
+import { hasStandardSpelling } from '../mapping/gedcom-date';
+import { RESTRICTION_MARK } from '../mapping/privacy-marks';
+import { consumeChildren, hasText, takeChild, type GedcomNode } from '../syntax/gedcom-node';
+import { getNextItemId, type ImportContext } from './import-context';
+import { keepOriginals, keepRemainder, readFields, setHint } from './keep-unread';
+import { readCitedEntry } from './read-annotations';
+import { readEventPlace } from './read-places';
+
+type Owner = EventOwner & { kind: OwnerKind };
+
+function readEventDate(context: ImportContext, event: LifeEvent, node: GedcomNode): void {
+  const { date, problem } = readDate(node.value.trim());
+  event.date = date;
+  if (problem) context.log.addProblem(`${problem}Date`, node.line, date.raw);
+  if (!hasStandardSpelling(date)) setHint(event, 'date', createBasis('raw', date.raw));
+  keepOriginals(context, event, 'DATE', date.raw, node.children);
+}
+
+function readEventType(
+  context: ImportContext,
+  event: LifeEvent,
+  eventTag: string,
+  node: GedcomNode,
+): void {
+  Object.assign(event, parseEventKind(eventTag, node.value));
+  const value = formatEventType(event, eventTag);
+  if (value !== node.value || node.children.length > 0)
+    keepOriginals(context, event, 'TYPE', value, [node]);
+}
+
+function readDescription(event: LifeEvent, node: GedcomNode): void {
+  const value = node.value.trim();
+  if (isDescription(value, node.tag)) {
+    event.description = value;
+    if (formatEventValue(event, node.tag) !== value)
+      setHint(event, 'description', createBasis(node.tag, value));
+    return;
+  }
+  const note = takeChild(
+    node,
+    (child) =>
+      child.tag === 'NOTE' &&
+      child.value.trimEnd().startsWith(DESCRIPTION_PREFIX) &&
+      child.children.length === 0,
+  );
+  if (note) event.description = note.value.slice(DESCRIPTION_PREFIX.length);
+  const flag = value.toUpperCase();
+  if (formatEventValue(event, node.tag) !== flag) setHint(event, 'flag', `${node.tag} ${flag}`);
+}
+
+function readParticipant(context: ImportContext, event: LifeEvent, node: GedcomNode): boolean {
+  const role = PARTICIPANT_TAGS.get(node.tag);
+  if (!role) return false;
+  const personId = context.resolvePointer(node, 'INDI');
+  if (!personId && !hasText(node)) return false;
+  const participant: Participant = {
+    id: getNextItemId(event.participants),
+    role,
+    personId,
+    name: node.value || undefined,
+  };
+  if (node.tag !== getParticipantTag(participant)) setHint(participant, 'tag', node.tag);
+  readFields(context, participant, node, PARTICIPANT_FIELDS);
+  keepRemainder(context, participant, node);
+  (event.participants ??= []).push(participant);
+  return true;
+}
+
+function readPreference(
+  context: ImportContext,
+  owner: Owner,
+  event: LifeEvent,
+  node: GedcomNode,
+): void {
+  if (owner.preferredEvents?.some(({ id }) => id === event.type)) return;
+  const mark = takeChild(
+    node,
+    ({ tag, value }) => (tag === '_PRIM' || tag === '_PREF') && parseFlag(value) === true,
+  );
+  if (!mark) return;
+  (owner.preferredEvents ??= []).push({ id: event.type, eventId: event.id });
+  keepOriginals(context, event, 'preferred', undefined, [mark]);
+}
+
+/** Adds the event or fact of `node` to `owner`. */
+export function readEvent(context: ImportContext, owner: Owner, node: GedcomNode): void {
+  const { type, customLabel } = parseEventKind(node.tag, undefined);
+  const event: LifeEvent = {
+    id: getNextItemId(owner.events),
+    type,
+    customLabel,
+    date: undefined,
+    placeId: undefined,
+  };
+  owner.events.push(event);
+  let hasType = false;
+  consumeChildren(node, (child) => {
+    if (!hasText(child)) return false;
+    if (child.tag === 'DATE' && !event.date) readEventDate(context, event, child);
+    else if (child.tag === 'PLAC' && !event.placeId) readEventPlace(context, event, child);
+    else if (child.tag === 'TYPE' && !hasType) {
+      readEventType(context, event, node.tag, child);
+      hasType = true;
+    } else return false;
+    return true;
+  });
+  if (node.tag !== getEventTag(event, owner.kind)) setHint(event, 'tag', node.tag);
+  readDescription(event, node);
+  if (node.children.length === 0) return;
+  readFields(context, event, node, EVENT_FIELDS[owner.kind]);
+  consumeChildren(node, (child) => readParticipant(context, event, child));
+  readPreference(context, owner, event, node);
+  readCitedEntry(context, event, node, RESTRICTION_MARK);
+}

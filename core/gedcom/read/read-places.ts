@@ -1,0 +1,102 @@
+import type { Entry } from '../../model/entry';
+import type { LifeEvent } from '../../model/event';
+import type { Coordinates, Place, PlaceAltName } from '../../model/place';
+import { parseCoordinates, serializeCoordinates } from '../mapping/coordinates';
+import { ALT_NAME_FIELDS, PLACE_FIELDS } from '../mapping/fields';
+import {
+  findChild,
+  getChildText,
+  hasText,
+  takeChild,
+  takeChildren,
+  type GedcomNode,
+} from '../syntax/gedcom-node';
+import { getNextItemId, type ImportContext } from './import-context';
+import { keepContainer, keepOriginals, keepRemainder, readFields } from './keep-unread';
+import { readCitedEntry } from './read-annotations';
+
+function takeMap(node: GedcomNode): GedcomNode | undefined {
+  return takeChild(node, (child) => child.tag === 'MAP' && parseCoordinates(child) !== undefined);
+}
+
+/** Keeps a MAP that says more, or something else, than the coordinates of its place. */
+function keepDeviatingMap(
+  context: ImportContext,
+  entry: Entry,
+  mapNode: GedcomNode | undefined,
+  placeCoordinates: Coordinates | undefined,
+): void {
+  const coordinates = parseCoordinates(mapNode);
+  if (!mapNode || !coordinates) return;
+  const placeValue = placeCoordinates && serializeCoordinates(placeCoordinates);
+  if (mapNode.children.length > 2 || serializeCoordinates(coordinates) !== placeValue)
+    keepOriginals(context, entry, 'MAP', placeValue, [mapNode]);
+}
+
+function getOrCreatePlace(context: ImportContext, name: string): Place {
+  let place = context.placesByName.get(name);
+  if (!place) {
+    place = { kind: 'place', id: context.createId(), name };
+    context.placesByName.set(name, place);
+  }
+  return place;
+}
+
+/** Links `event` to the place of a PLAC structure: its `_LOC` record of the same name, or else the place with that name. */
+export function readEventPlace(context: ImportContext, event: LifeEvent, node: GedcomNode): void {
+  const name = node.value.trim();
+  if (node.children.length === 0) {
+    event.placeId = getOrCreatePlace(context, name).id;
+    return;
+  }
+  const mapNode = takeMap(node);
+  const locationLink = findChild(node, '_LOC');
+  const location = locationLink && context.index.parseSharedRecord(locationLink, '_LOC');
+  let coordinates = parseCoordinates(findChild(location, 'MAP'));
+  if (getChildText(location, 'NAME') === name && locationLink?.children.length === 0) {
+    event.placeId = context.resolvePointer(locationLink, '_LOC');
+    takeChild(node, (child) => child === locationLink);
+  } else {
+    const place = getOrCreatePlace(context, name);
+    coordinates = place.coordinates ??= parseCoordinates(mapNode) ?? coordinates;
+    event.placeId = place.id;
+  }
+  keepDeviatingMap(context, event, mapNode, coordinates);
+  keepOriginals(context, event, 'PLAC', name, node.children);
+}
+
+/** Reads a `_LOC` record that has a NAME. */
+export function readPlaceRecord(context: ImportContext, id: string, record: GedcomNode): Place {
+  const [nameNode, ...altNameNodes] = takeChildren(
+    record,
+    (child) => child.tag === 'NAME' && hasText(child),
+  );
+  const mapNode = takeMap(record);
+  const place: Place = {
+    kind: 'place',
+    id,
+    importedId: record.xref,
+    name: nameNode.value.trim(),
+    coordinates: parseCoordinates(mapNode),
+  };
+  keepContainer(context, place, nameNode);
+  keepDeviatingMap(context, place, mapNode, place.coordinates);
+  for (const node of altNameNodes) {
+    const altName: PlaceAltName = { id: getNextItemId(place.altNames), name: node.value.trim() };
+    readFields(context, altName, node, ALT_NAME_FIELDS);
+    keepRemainder(context, altName, node);
+    (place.altNames ??= []).push(altName);
+  }
+  readFields(context, place, record, PLACE_FIELDS);
+  readCitedEntry(context, place, record);
+  return place;
+}
+
+/** Takes coordinates from the place records of Legacy, RootsMagic and Family Historian, which match by name. */
+export function applyPlaceDefinitions(context: ImportContext): void {
+  for (const definition of context.index.definitions) {
+    const node = definition.tag === '_PLAC' ? definition : findChild(definition, 'PLAC');
+    const place = node && context.placesByName.get(node.value.trim());
+    if (place) place.coordinates ??= parseCoordinates(findChild(node, 'MAP'));
+  }
+}

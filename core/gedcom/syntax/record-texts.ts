@@ -1,0 +1,64 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { UserError } from '../../i18n/user-error';
+import { createChunkDecoder, type GedcomEncoding } from '../encodings';
+import { MAX_RECORD_LENGTH } from '../limits';
+import { joinSplitCharacters, MAX_CONC_PREFIX_BYTES } from './split-characters';
+
+/** The bytes of a GEDCOM file. They can be read more than once. */
+export interface ByteSource {
+  size: number;
+  readChunks(): AsyncIterable<Uint8Array>;
+}
+
+export interface RecordTextBatch {
+  /** Each text runs from a level-0 line to the next, line ends included. */
+  texts: string[];
+  /** The share of the file read so far, from 0 to 1. */
+  fraction: number;
+}
+
+const RECORD_START = /[\r\n][ \t\ufeff]*0[ \t]+[@\w]/g;
+
+async function* readTextChunks(
+  source: ByteSource,
+  encoding: GedcomEncoding,
+): AsyncGenerator<{ text: string; fraction: number }> {
+  const decodeChunk = createChunkDecoder(encoding);
+  // The end of each chunk waits for the next, so that a split character is seen whole.
+  let heldBytes: Uint8Array = new Uint8Array(0);
+  let byteCount = 0;
+  for await (const chunk of source.readChunks()) {
+    const bytes = concatBytes(heldBytes, chunk);
+    if (encoding === 'utf-8') joinSplitCharacters(bytes);
+    const heldIndex = Math.max(0, bytes.length - MAX_CONC_PREFIX_BYTES);
+    heldBytes = bytes.subarray(heldIndex);
+    byteCount += chunk.length;
+    yield {
+      text: decodeChunk(bytes.subarray(0, heldIndex), false),
+      fraction: byteCount / source.size,
+    };
+  }
+  yield { text: decodeChunk(heldBytes, true), fraction: 1 };
+}
+
+/** Streams the text of each level-0 record. */
+export async function* readRecordTexts(
+  source: ByteSource,
+  encoding: GedcomEncoding,
+): AsyncGenerator<RecordTextBatch> {
+  let remainder = '';
+  for await (const chunk of readTextChunks(source, encoding)) {
+    const text = remainder + chunk.text;
+    const texts: string[] = [];
+    let start = 0;
+    for (let match = RECORD_START.exec(text); match; match = RECORD_START.exec(text)) {
+      texts.push(text.slice(start, match.index + 1));
+      start = match.index + 1;
+    }
+    remainder = text.slice(start);
+    if (remainder.length > MAX_RECORD_LENGTH)
+      throw new UserError('gedcom:recordTooLarge', { limit: MAX_RECORD_LENGTH });
+    yield { texts, fraction: chunk.fraction };
+  }
+  yield { texts: [remainder], fraction: 1 };
+}
