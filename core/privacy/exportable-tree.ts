@@ -43,7 +43,9 @@ class ExportableTree implements TreeReader {
       includeHidden,
       includeUnread,
     };
-    this.usage = new SharedRecordUsage(tree, this.context, !options.scope, scanJob);
+    // A record that only an unread structure uses is in use for every writer.
+    const usageContext = { ...this.context, includeUnread: true };
+    this.usage = new SharedRecordUsage(tree, usageContext, !options.scope, scanJob);
   }
 
   async getRecords<Kind extends RecordKind>(
@@ -51,14 +53,20 @@ class ExportableTree implements TreeReader {
     ids: Iterable<string>,
   ): Promise<Map<string, RecordOfKind<Kind>>> {
     const storedRecords = await this.tree.getRecords(kind, ids);
-    const records = await this.filterPage(kind, [...storedRecords.values()]);
-    this.usage.markReferencesUsed(records);
+    let records = await filterRecords(this.tree, kind, [...storedRecords.values()], this.context);
+    if (this.exclusions.isRestricted) {
+      if (isSharedKind(kind)) records = await this.usage.removeOrphans(records);
+      this.usage.markReferencesUsed(records);
+    }
+    this.addFileKeys(records);
     return new Map(records.map((record) => [record.id, record]));
   }
 
   async *readPages<Kind extends RecordKind>(kind: Kind): AsyncIterable<RecordOfKind<Kind>[]> {
     for await (const storedPage of this.tree.readPages(kind)) {
-      const page = await this.filterPage(kind, storedPage);
+      let page = await filterRecords(this.tree, kind, storedPage, this.context);
+      if (isSharedKind(kind)) page = await this.usage.removeOrphans(page);
+      this.addFileKeys(page);
       if (page.length > 0) yield page;
     }
   }
@@ -122,17 +130,10 @@ class ExportableTree implements TreeReader {
     return counts;
   }
 
-  private async filterPage<Kind extends RecordKind>(
-    kind: Kind,
-    storedRecords: RecordOfKind<Kind>[],
-  ): Promise<RecordOfKind<Kind>[]> {
-    const filteredRecords = await filterRecords(this.tree, kind, storedRecords, this.context);
-    if (!isSharedKind(kind)) return filteredRecords;
-    const records = await this.usage.removeOrphans(filteredRecords);
-    for (const record of records as TreeRecord[]) {
+  private addFileKeys(records: readonly TreeRecord[]): void {
+    for (const record of records) {
       if (record.kind === 'media' && record.fileKey) this.exportedFileKeys.add(record.fileKey);
     }
-    return records;
   }
 }
 

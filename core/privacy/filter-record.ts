@@ -1,3 +1,4 @@
+import { getPreferredEvent } from '../model/event';
 import type { Family } from '../model/family';
 import type { Person } from '../model/person';
 import type { Place } from '../model/place';
@@ -61,8 +62,10 @@ function filterFamily(storedFamily: Family, context: FilterContext): Family {
     ? { kind, id, partner1Id, partner2Id, children, type: 'unknown', events: [] }
     : storedFamily;
 
+  const hadMarriage = getPreferredEvent(family, 'marriage') !== undefined;
   filterAnnotations(family, context);
   filterEvents(family, context);
+  if (hadMarriage && !getPreferredEvent(family, 'marriage')) family.type = 'unknown';
   family.children = filterItems(
     children,
     context,
@@ -104,6 +107,8 @@ function filterSettings(settings: TreeSettings, context: FilterContext): void {
  * `record`, which must be a fresh copy from the store.
  */
 export function filterRecord(record: TreeRecord, context: FilterContext): TreeRecord | undefined {
+  // The plausibility report leaves out dismissed warnings. No writer prints a dismissal.
+  if (record.kind === 'dismissal') return record;
   if (!hasExportedKind(record) || context.exclusions.isRemoved(record.id)) return undefined;
   if (record.hiddenFromExport && !context.includeHidden) return undefined;
   switch (record.kind) {

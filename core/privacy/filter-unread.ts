@@ -5,7 +5,7 @@ import type { FilterContext } from './filter-context';
 const PRIVATE_RESTRICTION = /confidential|privacy/i;
 const PRIVATE_FLAG_TAGS = new Set(['_PRIV', '_PRIVATE', '_PRIVACY', '_HID']);
 const NEGATIVE_FLAG = /^\s*(n|no|0|false)\s*$/i;
-const DNA_LABEL = /(^|[^a-z])(y|mt|at)?dna([^a-z]|$)|haplogroup/i;
+const DNA_LABEL = /(^|[^a-z])(y|mt|at)?dna([^a-z]|$)/i;
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** Tells whether a GEDCOM tag or the label of a fact announces DNA results. */

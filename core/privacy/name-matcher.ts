@@ -59,7 +59,8 @@ export class NameMatcher {
   findMatches(text: string): NameMatch[] {
     const matches: NameMatch[] = [];
     if (this.keys.size === 0) return matches;
-    const words = Array.from(text.matchAll(WORD), (match) => ({
+    // An encoded space in an address separates words. The replacement keeps the offsets.
+    const words = Array.from(text.replace(/%20/g, '   ').matchAll(WORD), (match) => ({
       folded: foldText(match[0]),
       start: match.index,
       end: match.index + match[0].length,
@@ -70,7 +71,9 @@ export class NameMatcher {
       let key = folded;
       for (let index = firstIndex + 1; index < words.length && this.keyPrefixes.has(key); index++) {
         key += ` ${words[index].folded}`;
-        if (this.keys.has(key)) matches.push({ key, start, end: words[index].end });
+        // German and Dutch write the possessive as a bare "s".
+        const nameKey = this.keys.has(key) ? key : key.replace(/s$/, '');
+        if (this.keys.has(nameKey)) matches.push({ key: nameKey, start, end: words[index].end });
       }
     });
     return matches;

@@ -2,6 +2,7 @@ import type { Job } from '../jobs/job';
 import type { RecordKind, TreeRecord } from '../model/record';
 import type { Tree } from '../store/tree';
 import type { FilterContext } from './filter-context';
+import { filterRecord } from './filter-record';
 import { filterRecords } from './filtered-records';
 
 /** The kinds that other records use, and that go when only removed entries used them. */
@@ -74,13 +75,19 @@ export class SharedRecordUsage {
     return records.filter(({ id }) => !orphanIds.has(id));
   }
 
-  /** With nothing hidden, only a DNA test or an unread structure can take a pointer with it. */
+  /** With nothing hidden, only DNA or a private unread structure can take a pointer with it. */
   private async canHaveOrphans(): Promise<boolean> {
     if (this.context.exclusions.isRestricted) return true;
-    return (
-      !this.context.includeHidden &&
-      this.tree.queries.hasRecordWithText(['dna', 'haplogroup', '"recordId"'])
-    );
+    if (this.context.includeHidden) return false;
+    for await (const page of this.tree.readPagesWithText(['dna', 'recordId'])) {
+      for (const record of page) {
+        const referenceCount = collectReferences(record, new Set()).size;
+        const keptRecord = filterRecord(record, this.context) ?? {};
+        if (collectReferences(keptRecord, new Set()).size < referenceCount) return true;
+      }
+      await this.job.reportProgress(0);
+    }
+    return false;
   }
 
   private async findOrphanIds(): Promise<ReadonlySet<string>> {

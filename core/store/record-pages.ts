@@ -50,6 +50,19 @@ export function readPagesWithHiddenEntries(
   );
 }
 
+export function readPagesWithText(
+  reader: SqlReader,
+  treeKey: number,
+  texts: readonly string[],
+): AsyncIterable<TreeRecord[]> {
+  return selectPages<TreeRecord>(
+    reader,
+    `SELECT record AS json FROM records
+     WHERE tree_key = ? AND is_visible AND (${texts.map(() => 'record LIKE ?').join(' OR ')})`,
+    [treeKey, ...texts.map((text) => `%${text}%`)],
+  );
+}
+
 export function readNodePages<Node extends { id: string }>(
   reader: SqlReader,
   treeKey: number,

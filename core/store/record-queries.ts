@@ -97,16 +97,6 @@ export class RecordQueries {
     );
   }
 
-  /** Tells whether the JSON of any record contains one of `texts`, ignoring case. It scans the tree inside SQLite. */
-  async hasRecordWithText(texts: readonly string[]): Promise<boolean> {
-    const rows = await this.reader.selectRows(
-      `SELECT 1 FROM records WHERE tree_key = ? AND is_visible
-       AND (${texts.map(() => 'record LIKE ?').join(' OR ')}) LIMIT 1`,
-      [this.treeKey, ...texts.map((text) => `%${text}%`)],
-    );
-    return rows.length > 0;
-  }
-
   /** Tells whether a media record, a draft, a deleted record or the history names `fileKey`. */
   async isFileKeyInUse(fileKey: string): Promise<boolean> {
     const selections = [

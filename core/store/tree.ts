@@ -13,6 +13,7 @@ import { LocalValues } from './local-values';
 import {
   READ_PAGE_SIZE,
   readPagesWithHiddenEntries,
+  readPagesWithText,
   readRecordPages,
   readStatePages,
 } from './record-pages';
@@ -32,6 +33,8 @@ export class Tree implements TreeReader {
   readonly localValues: LocalValues;
   /** Emits the changed records after each committed write. */
   readonly changes = new Emitter<RecordTransition[]>();
+  /** Set by sync. Stores and returns a file that another device uploaded, if it can be had now. */
+  downloadMediaFile?: (fileKey: string) => Promise<Uint8Array | undefined>;
   private readonly graphCache: GraphCache;
 
   constructor(
@@ -76,6 +79,11 @@ export class Tree implements TreeReader {
     return readPagesWithHiddenEntries(this.context.database, this.key);
   }
 
+  /** Yields the records whose JSON contains one of `texts`, ignoring case. It scans the tree inside SQLite. */
+  readPagesWithText(texts: readonly string[]): AsyncIterable<TreeRecord[]> {
+    return readPagesWithText(this.context.database, this.key, texts);
+  }
+
   /** Yields every record with its stamps, deleted ones included, for backup and upload. */
   readStatePages(): AsyncIterable<RecordState[]> {
     return readStatePages(this.context.database, this.key);
@@ -98,8 +106,10 @@ export class Tree implements TreeReader {
     this.graphCache.clearGraph();
   }
 
-  readMediaFile(fileKey: string): Promise<Uint8Array | undefined> {
-    return this.context.mediaFiles.readFile(this.id, fileKey);
+  /** Reads a file from this device or, in a cloud tree, from the server. */
+  async readMediaFile(fileKey: string): Promise<Uint8Array | undefined> {
+    const bytes = await this.context.mediaFiles.readFile(this.id, fileKey);
+    return bytes ?? this.downloadMediaFile?.(fileKey);
   }
 
   writeMediaFile(fileKey: string, bytes: Uint8Array): Promise<void> {
@@ -133,13 +143,20 @@ export class Tree implements TreeReader {
    * Writes the edits that `prepareEdits` returns and notifies subscribers. `prepareEdits` runs in
    * the same transaction, so it can store a sync cursor atomically with them.
    */
-  async applyEdits(
+  applyEdits(
     prepareEdits: (connection: SqlConnection) => Promise<StampedEdit[]>,
   ): Promise<RecordTransition[]> {
-    const transitions = await this.context.database.runTransaction(async (connection) => {
+    return this.runWrite(async (connection) => {
       const edits = await prepareEdits(connection);
       return edits.length > 0 ? writeEdits(this.context, connection, this.key, edits) : [];
     });
+  }
+
+  /** Runs `write` in a transaction, then tells subscribers of the transitions that it returned. */
+  async runWrite(
+    write: (connection: SqlConnection) => Promise<RecordTransition[]>,
+  ): Promise<RecordTransition[]> {
+    const transitions = await this.context.database.runTransaction(write);
     if (transitions.length > 0) {
       this.graphCache.applyTransitions(transitions);
       this.changes.emit(transitions);
