@@ -57,6 +57,8 @@ export function getPlaceCountryCode(
 /** Returns the country's shortest name that is not an abbreviation, or the code when it is unknown. */
 export function getCountryName(countryCode: string, language: Language): string {
   const names = [COUNTRY_NAMES[language][countryCode] ?? []].flat();
+  // The shorter "Great Britain" leaves out Northern Ireland.
+  if (countryCode === 'GB') return names[0];
   return (
     minBy(
       names.filter((name) => name !== name.toUpperCase()),

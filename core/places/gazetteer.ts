@@ -39,6 +39,10 @@ export const GAZETTEER_VERSION = '1';
 
 const NEWLINE = 0x0a;
 
+export function isTown(location: Town | Region): location is Town {
+  return 'name' in location;
+}
+
 /** The bundled list of towns. */
 export class Gazetteer {
   private readonly regionsById = new Map<string, Region>();
@@ -63,13 +67,9 @@ export class Gazetteer {
     );
   }
 
-  /** Returns the states and counties with the key `regionKey`. */
+  /** Returns the states and counties with the key `regionKey`, or the country with that code. */
   findRegions(regionKey: string): Region[] {
     return this.findRows('regionName', regionKey).map(([regionId]) => this.getRegion(regionId));
-  }
-
-  findCountry(countryCode: string): Region | undefined {
-    return this.findRegions(countryCode).at(0);
   }
 
   private getRegion(regionId: string): Region {

@@ -3,9 +3,9 @@ import type { Job } from '../jobs/job';
 import type { Coordinates, Place } from '../model/place';
 import { updateRecord, type RecordChange } from '../store/changes';
 import { getCountryName, getPlaceCountryCode } from './countries';
-import type { Region, Town } from './gazetteer';
+import { isTown, type Region, type Town } from './gazetteer';
 import type { GeoData } from './geo-data';
-import { isTown, PlaceMatcher, type PlaceMatch } from './match-place';
+import { PlaceMatcher, type PlaceMatch } from './match-place';
 
 export interface PlaceLookup extends PlaceMatch {
   place: Place;
@@ -18,18 +18,25 @@ export interface PlacePosition {
   precision: 'own' | 'town' | 'region' | 'country';
 }
 
-/** Searches the gazetteer for each of `places` that has no coordinates. */
+/** Searches the gazetteer for each of `places` that has no coordinates. Calls can share a `matchCache`. */
 export async function lookUpPlaces(
   places: Iterable<Place>,
   geoData: GeoData,
   job: Job,
+  matchCache = new Map<string, PlaceMatch>(),
 ): Promise<PlaceLookup[]> {
   const unlocatedPlaces = Array.from(places).filter(({ coordinates }) => !coordinates);
-  if (unlocatedPlaces.length === 0) return [];
-  const matcher = new PlaceMatcher(await geoData.loadGazetteer());
   const lookups: PlaceLookup[] = [];
+  let matcher: PlaceMatcher | undefined;
   for (const place of unlocatedPlaces) {
-    lookups.push({ place, ...matcher.matchPlace(place) });
+    const cacheKey = JSON.stringify([place.name, place.countryCode, place.altNames]);
+    let match = matchCache.get(cacheKey);
+    if (!match) {
+      matcher ??= new PlaceMatcher(await geoData.loadGazetteer());
+      match = matcher.matchPlace(place);
+      matchCache.set(cacheKey, match);
+    }
+    lookups.push({ place, ...match });
     if (job.shouldYield()) await job.reportProgress(lookups.length / unlocatedPlaces.length);
   }
   return lookups;

@@ -1,10 +1,13 @@
-import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
-import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
-import type { Place } from '../model/place';
-import { findCountryCodes } from './countries';
-import type { Gazetteer, Region, Town } from './gazetteer';
+import { isTown, type Gazetteer, type Region, type Town } from './gazetteer';
+import {
+  findCertainTown,
+  findEnclosingRegion,
+  rankCandidates,
+  type Candidate,
+} from './match-rules';
+import { parseNamePart, type NamePart } from './name-parts';
 import { getNameKey, getRegionKey, splitPlaceName } from './place-names';
 
 export interface PlaceMatch {
@@ -16,61 +19,22 @@ export interface PlaceMatch {
   enclosingRegion?: Region;
 }
 
-interface NamePart {
-  nameKey: string;
-  regionKey: string;
-  /** The part began with a word such as "near". */
-  isApproximate: boolean;
-  countryCodes: string[];
-}
-
-interface Candidate<Location extends Region = Town | Region> {
-  location: Location;
-  /** The part of the name that `location` bears. */
-  partIndex: number;
-  /** How many of the later parts `location` is not known to lie in. */
-  mismatchCount: number;
+interface PlaceNames {
+  name: string;
+  countryCode?: string;
+  altNames?: { name: string }[];
 }
 
 const MAX_CANDIDATES = 30;
-const APPROXIMATION = /^(near|nr|bei|pres de|cerca de|prob|probably|possibly|off) /;
-const PREPOSITION = /^(of|at|in) /;
 
-/** With only its country given, a smaller town may share its name with an unlisted hamlet. */
-const MIN_POPULATION_BY_COUNTRY_ALONE = 10_000;
-
-/** Entries this close, about 10 km, are one town and its districts. */
-const SAME_TOWN_DEGREES = 0.1;
-
-export function isTown(location: Town | Region): location is Town {
-  return 'name' in location;
-}
-
-function parsePart(text: string): NamePart {
-  const fullKey = getNameKey(text.replace(/\(.*?\)/g, '')).replace(PREPOSITION, '');
-  const nameKey = fullKey.replace(APPROXIMATION, '');
-  return {
-    nameKey,
-    regionKey: getRegionKey(nameKey),
-    isApproximate: nameKey !== fullKey || text.includes('?'),
-    countryCodes: findCountryCodes(nameKey),
-  };
-}
-
-function isSameTown({ coordinates: a }: Town, { coordinates: b }: Town): boolean {
-  return Math.hypot(a.lat - b.lat, a.lng - b.lng) <= SAME_TOWN_DEGREES;
-}
-
-function containsTown(region: Region, town: Town): boolean {
-  return (
-    region.countryCode === town.countryCode &&
-    region.stateCode === town.stateCode &&
-    (region.county === '' || region.county === town.county)
-  );
+function getLocationKey(location: Town | Region): string {
+  const { state, county, coordinates } = location;
+  return `${isTown(location)},${state},${county},${coordinates.lat},${coordinates.lng}`;
 }
 
 /** Matches place names against the gazetteer. One instance caches look-ups across many places. */
 export class PlaceMatcher {
+  private readonly parsePart = memoize(parseNamePart);
   private readonly getDivisionKey = memoize((name: string) => getRegionKey(getNameKey(name)));
   private readonly findTowns = memoize((nameKey: string) => this.gazetteer.findTowns(nameKey));
   private readonly findRegions = memoize((regionKey: string) =>
@@ -79,73 +43,32 @@ export class PlaceMatcher {
 
   constructor(private readonly gazetteer: Gazetteer) {}
 
-  /** Tries the main name, then each alternative name until one is certain. */
-  matchPlace({
-    name,
-    altNames = [],
-    countryCode,
-  }: Pick<Place, 'name' | 'countryCode'> & { altNames?: { name: string }[] }): PlaceMatch {
-    const matches = [{ name }, ...altNames].map((entry) => this.matchName(entry.name, countryCode));
-    const match = matches.find(({ certainTown }) => certainTown) ?? matches[0];
-    const candidates = [match, ...matches].flatMap((other) => other.candidates);
-    const getIdentity = (location: Town | Region): string =>
-      [
-        isTown(location),
-        location.state,
-        location.county,
-        location.coordinates.lat,
-        location.coordinates.lng,
-      ].join();
-    return { ...match, candidates: uniqBy(candidates, getIdentity).slice(0, MAX_CANDIDATES) };
+  /** The main name decides what is certain. Alternative names only add candidates. */
+  matchPlace({ name, altNames = [], countryCode }: PlaceNames): PlaceMatch {
+    const match = this.matchName(name, countryCode);
+    const altMatches = altNames.map((altName) => this.matchName(altName.name, countryCode));
+    const candidates = [
+      ...[match, ...altMatches].flatMap(({ certainTown }) => certainTown ?? []),
+      ...[match, ...altMatches].flatMap((other) => other.candidates.slice(0, MAX_CANDIDATES)),
+    ];
+    return { ...match, candidates: uniqBy(candidates, getLocationKey) };
   }
 
   private matchName(name: string, countryCode: string | undefined): PlaceMatch {
     const parts = splitPlaceName(name)
-      .map(parsePart)
+      .map((text) => this.parsePart(text))
       .filter(({ nameKey }) => nameKey);
-    if (parts.length === 0) return { candidates: [] };
-    const countryCodes = countryCode ? [countryCode] : parts[parts.length - 1].countryCodes;
-    const towns = this.findCandidates(parts, countryCodes, (part) => this.findTowns(part.nameKey));
-    const regions = this.findCandidates(parts, countryCodes, (part) => this.findPartRegions(part));
-    const certainTown = this.findCertainTown(parts, towns, regions, countryCode !== undefined);
-    const rankedLocations = orderBy<Candidate>(
-      [...towns, ...regions],
-      [
-        // A hamlet's namesake in another county ranks with, not above, the county that was named.
-        ({ partIndex, mismatchCount }) => partIndex + mismatchCount,
-        'partIndex',
-        ({ location }) =>
-          isTown(location) ? -location.population : location.county ? 0 : -Infinity,
-      ],
-    )
-      .slice(0, MAX_CANDIDATES)
-      .map(({ location }) => location);
-    return {
-      certainTown,
-      candidates: certainTown ? [certainTown, ...rankedLocations] : rankedLocations,
-      enclosingRegion: findEnclosingRegion(parts, regions),
+    const countryCodes = countryCode ? [countryCode] : (parts.at(-1)?.countryCodes ?? []);
+    const nameCandidates = {
+      parts,
+      towns: this.findCandidates(parts, countryCodes, (part) => this.findTowns(part.nameKey)),
+      regions: this.findCandidates(parts, countryCodes, (part) => this.findPartRegions(part)),
     };
-  }
-
-  private findPartRegions({ regionKey, countryCodes }: NamePart): Region[] {
-    const regions = this.findRegions(regionKey);
-    const isState = regions.some(
-      ({ countryCode, county }) => !county && countryCodes.includes(countryCode),
-    );
-    if (isState || countryCodes.length === 0) return regions;
-    return [...regions, ...countryCodes.flatMap((code) => this.gazetteer.findCountry(code) ?? [])];
-  }
-
-  private isInDivision(location: Region, { nameKey, regionKey }: NamePart): boolean {
-    if (regionKey === '') return false;
-    if (this.getDivisionKey(location.state) === regionKey) return true;
-    const countyKey = this.getDivisionKey(location.county);
-    if (location.countryCode === 'US')
-      return (
-        countyKey === regionKey || location.stateCode === nameKey.replace(' ', '').toUpperCase()
-      );
-    // Elsewhere counties were split and renamed: "Yorkshire" covers "North Yorkshire".
-    return ` ${countyKey} `.includes(` ${regionKey} `);
+    return {
+      certainTown: findCertainTown(nameCandidates, countryCode !== undefined),
+      candidates: rankCandidates(nameCandidates),
+      enclosingRegion: findEnclosingRegion(nameCandidates),
+    };
   }
 
   private findCandidates<Location extends Region>(
@@ -159,77 +82,49 @@ export class PlaceMatcher {
         .filter(
           ({ countryCode }) => countryCodes.length === 0 || countryCodes.includes(countryCode),
         )
-        .map((location) => ({
-          location,
-          partIndex,
-          mismatchCount: laterParts.filter((laterPart) => !this.isInside(location, laterPart))
-            .length,
-        }));
+        .map((location) => {
+          const divisions = laterParts.filter((laterPart) =>
+            this.isInDivision(location, laterPart),
+          );
+          const mismatches = laterParts.filter(
+            (laterPart) =>
+              !divisions.includes(laterPart) &&
+              !this.isCountryName(laterPart, location.countryCode),
+          );
+          const hasDivisionMatch = divisions.some(
+            (division) => location.countryCode === 'US' || division.countryCodes.length === 0,
+          );
+          return { location, partIndex, mismatchCount: mismatches.length, hasDivisionMatch };
+        });
     });
   }
 
-  /** A part such as "Ohio" implies its country, but only that state confirms it. */
-  private isInside(location: Region, part: NamePart): boolean {
-    if (this.isInDivision(location, part)) return true;
+  private findPartRegions(part: NamePart): Region[] {
+    const countries = part.countryCodes
+      .filter((code) => this.isCountryName(part, code))
+      .flatMap((code) => this.findRegions(code));
+    return [...this.findRegions(part.regionKey), ...countries];
+  }
+
+  /** "Ohio" implies a country but is not its name, so it confirms only that state's towns. */
+  private isCountryName(part: NamePart, countryCode: string): boolean {
     return (
-      part.countryCodes.includes(location.countryCode) &&
+      part.countryCodes.includes(countryCode) &&
       !this.findRegions(part.regionKey).some(
-        ({ countryCode, county }) => !county && countryCode === location.countryCode,
+        (region) => !region.county && region.countryCode === countryCode,
       )
     );
   }
 
-  private findCertainTown(
-    parts: NamePart[],
-    towns: Candidate<Town>[],
-    regions: Candidate<Region>[],
-    hasCountryCode: boolean,
-  ): Town | undefined {
-    // Only the smallest part that names any town counts, so a village never yields to its county seat.
-    const partIndex = towns.at(0)?.partIndex;
-    if (partIndex === undefined || parts[partIndex].isApproximate) return undefined;
-    const isConfirmed = (candidate: Candidate): boolean =>
-      candidate.partIndex === partIndex && candidate.mismatchCount === 0;
-    const [town, ...rivals] = orderBy(
-      towns.filter(isConfirmed).map(({ location }) => location),
-      'population',
-      'desc',
-    );
-    if (!town || !rivals.every((rival) => isSameTown(town, rival))) return undefined;
-
-    const laterParts = parts.slice(partIndex + 1);
-    if (laterParts.length === 0 && !hasCountryCode) return undefined;
-    // "England" and "Ohio" are too large to rule out a namesake; a county is not.
-    const hasCounty = laterParts.some(
-      (part) => part.countryCodes.length === 0 && this.isInDivision(town, part),
-    );
-    if (hasCounty && (partIndex === 0 || laterParts.length > 1)) return town;
-
-    const namesakeRegions = regions.filter(isConfirmed).map(({ location }) => location);
-    const couldBeRegion =
-      partIndex > 0 || parts[partIndex].countryCodes.length > 0
-        ? namesakeRegions.length > 0
-        : !namesakeRegions.every((region) => containsTown(region, town));
-    const isNamedInState =
-      town.countryCode === 'US' &&
-      partIndex === 0 &&
-      laterParts.some((part) => this.isInDivision(town, part));
-    const isDistinctive = isNamedInState || town.population >= MIN_POPULATION_BY_COUNTRY_ALONE;
-    return isDistinctive && !couldBeRegion ? town : undefined;
+  private isInDivision(location: Region, { nameKey, regionKey }: NamePart): boolean {
+    if (regionKey === '') return false;
+    if (this.getDivisionKey(location.state) === regionKey) return true;
+    const countyKey = this.getDivisionKey(location.county);
+    if (location.countryCode === 'US')
+      return (
+        countyKey === regionKey || location.stateCode === nameKey.replace(' ', '').toUpperCase()
+      );
+    // Elsewhere counties were split and renamed: "Yorkshire" covers "North Yorkshire".
+    return ` ${countyKey} `.includes(` ${regionKey} `);
   }
-}
-
-function findEnclosingRegion(parts: NamePart[], regions: Candidate<Region>[]): Region | undefined {
-  // A lone unknown name, such as a castle's, may match a county on another continent.
-  if (parts[parts.length - 1].countryCodes.length === 0) return undefined;
-  const regionsByPart = groupBy(
-    regions.filter(({ mismatchCount }) => mismatchCount === 0),
-    'partIndex',
-  );
-  for (const candidates of Object.values(regionsByPart)) {
-    const largerRegions = candidates.filter(({ location }) => !location.county);
-    const likeliest = largerRegions.length > 0 ? largerRegions : candidates;
-    if (likeliest.length === 1) return likeliest[0].location;
-  }
-  return undefined;
 }

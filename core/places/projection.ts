@@ -1,5 +1,6 @@
 import { geoMercator, geoPath, type GeoProjection } from 'd3-geo';
 import clamp from 'lodash/clamp';
+import type { Job } from '../jobs/job';
 import type { Coordinates } from '../model/place';
 import type { Rect } from '../paper/scene';
 import type { CountryOutline } from './outlines';
@@ -103,4 +104,26 @@ export function projectOutlines(
     const [[x, y], [right, bottom]] = generator.bounds(outline);
     return { ...outline.properties, path, bounds: { x, y, width: right - x, height: bottom - y } };
   });
+}
+
+/** Projects each mainland and island as its own path, so that a screen can skip those out of view. */
+export async function projectPolygons(
+  outlines: readonly CountryOutline[],
+  projection: GeoProjection,
+  job: Job,
+): Promise<ProjectedOutline[]> {
+  const polygons = outlines.flatMap((outline): CountryOutline[] =>
+    outline.geometry.type === 'Polygon'
+      ? [outline]
+      : outline.geometry.coordinates.map((coordinates) => ({
+          ...outline,
+          geometry: { type: 'Polygon', coordinates },
+        })),
+  );
+  const paths: ProjectedOutline[] = [];
+  for (const [index, polygon] of polygons.entries()) {
+    paths.push(...projectOutlines([polygon], projection));
+    if (job.shouldYield()) await job.reportProgress(index / polygons.length);
+  }
+  return paths;
 }

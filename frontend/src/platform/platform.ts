@@ -3,7 +3,9 @@ import type { MediaFiles } from '@kinbough/core/files/media-files';
 import type { RandomBytes } from '@kinbough/core/model/ids';
 import type { Printing } from '@kinbough/core/paper/printing';
 import type { SqlConnection } from '@kinbough/core/store/database';
+import type { ComponentType } from 'react';
 import type { Images } from './images';
+import type { MapProps } from './map';
 
 export interface PickedFile extends InputFile {
   mimeType?: string;
@@ -51,4 +53,6 @@ export interface Platform {
   mediaFiles: DisplayableMediaFiles;
   printing: Printing;
   images: Images;
+  /** An online map. Absent in the browser and in builds without a maps key. */
+  StreetMap?: ComponentType<MapProps>;
 }

@@ -4,7 +4,7 @@ import { convertToContent, zoomCamera, type Camera, type Point } from './camera'
 
 /** Both handlers receive content coordinates. */
 export interface CanvasHandlers {
-  onTap?: (point: Point) => void;
+  onTap?: (point: Point, scale: number) => void;
   onLongPress?: (point: Point) => void;
 }
 
@@ -32,6 +32,6 @@ export function createCanvasGesture(
   const tap = Gesture.Tap()
     .maxDuration(LONG_PRESS_MS)
     .runOnJS(true)
-    .onStart((event) => onTap?.(convertToContent(camera.get(), event)));
+    .onStart((event) => onTap?.(convertToContent(camera.get(), event), camera.get().scale));
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), longPress, tap);
 }

@@ -4,6 +4,7 @@ import { getRandomBytes } from '../random-bytes';
 import { openDatabase } from './database';
 import { getDeviceId } from './device-id';
 import { files } from './files';
+import { GoogleMap, hasGoogleMapsKey } from './GoogleMap';
 import { images } from './images';
 import { mediaFiles } from './media-files';
 import { printing } from './printing';
@@ -17,4 +18,5 @@ export const nativePlatform: Platform = {
   mediaFiles,
   printing,
   images,
+  StreetMap: hasGoogleMapsKey() ? GoogleMap : undefined,
 };
