@@ -1,7 +1,18 @@
 import { UserError } from '../i18n/user-error';
-import { getPartnerIds, type Family } from '../model/family';
+import { getChildIds, getPartnerIds, type Family } from '../model/family';
 import { formatPersonName } from '../model/names';
-import { getChildIds, type WorkingSet } from './working-set';
+import { type WorkingSet } from './working-set';
+
+/** Returns the children that `parentId` gains when a family changes from `before` to `after`. */
+export function getNewChildIds(
+  before: Family | undefined,
+  after: Family,
+  parentId: string,
+): string[] {
+  const knownChildIds =
+    before && getPartnerIds(before).includes(parentId) ? getChildIds(before) : [];
+  return getChildIds(after).filter((id) => !knownChildIds.includes(id));
+}
 
 /** Returns the ids from the nearest of `ancestorIds` down to `personId`, or undefined when none is an ancestor. */
 async function findLineOfDescent(
@@ -41,9 +52,7 @@ export async function assertNoNewCycle(
   after: Family,
 ): Promise<void> {
   for (const parentId of getPartnerIds(after)) {
-    const knownChildIds =
-      before && getPartnerIds(before).includes(parentId) ? getChildIds(before) : [];
-    const newChildIds = getChildIds(after).filter((id) => !knownChildIds.includes(id));
+    const newChildIds = getNewChildIds(before, after, parentId);
     const canCloseCycle =
       newChildIds.includes(parentId) ||
       (await records.getFamilies(newChildIds, 'partner')).length > 0;

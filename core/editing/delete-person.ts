@@ -1,7 +1,7 @@
 import type { LifeEvent } from '../model/event';
-import { getPartnerIds } from '../model/family';
+import { getMemberIds, getPartnerIds } from '../model/family';
 import { TREE_SETTINGS_ID } from '../model/tree-settings';
-import { countMembers, removeMember, saveFamily } from './family-members';
+import { removeMember, saveFamily } from './family-members';
 import type { WorkingSet } from './working-set';
 
 /** The events that deleting a person affects. */
@@ -19,7 +19,7 @@ export async function getDeletionImpact(
   const person = await records.requireRecord('person', personId);
   const impact: DeletionImpact = { ownEvents: [...person.events], orphanedEvents: [] };
   for (const union of await records.getFamilies([personId], 'partner')) {
-    const hasOtherMembers = countMembers(removeMember(union, personId)) > 0;
+    const hasOtherMembers = getMemberIds(removeMember(union, personId)).length > 0;
     (hasOtherMembers ? impact.orphanedEvents : impact.ownEvents).push(...union.events);
   }
   return impact;

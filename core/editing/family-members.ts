@@ -1,5 +1,7 @@
 import { UserError } from '../i18n/user-error';
 import {
+  getChildIds,
+  getMemberIds,
   getPartnerIds,
   type ChildLink,
   type ChildRelation,
@@ -9,7 +11,7 @@ import {
 import type { Person } from '../model/person';
 import { assertNoNewCycle } from './ancestry-check';
 import { appendChildLink } from './reorder-children';
-import { getChildIds, type WorkingSet } from './working-set';
+import { type WorkingSet } from './working-set';
 
 export type PartnerSlot = keyof Partners;
 
@@ -64,8 +66,8 @@ export async function addChild(
 }
 
 /** Returns `family` without `personId` as a partner or a child. */
-export function removeMember(family: Family, personId: string): Family {
-  const remainder = {
+export function removeMember<Value extends Family>(family: Value, personId: string): Value {
+  const remainder: Value = {
     ...family,
     children: family.children
       .filter(({ childId }) => childId !== personId)
@@ -77,20 +79,16 @@ export function removeMember(family: Family, personId: string): Family {
   return remainder;
 }
 
-export function countMembers(family: Family): number {
-  return getPartnerIds(family).length + family.children.length;
-}
-
 function isRedundant(family: Family): boolean {
   const hasDetails = [family.events, family.notes, family.citations, family.media].some(
     (items) => items?.length,
   );
-  return countMembers(family) < (hasDetails ? 1 : 2);
+  return getMemberIds(family).length < (hasDetails ? 1 : 2);
 }
 
 /**
  * Writes a family to the working set, as a new one when `before` is absent. Refuses a new cycle,
- * and deletes a family that links nobody and records nothing.
+ * and deletes a family that a member's removal leaves with no link and no details.
  */
 export async function saveFamily(
   records: WorkingSet,
@@ -99,7 +97,8 @@ export async function saveFamily(
 ): Promise<Family> {
   await assertNoNewCycle(records, before, after);
   if (!before) return records.createRecord(after);
-  if (isRedundant(after)) records.deleteRecord(before);
+  const hasLostMember = getMemberIds(after).length < getMemberIds(before).length;
+  if (hasLostMember && isRedundant(after)) records.deleteRecord(before);
   else records.updateRecord(before, after);
   return after;
 }

@@ -1,5 +1,6 @@
 import { UserError } from '../i18n/user-error';
 import {
+  getChildIds,
   getOtherPartnerId,
   getPartnerIds,
   type ChildLink,
@@ -16,7 +17,7 @@ import {
   setRelation,
   unlinkPerson,
 } from './family-members';
-import { getChildIds, type WorkingSet } from './working-set';
+import { type WorkingSet } from './working-set';
 
 export const RELATIVE_KINDS = ['parent', 'partner', 'child', 'sibling'] as const;
 export type RelativeKind = (typeof RELATIVE_KINDS)[number];

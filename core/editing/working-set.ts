@@ -1,7 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import { UserError } from '../i18n/user-error';
 import type { IdGenerator } from '../model/ids';
-import { getPartnerIds, type Family } from '../model/family';
+import { getChildIds, getPartnerIds, type Family } from '../model/family';
 import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
 import { createRecord, deleteRecord, updateRecord, type RecordChange } from '../store/changes';
 import type { Tree } from '../store/tree';
@@ -12,10 +12,6 @@ type FamilyRole = 'partner' | 'child';
 interface PendingRecord {
   before?: TreeRecord;
   after?: TreeRecord;
-}
-
-export function getChildIds(family: Family): string[] {
-  return family.children.map(({ childId }) => childId);
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { Feature } from '@/navigation/routes';
+import { FamilyEditorScreen } from './family-editor';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
@@ -6,4 +7,12 @@ declare module '@/navigation/routes' {
   }
 }
 
-export const familyFeature: Feature = { screens: {} };
+export const familyFeature: Feature = {
+  screens: {
+    FamilyEditor: {
+      component: FamilyEditorScreen,
+      path: 'tree/:treeId/edit-family/:familyId',
+      isEditor: true,
+    },
+  },
+};

@@ -1,6 +1,9 @@
 import type { RelativeKind } from '@kinbough/core/editing/link-relatives';
 import type { Sex } from '@kinbough/core/model/person';
 import type { Feature } from '@/navigation/routes';
+import { AddRelativeScreen } from './add-relative';
+import { PersonScreen } from './person';
+import { PersonEditorScreen } from './person-editor';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
@@ -16,4 +19,18 @@ declare module '@/navigation/routes' {
   }
 }
 
-export const personFeature: Feature = { screens: {} };
+export const personFeature: Feature = {
+  screens: {
+    Person: { component: PersonScreen, path: 'tree/:treeId/person/:personId' },
+    PersonEditor: {
+      component: PersonEditorScreen,
+      path: 'tree/:treeId/edit-person/:personId?',
+      isEditor: true,
+    },
+    AddRelative: {
+      component: AddRelativeScreen,
+      path: 'tree/:treeId/person/:personId/add-relative',
+      isEditor: true,
+    },
+  },
+};

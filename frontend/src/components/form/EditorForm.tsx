@@ -20,6 +20,7 @@ import { useTree } from '@/hooks/use-tree';
 import { useGoBack } from '@/navigation/use-go-back';
 import { showError } from '@/services/errors';
 import { hideToast } from '@/state/overlays';
+import { CommitAndCloseContext } from './editor-context';
 import { useDiscardGuard } from './use-discard-guard';
 import { useDraftAutosave, type Draft } from './use-draft';
 
@@ -60,13 +61,14 @@ export function EditorForm<Values extends FormikValues>({
   const [restoredDraft, setRestoredDraft] = useState(draft);
   const [isSaved, setIsSaved] = useState(false);
   const initialValues = restoredDraft?.initialValues ?? storedValues;
+  const commitAndClose = async (edit: Edit): Promise<void> => setIsSaved(await commitEdit(edit));
 
   const formik = useFormik<Values>({
     initialValues: draft?.values ?? storedValues,
     validationSchema,
     async onSubmit(values) {
       try {
-        setIsSaved(await commitEdit(await buildEdit(values, initialValues, tree)));
+        await commitAndClose(await buildEdit(values, initialValues, tree));
       } catch (error) {
         showError(error, t('common:errors.notSaved'));
       }
@@ -137,7 +139,9 @@ export function EditorForm<Values extends FormikValues>({
           message={t('common:errors.invalidForm')}
         />
       )}
-      <FormikProvider value={formik}>{children}</FormikProvider>
+      <CommitAndCloseContext value={commitAndClose}>
+        <FormikProvider value={formik}>{children}</FormikProvider>
+      </CommitAndCloseContext>
     </Screen>
   );
 }

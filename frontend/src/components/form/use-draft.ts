@@ -5,6 +5,9 @@ import { useTree } from '@/hooks/use-tree';
 
 const AUTOSAVE_DELAY_MS = 300;
 
+/** Increase it when the values of any form change shape, so that no editor loads a draft it cannot read. */
+const DRAFT_FORMAT_VERSION = 1;
+
 /** An unsaved form. It keeps the values it started from, so that saving it writes only the user's changes. */
 export interface Draft<Values> {
   initialValues: Values;
@@ -12,7 +15,7 @@ export interface Draft<Values> {
 }
 
 export function getDraftName(draftKey: string): string {
-  return `draft/${draftKey}`;
+  return `draft/${DRAFT_FORMAT_VERSION}/${draftKey}`;
 }
 
 /** Stores `draft` shortly after each change; undefined removes it. Returns a function that removes it at once. */

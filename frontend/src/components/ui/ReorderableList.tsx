@@ -1,3 +1,4 @@
+import { moveItem } from '@kinbough/core/editing/move-item';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewStyle } from 'react-native';
@@ -45,11 +46,7 @@ export function ReorderableList<Item extends { id: string }>({
 
   const createMove = (fromIndex: number, toIndex: number): (() => void) | undefined => {
     if (toIndex < 0 || toIndex >= items.length) return undefined;
-    return () => {
-      const reordered = [...items];
-      reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
-      onReorder(reordered);
-    };
+    return () => onReorder(moveItem(items, fromIndex, toIndex));
   };
 
   return (

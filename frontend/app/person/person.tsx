@@ -1,0 +1,62 @@
+import { getDisplayName } from '@kinbough/core/model/names';
+import type { ReactElement } from 'react';
+import { PersonWarnings } from '@/components/checks/PersonWarnings';
+import { Participations } from '@/components/events/Participations';
+import { Timeline } from '@/components/events/Timeline';
+import { DnaSection } from '@/components/person/DnaSection';
+import { FamilySections } from '@/components/person/FamilySections';
+import { MainPersonActions, MorePersonActions } from '@/components/person/PersonActions';
+import { FactTiles, PersonHeader } from '@/components/person/PersonHeader';
+import { AnnotationSections, NamesSection } from '@/components/person/RecordSections';
+import { usePersonProfile } from '@/components/person/use-person-profile';
+import { QueryContent } from '@/components/screen/QueryContent';
+import { Screen } from '@/components/screen/Screen';
+import { ScrollContent } from '@/components/screen/ScrollContent';
+import { PersonTodos } from '@/components/todos/PersonTodos';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/layout';
+import { useLocale } from '@/hooks/use-locale';
+import { useCanEdit } from '@/hooks/use-tree';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): ReactElement {
+  const { treeId, personId } = route.params;
+  const { t } = useLocale();
+  const canEdit = useCanEdit();
+  const query = usePersonProfile(personId);
+  const editButton = canEdit && query.data && (
+    <Button
+      isPill
+      label={t('common:edit')}
+      onPress={() => navigation.navigate('PersonEditor', { treeId, personId })}
+    />
+  );
+  return (
+    <Screen
+      title={query.data ? getDisplayName(query.data.person, t) : t('model:kind.person')}
+      helpKey="person:help"
+      actions={editButton}
+    >
+      <QueryContent query={query}>
+        {(profile) => (
+          <ScrollContent key={personId}>
+            <PersonHeader profile={profile} />
+            <Column>
+              <FactTiles profile={profile} />
+              <MainPersonActions profile={profile} />
+            </Column>
+            <PersonWarnings personId={personId} />
+            <NamesSection profile={profile} />
+            <Timeline profile={profile} />
+            <FamilySections profile={profile} />
+            <Participations profile={profile} />
+            <AnnotationSections profile={profile} />
+            <DnaSection profile={profile} />
+            <PersonTodos personId={personId} />
+            <MorePersonActions profile={profile} />
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

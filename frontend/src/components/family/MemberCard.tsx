@@ -1,0 +1,36 @@
+import { formatLifeYears } from '@kinbough/core/dates/format-years';
+import { getDisplayName } from '@kinbough/core/model/names';
+import type { Person } from '@kinbough/core/model/person';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Avatar } from '@/components/people/Avatar';
+import { Card, Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/hooks/use-locale';
+import { SPACING } from '@/theme/theme';
+
+interface MemberCardProps extends PropsWithChildren {
+  person?: Person;
+  detail?: string;
+}
+
+/** A family member, with `children` as the buttons at the end of the row. */
+export function MemberCard({ person, detail, children }: MemberCardProps): ReactElement {
+  const locale = useLocale();
+  const summary = [person && formatLifeYears(person, locale), detail].filter(Boolean).join(' · ');
+  return (
+    <Card style={{ padding: SPACING.sm, paddingLeft: SPACING.md }}>
+      <Row>
+        {person && <Avatar person={person} size={40} />}
+        <Column $fill $gap="none">
+          <Text variant="strong">{person ? getDisplayName(person, locale.t) : '…'}</Text>
+          {summary ? (
+            <Text variant="detail" color="muted">
+              {summary}
+            </Text>
+          ) : null}
+        </Column>
+        <Row $gap="none">{children}</Row>
+      </Row>
+    </Card>
+  );
+}

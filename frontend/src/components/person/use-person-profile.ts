@@ -1,0 +1,13 @@
+import { loadPersonProfile, type PersonProfile } from '@kinbough/core/profile/person-profile';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTreeQuery } from '@/hooks/use-tree-query';
+
+/** The props of every section of the Person page. */
+export interface ProfileProps {
+  profile: PersonProfile;
+}
+
+/** The data is null when the person does not exist. */
+export function usePersonProfile(personId: string): UseQueryResult<PersonProfile | null> {
+  return useTreeQuery(['personProfile', personId], (tree) => loadPersonProfile(tree, personId));
+}
