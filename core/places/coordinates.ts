@@ -30,14 +30,14 @@ function parseAngle(tokens: string[]): Angle | undefined {
   return { degrees: round(sign * magnitude, STORED_DECIMALS) || 0, hemisphere };
 }
 
-/** Returns the index of the token that starts the second angle. */
+/** Returns the index of the token that starts the second angle, or 0 when there is none. */
 function findSecondAngle(tokens: string[]): number {
   const firstLetterIndex = tokens.findIndex((token) => HEMISPHERE.test(token));
   if (firstLetterIndex > 0) return firstLetterIndex + 1;
   const marker = firstLetterIndex === 0 ? HEMISPHERE : /°/;
   const markerIndex = tokens.findIndex((token, index) => index > 0 && marker.test(token));
   if (markerIndex > 0) return markerIndex;
-  return tokens.length % 2 === 0 ? tokens.length / 2 : 0;
+  return tokens.length % 2 === 0 && !marker.test(tokens[0]) ? tokens.length / 2 : 0;
 }
 
 /**

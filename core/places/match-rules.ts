@@ -84,7 +84,7 @@ export function findCertainTown(
   }
   const outweighsRegion =
     town.population >= MIN_POPULATION_OVER_COUNTY &&
-    namesakeRegions.some(({ location }) => containsTown(location, town));
+    namesakeRegions.every(({ location }) => containsTown(location, town));
   return namesakeRegions.length === 0 || outweighsRegion ? town : undefined;
 }
 

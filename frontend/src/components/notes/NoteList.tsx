@@ -1,3 +1,4 @@
+import { getUnreadDetails } from '@kinbough/core/gedcom/unread-details';
 import type { Note, UnreadNode } from '@kinbough/core/model/entry';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +30,7 @@ export function NoteList({ notes = [], unread = [] }: NoteListProps): ReactEleme
             )}
           </Card>
         ))}
-      <ImportedDetails unread={[...unread, ...notes.flatMap((note) => note.unread ?? [])]} />
+      <ImportedDetails unread={[...unread, ...notes.flatMap(getUnreadDetails)]} />
     </Column>
   );
 }

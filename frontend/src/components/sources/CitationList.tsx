@@ -1,3 +1,4 @@
+import { getUnreadDetails } from '@kinbough/core/gedcom/unread-details';
 import type { Citation } from '@kinbough/core/model/entry';
 import type { ReactElement } from 'react';
 import { MediaStrip } from '@/components/media/MediaStrip';
@@ -19,7 +20,8 @@ function CitationView({ citation }: { citation: Citation }): ReactElement {
   const source = useRecord('source', citation.sourceId).data;
   const title = getCitationTitle(citation, source, t);
   const detail = getCitationDetail(citation, t);
-  const { transcription, media, notes, unread } = citation;
+  const { transcription, media, notes } = citation;
+  const unread = getUnreadDetails(citation);
   return (
     <Column $gap="sm">
       {source && (
@@ -40,7 +42,7 @@ function CitationView({ citation }: { citation: Citation }): ReactElement {
           ) : null}
         </Card>
       )}
-      {transcription || media || notes || unread ? (
+      {transcription || media || notes || unread.length > 0 ? (
         <Column $gap="sm" style={{ paddingLeft: SPACING.lg }}>
           {transcription ? (
             <Text selectable color="secondary" style={{ fontStyle: 'italic' }}>

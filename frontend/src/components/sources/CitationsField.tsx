@@ -1,7 +1,7 @@
 import type { Citation } from '@kinbough/core/model/entry';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
+import { NestedFields } from '@/components/form/Disclosure';
 import { useItemList } from '@/components/form/use-item-list';
 import { useFormRecord } from '@/components/form/use-new-records';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +13,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { PickerField } from '@/components/ui/PickerField';
 import { useLocale } from '@/hooks/use-locale';
 import { confirmAction } from '@/state/overlays';
-import { SPACING } from '@/theme/theme';
 import { CitationForm, NewSourceFields } from './CitationForm';
 import { getCitationDetail, getCitationTitle } from './source-texts';
 import { SourcePicker } from './SourcePicker';
@@ -26,13 +25,6 @@ interface CitationItemProps {
   onChange: (changes: Partial<Citation>) => void;
   onRemove: () => void;
 }
-
-const Details = styled.View`
-  gap: ${SPACING.md}px;
-  padding-left: ${SPACING.md}px;
-  border-left-width: 2px;
-  border-left-color: ${({ theme }) => theme.colors.gold};
-`;
 
 function CitationItem({
   name,
@@ -69,7 +61,7 @@ function CitationItem({
         onPress={onToggle}
       />
       {isExpanded && (
-        <Details>
+        <NestedFields>
           {source && isNew ? (
             <NewSourceFields source={source} />
           ) : (
@@ -100,7 +92,7 @@ function CitationItem({
             onClose={() => setIsPickerOpen(false)}
             onPick={(sourceId) => onChange({ sourceId })}
           />
-        </Details>
+        </NestedFields>
       )}
     </Column>
   );

@@ -27,3 +27,9 @@ export function getCitationDetail(
     .filter(Boolean)
     .join(' · ');
 }
+
+/** Returns the source's address when it is a web page. Imported files can name any other scheme. */
+export function getWebAddress({ url = '' }: Pick<Source, 'url'>): string | undefined {
+  if (/^https?:\/\/\S+$/i.test(url)) return url;
+  return /^www\.\S+$/i.test(url) ? `https://${url}` : undefined;
+}

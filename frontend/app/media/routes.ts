@@ -1,0 +1,36 @@
+import type { Feature } from '@/navigation/routes';
+import { MediaScreen } from './media';
+import { MediaEditorScreen } from './media-editor';
+import { MediaGalleryScreen } from './media-gallery';
+import { MediaViewerScreen } from './media-viewer';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    MediaGallery: { treeId: string };
+    Media: { treeId: string; mediaId: string };
+    MediaViewer: { treeId: string; mediaId: string };
+    MediaEditor: { treeId: string; mediaId: string };
+  }
+}
+
+export const mediaFeature: Feature = {
+  screens: {
+    MediaGallery: { component: MediaGalleryScreen, path: 'tree/:treeId/media' },
+    Media: { component: MediaScreen, path: 'tree/:treeId/media/:mediaId' },
+    MediaViewer: { component: MediaViewerScreen, path: 'tree/:treeId/media/:mediaId/view' },
+    MediaEditor: {
+      component: MediaEditorScreen,
+      path: 'tree/:treeId/edit-media/:mediaId',
+      isEditor: true,
+    },
+  },
+  menuItems: [
+    {
+      group: 'records',
+      titleKey: 'media:title',
+      icon: 'images-outline',
+      color: 'pink',
+      openScreen: (navigation, treeId) => navigation.navigate('MediaGallery', { treeId }),
+    },
+  ],
+};

@@ -1,0 +1,75 @@
+import type { Translate } from '@kinbough/core/i18n/locale';
+import type { Place, PlaceAltName } from '@kinbough/core/model/place';
+import { formatCoordinates } from '@kinbough/core/places/coordinates';
+import { splitPlaceName } from '@kinbough/core/places/place-names';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card, Column } from '@/components/ui/layout';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/hooks/use-locale';
+import { useCanEdit } from '@/hooks/use-tree';
+import { MapPreview } from './MapPreview';
+
+function describeYears({ fromYear, toYear }: PlaceAltName, t: Translate): string {
+  if (fromYear === undefined)
+    return toYear === undefined ? '' : t('places:altNames.to', { toYear });
+  return t(toYear === undefined ? 'places:altNames.from' : 'places:altNames.fromTo', {
+    fromYear,
+    toYear,
+  });
+}
+
+export function PlaceDetails({
+  place,
+  onEdit,
+}: {
+  place: Place;
+  onEdit: () => void;
+}): ReactElement {
+  const { t } = useLocale();
+  const canEdit = useCanEdit();
+  const [title, ...largerParts] = splitPlaceName(place.name);
+  const { coordinates, altNames } = place;
+  return (
+    <>
+      <Column>
+        <Column $gap="none">
+          <Text role="heading" variant="screenTitle">
+            {title}
+          </Text>
+          {largerParts.length > 0 && <Text color="secondary">{largerParts.join(', ')}</Text>}
+        </Column>
+        {coordinates && <MapPreview coordinates={coordinates} />}
+        <Text selectable variant="detail" color="muted">
+          {coordinates ? formatCoordinates(coordinates) : t('places:noCoordinates')}
+        </Text>
+        {canEdit && !coordinates && (
+          <Button
+            variant="secondary"
+            icon="location-outline"
+            label={t('places:addCoordinates')}
+            onPress={onEdit}
+          />
+        )}
+      </Column>
+      {altNames && (
+        <Section title={t('places:altNames.title')}>
+          {altNames.map((altName) => {
+            const detail = [altName.lang, describeYears(altName, t)].filter(Boolean).join(' · ');
+            return (
+              <Card key={altName.id} $gap="none">
+                <Text variant="strong">{altName.name}</Text>
+                {detail ? (
+                  <Text variant="detail" color="muted">
+                    {detail}
+                  </Text>
+                ) : null}
+              </Card>
+            );
+          })}
+        </Section>
+      )}
+    </>
+  );
+}
