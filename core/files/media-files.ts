@@ -10,10 +10,13 @@ export interface MediaFiles {
   deleteTreeFiles(treeId: string): Promise<void>;
 }
 
+export function isSafeFileKey(fileKey: string): boolean {
+  return FILE_KEY_PATTERN.test(fileKey);
+}
+
 /** Keys arrive in backups and sync batches, so implementations check them before building a path. */
 export function assertSafeFileKey(fileKey: string): void {
-  if (!FILE_KEY_PATTERN.test(fileKey))
-    throw new Error(`Invalid fileKey: ${JSON.stringify(fileKey)}`);
+  if (!isSafeFileKey(fileKey)) throw new Error(`Invalid fileKey: ${JSON.stringify(fileKey)}`);
 }
 
 /** Builds a file key from a new `uuid` and the extension of `fileName`. */
