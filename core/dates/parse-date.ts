@@ -7,6 +7,7 @@ import {
   type DateProblem,
   type NumericOrder,
 } from './parse-date-part';
+import { MONTH_CODES } from './vocabulary';
 
 export interface DateReading {
   date: GenDate;
@@ -40,6 +41,18 @@ const DATE_FORMS: [DateQualifier, RegExp][] = [
   ['fromTo', new RegExp(`^(?:${FROM} )?(.+?) ${TO} (?!c\\b)(.+)$`)],
 ];
 
+/** Longer text is prose, and would make the patterns above slow. */
+const MAX_DATE_LENGTH = 300;
+/** GEDCOM's own form of a single Gregorian date, which nine in ten imported dates have. */
+const STANDARD_DATE =
+  /^(?:(ABT|BEF|AFT) )?(?:(?:(0?[1-9]|[12]\d|3[01]) )?([A-Z]{3}) )?([1-9]\d{2,3})$/;
+const STANDARD_QUALIFIERS: Record<string, DateQualifier> = {
+  ABT: 'about',
+  BEF: 'before',
+  AFT: 'after',
+};
+/** Ahnenblatt writes every numeric date as a phrase. */
+const WHOLE_PHRASE = /^\(([^()]+)\)$/;
 const TRAILING_PHRASE = /^([^(]+?) ?\(.*\)$/;
 
 function buildDate(qualifier: DateQualifier, raw: string, [start, end]: DatePart[]): GenDate {
@@ -53,6 +66,20 @@ function buildDate(qualifier: DateQualifier, raw: string, [start, end]: DatePart
     calendar2: end.calendar,
     dualYear2: end.dualYear,
   };
+}
+
+/** A shortcut for imports. It gives the same result as the general patterns, many times faster. */
+function parseStandardDate(raw: string): GenDate | undefined {
+  const match = STANDARD_DATE.exec(raw);
+  if (!match) return undefined;
+  const date: GenDate = {
+    qualifier: match[1] ? STANDARD_QUALIFIERS[match[1]] : 'exact',
+    y: Number(match[4]),
+    raw,
+  };
+  if (match[3]) date.m = MONTH_CODES.indexOf(match[3]) + 1;
+  if (match[2]) date.d = Number(match[2]);
+  return date.m === 0 ? undefined : date;
 }
 
 function readNormalizedDate(
@@ -81,7 +108,11 @@ function readNormalizedDate(
  * be swapped is reported as ambiguous.
  */
 export function readDate(raw: string, order?: NumericOrder): DateReading {
-  return readNormalizedDate(normalizeDateText(raw), raw, order);
+  const standardDate = parseStandardDate(raw);
+  if (standardDate) return { date: standardDate };
+  if (raw.length > MAX_DATE_LENGTH)
+    return { date: { qualifier: 'exact', raw }, problem: 'unreadable' };
+  return readNormalizedDate(normalizeDateText(raw.replace(WHOLE_PHRASE, '$1')), raw, order);
 }
 
 /** Does what `readDate` does, for callers that need no reason for a failure. */

@@ -122,6 +122,9 @@ export const DATE_VOCABULARIES: Record<Language, DateVocabulary> = {
   },
 };
 
+/** GEDCOM's codes of the Gregorian and Julian months. */
+export const MONTH_CODES = splitWords('JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC');
+
 /** Month names of the calendars that have their own, with GEDCOM's codes in the same order. */
 export const CALENDAR_MONTHS: Partial<Record<Calendar, { names: string[]; codes: string[] }>> = {
   hebrew: {

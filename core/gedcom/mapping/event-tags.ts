@@ -4,9 +4,6 @@ import { createSpellingLookup } from './field';
 export type OwnerKind = 'person' | 'family';
 export type EventKind = Pick<LifeEvent, 'type' | 'customLabel'>;
 
-/** Starts the note that holds a description which GEDCOM does not allow on the event's own line. */
-export const DESCRIPTION_PREFIX = 'Description: ';
-
 const STANDARD_TAGS: Record<OwnerKind, Partial<Record<EventType, string>>> = {
   person: {
     birth: 'BIRT',

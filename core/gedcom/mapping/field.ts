@@ -1,10 +1,13 @@
 import { parseDate } from '../../dates/parse-date';
 import { formatGedcomDate } from './gedcom-date';
+import type { NoteLabel } from './labelled-notes';
 
 /** Maps one GEDCOM line to a property of `Owner`, for both import and export. */
 export interface Field<Owner> {
   /** Export writes the first tag. Import also reads the others. */
   tags: string[];
+  /** When set, export writes a labelled note in place of the first tag. */
+  noteLabel?: NoteLabel;
   /** Stores `text` in `owner`. Returns false, and stores nothing, when it cannot read `text`. */
   parseValue(owner: Owner, text: string): boolean;
   /** Returns undefined when there is nothing to state. */
@@ -89,4 +92,8 @@ export function defineIsoDateField<Key extends string>(
   ...tags: string[]
 ): Field<Holder<Key, string>> {
   return defineField(key, tags, parseIsoDate, (isoDate) => formatGedcomDate(parseDate(isoDate)));
+}
+
+export function withNoteLabel<Owner>(noteLabel: NoteLabel, field: Field<Owner>): Field<Owner> {
+  return { ...field, noteLabel };
 }

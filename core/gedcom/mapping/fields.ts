@@ -1,6 +1,6 @@
 import { parseDate } from '../../dates/parse-date';
 import type { Citation, CitationQuality } from '../../model/entry';
-import type { LifeEvent, Participant } from '../../model/event';
+import type { LifeEvent } from '../../model/event';
 import type { Family, FamilyType } from '../../model/family';
 import type { DnaTest, ExternalLink, Person, PersonName } from '../../model/person';
 import type { Place, PlaceAltName } from '../../model/place';
@@ -13,6 +13,7 @@ import {
   defineIsoDateField,
   defineNumberField,
   defineTextField,
+  withNoteLabel,
   type Field,
 } from './field';
 import { formatGedcomDate } from './gedcom-date';
@@ -68,49 +69,8 @@ const CAUSE_FIELD = defineTextField('cause', 'CAUS');
 
 export const EVENT_FIELDS: Record<'person' | 'family', Field<LifeEvent>[]> = {
   person: [defineTextField('age', 'AGE'), CAUSE_FIELD],
-  family: [defineTextField('age', '_AGE', 'AGE'), CAUSE_FIELD],
+  family: [withNoteLabel('Age', defineTextField('age', 'AGE')), CAUSE_FIELD],
 };
-
-const ROLE_SPELLINGS: Record<Participant['role'], string[]> = {
-  witness: ['Witness', 'WITN', 'Witness_of_Marriage'],
-  godparent: ['Godparent', 'GODP', 'Godfather', 'Godmother'],
-  officiant: ['Officiant', 'Officiator', 'Clergy'],
-  other: ['Other'],
-};
-const findRole = createSpellingLookup(ROLE_SPELLINGS);
-
-/** The tags that name a participant of an event, with the role that each implies. */
-export const PARTICIPANT_TAGS = new Map<string, Participant['role']>([
-  ['_WITN', 'witness'],
-  ['_GODP', 'godparent'],
-  ['_ASSO', 'other'],
-  ['ASSO', 'other'],
-  ['_SHAR', 'other'],
-  ['_SHAN', 'other'],
-]);
-
-export function getParticipantTag({ personId, gedcomHints }: Participant): string {
-  return gedcomHints?.tag ?? (personId ? '_ASSO' : '_WITN');
-}
-
-export const PARTICIPANT_FIELDS: Field<Participant>[] = [
-  {
-    tags: ['RELA', 'ROLE'],
-    parseValue(participant, text) {
-      if (!text.trim()) return false;
-      participant.role = findRole(text) ?? 'other';
-      if (!findRole(text)) participant.customRole = text;
-      return true;
-    },
-    formatValue(participant) {
-      const { role, customRole } = participant;
-      if (role === 'other' && customRole) return customRole;
-      return role === PARTICIPANT_TAGS.get(getParticipantTag(participant))
-        ? undefined
-        : ROLE_SPELLINGS[role][0];
-    },
-  },
-];
 
 const FAMILY_TYPE_SPELLINGS: Record<FamilyType, string[]> = {
   married: ['Married'],
@@ -149,7 +109,7 @@ export const TRANSCRIPTION_FIELDS: Field<Citation>[] = [defineTextField('transcr
 export const CITATION_FIELDS: Field<Citation>[] = [defineTextField('page', 'PAGE'), QUALITY_FIELD];
 /** In GEDCOM 5.5.1 a citation without a source record has no PAGE, and its TEXT is not inside DATA. */
 export const TEXT_CITATION_FIELDS: Field<Citation>[] = [
-  defineTextField('page', '_PAGE', 'PAGE'),
+  withNoteLabel('Page', defineTextField('page', 'PAGE')),
   QUALITY_FIELD,
   ...TRANSCRIPTION_FIELDS,
 ];
@@ -159,7 +119,7 @@ export const SOURCE_FIELDS: Field<Source>[] = [
   defineTextField('author', 'AUTH'),
   defineTextField('publication', 'PUBL'),
   defineTextField('text', 'TEXT'),
-  defineTextField('url', '_URL', 'URL', 'WWW', '_LINK'),
+  withNoteLabel('URL', defineTextField('url', '_URL', 'URL', 'WWW', '_LINK')),
 ];
 
 export const PLACE_FIELDS: Field<Place>[] = [defineTextField('countryCode', '_ISO')];
@@ -185,6 +145,9 @@ export const ALT_NAME_FIELDS: Field<PlaceAltName>[] = [
   },
   defineTextField('lang', 'LANG'),
 ];
+
+/** Marks a to-do that concerns nobody. It is written inside the first person, where more programs accept it. */
+export const GENERAL_TODO_TAG = '_GENERAL';
 
 export const TODO_TITLE_TAGS = ['DESC', '_TTIL', '_GOAL', 'TITL'];
 
@@ -216,12 +179,22 @@ export const TODO_FIELDS: Field<ToDo>[] = [
 export const DNA_TEST_FIELDS: Field<DnaTest>[] = [
   defineIsoDateField('testDate', 'DATE'),
   defineTextField('lab', 'AGNC'),
-  defineTextField('haplogroup', '_HAPLOGROUP'),
-  defineTextField('matchName', '_MATCH'),
-  defineNumberField('sharedCm', '_SHARED_CM'),
+  withNoteLabel('Haplogroup', defineTextField('haplogroup', '_HAPLOGROUP')),
+  withNoteLabel('Match', defineTextField('matchName', '_MATCH')),
+  withNoteLabel('Shared cM', defineNumberField('sharedCm', '_SHARED_CM')),
 ];
+
+function parseTimestamp(text: string): number | undefined {
+  const time = Date.parse(text);
+  return Number.isNaN(time) ? undefined : time;
+}
 
 export const EXTERNAL_LINK_FIELDS: Field<ExternalLink>[] = [
   defineTextField('provider', 'TYPE'),
-  defineNumberField('lastFetched', '_FETCHED'),
+  withNoteLabel(
+    'Last fetched',
+    defineField('lastFetched', ['_FETCHED'], parseTimestamp, (time) =>
+      new Date(time).toISOString(),
+    ),
+  ),
 ];

@@ -1,7 +1,6 @@
-import { CALENDAR_MONTHS, DATE_VOCABULARIES } from '../../dates/vocabulary';
+import { CALENDAR_MONTHS, DATE_VOCABULARIES, MONTH_CODES } from '../../dates/vocabulary';
 import type { Calendar, DateQualifier, GenDate } from '../../model/gen-date';
 
-const MONTH_CODES = DATE_VOCABULARIES.en.shortMonths.map((month) => month.toUpperCase());
 const ENGLISH_MONTH = new RegExp(DATE_VOCABULARIES.en.months.join('|').toUpperCase(), 'g');
 
 const CALENDAR_ESCAPES: Record<Calendar, string> = {

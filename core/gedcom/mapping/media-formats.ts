@@ -47,9 +47,13 @@ export const MEDIA_FIELDS: Field<Media>[] = [
       document: ['document'],
       crest: ['crest'],
     }),
+    noteLabel: 'Kind',
     formatValue({ mediaKind, mimeType, originalPath, fileKey }) {
       const impliedMimeType = findMimeType(getExtension(originalPath ?? fileKey ?? '')) ?? mimeType;
       return mediaKind === inferMediaKind(impliedMimeType) ? undefined : mediaKind;
     },
   },
 ];
+
+/** The value of the note that marks the media record which is the tree's crest. */
+export const CREST_USE = 'crest of the tree';

@@ -1,6 +1,7 @@
 import capitalize from 'lodash/capitalize';
 import { parseDate } from '../../dates/parse-date';
-import { DESCRIPTION_PREFIX } from '../mapping/event-tags';
+import { MONTH_CODES } from '../../dates/vocabulary';
+import { formatLabelledNote } from '../mapping/labelled-notes';
 import { formatGedcomDate } from '../mapping/gedcom-date';
 import { findFormat } from '../mapping/media-formats';
 import { decodePercentEscapes } from '../media-paths';
@@ -36,6 +37,9 @@ const ROLE_NAMES = new Map([
   ['WITN', 'Witness'],
 ]);
 
+/** In GEDCOM 7 the number after a month is always a year. Padding tells the parser so. */
+const MONTH_AND_SHORT_YEAR = new RegExp(`\\b(${MONTH_CODES.join('|')}) (\\d{1,2})\\b`, 'g');
+
 function takePhrase(node: GedcomNode): string | undefined {
   return takeChild(node, (child) => child.tag === 'PHRASE' && hasText(child))?.value;
 }
@@ -43,7 +47,7 @@ function takePhrase(node: GedcomNode): string | undefined {
 function convertDate(node: GedcomNode): void {
   const text = node.value.trim();
   const phrase = text ? undefined : takePhrase(node);
-  if (text) node.value = formatGedcomDate(parseDate(text));
+  if (text) node.value = formatGedcomDate(parseDate(text.replace(MONTH_AND_SHORT_YEAR, '$1 00$2')));
   else if (phrase) node.value = `(${phrase})`;
 }
 
@@ -77,11 +81,18 @@ function convertRestriction(node: GedcomNode, parent: GedcomNode): void {
     ['confidential', 'privacy', 'locked'].find((restriction) => text.includes(restriction)) ?? text;
 }
 
+/** A citation without a source record names its source in PAGE; GEDCOM 5.5.1 does so in the SOUR line. */
+function convertVoidCitation(node: GedcomNode): void {
+  node.pointer = undefined;
+  node.value = takeChild(node, ({ tag }) => tag === 'PAGE')?.value ?? '';
+}
+
 function convertValue(node: GedcomNode, parent: GedcomNode): void {
   const { tag, value, line } = node;
   if (tag === 'DATE' || tag === 'SDATE') convertDate(node);
   else if (tag === 'AGE') convertAge(node);
   else if (tag === 'ASSO') convertAssociation(node, parent);
+  else if (tag === 'SOUR' && node.pointer === 'VOID') convertVoidCitation(node);
   else if (tag === 'RESN') convertRestriction(node, parent);
   else if (tag === 'FILE' && !value.includes('://')) node.value = decodePercentEscapes(value);
   else if (tag === 'FORM' && parent.tag === 'FILE')
@@ -90,7 +101,7 @@ function convertValue(node: GedcomNode, parent: GedcomNode): void {
     node.value = 'U';
     parent.children.push(createNode('_SEX', 'X', line));
   } else if (tag === 'RESI' && value) {
-    node.children.unshift(createNode('NOTE', DESCRIPTION_PREFIX + value, line));
+    node.children.unshift(createNode('NOTE', formatLabelledNote('Description', value), line));
     node.value = '';
   } else if (LOWER_CASE_PATHS.has(`${parent.tag}.${tag}`)) {
     node.value =
@@ -104,7 +115,7 @@ function needsExtensionTag(
   grandparent: GedcomNode | undefined,
 ): boolean {
   const path = `${parent.tag}.${node.tag}`;
-  if (node.pointer === 'VOID' && node.tag !== 'SOUR') return true;
+  if (node.pointer === 'VOID') return true;
   if (path === 'NOTE.SOUR') return grandparent !== undefined;
   if (path === 'DATE.TIME') return grandparent?.tag !== 'CHAN';
   if (path === 'OBJE.TITL') return parent.pointer !== undefined;

@@ -1,6 +1,9 @@
+import { UserError } from '../../i18n/user-error';
 import type { Job } from '../../jobs/job';
 import { TREE_SETTINGS_ID } from '../../model/tree-settings';
 import type { GedcomEncoding } from '../encodings';
+import { MAX_REPEATED_TEXT_LENGTH } from '../limits';
+import { SYSTEM_ID } from '../mapping/header';
 import { findChild, getChildText, type GedcomNode } from '../syntax/gedcom-node';
 import { parseRecord, type Dialect } from '../syntax/record-parser';
 import { readRecordTexts, type ByteSource } from '../syntax/record-texts';
@@ -28,6 +31,7 @@ export class FileIndex {
   readonly dialect: Dialect;
   header?: GedcomNode;
   personCount = 0;
+  private sharedTextAllowance = MAX_REPEATED_TEXT_LENGTH;
   private readonly recordsByXref = new Map<string, IndexedRecord>();
 
   private constructor(
@@ -59,6 +63,11 @@ export class FileIndex {
     return getChildText(findChild(this.header, 'GEDC'), 'VERS');
   }
 
+  /** Whether this app wrote the file. */
+  get isOwnFile(): boolean {
+    return getChildText(this.header, 'SOUR') === SYSTEM_ID;
+  }
+
   /** Returns the first record with `xref` and, if given, `tag`. */
   findRecord(xref: string | undefined, tag?: string): IndexedRecord | undefined {
     let record = xref === undefined ? undefined : this.recordsByXref.get(xref);
@@ -69,7 +78,10 @@ export class FileIndex {
   /** Parses the note, repository or place record that `link` points to, as if it stood at the link's line. */
   parseSharedRecord(link: GedcomNode, tag: string): GedcomNode | undefined {
     const text = this.findRecord(link.pointer, tag)?.text;
-    return text === undefined ? undefined : this.parseText(text, link.line);
+    if (text === undefined) return undefined;
+    this.sharedTextAllowance -= text.length;
+    if (this.sharedTextAllowance < 0) throw new UserError('gedcom:sharedNotesTooLarge');
+    return this.parseText(text, link.line);
   }
 
   private parseText(text: string, firstLine = 1): GedcomNode | undefined {
@@ -87,8 +99,10 @@ export class FileIndex {
     this.records.push(record);
     if (xref !== undefined) this.registerXref(xref, record);
     if (tag === 'INDI') this.personCount++;
-    else if (SHARED_TAGS.has(tag)) record.text = text;
-    else if (DEFINITION_TAGS.has(tag)) {
+    else if (SHARED_TAGS.has(tag)) {
+      record.text = text;
+      this.sharedTextAllowance += text.length;
+    } else if (DEFINITION_TAGS.has(tag)) {
       const definition = this.parseText(text);
       if (definition) this.definitions.push(definition);
     } else if (tag === 'HEAD' && !this.header) {

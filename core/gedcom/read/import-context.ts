@@ -11,6 +11,8 @@ export interface ChildClaim {
   line: number;
   /** The substructures of FAMC. */
   details: GedcomNode[];
+  /** The person's citations that support this link. GEDCOM 5.5.1 allows none under FAMC. */
+  citations: GedcomNode[];
   /** For each adoption event that names the family: HUSB, WIFE, BOTH or an empty string. */
   adopters: string[];
 }
@@ -41,7 +43,7 @@ export class ImportContext {
   readonly copiedNoteIds = new Set<string>();
   /** The records that an unread structure points to. */
   readonly unreadTargetIds = new Set<string>();
-  repeatedNoteLength = 0;
+  crestMediaId: string | undefined;
 
   constructor(
     readonly index: FileIndex,

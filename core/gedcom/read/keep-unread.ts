@@ -1,6 +1,7 @@
 import type { Entry, UnreadNode } from '../../model/entry';
 import { CONTAINER_BASIS, createBasis } from '../mapping/basis';
 import type { Field } from '../mapping/field';
+import { takeLabelledNote } from '../mapping/labelled-notes';
 import { EXTENSION_MARK, isPrivacyMark } from '../mapping/privacy-marks';
 import { takeChild, takeChildren, type GedcomNode } from '../syntax/gedcom-node';
 import type { ImportContext } from './import-context';
@@ -114,10 +115,18 @@ export function readFields<Owner extends Entry>(
       ({ tag, value, pointer }) =>
         field.tags.includes(tag) && pointer === undefined && field.parseValue(owner, value),
     );
-    if (!child) continue;
+    if (!child) {
+      if (field.noteLabel)
+        takeLabelledNote(
+          node,
+          field.noteLabel,
+          (text) => !text.includes('\n') && field.parseValue(owner, text),
+        );
+      continue;
+    }
     const [tag] = field.tags;
     const value = field.formatValue(owner);
-    if (child.tag !== tag || child.value !== value || child.children.length > 0)
+    if (field.noteLabel || child.tag !== tag || child.value !== value || child.children.length > 0)
       keepOriginals(context, owner, tag, value, [child]);
   }
 }

@@ -2,7 +2,6 @@ import { readDate } from '../../dates/parse-date';
 import type { EventOwner, LifeEvent, Participant } from '../../model/event';
 import { createBasis } from '../mapping/basis';
 import {
-  DESCRIPTION_PREFIX,
   formatEventType,
   formatEventValue,
   getEventTag,
@@ -10,14 +9,10 @@ import {
   parseEventKind,
   type OwnerKind,
 } from '../mapping/event-tags';
-import {
-  EVENT_FIELDS,
-  getParticipantTag,
-  parseFlag,
-  PARTICIPANT_FIELDS,
-  PARTICIPANT_TAGS,
-} from '../mapping/fields';
+import { EVENT_FIELDS, parseFlag } from '../mapping/fields';
 import { hasStandardSpelling } from '../mapping/gedcom-date';
+import { takeLabelledNote } from '../mapping/labelled-notes';
+import { getParticipantFields, getParticipantTag, PARTICIPANT_TAGS } from '../mapping/participants';
 import { RESTRICTION_MARK } from '../mapping/privacy-marks';
 import { consumeChildren, hasText, takeChild, type GedcomNode } from '../syntax/gedcom-node';
 import { getNextItemId, type ImportContext } from './import-context';
@@ -32,6 +27,8 @@ function readEventDate(context: ImportContext, event: LifeEvent, node: GedcomNod
   event.date = date;
   if (problem) context.log.addProblem(`${problem}Date`, node.line, date.raw);
   if (!hasStandardSpelling(date)) setHint(event, 'date', createBasis('raw', date.raw));
+  // Export puts the parentheses of a date phrase around text that the user typed without them.
+  else if (problem && context.index.isOwnFile) date.raw = date.raw.replace(/^\(([^(].*)\)$/, '$1');
   keepOriginals(context, event, 'DATE', date.raw, node.children);
 }
 
@@ -55,14 +52,12 @@ function readDescription(event: LifeEvent, node: GedcomNode): void {
       setHint(event, 'description', createBasis(node.tag, value));
     return;
   }
-  const note = takeChild(
-    node,
-    (child) =>
-      child.tag === 'NOTE' &&
-      child.value.trimEnd().startsWith(DESCRIPTION_PREFIX) &&
-      child.children.length === 0,
-  );
-  if (note) event.description = note.value.slice(DESCRIPTION_PREFIX.length);
+  if (node.children.length > 0) {
+    const needsNote = (description: string): boolean =>
+      formatEventValue({ ...event, description }, node.tag) !== description ||
+      !isDescription(description, node.tag);
+    event.description = takeLabelledNote(node, 'Description', needsNote);
+  }
   const flag = value.toUpperCase();
   if (formatEventValue(event, node.tag) !== flag) setHint(event, 'flag', `${node.tag} ${flag}`);
 }
@@ -79,7 +74,7 @@ function readParticipant(context: ImportContext, event: LifeEvent, node: GedcomN
     name: node.value || undefined,
   };
   if (node.tag !== getParticipantTag(participant)) setHint(participant, 'tag', node.tag);
-  readFields(context, participant, node, PARTICIPANT_FIELDS);
+  readFields(context, participant, node, getParticipantFields(participant));
   keepRemainder(context, participant, node);
   (event.participants ??= []).push(participant);
   return true;

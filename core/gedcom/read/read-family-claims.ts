@@ -1,4 +1,5 @@
 import type { Person } from '../../model/person';
+import { takeLabelledNote } from '../mapping/labelled-notes';
 import { createNode, findChild, getChildText, type GedcomNode } from '../syntax/gedcom-node';
 import type { ChildClaim, ImportContext } from './import-context';
 import { keepContainer } from './keep-unread';
@@ -12,7 +13,7 @@ function getChildClaim(
   const claims = context.getFamilyClaims(familyId).children;
   // Persons are read one at a time, so an earlier claim of this person is the last one.
   if (claims[claims.length - 1]?.personId !== personId)
-    claims.push({ personId, line, details: [], adopters: [] });
+    claims.push({ personId, line, details: [], citations: [], adopters: [] });
   return claims[claims.length - 1];
 }
 
@@ -31,9 +32,26 @@ export function readFamilyLink(
     keepContainer(context, person, node);
   } else {
     const claim = getChildClaim(context, familyId, person.id, node.line);
-    claim.details = claim.details.concat(node.children);
+    for (const child of node.children) claim.details.push(child);
   }
   return familyId;
+}
+
+/** Hands a person's citation to the child link that its note names. Returns false when it names none. */
+export function readLinkCitation(
+  context: ImportContext,
+  person: Person,
+  node: GedcomNode,
+): boolean {
+  const findFamilyId = (xref: string | undefined): string | undefined =>
+    context.index.findRecord(xref, 'FAM')?.id;
+  // Another program may have given the families new xrefs.
+  if (node.children.length === 0 || !context.index.isOwnFile) return false;
+  const familyId = findFamilyId(
+    takeLabelledNote(node, 'Child of family', (xref) => findFamilyId(xref) !== undefined),
+  );
+  if (familyId) getChildClaim(context, familyId, person.id, node.line).citations.push(node);
+  return familyId !== undefined;
 }
 
 /**

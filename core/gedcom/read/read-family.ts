@@ -9,7 +9,13 @@ import {
 import { isEventTag } from '../mapping/event-tags';
 import { FAMILY_FIELDS, inferFamilyType } from '../mapping/fields';
 import { isPrivacyMark, RESTRICTION_MARK } from '../mapping/privacy-marks';
-import { consumeChildren, createNode, takeChildren, type GedcomNode } from '../syntax/gedcom-node';
+import {
+  consumeChildren,
+  createNode,
+  findChild,
+  takeChildren,
+  type GedcomNode,
+} from '../syntax/gedcom-node';
 import type { ChildClaim, ImportContext, PartnerClaim } from './import-context';
 import { keepContainer, keepOriginals, matchesLines, readFields, setHint } from './keep-unread';
 import { readCitedEntry } from './read-annotations';
@@ -89,10 +95,8 @@ function readLinkDetails(
   keepOriginals(context, link, 'linkMark', undefined, familyMarks);
   keepContainer(context, link, familySide);
 
-  // GEDCOM 5.5.1 allows no SOUR or OBJE under FAMC, so export writes them as extension tags.
-  if (personSide.children.some(({ tag }) => tag === 'SOUR' || tag === 'OBJE'))
-    setHint(link, 'annotationTags', 'standard');
-  else for (const node of personSide.children) node.tag = node.tag.replace(/^_(SOUR|OBJE)$/, '$1');
+  if (findChild(personSide, 'SOUR')) setHint(link, 'citationParent', 'FAMC');
+  personSide.children = personSide.children.concat(claim?.citations ?? []);
   readCitedEntry(context, link, personSide);
 }
 
@@ -107,7 +111,7 @@ function readChildren(
     const childId = node.tag === 'CHIL' ? resolveMember(context, node, claims) : undefined;
     if (!childId) return false;
     const firstNode = childNodes.get(childId);
-    if (firstNode) firstNode.children = firstNode.children.concat(node.children);
+    if (firstNode) for (const child of node.children) firstNode.children.push(child);
     else childNodes.set(childId, node);
     return true;
   });
@@ -119,7 +123,12 @@ function readChildren(
     context.log.currentPersonId = childId;
     if (!node || !claim)
       context.log.addProblem('oneSidedLink', (node ?? claim ?? record).line, record.xref ?? '');
-    if (node?.children.length || claim?.details.length || claim?.adopters.length)
+    if (
+      node?.children.length ||
+      claim?.details.length ||
+      claim?.adopters.length ||
+      claim?.citations.length
+    )
       readLinkDetails(context, link, claim, node?.children ?? []);
     family.children.push(link);
   }

@@ -46,11 +46,6 @@ export function readHeader(
     settings.homePersonId = context.resolvePointer(homeLink, 'INDI');
     setHint(settings, 'homePersonTag', homeLink.tag);
   }
-  const crestLink = takeChild(
-    header,
-    (node) => node.tag === '_CREST' && context.resolvePointer(node, 'OBJE') !== undefined,
-  );
-  if (crestLink) settings.crestMediaId = context.resolvePointer(crestLink, 'OBJE');
   consumeChildren(header, (node) => node.tag === 'NOTE' && readNote(context, settings, node));
   keepRemainder(context, settings, header);
 }

@@ -1,6 +1,8 @@
 import type { Media } from '../../model/media';
+import { takeLabelledNote } from '../mapping/labelled-notes';
 import {
   CAPTION_FIELDS,
+  CREST_USE,
   findMimeType,
   getMediaFormat,
   inferMediaKind,
@@ -42,5 +44,7 @@ export function readMediaFile(context: ImportContext, id: string, node: GedcomNo
     keepContainer(context, media, fileNode);
   }
   readFields(context, media, node, MEDIA_FIELDS);
+  if (!context.crestMediaId && takeLabelledNote(node, 'Used as', (use) => use === CREST_USE))
+    context.crestMediaId = id;
   return media;
 }

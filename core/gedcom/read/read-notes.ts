@@ -1,6 +1,4 @@
-import { UserError } from '../../i18n/user-error';
 import type { AnnotatedEntry, Note } from '../../model/entry';
-import { MAX_REPEATED_NOTE_LENGTH } from '../limits';
 import { isPrivacyMark } from '../mapping/privacy-marks';
 import { hasText, takeChildren, type GedcomNode } from '../syntax/gedcom-node';
 import { getNextItemId, type ImportContext } from './import-context';
@@ -10,9 +8,6 @@ function readSharedNote(context: ImportContext, id: string, link: GedcomNode): N
   const target = context.index.findRecord(link.pointer, 'NOTE');
   const record = context.index.parseSharedRecord(link, 'NOTE');
   if (!target || !record || !hasText(record)) return undefined;
-  if (context.copiedNoteIds.has(target.id)) context.repeatedNoteLength += target.text?.length ?? 0;
-  if (context.repeatedNoteLength > MAX_REPEATED_NOTE_LENGTH)
-    throw new UserError('gedcom:sharedNotesTooLarge');
   context.copiedNoteIds.add(target.id);
 
   const note: Note = { id, text: record.value, importedId: link.pointer };

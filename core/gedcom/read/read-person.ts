@@ -1,20 +1,20 @@
 import { DNA_TEST_KINDS, type DnaTest, type ExternalLink, type Person } from '../../model/person';
 import { isEventTag } from '../mapping/event-tags';
 import { DNA_TEST_FIELDS, EXTERNAL_LINK_FIELDS, parseFlag, PERSON_FIELDS } from '../mapping/fields';
+import { parseLabelledNote } from '../mapping/labelled-notes';
 import { RESTRICTION_MARK } from '../mapping/privacy-marks';
 import {
   consumeChildren,
   getChildText,
   hasText,
   takeChild,
-  takeChildren,
   type GedcomNode,
 } from '../syntax/gedcom-node';
 import { getNextItemId, type ImportContext } from './import-context';
 import { keepOriginals, readFields, setHint } from './keep-unread';
 import { readAnnotatedEntry, readCitedEntry, readMediaLink } from './read-annotations';
 import { readEvent } from './read-event';
-import { readAdoptionClaim, readFamilyLink } from './read-family-claims';
+import { readAdoptionClaim, readFamilyLink, readLinkCitation } from './read-family-claims';
 import { readAliases, readName } from './read-names';
 import { isToDo, readToDo } from './read-todo';
 
@@ -23,16 +23,21 @@ function readDnaTest(context: ImportContext, person: Person, node: GedcomNode): 
   if (!kind) return false;
   const test: DnaTest = { id: getNextItemId(person.dnaTests), kind };
   readFields(context, test, node, DNA_TEST_FIELDS);
-  for (const marker of takeChildren(node, ({ tag }) => tag === '_MARKER')) {
-    (test.markers ??= []).push({ name: marker.value, value: getChildText(marker, '_VALUE') ?? '' });
-  }
+  consumeChildren(node, (child) => {
+    const marker = /^([^=]*) = (.*)$/.exec(parseLabelledNote(child, 'Marker') ?? '');
+    if (marker) (test.markers ??= []).push({ name: marker[1], value: marker[2] });
+    return marker !== null;
+  });
   readAnnotatedEntry(context, test, node);
   (person.dnaTests ??= []).push(test);
   return true;
 }
 
 function readExternalLink(context: ImportContext, person: Person, node: GedcomNode): boolean {
-  const isComplete = hasText(node) && getChildText(node, 'TYPE') && getChildText(node, '_FETCHED');
+  const isComplete =
+    hasText(node) &&
+    getChildText(node, 'TYPE') &&
+    node.children.some((child) => parseLabelledNote(child, 'Last fetched'));
   if (!isComplete || node.children.length !== EXTERNAL_LINK_FIELDS.length) return false;
   const link: ExternalLink = {
     id: getNextItemId(person.externalLinks),
@@ -109,6 +114,7 @@ export function readPerson(context: ImportContext, id: string, record: GedcomNod
     setHint(person, 'familyOrder', [...familyIds.FAMC, ...familyIds.FAMS].join(' '));
   if (record.children.length === 0) return person;
   readAliases(context, person, record);
+  consumeChildren(record, (node) => node.tag === 'SOUR' && readLinkCitation(context, person, node));
   readMediaAndPortrait(context, person, record);
   readCitedEntry(context, person, record, RESTRICTION_MARK);
   return person;

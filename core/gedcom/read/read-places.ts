@@ -3,7 +3,10 @@ import type { LifeEvent } from '../../model/event';
 import type { Coordinates, Place, PlaceAltName } from '../../model/place';
 import { parseCoordinates, serializeCoordinates } from '../mapping/coordinates';
 import { ALT_NAME_FIELDS, PLACE_FIELDS } from '../mapping/fields';
+import { parseLabelledNote } from '../mapping/labelled-notes';
+import { parseAltName } from '../mapping/place-notes';
 import {
+  consumeChildren,
   findChild,
   getChildText,
   hasText,
@@ -42,6 +45,21 @@ function getOrCreatePlace(context: ImportContext, name: string): Place {
   return place;
 }
 
+/** Reads one of the notes of `listPlaceNotes`. Returns false for any other structure. */
+function readPlaceNote(place: Place, node: GedcomNode): boolean {
+  const countryCode = parseLabelledNote(node, 'Country code');
+  const text = parseLabelledNote(node, 'About this place');
+  const altName = parseAltName(
+    getNextItemId(place.altNames),
+    parseLabelledNote(node, 'Other name') ?? '',
+  );
+  if (countryCode) place.countryCode = countryCode;
+  else if (text) (place.notes ??= []).push({ id: getNextItemId(place.notes), text });
+  else if (altName) (place.altNames ??= []).push(altName);
+  else return false;
+  return true;
+}
+
 /** Links `event` to the place of a PLAC structure: its `_LOC` record of the same name, or else the place with that name. */
 export function readEventPlace(context: ImportContext, event: LifeEvent, node: GedcomNode): void {
   const name = node.value.trim();
@@ -60,6 +78,7 @@ export function readEventPlace(context: ImportContext, event: LifeEvent, node: G
     const place = getOrCreatePlace(context, name);
     coordinates = place.coordinates ??= parseCoordinates(mapNode) ?? coordinates;
     event.placeId = place.id;
+    consumeChildren(node, (child) => readPlaceNote(place, child));
   }
   keepDeviatingMap(context, event, mapNode, coordinates);
   keepOriginals(context, event, 'PLAC', name, node.children);

@@ -1,6 +1,6 @@
 import type { ToDo } from '../../model/todo';
-import { TODO_FIELDS, TODO_TITLE_TAGS } from '../mapping/fields';
-import { hasText, type GedcomNode } from '../syntax/gedcom-node';
+import { GENERAL_TODO_TAG, TODO_FIELDS, TODO_TITLE_TAGS } from '../mapping/fields';
+import { hasText, takeChild, type GedcomNode } from '../syntax/gedcom-node';
 import type { ImportContext } from './import-context';
 import { readFields, setHint } from './keep-unread';
 import { readAnnotatedEntry } from './read-annotations';
@@ -29,6 +29,8 @@ export function readToDo(
     priority: 'normal',
     status: 'open',
   };
+  if (!personId) setHint(todo, 'form', 'record');
+  else if (takeChild(node, ({ tag }) => tag === GENERAL_TODO_TAG)) todo.personId = undefined;
   if (node.tag !== '_TODO') setHint(todo, 'tag', node.tag);
   if (hasText(node)) setHint(todo, 'title', 'value');
   readFields(context, todo, node, TODO_FIELDS);

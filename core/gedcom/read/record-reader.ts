@@ -97,7 +97,7 @@ export class RecordReader {
     applyPlaceDefinitions(context);
     yield* context.placesByName.values();
     if (!this.endsWithTrailer) context.log.addProblem('missingTrailer', this.nextLine, '');
-    yield this.settings;
+    yield { ...this.settings, crestMediaId: context.crestMediaId };
   }
 
   private dispatchRecord(id: string, record: GedcomNode): void {

@@ -1,0 +1,39 @@
+import type { Entry } from '../../model/entry';
+import type { Place, PlaceAltName } from '../../model/place';
+import { formatLabelledNote } from './labelled-notes';
+
+const ALT_NAME_TEXT = /^(.+)(?:\nLanguage: (.+))?(?:\nFrom: (-?\d+))?(?:\nUntil: (-?\d+))?$/;
+
+function formatAltName({ name, lang, fromYear, toYear }: PlaceAltName): string {
+  const details = Object.entries({ Language: lang, From: fromYear, Until: toYear });
+  return [
+    name,
+    ...details.flatMap(([label, value]) => (value === undefined ? [] : `${label}: ${value}`)),
+  ].join('\n');
+}
+
+export function parseAltName(id: string, text: string): PlaceAltName | undefined {
+  const match = ALT_NAME_TEXT.exec(text);
+  if (!match) return undefined;
+  const [fromYear, toYear] = match.slice(3).map((year) => (year ? Number(year) : undefined));
+  return { id, name: match[1], lang: match[2], fromYear, toYear };
+}
+
+/** Lists the notes that describe `place` under the first PLAC line that names it. */
+export function listPlaceNotes({ countryCode, altNames = [], notes = [] }: Place): string[] {
+  return [
+    ...(countryCode ? [formatLabelledNote('Country code', countryCode)] : []),
+    ...altNames.map((altName) => formatLabelledNote('Other name', formatAltName(altName))),
+    ...notes.map(({ text }) => formatLabelledNote('About this place', text)),
+  ];
+}
+
+function isPlainEntry({ importedId, hiddenFromExport, unread }: Entry): boolean {
+  return importedId === undefined && !hiddenFromExport && !unread?.length;
+}
+
+/** Tells whether a PLAC structure can say everything about `place`, which otherwise needs a `_LOC` record. */
+export function fitsPlaceStructure(place: Place): boolean {
+  const { altNames = [], notes = [], citations, media } = place;
+  return !citations?.length && !media?.length && [place, ...altNames, ...notes].every(isPlainEntry);
+}

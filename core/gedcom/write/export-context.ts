@@ -1,0 +1,49 @@
+import type { Note } from '../../model/entry';
+import type { ChildLink } from '../../model/family';
+import type { Media } from '../../model/media';
+import type { Place } from '../../model/place';
+import type { ToDo } from '../../model/todo';
+import type { TreeSettings } from '../../model/tree-settings';
+import { LineWriter } from '../syntax/line-writer';
+import { XrefTable } from './xref-table';
+
+/** A person's membership of a family: as a child when `childLink` is set, and otherwise as a partner. */
+export interface Membership {
+  familyId: string;
+  childLink?: ChildLink;
+}
+
+/** The state that the writers of one file share. */
+export class ExportContext {
+  readonly lines = new LineWriter();
+  readonly xrefs = new XrefTable();
+  readonly placesById = new Map<string, Place>();
+  readonly mediaById = new Map<string, Media>();
+  readonly membershipsByPersonId = new Map<string, Membership[]>();
+  readonly todosByPersonId = new Map<string, ToDo[]>();
+  /** The places that a PLAC structure has described. */
+  readonly describedPlaceIds = new Set<string>();
+  /** The media that were written inside their link. */
+  readonly inlinedMediaIds = new Set<string>();
+  /** The media that a pointer was written to. */
+  readonly referencedMediaIds = new Set<string>();
+  /** By `getSharedNoteKey`. A `note` is present while its record still has to be written. */
+  readonly sharedNotes = new Map<string, { xref: string; note?: Note }>();
+  /** By name. `isNew` is set when the record still has to be written. */
+  readonly repositories = new Map<string, { xref: string; isNew: boolean }>();
+
+  /** `mediaPaths` overrides the FILE value, by media id. */
+  constructor(
+    readonly settings: TreeSettings,
+    readonly mediaPaths: ReadonlyMap<string, string>,
+  ) {}
+
+  /** Writes a pointer to an exported record. Returns false, and writes nothing, for any other `recordId`. */
+  writePointer(level: number, tag: string, recordId: string | undefined): boolean {
+    const xref = this.xrefs.getXref(recordId);
+    if (recordId === undefined || xref === undefined) return false;
+    if (this.mediaById.has(recordId)) this.referencedMediaIds.add(recordId);
+    this.lines.writePointer(level, tag, xref);
+    return true;
+  }
+}

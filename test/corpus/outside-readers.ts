@@ -1,0 +1,75 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const INPUT_NAME = 'input.ged';
+const VALIDATOR_SCRIPT =
+  'exit(Gedcom->new(gedcom_file => shift, grammar_version => "5.5.1")->validate ? 0 : 1)';
+
+function withInputDirectory<Result>(
+  gedcomText: string,
+  runInDirectory: (directory: string) => Result,
+): Result {
+  const directory = mkdtempSync(join(tmpdir(), 'kinbough-corpus-'));
+  try {
+    writeFileSync(join(directory, INPUT_NAME), gedcomText);
+    return runInDirectory(directory);
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
+}
+
+function runProgram(
+  directory: string,
+  command: string,
+  args: string[],
+): { isSuccess: boolean; output: string } {
+  const env = { ...process.env, GRAMPSHOME: directory, LANG: 'C.UTF-8', LANGUAGE: 'en' };
+  const { error, status, stdout, stderr } = spawnSync(command, args, {
+    cwd: directory,
+    env,
+    encoding: 'utf8',
+  });
+  if (error)
+    throw new Error(`Could not run ${command}, which the corpus check needs: ${error.message}`);
+  return { isSuccess: status === 0, output: stdout + stderr };
+}
+
+/** Checks `gedcomText` against the 5.5.1 grammar with Perl's Gedcom module. Returns its complaints, if any. */
+export function validateGrammar(gedcomText: string): string | undefined {
+  return withInputDirectory(gedcomText, (directory) => {
+    const { isSuccess, output } = runProgram(directory, 'perl', [
+      '-MGedcom',
+      '-e',
+      VALIDATOR_SCRIPT,
+      INPUT_NAME,
+    ]);
+    return isSuccess && output === '' ? undefined : output;
+  });
+}
+
+/** Imports `gedcomText` into Gramps. Returns its error report, if any, and its own GEDCOM export. */
+export function convertWithGramps(
+  gedcomText: string,
+  mediaFileNames: string[],
+): { errorReport?: string; exportedText: string } {
+  return withInputDirectory(gedcomText, (directory) => {
+    for (const fileName of mediaFileNames) writeFileSync(join(directory, fileName), '');
+    const { isSuccess, output } = runProgram(directory, 'gramps', [
+      '-y',
+      '-q',
+      '-C',
+      'corpus',
+      '-i',
+      INPUT_NAME,
+      '-e',
+      'output.ged',
+    ]);
+    if (!isSuccess) throw new Error(`Gramps failed: ${output}`);
+    return {
+      errorReport: output.includes('No errors detected') ? undefined : output,
+      exportedText: readFileSync(join(directory, 'output.ged'), 'utf8'),
+    };
+  });
+}
