@@ -5,6 +5,7 @@ import { placesFeature } from './places/routes';
 import { settingsFeature } from './settings/routes';
 import { sourcesFeature } from './sources/routes';
 import { todosFeature } from './todos/routes';
+import { transferFeature } from './transfer/routes';
 import { treeDetailsFeature } from './tree-details/routes';
 import { treesFeature } from './trees/routes';
 
@@ -17,5 +18,6 @@ export const FEATURES: Feature[] = [
   mediaFeature,
   todosFeature,
   treeDetailsFeature,
+  transferFeature,
   settingsFeature,
 ];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { HelpButton } from '@/components/screen/HelpButton';
+import { RestoreButton } from '@/components/transfer/RestoreButton';
 import { Button } from '@/components/ui/Button';
 import { Icon, IconDisc } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
@@ -105,6 +106,7 @@ export function WelcomeScreen(): ReactElement {
               label={t('welcome:trySample')}
               onPress={openSample}
             />
+            <RestoreButton />
           </Column>
         </ScrollView>
       </SafeAreaView>

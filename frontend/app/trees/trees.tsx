@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
+import { ImportButton } from '@/components/transfer/ImportButton';
+import { RestoreButton } from '@/components/transfer/RestoreButton';
 import { TreeNameSheet } from '@/components/trees/TreeNameSheet';
 import { TreeRow } from '@/components/trees/TreeRow';
 import { Button } from '@/components/ui/Button';
@@ -36,6 +38,8 @@ export function TreesScreen(): ReactElement {
   const addTreeButtons = (
     <Column>
       <Button icon="add" label={t('trees:newTree')} onPress={() => setIsNaming(true)} />
+      <ImportButton />
+      <RestoreButton />
     </Column>
   );
 

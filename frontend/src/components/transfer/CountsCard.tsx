@@ -13,7 +13,7 @@ export interface LabelledCount {
   color?: ColorName;
 }
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: 80 } });
+const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: '28%' } });
 
 /** Shows a few large numbers side by side, each above its label. */
 export function CountsCard({ counts }: { counts: LabelledCount[] }): ReactElement {

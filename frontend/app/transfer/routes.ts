@@ -1,0 +1,43 @@
+import type { Feature } from '@/navigation/routes';
+import { BackupScreen } from './backup';
+import { ExportScreen } from './export';
+import { ImportReceiptScreen } from './import-receipt';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    Backup: { treeId: string };
+    Export: { treeId: string };
+    ImportReceipt: { treeId: string };
+  }
+}
+
+export const transferFeature: Feature = {
+  screens: {
+    Backup: { component: BackupScreen, path: 'tree/:treeId/backup' },
+    Export: { component: ExportScreen, path: 'tree/:treeId/export' },
+    ImportReceipt: { component: ImportReceiptScreen, path: 'tree/:treeId/import-receipt' },
+  },
+  menuItems: [
+    {
+      group: 'sharing',
+      titleKey: 'transfer:export.title',
+      icon: 'share-outline',
+      color: 'info',
+      openScreen: (navigation, treeId) => navigation.navigate('Export', { treeId }),
+    },
+    {
+      group: 'sharing',
+      titleKey: 'transfer:backup.title',
+      icon: 'archive-outline',
+      color: 'success',
+      openScreen: (navigation, treeId) => navigation.navigate('Backup', { treeId }),
+    },
+    {
+      group: 'tools',
+      titleKey: 'transfer:receipt.title',
+      icon: 'receipt-outline',
+      color: 'muted',
+      openScreen: (navigation, treeId) => navigation.navigate('ImportReceipt', { treeId }),
+    },
+  ],
+};
