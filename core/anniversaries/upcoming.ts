@@ -5,8 +5,8 @@ import { countYearsElapsed, type Anniversary } from './anniversary';
 export const UPCOMING_DAY_COUNT = 30;
 
 export interface UpcomingAnniversary extends Anniversary {
-  /** 0 means today. */
-  daysUntil: number;
+  /** The Julian day number of the next occurrence. */
+  day: number;
   yearsElapsed: number;
 }
 
@@ -24,24 +24,22 @@ function getOccurrenceDay({ m, d }: Anniversary, year: number): number {
 export function filterUpcoming(
   anniversaries: Anniversary[],
   today: number,
-  dayCount = UPCOMING_DAY_COUNT,
+  dayCount: number,
 ): UpcomingAnniversary[] {
   const currentYear = convertDayToGregorian(today).y;
   const upcoming: UpcomingAnniversary[] = [];
   for (const anniversary of anniversaries) {
     const hasPassed = getOccurrenceDay(anniversary, currentYear) < today;
     const year = hasPassed ? currentYear + 1 : currentYear;
-    const daysUntil = getOccurrenceDay(anniversary, year) - today;
+    const day = getOccurrenceDay(anniversary, year);
     const yearsElapsed = countYearsElapsed(anniversary, year);
-    if (daysUntil <= dayCount && yearsElapsed > 0)
-      upcoming.push({ ...anniversary, daysUntil, yearsElapsed });
+    if (day <= today + dayCount && yearsElapsed > 0)
+      upcoming.push({ ...anniversary, day, yearsElapsed });
   }
   return upcoming;
 }
 
 /** Orders by day. Within a day the most recent events come first, as they concern the living. */
 export function compareUpcoming(a: UpcomingAnniversary, b: UpcomingAnniversary): number {
-  return (
-    a.daysUntil - b.daysUntil || a.yearsElapsed - b.yearsElapsed || (a.ownerId < b.ownerId ? -1 : 1)
-  );
+  return a.day - b.day || a.yearsElapsed - b.yearsElapsed || (a.ownerId < b.ownerId ? -1 : 1);
 }

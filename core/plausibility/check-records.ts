@@ -1,5 +1,5 @@
 import { convertTimeToDay } from '../dates/day-range';
-import { getPartnerIds, type Family } from '../model/family';
+import { getMemberIds, getPartnerIds, type Family } from '../model/family';
 import type { Person } from '../model/person';
 import type { Tree } from '../store/tree';
 import { checkFamily, checkPerson } from './apply-rules';
@@ -12,10 +12,6 @@ export interface PartialCheck {
   ownerIds: Set<string>;
   /** All findings of `ownerIds` except loops, dismissed ones included. */
   findings: Finding[];
-}
-
-function getMemberIds(family: Family): string[] {
-  return [...getPartnerIds(family), ...family.children.map(({ childId }) => childId)];
 }
 
 /** Of several families with one id, keeps the last. */

@@ -17,6 +17,8 @@ export interface RecordChange extends RecordRef {
 export interface EditLabel {
   textKey: string;
   params?: TextParams;
+  /** The label of the edit that this one undid. */
+  undoneLabel?: EditLabel;
 }
 
 /** Changes that commit together and undo together. */

@@ -1,12 +1,19 @@
 import isEqual from 'lodash/isEqual';
 import type { TreeRecord } from '../model/record';
-import { RETENTION_MS, selectEdits, type ChangeLogEntry, type LoggedEdit } from './change-log';
-import { deleteRecord, type RecordChange } from './changes';
-import { selectJson } from './database';
+import {
+  MIN_RETAINED_EDITS,
+  RETENTION_MS,
+  selectEdits,
+  type ChangeLogEntry,
+  type EditHeader,
+  type LoggedEdit,
+} from './change-log';
+import { deleteRecord, type EditLabel, type RecordChange } from './changes';
+import { selectJson, type SqlValue } from './database';
 import type { FieldMap } from './fields';
 import { LIST_PAGE_SIZE, type PageRange } from './record-queries';
 import { readRows } from './record-rows';
-import { getStateFields } from './record-state';
+import { getStateFields, type RecordState } from './record-state';
 import type { StoreContext } from './store-context';
 
 export interface TrashItem {
@@ -15,10 +22,33 @@ export interface TrashItem {
   trashedAt: number;
 }
 
-function invertEntry(entry: ChangeLogEntry, currentFields: FieldMap): RecordChange {
+/** An edit without its entries, which can be megabytes long. */
+export interface EditSummary extends Omit<EditHeader, 'stamp'> {
+  label: EditLabel;
+  hasSupersededValues?: true;
+}
+
+/** A point in a tree's ChangeLog. Both sequence numbers are 0 when there is no such edit. */
+export interface LogPosition {
+  sequence: number;
+  lastRefusedSequence: number;
+}
+
+/** `octet_length` does not load a value, so the list skips the content of larger edits. */
+const MAX_SCANNED_ENTRY_BYTES = 100_000;
+
+/** `json_patch` drops the null members. */
+const SUMMARY_JSON = `json_patch('{}', json_object(
+  'id', id, 'label', json(label), 'author', author, 'clientTime', client_time, 'status', status,
+  'hasSupersededValues', json(CASE WHEN octet_length(entries) > ${MAX_SCANNED_ENTRY_BYTES} THEN NULL
+                                   WHEN instr(entries, '"superseded":{') THEN 'true' END)))`;
+
+/** Reverts `entry`. Fields whose current value is no longer the one it wrote are left alone. */
+export function invertEntry(entry: ChangeLogEntry, state: RecordState): RecordChange {
   const record = { kind: entry.entity, id: entry.entityId };
   const isCreation = typeof entry.payload.id === 'string';
-  if (isCreation) return deleteRecord(record);
+  if (isCreation) return state.record?.deleted ? { ...record, fields: {} } : deleteRecord(record);
+  const currentFields = getStateFields(state);
   const fields: FieldMap = {};
   for (const [path, value] of Object.entries(entry.payload)) {
     if (isEqual(currentFields[path] ?? null, value)) fields[path] = entry.replaced[path] ?? null;
@@ -33,48 +63,115 @@ export class TreeHistory {
     private readonly treeKey: number,
   ) {}
 
-  /** Lists labelled edits, newest first, optionally only those that changed `recordId`. */
+  /** Lists labelled edits, newest first, optionally only those that changed or linked `recordId`. */
   listEdits({
     offset = 0,
     limit = LIST_PAGE_SIZE,
     recordId,
-  }: PageRange & { recordId?: string } = {}): Promise<LoggedEdit[]> {
-    const entryText = recordId === undefined ? '' : `"entityId":${JSON.stringify(recordId)}`;
-    return selectEdits(
-      this.context.database,
-      this.treeKey,
-      'label IS NOT NULL AND instr(entries, ?) ORDER BY sequence DESC LIMIT ? OFFSET ?',
-      [entryText, limit, offset],
-    );
+  }: PageRange & { recordId?: string } = {}): Promise<EditSummary[]> {
+    const paging = 'ORDER BY sequence DESC LIMIT ? OFFSET ?';
+    if (recordId === undefined) return this.selectSummaries(paging, [limit, offset]);
+    return this.selectSummaries(`AND (instr(entries, ?) OR instr(entries, ?)) ${paging}`, [
+      JSON.stringify(recordId),
+      `"children/${recordId}/rel`,
+      limit,
+      offset,
+    ]);
+  }
+
+  async getEditSummary(editId: string): Promise<EditSummary | undefined> {
+    return (await this.selectSummaries('AND id = ?', [editId]))[0];
   }
 
   async getEdit(editId: string): Promise<LoggedEdit | undefined> {
-    const [edit] = await selectEdits(this.context.database, this.treeKey, 'id = ?', [editId]);
-    return edit;
+    return (await selectEdits(this.context.database, this.treeKey, 'id = ?', [editId]))[0];
   }
 
-  /** Returns the changes that revert an edit. Fields that were changed since are left alone. */
-  async getUndoChanges(editId: string): Promise<RecordChange[]> {
-    const entries = (await this.getEdit(editId))?.entries ?? [];
-    const rows = await readRows(
+  listEntries(
+    editId: string,
+    { offset = 0, limit = LIST_PAGE_SIZE }: PageRange = {},
+  ): Promise<ChangeLogEntry[]> {
+    return selectJson(
       this.context.database,
-      this.treeKey,
-      entries.map(({ entityId }) => entityId),
+      `SELECT entry.value AS json FROM change_log, json_each(entries) AS entry
+       WHERE tree_key = ? AND change_log.id = ? LIMIT ? OFFSET ?`,
+      [this.treeKey, editId, limit, offset],
     );
-    return entries.flatMap((entry) => {
-      const row = rows.get(entry.entityId);
-      return row ? [invertEntry(entry, getStateFields(row.state))] : [];
+  }
+
+  /** Returns the states of `recordIds`, those of deleted records included. */
+  async getStates(recordIds: string[]): Promise<Map<string, RecordState>> {
+    const rows = await readRows(this.context.database, this.treeKey, recordIds);
+    return new Map(Array.from(rows, ([id, { state }]) => [id, state]));
+  }
+
+  /** Returns the changes that revert an edit. A refused edit is no longer applied, so it has none. */
+  async getUndoChanges(editId: string): Promise<RecordChange[]> {
+    const edit = await this.getEdit(editId);
+    if (!edit || edit.status === 'refused') return [];
+    const states = await this.getStates(edit.entries.map(({ entityId }) => entityId));
+    return edit.entries.flatMap((entry) => {
+      const state = states.get(entry.entityId);
+      return state ? [invertEntry(entry, state)] : [];
     });
   }
 
-  /** Lists the user's records deleted within the retention period, newest first. */
+  /** Returns the latest edit that deleted `recordId`. */
+  async findDeletion(recordId: string): Promise<LoggedEdit | undefined> {
+    const [edit] = await selectEdits(
+      this.context.database,
+      this.treeKey,
+      `status != 'refused' AND instr(entries, ?) ORDER BY sequence DESC LIMIT 1`,
+      [`"entityId":${JSON.stringify(recordId)},"op":"delete"`],
+    );
+    return edit;
+  }
+
+  /**
+   * Lists the user's records deleted within the retention period, newest first. A family that was
+   * deleted together with a person is left out, as it is restored with that person.
+   */
   listTrash({ offset = 0, limit = LIST_PAGE_SIZE }: PageRange = {}): Promise<TrashItem[]> {
     return selectJson(
       this.context.database,
       `SELECT '{"trashedAt":' || trashed_at || ',"record":' || record || '}' AS json FROM records
        WHERE tree_key = ? AND trashed_at >= ? AND kind NOT IN ('dismissal', 'memberKey', 'unread')
+         AND NOT (kind = 'family' AND EXISTS (
+           SELECT 1 FROM records AS member
+           WHERE member.tree_key = records.tree_key AND member.trashed_at = records.trashed_at
+             AND member.kind = 'person' AND member.stamps->>'deleted' = records.stamps->>'deleted'))
        ORDER BY trashed_at DESC LIMIT ? OFFSET ?`,
       [this.treeKey, this.context.getTime() - RETENTION_MS, limit, offset],
+    );
+  }
+
+  async getPosition(): Promise<LogPosition> {
+    const [position] = await this.context.database.selectRows<LogPosition>(
+      `SELECT coalesce(max(sequence), 0) AS sequence,
+              coalesce(max(iif(status = 'refused', sequence, 0)), 0) AS lastRefusedSequence
+       FROM change_log WHERE tree_key = ?`,
+      [this.treeKey],
+    );
+    return position;
+  }
+
+  /** Returns the ids changed after `sequence`, or undefined when some of those edits may be pruned. */
+  async listChangedRecordIds(sequence: number): Promise<string[] | undefined> {
+    const idsByEdit = await selectJson<string[][]>(
+      this.context.database,
+      `SELECT '[' || coalesce(record_ids, '[]') || ','
+              || (SELECT json_group_array(value->>'entityId') FROM json_each(entries)) || ']' AS json
+       FROM change_log WHERE tree_key = ? AND sequence > ? LIMIT ?`,
+      [this.treeKey, sequence, MIN_RETAINED_EDITS],
+    );
+    return idsByEdit.length < MIN_RETAINED_EDITS ? idsByEdit.flat(2) : undefined;
+  }
+
+  private selectSummaries(clauses: string, params: SqlValue[]): Promise<EditSummary[]> {
+    return selectJson(
+      this.context.database,
+      `SELECT ${SUMMARY_JSON} AS json FROM change_log WHERE tree_key = ? AND label IS NOT NULL ${clauses}`,
+      [this.treeKey, ...params],
     );
   }
 }

@@ -1,4 +1,5 @@
 import backup from './backup.json';
+import changes from './changes.json';
 import charts from './charts.json';
 import dates from './dates.json';
 import editing from './editing.json';
@@ -21,6 +22,7 @@ import sync from './sync.json';
 
 export const en = {
   backup,
+  changes,
   charts,
   dates,
   editing,
