@@ -1,0 +1,31 @@
+import type { Database, DatabaseConnection } from './database/connection';
+import type { Mailer } from './mail/mailer';
+
+/** The server's outside world. Each entry point hands in its own. */
+export interface ServerOptions {
+  connection: DatabaseConnection;
+  mailer: Mailer;
+  /** The origin at which users reach this server. */
+  publicUrl: string;
+  /** The origin of the browser app, for links in mail. Defaults to `publicUrl`. */
+  appUrl?: string;
+  /** The exported browser build. Without it, only the API is served. */
+  webDirectory?: string;
+  /** Comma-separated addresses or ranges whose `X-Forwarded-For` header is believed. */
+  trustedProxies?: string;
+  log: { level: string; stream?: { write(line: string): void } };
+  /** Returns epoch milliseconds. */
+  getTime?: () => number;
+}
+
+/** What every route works with. */
+export interface ServerContext extends ServerOptions {
+  database: Database;
+  appUrl: string;
+  getTime: () => number;
+}
+
+/** Returns the server's current time plus `offsetMs`. */
+export function getDate(context: ServerContext, offsetMs = 0): Date {
+  return new Date(context.getTime() + offsetMs);
+}

@@ -1,0 +1,35 @@
+import { connectPostgres } from '@kinbough/backend/database/postgres';
+import type { Mailer } from '@kinbough/backend/mail/mailer';
+import { createServer } from '@kinbough/backend/server';
+import type { FastifyInstance } from 'fastify';
+import { ensureDatabase } from './local-postgres';
+import { seedTestLogins } from './test-logins';
+
+export interface DevBackendSettings {
+  databaseName: string;
+  host: string;
+  port: number;
+  publicUrl: string;
+  appUrl: string;
+}
+
+const consoleMailer: Mailer = {
+  async sendMail({ to, subject, text }) {
+    console.log(`\n--- Mail to ${to}: ${subject} ---\n${text}\n---\n`);
+  },
+};
+
+/** Starts the real backend on the local PostgreSQL, with stand-ins for outside services. */
+export async function startDevBackend(settings: DevBackendSettings): Promise<FastifyInstance> {
+  const connection = connectPostgres(await ensureDatabase(settings.databaseName));
+  const server = await createServer({
+    connection,
+    mailer: consoleMailer,
+    publicUrl: settings.publicUrl,
+    appUrl: settings.appUrl,
+    log: { level: 'warn' },
+  });
+  await seedTestLogins(connection.database);
+  await server.listen({ host: settings.host, port: settings.port });
+  return server;
+}
