@@ -1,8 +1,13 @@
 import type { Feature } from '@/navigation/routes';
+import { accountFeature } from './account/routes';
+import { authFeature } from './auth/routes';
 import { mediaFeature } from './media/routes';
+import { familyFeature } from './family/routes';
 import { peopleFeature } from './people/routes';
+import { personFeature } from './person/routes';
 import { placesFeature } from './places/routes';
 import { settingsFeature } from './settings/routes';
+import { sharingFeature } from './sharing/routes';
 import { sourcesFeature } from './sources/routes';
 import { todosFeature } from './todos/routes';
 import { transferFeature } from './transfer/routes';
@@ -13,11 +18,16 @@ import { treesFeature } from './trees/routes';
 export const FEATURES: Feature[] = [
   treesFeature,
   peopleFeature,
+  personFeature,
+  familyFeature,
   placesFeature,
   sourcesFeature,
   mediaFeature,
   todosFeature,
   treeDetailsFeature,
+  sharingFeature,
   transferFeature,
   settingsFeature,
+  authFeature,
+  accountFeature,
 ];
