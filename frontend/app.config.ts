@@ -2,7 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const NAVY = '#0A1628';
 
-const { GOOGLE_MAPS_IOS_KEY, GOOGLE_MAPS_ANDROID_KEY } = process.env;
+const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 const config: ExpoConfig = {
   name: 'Kinbough',
@@ -26,6 +27,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/images/favicon.png' },
   extra: {
+    // The browser build defaults to the server that it was loaded from.
+    backendUrl: process.env.BACKEND_URL,
     googleMapsKeys: {
       ios: Boolean(GOOGLE_MAPS_IOS_KEY),
       android: Boolean(GOOGLE_MAPS_ANDROID_KEY),

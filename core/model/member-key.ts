@@ -1,7 +1,9 @@
 import type { RecordBase } from './entry';
 
-/** A member's public key, pinned in the encrypted log on first use. */
+/** The owner's record of a member, kept in the encrypted log where the server cannot alter it. */
 export interface MemberKey extends RecordBase<'memberKey'> {
-  userId: string;
-  publicKey: string;
+  email: string;
+  role: 'owner' | 'editor' | 'viewer';
+  /** Pinned on first use. Absent until the owner's device has seen the invite accepted. */
+  publicKey?: string;
 }

@@ -19,6 +19,9 @@ import {
   type SamplePerson,
 } from './sample-family';
 
+/** Identifies the sample among new trees, which keeps it out of the cloud. */
+export const SAMPLE_TREE_LABEL = { textKey: 'store:treeCreated' };
+
 /** Returns the record id for a key of the sample data. */
 type GetId = (key: string) => string;
 
@@ -108,7 +111,7 @@ function buildRecords(getId: GetId, t: Translate): TreeRecord[] {
 /** Creates the editable family that Welcome offers to first-time users. */
 export function createSampleTree(store: Store, t: Translate): Promise<Tree> {
   const getId = memoize<GetId>(store.context.ids.createUuidSequence());
-  return store.buildTree({ textKey: 'store:treeCreated' }, (writer) =>
+  return store.buildTree(SAMPLE_TREE_LABEL, (writer) =>
     writer.writeRecords(buildRecords(getId, t)),
   );
 }

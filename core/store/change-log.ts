@@ -7,7 +7,7 @@ import type { FieldMap } from './fields';
 export const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** A tree that has rested for a month still shows its latest edits. */
-const MIN_RETAINED_EDITS = 100;
+export const MIN_RETAINED_EDITS = 100;
 
 export type EditStatus = 'pending' | 'synced' | 'refused';
 
@@ -34,6 +34,8 @@ export interface EditHeader {
   clientTime: number;
   stamp: Stamp;
   status: EditStatus;
+  /** Epoch milliseconds at which sync sent, received or refused the edit. Retention counts from here. */
+  settledAt?: number;
 }
 
 export interface LoggedEdit extends EditHeader {
@@ -55,9 +57,9 @@ export async function appendEdits(
   edits: LoggedEdit[],
 ): Promise<void> {
   await connection.executeStatement(
-    `INSERT OR IGNORE INTO change_log (tree_key, id, label, author, client_time, stamp, status, entries, record_ids)
+    `INSERT OR IGNORE INTO change_log (tree_key, id, label, author, client_time, stamp, status, settled_at, entries, record_ids)
      SELECT ?, value->>'id', value->>'label', value->>'author', value->>'clientTime', value->>'stamp',
-            value->>'status', value->>'entries', value->>'recordIds'
+            value->>'status', value->>'settledAt', value->>'entries', value->>'recordIds'
      FROM json_each(?)`,
     [treeKey, JSON.stringify(edits)],
   );
@@ -77,15 +79,29 @@ export function selectEdits(
   );
 }
 
+export function setEditStatus(
+  connection: SqlConnection,
+  treeKey: number,
+  editIds: string[],
+  status: EditStatus,
+  now: number,
+): Promise<void> {
+  return connection.executeStatement(
+    `UPDATE change_log SET status = ?, settled_at = ?
+     WHERE tree_key = ? AND id IN (SELECT value FROM json_each(?))`,
+    [status, now, treeKey, JSON.stringify(editIds)],
+  );
+}
+
 /** Removes edits past the retention period, except those that still await upload. */
 export async function pruneEdits(connection: SqlConnection, now: number): Promise<void> {
   await connection.executeStatement(
     `DELETE FROM change_log WHERE sequence IN (
        SELECT sequence FROM (
-         SELECT sequence, client_time, status, storage_mode,
+         SELECT sequence, coalesce(settled_at, client_time) AS retained_since, status, storage_mode,
                 row_number() OVER (PARTITION BY tree_key ORDER BY sequence DESC) AS recency
          FROM change_log JOIN trees USING (tree_key))
-       WHERE recency > ? AND client_time < ? AND (status != 'pending' OR storage_mode = 'local'))`,
+       WHERE recency > ? AND retained_since < ? AND (status != 'pending' OR storage_mode = 'local'))`,
     [MIN_RETAINED_EDITS, now - RETENTION_MS],
   );
 }

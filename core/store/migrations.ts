@@ -12,6 +12,7 @@ const MIGRATIONS: string[] = [
     is_complete INTEGER NOT NULL DEFAULT 0,
     storage_mode TEXT NOT NULL DEFAULT 'local',
     role TEXT NOT NULL DEFAULT 'owner',
+    cloud_link TEXT,
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL,
     version INTEGER NOT NULL DEFAULT 0
@@ -80,6 +81,7 @@ const MIGRATIONS: string[] = [
     client_time INTEGER NOT NULL,
     stamp TEXT NOT NULL,
     status TEXT NOT NULL,
+    settled_at INTEGER,
     entries TEXT NOT NULL,
     record_ids TEXT
   );

@@ -17,6 +17,8 @@ import {
   selectTreeKeys,
   selectTreeSummaries,
   setTreeComplete,
+  writeCloudLink,
+  type CloudLink,
   type TreeSummary,
 } from './tree-rows';
 
@@ -33,7 +35,11 @@ export interface StoreOptions {
 export class Store {
   /** Emits a tree's id after the tree was added, changed or removed. */
   readonly changes = new Emitter<string>();
+  /** Emits each tree that `buildTree` has completed. */
+  readonly builtTrees = new Emitter<{ tree: Tree; label: EditLabel }>();
   private readonly treesById = new Map<string, Tree>();
+  private readonly cloudLinksByTreeId = new Map<string, CloudLink | undefined>();
+  private accountEmail?: string;
 
   private constructor(readonly context: StoreContext) {}
 
@@ -58,8 +64,9 @@ export class Store {
       ids: new IdGenerator(getRandomBytes),
     });
     const incompleteTrees: Tree[] = [];
-    for (const { id, treeKey, isComplete } of await selectTreeKeys(database)) {
+    for (const { id, treeKey, isComplete, cloudLinkJson } of await selectTreeKeys(database)) {
       const tree = new Tree(store.context, id, treeKey);
+      if (cloudLinkJson) store.cloudLinksByTreeId.set(id, JSON.parse(cloudLinkJson) as CloudLink);
       if (isComplete) store.registerTree(tree);
       else incompleteTrees.push(tree);
     }
@@ -71,12 +78,16 @@ export class Store {
     return store;
   }
 
-  listTrees(): Promise<TreeSummary[]> {
-    return selectTreeSummaries(this.context.database);
+  async listTrees(): Promise<TreeSummary[]> {
+    const summaries = await selectTreeSummaries(this.context.database);
+    return summaries.filter(({ id }) => this.findTree(id));
   }
 
+  /** Returns undefined also for another account's cloud tree, and for one that is still downloading. */
   findTree(treeId: string): Tree | undefined {
-    return this.treesById.get(treeId);
+    const link = this.getCloudLink(treeId);
+    const isHidden = link && (link.isJoining || link.accountEmail !== this.accountEmail);
+    return isHidden ? undefined : this.treesById.get(treeId);
   }
 
   getTree(treeId: string): Tree {
@@ -121,13 +132,64 @@ export class Store {
   }
 
   async deleteTree(treeId: string): Promise<void> {
-    const tree = this.getTree(treeId);
+    const tree = this.treesById.get(treeId);
+    if (!tree) throw new UserError('store:treeMissing');
     await this.context.database.runTransaction((connection) =>
       setTreeComplete(connection, tree.key, false),
     );
     this.treesById.delete(treeId);
+    this.cloudLinksByTreeId.delete(treeId);
     this.changes.emit(treeId);
     await this.purgeTree(tree);
+  }
+
+  /** Shows the cloud trees of `email` and hides all others. */
+  setAccount(email: string | undefined): void {
+    if (email === this.accountEmail) return;
+    this.accountEmail = email;
+    for (const treeId of this.cloudLinksByTreeId.keys()) this.changes.emit(treeId);
+  }
+
+  getCloudLink(treeId: string): CloudLink | undefined {
+    return this.cloudLinksByTreeId.get(treeId);
+  }
+
+  /** Lists the account's cloud trees, including those that are still downloading. */
+  listCloudTrees(): { tree: Tree; link: CloudLink }[] {
+    return [...this.treesById.values()].flatMap((tree) => {
+      const link = this.getCloudLink(tree.id);
+      return link && link.accountEmail === this.accountEmail ? [{ tree, link }] : [];
+    });
+  }
+
+  /** Adds an empty tree for sync to fill. */
+  async addCloudTree(link: CloudLink): Promise<Tree> {
+    const { database, ids, getTime } = this.context;
+    const treeId = this.treesById.has(link.cloudId) ? ids.createUuid() : link.cloudId;
+    const treeKey = await database.runTransaction(async (connection) => {
+      const newKey = await insertTreeRow(connection, treeId, getTime());
+      await writeCloudLink(connection, newKey, link);
+      await setTreeComplete(connection, newKey, true);
+      return newKey;
+    });
+    const tree = new Tree(this.context, treeId, treeKey);
+    this.cloudLinksByTreeId.set(treeId, link);
+    this.registerTree(tree);
+    return tree;
+  }
+
+  /** Replaces or removes a tree's link. `writeRelated` runs in the same transaction. */
+  async setCloudLink(
+    tree: Tree,
+    link: CloudLink | undefined,
+    writeRelated?: (connection: SqlConnection) => Promise<void>,
+  ): Promise<void> {
+    await this.context.database.runTransaction(async (connection) => {
+      await writeCloudLink(connection, tree.key, link);
+      await writeRelated?.(connection);
+    });
+    this.cloudLinksByTreeId.set(tree.id, link);
+    this.changes.emit(tree.id);
   }
 
   private registerTree(tree: Tree): void {

@@ -5,6 +5,17 @@ export type StorageMode = 'local' | 'cloud';
 
 export type Role = 'owner' | 'editor' | 'viewer';
 
+/** Ties a tree on this device to a tree on the server. */
+export interface CloudLink {
+  /** The server's id. It equals the device's id unless the tree has been in the cloud before. */
+  cloudId: string;
+  /** The tree is visible only while this account is the store's. */
+  accountEmail: string;
+  role: Role;
+  /** The first download is unfinished, so the tree is not visible yet. */
+  isJoining?: boolean;
+}
+
 export interface TreeSummary {
   id: string;
   name: string;
@@ -42,9 +53,9 @@ export function selectTreeSummaries(reader: SqlReader): Promise<TreeSummary[]> {
 
 export function selectTreeKeys(
   reader: SqlReader,
-): Promise<{ id: string; treeKey: number; isComplete: number }[]> {
+): Promise<{ id: string; treeKey: number; isComplete: number; cloudLinkJson: string | null }[]> {
   return reader.selectRows(
-    'SELECT id, tree_key AS treeKey, is_complete AS isComplete FROM trees',
+    'SELECT id, tree_key AS treeKey, is_complete AS isComplete, cloud_link AS cloudLinkJson FROM trees',
     [],
   );
 }
@@ -83,6 +94,18 @@ export function setTreeComplete(
     Number(isComplete),
     treeKey,
   ]);
+}
+
+/** Without `link`, the tree is local and the device's user owns it. */
+export function writeCloudLink(
+  connection: SqlConnection,
+  treeKey: number,
+  link: CloudLink | undefined,
+): Promise<void> {
+  return connection.executeStatement(
+    'UPDATE trees SET storage_mode = ?, role = ?, cloud_link = ? WHERE tree_key = ?',
+    link ? ['cloud', link.role, JSON.stringify(link), treeKey] : ['local', 'owner', null, treeKey],
+  );
 }
 
 export async function deleteTreeRows(connection: SqlConnection, treeKey: number): Promise<void> {

@@ -133,8 +133,9 @@ export class Tree implements TreeReader {
 
   /** Reverts an edit with a new one. Returns its id, or undefined when nothing was left to revert. */
   async undoEdit(editId: string): Promise<string | undefined> {
+    const undoneLabel = (await this.history.getEditSummary(editId))?.label;
     return this.commitEdit({
-      label: { textKey: 'store:undone' },
+      label: { textKey: 'store:undone', undoneLabel },
       changes: await this.history.getUndoChanges(editId),
     });
   }

@@ -1,6 +1,7 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -10,6 +11,7 @@ import { ScreenBoundary } from '@/components/screen/ScreenBoundary';
 import { TreeScope } from '@/components/screen/TreeScope';
 import type { StackParamList } from '@/navigation/routes';
 import type { Theme } from '@/theme/theme';
+import { useSignInRedirect } from './auth/use-sign-in-redirect';
 import { createLinkingOptions, SCREENS } from './screens';
 import { TreeTabs } from './tabs/tree-tabs';
 
@@ -34,8 +36,11 @@ export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const [linking] = useState(createLinkingOptions);
+  const navigationRef = useNavigationContainerRef<StackParamList>();
+  useSignInRedirect(navigationRef);
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={linking}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}

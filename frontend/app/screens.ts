@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import mapValues from 'lodash/mapValues';
 import type { RouteName, ScreenDefinition, StackParamList } from '@/navigation/routes';
@@ -16,5 +16,10 @@ export function createLinkingOptions(): LinkingOptions<StackParamList> {
     ...Object.fromEntries(SCREENS.map(([name, { path }]) => [name, path])),
     TreeTabs: { path: 'tree/:treeId', screens: mapValues(TAB_DEFINITIONS, 'path') },
   };
-  return { prefixes: [createURL('/')], config: { screens } };
+  return {
+    prefixes: [createURL('/')],
+    config: { screens },
+    // A link's fragment holds a secret, which must not become part of the navigation state.
+    getStateFromPath: (path, options) => getStateFromPath(path.split('#')[0], options),
+  };
 }

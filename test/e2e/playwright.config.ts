@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from '@kinbough/dev/node/chromium';
 
-const STATIC_URL = 'http://127.0.0.1:4173';
+const SERVER_PORT = 4173;
+const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`;
 
 // APP_URL points the tests at an app that is already being served, such as `npm run dev`'s.
 export default defineConfig({
@@ -13,7 +14,7 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
-    baseURL: process.env.APP_URL ?? STATIC_URL,
+    baseURL: process.env.APP_URL ?? SERVER_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     actionTimeout: 15_000,
@@ -24,7 +25,9 @@ export default defineConfig({
   webServer: process.env.APP_URL
     ? undefined
     : {
-        command: 'sirv ../../frontend/dist/web --single --quiet --host 127.0.0.1 --port 4173',
-        url: STATIC_URL,
+        command: `node --import tsx support/serve.ts ${SERVER_PORT}`,
+        url: `${SERVER_URL}/health`,
+        // The server drops its database on this signal.
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
       },
 });

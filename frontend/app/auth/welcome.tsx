@@ -12,6 +12,7 @@ import { Emblem } from '@/components/welcome/Emblem';
 import { LanguageButton } from '@/components/welcome/LanguageButton';
 import { useOpenSample } from '@/components/welcome/use-open-sample';
 import { WelcomeBackdrop } from '@/components/welcome/WelcomeBackdrop';
+import { useAppNavigation } from '@/navigation/routes';
 import { updateSettings } from '@/state/settings';
 import { SPACING } from '@/theme/theme';
 
@@ -57,6 +58,7 @@ const styles = StyleSheet.create({
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const openSample = useOpenSample();
   return (
     <Column $fill $gap="none">
@@ -100,6 +102,12 @@ export function WelcomeScreen(): ReactElement {
                 </Row>
               ))}
             </View>
+            <Button
+              variant="secondary"
+              icon="person-outline"
+              label={t('account:welcomeAction')}
+              onPress={() => navigation.navigate('SignIn')}
+            />
             <Button
               variant="secondary"
               icon="eye-outline"

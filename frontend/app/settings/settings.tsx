@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { AuthorSettings } from '@/components/settings/AuthorSettings';
+import { CloudSettings } from '@/components/settings/CloudSettings';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
 import { PrivacySettings } from '@/components/settings/PrivacySettings';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('settings:title')} helpKey="settings:help">
       <ScrollContent>
+        <CloudSettings />
         <DisplaySettings />
         <AuthorSettings />
         <PrivacySettings />

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
+import { IncomingTrees } from '@/components/sync/IncomingTrees';
+import { useCloudTrees } from '@/components/sync/use-cloud-trees';
 import { ImportButton } from '@/components/transfer/ImportButton';
 import { RestoreButton } from '@/components/transfer/RestoreButton';
 import { TreeNameSheet } from '@/components/trees/TreeNameSheet';
@@ -22,6 +24,7 @@ export function TreesScreen(): ReactElement {
   const { store } = useServices();
   const navigation = useAppNavigation();
   const treeList = useTreeList();
+  const cloudTrees = useCloudTrees();
   const openSample = useOpenSample();
   const [isNaming, setIsNaming] = useState(false);
 
@@ -57,9 +60,10 @@ export function TreesScreen(): ReactElement {
       }
     >
       <ScrollContent>
+        <IncomingTrees />
         <QueryContent query={treeList}>
           {(trees) =>
-            trees.length === 0 ? (
+            trees.length === 0 && cloudTrees.length === 0 ? (
               <EmptyState
                 icon="leaf-outline"
                 title={t('trees:empty.title')}

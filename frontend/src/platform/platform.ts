@@ -1,11 +1,14 @@
+import type { Cipher } from '@kinbough/core/crypto/cipher';
 import type { ByteSink, InputFile } from '@kinbough/core/files/byte-streams';
 import type { MediaFiles } from '@kinbough/core/files/media-files';
 import type { RandomBytes } from '@kinbough/core/model/ids';
 import type { Printing } from '@kinbough/core/paper/printing';
 import type { SqlConnection } from '@kinbough/core/store/database';
+import type { SecretStore } from '@kinbough/core/sync/account';
 import type { ComponentType } from 'react';
 import type { Images } from './images';
 import type { MapProps } from './map';
+import type { Network } from './network';
 
 export interface PickedFile extends InputFile {
   mimeType?: string;
@@ -53,6 +56,9 @@ export interface Platform {
   mediaFiles: DisplayableMediaFiles;
   printing: Printing;
   images: Images;
+  secrets: SecretStore;
+  cipher: Cipher;
+  network: Network;
   /** An online map. Absent in the browser and in builds without a maps key. */
   StreetMap?: ComponentType<MapProps>;
 }

@@ -2,12 +2,14 @@ import { Store } from '@kinbough/core/store/store';
 import { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { Platform } from '@/platform/platform';
+import { CloudService } from './cloud/cloud-service';
 
 /** The long-lived objects that screens work with. */
 export interface AppServices {
   platform: Platform;
   store: Store;
   queryClient: QueryClient;
+  cloud: CloudService;
 }
 
 export const TREE_LIST_QUERY_KEY = ['trees'];
@@ -21,8 +23,12 @@ export async function startServices(
   platform: Platform,
   onDatabaseLost: () => void,
 ): Promise<AppServices> {
+  let cloud: CloudService | undefined = undefined;
   const store = await Store.open({
-    connection: await platform.openDatabase(onDatabaseLost),
+    connection: await platform.openDatabase(() => {
+      cloud?.stop();
+      onDatabaseLost();
+    }),
     deviceId: await platform.getDeviceId(),
     mediaFiles: platform.mediaFiles,
     getRandomBytes: platform.getRandomBytes,
@@ -39,7 +45,8 @@ export async function startServices(
     if (store.findTree(treeId))
       void queryClient.invalidateQueries({ queryKey: getTreeQueryKey(treeId) });
   });
-  return { platform, store, queryClient };
+  cloud = await CloudService.start(platform, store, queryClient);
+  return { platform, store, queryClient, cloud };
 }
 
 export const ServicesContext = createContext<AppServices | undefined>(undefined);

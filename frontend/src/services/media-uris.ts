@@ -5,12 +5,15 @@ import type { AppServices } from './app-services';
 let thumbnailQueue: Promise<unknown> = Promise.resolve();
 
 /** Returns the address of a media file, or undefined when its content is not available. */
-export function getOriginalUri(
-  { platform }: AppServices,
+export async function getOriginalUri(
+  { platform, store }: AppServices,
   treeId: string,
   fileKey: string,
 ): Promise<string | undefined> {
-  return platform.mediaFiles.getFileUri(treeId, fileKey);
+  const uri = await platform.mediaFiles.getFileUri(treeId, fileKey);
+  if (uri) return uri;
+  const downloadedBytes = await store.findTree(treeId)?.downloadMediaFile?.(fileKey);
+  return downloadedBytes && platform.mediaFiles.getFileUri(treeId, fileKey);
 }
 
 async function writeThumbnail(

@@ -11,6 +11,9 @@ import { getOriginalUri, getThumbnailUri } from '@/services/media-uris';
 
 type MediaVariant = 'thumbnail' | 'original';
 
+/** In a cloud tree, a media record arrives before the other device has uploaded its file. */
+const MISSING_FILE_RETRY_MS = 5000;
+
 function createUriQuery(
   services: AppServices,
   treeId: string,
@@ -21,6 +24,10 @@ function createUriQuery(
   return {
     queryKey: [...getTreeQueryKey(treeId), 'mediaUri', fileKey, variant],
     queryFn: async () => (fileKey && (await getUri(services, treeId, fileKey))) ?? null,
+    refetchInterval: ({ state }) =>
+      fileKey && state.data === null && services.store.getCloudLink(treeId)
+        ? MISSING_FILE_RETRY_MS
+        : false,
   };
 }
 

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { CloudNotices } from '@/components/sync/CloudNotices';
 import { Column } from '@/components/ui/layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -24,6 +25,7 @@ export function Screen({
       }}
     >
       <ScreenHeader {...headerProps} />
+      <CloudNotices title={headerProps.title} isEditor={headerProps.variant === 'editor'} />
       <Column $fill $gap="none">
         {children}
       </Column>

@@ -5,6 +5,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionSheet } from '@/components/overlays/ActionSheet';
+import { describeSyncStatus, PHASE_ICONS } from '@/components/sync/sync-appearance';
+import { useStorageActions } from '@/components/sync/use-storage-actions';
+import { useSyncStatus } from '@/components/sync/use-sync-status';
 import { IconDisc } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -26,6 +29,14 @@ export function TreeRow({ summary }: { summary: TreeSummary }): ReactElement {
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename'>();
   const closeSheet = (): void => setOpenSheet(undefined);
+  const isLocal = summary.storageMode === 'local';
+  const syncStatus = useSyncStatus(summary.id);
+  const storageActions = useStorageActions(store.findTree(summary.id), summary.name);
+  const details = [
+    t('people:count', { count: summary.personCount }),
+    summary.role !== 'owner' && t(`sharing:roles.${summary.role}`),
+    isLocal ? t('trees:onDevice') : describeSyncStatus(syncStatus),
+  ];
 
   const renameTree = async (name: string): Promise<void> => {
     const tree = store.getTree(summary.id);
@@ -49,9 +60,15 @@ export function TreeRow({ summary }: { summary: TreeSummary }): ReactElement {
   return (
     <View>
       <ListRow
-        leading={<IconDisc name="leaf-outline" size={48} />}
+        leading={
+          <IconDisc
+            name="leaf-outline"
+            {...(!isLocal && PHASE_ICONS[syncStatus.phase])}
+            size={48}
+          />
+        }
         title={summary.name}
-        detail={`${t('people:count', { count: summary.personCount })} · ${t('trees:onDevice')}`}
+        detail={details.filter(Boolean).join(' · ')}
         trailing={null}
         style={styles.row}
         onPress={() => navigation.navigate('TreeTabs', { treeId: summary.id })}
@@ -69,12 +86,18 @@ export function TreeRow({ summary }: { summary: TreeSummary }): ReactElement {
         isOpen={openSheet === 'menu'}
         onClose={closeSheet}
         actions={[
-          {
+          summary.role !== 'viewer' && {
             title: t('trees:rename'),
             icon: 'create-outline',
             onSelect: () => setOpenSheet('rename'),
           },
-          {
+          !isLocal && {
+            title: t('sharing:title'),
+            icon: 'people-outline',
+            onSelect: () => navigation.navigate('Sharing', { treeId: summary.id }),
+          },
+          ...storageActions,
+          isLocal && {
             title: t('trees:delete.action'),
             icon: 'trash-outline',
             isDestructive: true,

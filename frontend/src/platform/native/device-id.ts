@@ -1,15 +1,13 @@
-import * as SecureStore from 'expo-secure-store';
 import { createDeviceId } from '../random-bytes';
+import { secrets } from './secrets';
 
 const STORAGE_KEY = 'kinbough.deviceId';
 
-// Items marked THIS_DEVICE_ONLY are not restored to another phone.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
-
+/** The id is kept among the secrets, because those are not restored to another phone. */
 export async function getDeviceId(): Promise<string> {
-  const storedId = await SecureStore.getItemAsync(STORAGE_KEY, OPTIONS);
+  const storedId = await secrets.readSecret(STORAGE_KEY);
   if (storedId) return storedId;
   const deviceId = createDeviceId();
-  await SecureStore.setItemAsync(STORAGE_KEY, deviceId, OPTIONS);
+  await secrets.writeSecret(STORAGE_KEY, deviceId);
   return deviceId;
 }

@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import { cipher } from '../cipher';
 import type { Platform } from '../platform';
 import { getRandomBytes } from '../random-bytes';
 import { openDatabase } from './database';
@@ -7,7 +8,9 @@ import { files } from './files';
 import { GoogleMap, hasGoogleMapsKey } from './GoogleMap';
 import { images } from './images';
 import { mediaFiles } from './media-files';
+import { network } from './network';
 import { printing } from './printing';
+import { secrets } from './secrets';
 
 export const nativePlatform: Platform = {
   openDatabase,
@@ -18,5 +21,8 @@ export const nativePlatform: Platform = {
   mediaFiles,
   printing,
   images,
+  secrets,
+  cipher,
+  network,
   StreetMap: hasGoogleMapsKey() ? GoogleMap : undefined,
 };

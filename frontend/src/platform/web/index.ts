@@ -1,3 +1,4 @@
+import { cipher } from '../cipher';
 import type { Platform } from '../platform';
 import { getRandomBytes } from '../random-bytes';
 import { openDatabase } from './database';
@@ -5,7 +6,9 @@ import { getDeviceId } from './device-id';
 import { files } from './files';
 import { images } from './images';
 import { mediaFiles } from './media-files';
+import { network } from './network';
 import { printing } from './printing';
+import { secrets } from './secrets';
 
 export const webPlatform: Platform = {
   openDatabase,
@@ -16,4 +19,7 @@ export const webPlatform: Platform = {
   mediaFiles,
   printing,
   images,
+  secrets,
+  cipher,
+  network,
 };

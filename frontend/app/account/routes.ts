@@ -1,0 +1,20 @@
+import type { Feature } from '@/navigation/routes';
+import { AccountScreen } from './account';
+import { DeleteAccountScreen } from './delete-account';
+import { PassphraseScreen } from './passphrase';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    Account: undefined;
+    Passphrase: undefined;
+    DeleteAccount: undefined;
+  }
+}
+
+export const accountFeature: Feature = {
+  screens: {
+    Account: { component: AccountScreen, path: 'settings/account' },
+    Passphrase: { component: PassphraseScreen, path: 'settings/passphrase' },
+    DeleteAccount: { component: DeleteAccountScreen, path: 'settings/delete-account' },
+  },
+};

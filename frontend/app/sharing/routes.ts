@@ -1,0 +1,27 @@
+import { INVITATIONS_PATH } from '@kinbough/core/protocol/sharing';
+import type { Feature } from '@/navigation/routes';
+import { InvitationsScreen } from './invitations';
+import { SharingScreen } from './sharing';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    Sharing: { treeId: string };
+    Invitations: undefined;
+  }
+}
+
+export const sharingFeature: Feature = {
+  screens: {
+    Sharing: { component: SharingScreen, path: 'tree/:treeId/sharing' },
+    Invitations: { component: InvitationsScreen, path: INVITATIONS_PATH },
+  },
+  menuItems: [
+    {
+      group: 'sharing',
+      titleKey: 'sharing:title',
+      icon: 'people-outline',
+      color: 'accent',
+      openScreen: (navigation, treeId) => navigation.navigate('Sharing', { treeId }),
+    },
+  ],
+};

@@ -1,0 +1,64 @@
+import { LIST_DEVICES, SIGN_OUT_DEVICE, type Device } from '@kinbough/core/protocol/account';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryContent } from '@/components/screen/QueryContent';
+import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Card, Column, Row } from '@/components/ui/layout';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useCloudQuery } from '@/hooks/use-cloud';
+import { useServices } from '@/services/app-services';
+import { showError } from '@/services/errors';
+import { confirmAction } from '@/state/overlays';
+
+export function DeviceList(): ReactElement {
+  const { t } = useTranslation();
+  const { account, backend } = useServices().cloud;
+  const devices = useCloudQuery(['devices'], () => backend.callEndpoint(LIST_DEVICES, {}));
+
+  const signOutDevice = async ({ sessionId, deviceName }: Device): Promise<void> => {
+    const isConfirmed = await confirmAction({
+      title: t('account:devices.signOut', { name: deviceName }),
+      message: t('account:devices.signOutMessage'),
+      confirmLabel: t('account:devices.signOutConfirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await backend.callEndpoint(SIGN_OUT_DEVICE, { sessionId });
+    await devices.refetch();
+  };
+
+  return (
+    <Section title={t('account:devices.title')}>
+      <QueryContent query={devices}>
+        {(list) =>
+          list.map((device) => (
+            <Card key={device.sessionId}>
+              <Row>
+                <Icon name="phone-portrait-outline" color="info" />
+                <Column $fill $gap="none">
+                  <Text>{device.deviceName}</Text>
+                  <Text variant="detail" color="muted">
+                    {t('account:devices.lastSeen', { date: new Date(device.lastSeenAt) })}
+                  </Text>
+                </Column>
+                {device.sessionId === account.getSession()?.sessionId ? (
+                  <Badge label={t('account:devices.current')} />
+                ) : (
+                  <IconButton
+                    icon="log-out-outline"
+                    color="danger"
+                    label={t('account:devices.signOut', { name: device.deviceName })}
+                    onPress={() => signOutDevice(device).catch(showError)}
+                  />
+                )}
+              </Row>
+            </Card>
+          ))
+        }
+      </QueryContent>
+    </Section>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeSyncStatus, PHASE_ICONS } from '@/components/sync/sync-appearance';
+import type { DisplayedSyncStatus } from '@/components/sync/use-sync-status';
+import { Banner } from '@/components/ui/Banner';
+import { IconDisc } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Card, Column, Row } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/services/app-services';
+
+export function SyncCard({ status }: { status: DisplayedSyncStatus }): ReactElement {
+  const { t } = useTranslation();
+  const { cloud } = useServices();
+  const description = describeSyncStatus(status);
+  return (
+    <Card>
+      <Row>
+        <IconDisc {...PHASE_ICONS[status.phase]} size={48} />
+        <Column $fill $gap="none">
+          <Text variant="heading">{description}</Text>
+          <Text variant="detail" color="muted">
+            {t('sharing:encryptedNote')}
+          </Text>
+        </Column>
+        <IconButton
+          icon="refresh-outline"
+          label={t('sharing:syncNow')}
+          onPress={() => cloud.session?.scheduler.retryNow()}
+        />
+      </Row>
+      {status.fraction !== undefined && (
+        <ProgressBar label={description} fraction={status.fraction} />
+      )}
+      {status.unreadableCount > 0 && (
+        <Banner
+          icon="warning-outline"
+          color="warning"
+          message={t('sharing:unreadable', { count: status.unreadableCount })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Cipher } from '@kinbough/core/crypto/cipher';
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+
+/** The system's AES-GCM: CryptoKit, javax.crypto or WebCrypto. */
+export const cipher: Cipher = {
+  async sealBytes(key, plaintext, additionalData) {
+    const sealed = await aesEncryptAsync(plaintext, await AESEncryptionKey.import(key), {
+      additionalData,
+    });
+    return sealed.combined();
+  },
+
+  async openBytes(key, sealed, additionalData) {
+    return aesDecryptAsync(AESSealedData.fromCombined(sealed), await AESEncryptionKey.import(key), {
+      additionalData,
+    });
+  },
+};
