@@ -82,21 +82,19 @@ function createParents(graph: TreeGraph, child: Ancestor, line: ParentLine): Anc
   return [...sortBy(firstParents, 'number'), ...sortBy(additionalParents, 'number')];
 }
 
-/**
- * Lists the root and its ancestors, generation by generation in ahnentafel order. The result is
- * empty when `rootId` is not in `graph`.
- */
-export function listAncestors(
+function expandRoots(
   graph: TreeGraph,
-  rootId: string,
+  rootIds: string[],
+  firstNumber: number,
   options: AncestorOptions,
 ): Ancestor[] {
-  const person = graph.getPerson(rootId);
-  if (!person) return [];
   const generations = Math.min(options.generations, MAX_ANCESTOR_GENERATIONS);
-  const ancestors: Ancestor[] = [
-    { person, number: 1, generation: 1, parents: [], isAdditional: false },
-  ];
+  const ancestors = rootIds.flatMap((rootId, index): Ancestor[] => {
+    const person = graph.getPerson(rootId);
+    return person
+      ? [{ person, number: firstNumber + index, generation: 1, parents: [], isAdditional: false }]
+      : [];
+  });
   const firstAppearances = new Map<PersonNode, Ancestor>();
   // The loop also visits the entries that it appends.
   for (const ancestor of ancestors) {
@@ -110,4 +108,25 @@ export function listAncestors(
     ancestors.push(...ancestor.parents);
   }
   return ancestors;
+}
+
+/**
+ * Lists the root and its ancestors, generation by generation in ahnentafel order. The result is
+ * empty when `rootId` is not in `graph`.
+ */
+export function listAncestors(
+  graph: TreeGraph,
+  rootId: string,
+  options: AncestorOptions,
+): Ancestor[] {
+  return expandRoots(graph, [rootId], 1, options);
+}
+
+/** Lists a couple and their ancestors. The partners are generation 1, with the numbers 2 and 3. */
+export function listCoupleAncestors(
+  graph: TreeGraph,
+  partnerIds: [string, string],
+  options: AncestorOptions,
+): Ancestor[] {
+  return expandRoots(graph, partnerIds, 2, options);
 }

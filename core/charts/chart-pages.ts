@@ -1,0 +1,34 @@
+import type { ChartDoc } from '../model/chart-doc';
+import { POINTS_PER_MM, type PageSize } from '../paper/page-sizes';
+import type { Scene } from '../paper/scene';
+import type { ExportableTree } from '../privacy/exportable-tree';
+import { buildExportableChart, type ExportBuildOptions } from './export/exportable-chart';
+import { drawOverview } from './overview';
+import { createScene, drawElement } from './scenes';
+import { changeSettings } from './settings';
+
+/** At this scale a name prints 1 point high, and below it only the chart's outline is drawn. */
+const MIN_DETAIL_SCALE = 0.1;
+const PRINTED_PIXELS_PER_POINT = 4;
+
+/** Returns `doc` as book pages of `size`: one page, or several for an ahnentafel that continues. */
+export async function buildChartPages(
+  tree: ExportableTree,
+  doc: ChartDoc,
+  { size, ...options }: ExportBuildOptions & { size: PageSize },
+): Promise<Scene[]> {
+  const bookDoc = changeSettings(doc, {
+    pageSize: 'custom',
+    customWidthMm: size.width / POINTS_PER_MM,
+    customHeightMm: size.height / POINTS_PER_MM,
+    split: 'single',
+  });
+  const { sheets, background, paper } = await buildExportableChart(tree, bookDoc, options);
+  return sheets.map(({ elements, bounds }) => {
+    const shapes =
+      paper.scale >= MIN_DETAIL_SCALE
+        ? elements.flatMap(drawElement)
+        : drawOverview(elements, bounds, paper.scale * PRINTED_PIXELS_PER_POINT);
+    return createScene(shapes, bounds, size, background);
+  });
+}

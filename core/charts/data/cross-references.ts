@@ -1,0 +1,29 @@
+import type { Translate } from '../../i18n/locale';
+
+/** An ancestor, a descendant or a union, any of which can repeat an earlier appearance. */
+interface Appearance {
+  repeatOf?: Appearance;
+}
+
+/** Numbers the appearances that later ones refer to with "see no. N". */
+export class CrossReferences {
+  private readonly numbers = new Map<Appearance, number>();
+
+  constructor(
+    appearances: readonly Appearance[],
+    private readonly t: Translate,
+  ) {
+    for (const { repeatOf } of appearances) {
+      if (repeatOf && !this.numbers.has(repeatOf))
+        this.numbers.set(repeatOf, this.numbers.size + 1);
+    }
+  }
+
+  getNumber(appearance: Appearance): number | undefined {
+    return this.numbers.get(appearance);
+  }
+
+  getMarker({ repeatOf }: Appearance): string | undefined {
+    return repeatOf && this.t('charts:seeNumber', { number: this.numbers.get(repeatOf) });
+  }
+}

@@ -1,0 +1,99 @@
+import type { PageSize } from '../../paper/page-sizes';
+import type { Rect } from '../../paper/scene';
+import type { ChartContext, ChartElement } from '../chart';
+import { getLabel, type ChartLabels } from '../data/load-labels';
+import { ColorScheme, type Lineage } from '../style/color-scheme';
+import { mixColors } from '../style/colors';
+import { drawBoxOutline } from './box-outline';
+import type { Point } from './paths';
+import { drawCardContent, getCardSize, type CardFormat } from './person-card';
+import { listDetails } from './person-text';
+import { createTag } from './text';
+
+export interface CardRequest extends Point {
+  personId: string;
+  lineage: Lineage;
+  /** The union whose marriage the card shows. */
+  familyId?: string;
+  /** Shown in a tag on the top edge. */
+  number?: number;
+  /** Shown in a tag on the bottom edge. */
+  marker?: string;
+  isEmphasized?: boolean;
+  /** A partner who married into a line or generation has a paler shade of its colour. */
+  isPartner?: boolean;
+}
+
+/** Collects the person cards of a chart. */
+export class CardLayer {
+  readonly size: PageSize;
+  readonly colorScheme: ColorScheme;
+  readonly elements: ChartElement[] = [];
+  private readonly appearanceCounts = new Map<string, number>();
+
+  constructor(
+    private readonly context: ChartContext,
+    private readonly labels: ChartLabels,
+    private readonly format: CardFormat,
+  ) {
+    this.size = getCardSize(context, format);
+    this.colorScheme = new ColorScheme(context, labels.persons);
+  }
+
+  get personCount(): number {
+    return this.appearanceCounts.size;
+  }
+
+  /** Adds a card with its top left corner at the requested point. Returns its box after the user's nudge. */
+  addCard({
+    personId,
+    x,
+    y,
+    lineage,
+    familyId = '',
+    number,
+    marker,
+    isEmphasized,
+    isPartner,
+  }: CardRequest): Rect {
+    const { context, labels, format } = this;
+    const { style, settings, locale } = context;
+    const { width, height } = this.size;
+    const appearanceCount = this.appearanceCounts.get(personId) ?? 0;
+    this.appearanceCounts.set(personId, appearanceCount + 1);
+    const boxKey = appearanceCount === 0 ? personId : `${personId}#${appearanceCount}`;
+    const [dx, dy] = settings.nudges[boxKey] ?? [0, 0];
+    const label = getLabel(labels, personId);
+    const color = this.colorScheme.getColor(label, lineage);
+    const isPale = isPartner && ['line', 'generation', 'single'].includes(settings.colorMode);
+    const colors = style.getBoxColors(isPale ? mixColors(color, style.surface, 0.55) : color);
+    const outline = isEmphasized
+      ? { boxShape: style.boxShape, outlineWidth: style.outlineWidth + 1.3 }
+      : style;
+    const card: ChartElement = {
+      x: x + dx,
+      y: y + dy,
+      width,
+      height,
+      overviewColor: colors.stroke,
+      target: { kind: 'person', personId, boxKey },
+      drawShapes: () => drawBoxOutline(card, colors, outline),
+      drawDetails: () =>
+        drawCardContent(context, card, format, {
+          label,
+          colors,
+          details: listDetails(label, settings.fields, labels.marriages.get(familyId)),
+        }),
+    };
+    this.elements.push(card);
+    if (number !== undefined) this.addTag(String(number), card.x + 18, card.y - 1, colors.stroke);
+    if (label.isHidden)
+      this.addTag(locale.t('charts:hidden'), card.x + width - 24, card.y - 1, colors.stroke);
+    if (marker) this.addTag(marker, card.x + width / 2, card.y + height + 1, colors.stroke);
+    return card;
+  }
+
+  private addTag(text: string, x: number, y: number, stroke: string): void {
+    this.elements.push(createTag(text, { x, y }, this.context.style, stroke));
+  }
+}

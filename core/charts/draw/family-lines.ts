@@ -1,0 +1,132 @@
+import type { Rect, Shape } from '../../paper/scene';
+import type { ChartElement } from '../chart';
+import { assignLanes, createSpan } from '../layout/lanes';
+import type { ChartStyle } from '../style/chart-style';
+import { drawRoutes, getPointBounds, type Route } from './connectors';
+import { getCenter, type Point } from './paths';
+
+export interface PlacedChild {
+  box: Rect;
+  isDashed: boolean;
+  /** For a child in a stack: the x of the vertical line from which it is entered at the side. */
+  spineX?: number;
+}
+
+/** A union whose partners and children have their boxes. */
+export interface PlacedUnion {
+  /** One or two boxes. Children hang below the last one unless two partners are neighbours. */
+  partners: Rect[];
+  /** The number of boxes between the partners. The line between them passes above these. */
+  skippedBoxCount?: number;
+  children: PlacedChild[];
+}
+
+const JUNCTION_RADIUS = 2.2;
+const BRACKET_STEP = 3;
+const MAX_BRACKET_HEIGHT = 16;
+
+/** The heights below the parents and above the children that tags and brackets occupy. */
+const LANE_MARGINS = { top: 6, bottom: 10 };
+
+/** Returns the point from which the lines to the children start. */
+export function getJunction({ partners, skippedBoxCount }: PlacedUnion): Point {
+  const last = partners[partners.length - 1];
+  if (partners.length === 1 || skippedBoxCount)
+    return { x: getCenter(last).x, y: last.y + last.height };
+  const [a, b] = partners.map(getCenter);
+  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+}
+
+function getEntryX({ box, spineX }: PlacedChild): number {
+  return spineX ?? box.x + box.width / 2;
+}
+
+function routePartners({ partners, skippedBoxCount }: PlacedUnion, junction: Point): Route[] {
+  if (partners.length === 1) return [];
+  const [left, right] = partners[0].x < partners[1].x ? partners : [partners[1], partners[0]];
+  if (skippedBoxCount) {
+    const y =
+      Math.min(left.y, right.y) - Math.min(MAX_BRACKET_HEIGHT, 4 + skippedBoxCount * BRACKET_STEP);
+    const inset = Math.min(left.width / 2 - 6, 8 + skippedBoxCount * 5);
+    const [startX, endX] = [left.x + left.width - inset, right.x + inset];
+    return [
+      {
+        points: [
+          { x: startX, y: left.y },
+          { x: startX, y },
+          { x: endX, y },
+          { x: endX, y: right.y },
+        ],
+      },
+    ];
+  }
+  return [
+    {
+      points: [
+        { x: left.x + left.width, y: getCenter(left).y },
+        junction,
+        { x: right.x, y: getCenter(right).y },
+      ],
+    },
+  ];
+}
+
+function routeChildren(
+  { partners, children }: PlacedUnion,
+  junction: Point,
+  laneFraction: number,
+): Route[] {
+  const top = Math.max(...partners.map(({ y, height }) => y + height)) + LANE_MARGINS.top;
+  const bottom =
+    children.reduce((y, { box }) => Math.min(y, box.y), Infinity) - LANE_MARGINS.bottom;
+  const laneY = top + (bottom - top) * laneFraction;
+  return children.map((child) => {
+    const { box, isDashed, spineX } = child;
+    const x = getEntryX(child);
+    const { y } = getCenter(box);
+    const entry =
+      spineX === undefined
+        ? [{ x, y: box.y }]
+        : [
+            { x, y },
+            { x: box.x, y },
+          ];
+    return { points: [junction, { x: junction.x, y: laneY }, { x, y: laneY }, ...entry], isDashed };
+  });
+}
+
+function createUnionElement(
+  union: PlacedUnion,
+  laneFraction: number,
+  style: ChartStyle,
+): ChartElement {
+  const junction = getJunction(union);
+  const getRoutes = (): Route[] => [
+    ...routePartners(union, junction),
+    ...routeChildren(union, junction, laneFraction),
+  ];
+  return {
+    ...getPointBounds([junction, ...getRoutes().flatMap(({ points }) => points)]),
+    drawShapes() {
+      const shapes: Shape[] = drawRoutes(getRoutes(), style);
+      if (union.partners.length === 2)
+        shapes.push({ type: 'circle', ...junction, radius: JUNCTION_RADIUS, fill: style.line });
+      return shapes;
+    },
+  };
+}
+
+/** Joins the partners of each union in one row, and hangs each union's children from its own junction. */
+export function createFamilyLines(
+  unions: readonly PlacedUnion[],
+  style: ChartStyle,
+): ChartElement[] {
+  const spans = unions.map((union) =>
+    createSpan(getJunction(union).x, union.children.map(getEntryX)),
+  );
+  const lanes = assignLanes(spans.filter((_, index) => unions[index].children.length > 0));
+  return unions.map((union, unionIndex) => {
+    const { index, count } = lanes.get(spans[unionIndex]) ?? { index: 0, count: 1 };
+    return createUnionElement(union, (index + 1) / (count + 1), style);
+  });
+}

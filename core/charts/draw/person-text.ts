@@ -1,0 +1,49 @@
+import { wrapText } from '../../paper/measure-text';
+import type { Font } from '../../paper/scene';
+import type { BoxField } from '../../model/chart-doc';
+import {
+  getGivenWordings,
+  getNameWordings,
+  type PersonLabel,
+  type Wordings,
+} from '../data/person-label';
+import { fitLine, type TextLine } from './text';
+
+/** Returns the number of lines that `fields` take below the name. */
+export function countDetailLines(fields: readonly BoxField[]): number {
+  return fields.filter((field) => field !== 'places').length;
+}
+
+/** Lists the lines below the name that have something to say. */
+export function listDetails(
+  label: PersonLabel,
+  fields: readonly BoxField[],
+  marriage?: Wordings,
+): Wordings[] {
+  const { years, birth, death, occupation } = label;
+  return [
+    fields.includes('years') && years ? [years] : undefined,
+    birth,
+    marriage,
+    death,
+    occupation ? [occupation] : undefined,
+  ].filter((wordings) => wordings !== undefined);
+}
+
+/** Fits the name on one line, or on two with the given names above the surname. */
+export function fitName(
+  label: PersonLabel,
+  lineCount: 1 | 2,
+  font: Font,
+  fill: string,
+  maxWidth: number,
+): TextLine[] {
+  if (lineCount === 1) return [fitLine(getNameWordings(label), font, fill, maxWidth)];
+  const { given, surname } = label;
+  if (given && surname)
+    return [
+      fitLine(getGivenWordings(given), font, fill, maxWidth),
+      fitLine([surname], font, fill, maxWidth),
+    ];
+  return wrapText(given || surname, font, maxWidth, 2).map((text) => ({ text, font, fill }));
+}
