@@ -25,8 +25,13 @@ const commitChanges = (tree, changes) =>
   tree.commitEdit({ label: { textKey: 'store:undone' }, changes });
 const createBackup = (tree) =>
   collectBytes((sink) => writeBackup(tree, sink, createJob(), CREATED_AT));
-const readStates = async (tree) => (await Array.fromAsync(tree.readStatePages())).flat();
 const listRecordRows = (store) => store.context.database.selectRows('SELECT id FROM records', []);
+
+async function readStates(tree) {
+  const states = [];
+  for await (const page of tree.readStatePages()) states.push(...page);
+  return states;
+}
 
 function restoreBytes(store, bytes, job = createJob()) {
   return restoreBackup({ store, file: createMemoryFile('Silva.kinbough', bytes), t, job });

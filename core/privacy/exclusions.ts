@@ -1,7 +1,7 @@
 import type { FamilyNode } from '../graph/nodes';
 import type { TreeGraph } from '../graph/tree-graph';
 import type { Job } from '../jobs/job';
-import { getPartnerIds, type Partners } from '../model/family';
+import { getPartnerIds, type Family, type Partners } from '../model/family';
 import type { TreeRecord } from '../model/record';
 import type { Tree } from '../store/tree';
 import { readRecordsInPages } from '../store/tree-reader';
@@ -16,6 +16,8 @@ export class Exclusions {
   readonly privateImportedIds = new Set<string>();
   /** The persons and families that stay and have a hidden event. Their graph nodes are rebuilt. */
   readonly idsWithHiddenEvents = new Set<string>();
+  /** The ids of the families to which a child's link is hidden, by child id. */
+  readonly hiddenParentFamilyIds = new Map<string, string[]>();
   hiddenPersonCount = 0;
   /** False when nothing is hidden, masked or out of scope. */
   isRestricted = false;
@@ -52,7 +54,7 @@ export class Exclusions {
       exclusions.removeOutsideScope(graph, scopeIds);
     }
     for (const family of graph.families.values()) {
-      if (exclusions.isDissolved(family)) exclusions.removedIds.add(family.id);
+      if (exclusions.linksNobody(family)) exclusions.removedIds.add(family.id);
       if (job.shouldYield()) await job.reportProgress(0.6);
     }
     if (maskLiving)
@@ -91,10 +93,18 @@ export class Exclusions {
     } else if ('events' in record && record.events.some((event) => event.hiddenFromExport)) {
       this.idsWithHiddenEvents.add(record.id);
     }
+    if (record.kind === 'family') this.addHiddenChildLinks(record);
     if (record.kind !== 'person') return;
     if (record.hiddenFromExport) this.hiddenPersonCount++;
     for (const name of record.names) {
       if (record.hiddenFromExport || name.hiddenFromExport) this.privateNames.addName(name);
+    }
+  }
+
+  private addHiddenChildLinks(family: Family): void {
+    for (const { childId, hiddenFromExport } of family.children) {
+      const familyIds = this.hiddenParentFamilyIds.get(childId) ?? [];
+      if (hiddenFromExport) this.hiddenParentFamilyIds.set(childId, [...familyIds, family.id]);
     }
   }
 
@@ -107,7 +117,7 @@ export class Exclusions {
   }
 
   /** Tells whether removing persons leaves `family` with no partner and no pair of siblings. */
-  private isDissolved(family: FamilyNode): boolean {
+  private linksNobody(family: FamilyNode): boolean {
     const partnerIds = getPartnerIds(family);
     if (partnerIds.some((id) => !this.isRemoved(id))) return false;
     const childCount = family.children.filter(({ childId }) => !this.isRemoved(childId)).length;

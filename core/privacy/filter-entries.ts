@@ -77,7 +77,7 @@ function filterEventDetails(event: LifeEvent, context: FilterContext): void {
     blankFields(event.date, ['raw'], context);
   if (exclusions.isRemoved(event.placeId)) {
     event.placeId = undefined;
-    removeUnreadTags(event, ['PLAC', 'ADDR']);
+    removeUnreadTags(event, ['PLAC', 'MAP', 'ADDR']);
   }
 }
 

@@ -42,24 +42,30 @@ export async function filterGraph(
 ): Promise<TreeGraph> {
   const { exclusions } = context;
   if (!exclusions.isRestricted) return storedGraph;
-  const graph = new TreeGraph();
-  for (const person of storedGraph.persons.values()) {
-    if (!exclusions.isRemoved(person.id)) graph.setPerson(filterPersonNode(person, context));
-    if (job.shouldYield()) await job.reportProgress(0);
+
+  // The stored node of a record with a hidden event can hold that event's date.
+  const staleIds = [...exclusions.idsWithHiddenEvents];
+  const readJob = job.createSubJob(0, 0);
+  const rebuiltPersons = new Map<string, PersonNode>();
+  for await (const page of readRecordsInPages(filteredReader, 'person', staleIds, readJob)) {
+    for (const person of page) rebuiltPersons.set(person.id, createPersonNode(person));
   }
-  for (const family of storedGraph.families.values()) {
-    if (!exclusions.isRemoved(family.id)) graph.setFamily(filterFamilyNode(family, context));
-    if (job.shouldYield())
-      await job.reportProgress(graph.families.size / storedGraph.families.size);
+  const rebuiltFamilies = new Map<string, FamilyNode>();
+  for await (const page of readRecordsInPages(filteredReader, 'family', staleIds, readJob)) {
+    for (const family of page) rebuiltFamilies.set(family.id, createFamilyNode(family));
   }
 
-  const staleIds = [...exclusions.idsWithHiddenEvents];
-  const rebuildJob = job.createSubJob(1, 1);
-  for await (const page of readRecordsInPages(filteredReader, 'person', staleIds, rebuildJob)) {
-    for (const person of page) graph.setPerson(createPersonNode(person));
+  const graph = new TreeGraph();
+  for (const [id, person] of storedGraph.persons) {
+    if (!exclusions.isRemoved(id))
+      graph.setPerson(rebuiltPersons.get(id) ?? filterPersonNode(person, context));
+    if (job.shouldYield()) await job.reportProgress(0);
   }
-  for await (const page of readRecordsInPages(filteredReader, 'family', staleIds, rebuildJob)) {
-    for (const family of page) graph.setFamily(createFamilyNode(family));
+  for (const [id, family] of storedGraph.families) {
+    if (!exclusions.isRemoved(id))
+      graph.setFamily(rebuiltFamilies.get(id) ?? filterFamilyNode(family, context));
+    if (job.shouldYield())
+      await job.reportProgress(graph.families.size / storedGraph.families.size);
   }
   return graph;
 }

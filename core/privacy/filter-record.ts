@@ -1,3 +1,4 @@
+import { decodePercentEscapes } from '../gedcom/media-paths';
 import { getPreferredEvent } from '../model/event';
 import type { Family } from '../model/family';
 import type { Person } from '../model/person';
@@ -7,7 +8,7 @@ import type { TreeSettings } from '../model/tree-settings';
 import type { FilterContext } from './filter-context';
 import { blankFields, filterAnnotations, filterEvents, filterItems } from './filter-entries';
 import { removeExcludedPartners } from './filter-links';
-import { isPrivateNode, removeUnreadTags } from './filter-unread';
+import { isPrivateNode, removeUnreadPointers, removeUnreadTags } from './filter-unread';
 
 const EXPORTED_KINDS = [
   'settings',
@@ -41,6 +42,9 @@ function filterPerson(person: Person, context: FilterContext): Person {
   const hadPortraitLink = hasPortraitLink(person);
   filterAnnotations(person, context);
   filterEvents(person, context);
+  for (const familyId of exclusions.hiddenParentFamilyIds.get(person.id) ?? []) {
+    for (const entry of [person, ...person.events]) removeUnreadPointers(entry, familyId);
+  }
   person.names = filterItems(person.names, context);
   if (!person.names.some(({ id }) => id === person.primaryNameId))
     person.primaryNameId &&= undefined;
@@ -93,11 +97,22 @@ function filterPlace(place: Place, context: FilterContext): void {
     entry.name = context.blanker.blankText(entry.name, 2);
 }
 
+/** Blanks private names in a path or URL, also where they are percent-encoded. */
+function blankAddress(address: string, { blanker }: FilterContext): string {
+  const decoded = decodePercentEscapes(address);
+  const blanked = blanker.blankText(decoded);
+  return blanked === decoded ? address : blanked;
+}
+
 function filterSettings(settings: TreeSettings, context: FilterContext): void {
   const { exclusions, blanker } = context;
   blankFields(settings, ['name', 'authorNote'], context);
-  if (settings.authorName && blanker.blankText(settings.authorName) !== settings.authorName)
+  if (settings.authorName && blanker.blankText(settings.authorName) !== settings.authorName) {
+    // The author's note and the submitter record hold this person's contact details.
     settings.authorName = undefined;
+    settings.authorNote = undefined;
+    removeUnreadTags(settings, ['SUBM']);
+  }
   if (exclusions.isRemoved(settings.homePersonId)) settings.homePersonId = undefined;
   if (exclusions.isRemoved(settings.crestMediaId)) settings.crestMediaId = undefined;
 }
@@ -123,10 +138,12 @@ export function filterRecord(record: TreeRecord, context: FilterContext): TreeRe
       filterSettings(record, context);
       break;
     case 'source':
-      blankFields(record, ['title', 'author', 'repository', 'url', 'publication', 'text'], context);
+      blankFields(record, ['title', 'author', 'repository', 'publication', 'text'], context);
+      record.url &&= blankAddress(record.url, context);
       break;
     case 'media':
-      blankFields(record, ['caption', 'originalPath'], context);
+      blankFields(record, ['caption'], context);
+      record.originalPath &&= blankAddress(record.originalPath, context);
       break;
     case 'todo':
       if (context.exclusions.isWithheld(record.personId)) return undefined;

@@ -1,21 +1,12 @@
-import omitBy from 'lodash/omitBy';
+import { isPrivacyMark } from '../gedcom/mapping/privacy-marks';
 import type { Entry, UnreadNode } from '../model/entry';
 import type { FilterContext } from './filter-context';
 
-const PRIVATE_RESTRICTION = /confidential|privacy/i;
-const PRIVATE_FLAG_TAGS = new Set(['_PRIV', '_PRIVATE', '_PRIVACY', '_HID']);
-const NEGATIVE_FLAG = /^\s*(n|no|0|false)\s*$/i;
 const DNA_LABEL = /(^|[^a-z])(y|mt|at)?dna([^a-z]|$)/i;
-const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** Tells whether a GEDCOM tag or the label of a fact announces DNA results. */
 export function isDnaLabel(label: string | undefined): boolean {
   return label !== undefined && DNA_LABEL.test(label);
-}
-
-function isPrivacyMark({ tag, value = '' }: UnreadNode): boolean {
-  if (tag === 'RESN' || tag === '_RESN') return PRIVATE_RESTRICTION.test(value);
-  return PRIVATE_FLAG_TAGS.has(tag) && !NEGATIVE_FLAG.test(value);
 }
 
 function isDnaNode({ tag, children }: UnreadNode): boolean {
@@ -23,11 +14,8 @@ function isDnaNode({ tag, children }: UnreadNode): boolean {
   return children?.some((child) => child.tag === 'TYPE' && isDnaLabel(child.value)) ?? false;
 }
 
-function namesWithheldRecord(text: string | undefined, context: FilterContext): boolean {
-  const { exclusions, blanker } = context;
-  if (text === undefined || !exclusions.isRestricted) return false;
-  if (text.match(UUID)?.some((id) => exclusions.isWithheld(id))) return true;
-  return blanker.blankText(text) !== text;
+function namesWithheldRecord(text: string | undefined, { blanker }: FilterContext): boolean {
+  return text !== undefined && blanker.blankText(text) !== text;
 }
 
 /** Tells whether `node` is marked private, or is DNA that was not asked for. */
@@ -62,11 +50,22 @@ export function filterImportedDetails(entry: Entry, context: FilterContext): voi
     return;
   }
   entry.unread &&= filterNodes(entry.unread, context);
-  if (context.exclusions.isRestricted)
-    entry.gedcomHints &&= omitBy(entry.gedcomHints, (hint) => namesWithheldRecord(hint, context));
+  const hints = entry.gedcomHints;
+  // The one hint that holds record ids. The others hold only tags and checksums.
+  if (hints?.familyOrder) {
+    const familyIds = hints.familyOrder.split(' ');
+    hints.familyOrder = familyIds.filter((id) => !context.exclusions.isRemoved(id)).join(' ');
+  }
 }
 
-/** Removes the unread structures with one of `tags`, which describe something that was removed. */
+/** Removes the unread structures that have one of `tags` or that were imported below such a line. */
 export function removeUnreadTags(entry: Entry, tags: readonly string[]): void {
-  entry.unread &&= entry.unread.filter(({ tag }) => !tags.includes(tag));
+  entry.unread &&= entry.unread.filter(
+    (node) => !tags.some((tag) => node.tag === tag || node.basis?.startsWith(tag)),
+  );
+}
+
+/** Removes the unread structures of `entry` that point to `recordId`. */
+export function removeUnreadPointers(entry: Entry, recordId: string): void {
+  entry.unread &&= entry.unread.filter((node) => node.recordId !== recordId);
 }
