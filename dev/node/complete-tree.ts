@@ -50,6 +50,14 @@ function createEvents(types: readonly EventType[]): LifeEvent[] {
   }));
 }
 
+/** Undated, because Gramps has no date field for half of them and reports each date as unsupported. */
+const FACTS: LifeEvent[] = FACT_TYPES.map((type, index) => ({
+  id: String(index + 1),
+  type,
+  customLabel: type === 'customFact' ? 'Shoe size' : undefined,
+  description: String(index + 1),
+}));
+
 function createPerson(given: string, fields: Partial<Person> = {}): Person {
   return {
     kind: 'person',
@@ -150,9 +158,9 @@ const RECORDS: TreeRecord[] = [
   ANNA,
   createPerson('Bo', {
     sex: 'm',
-    events: createEvents([...PERSON_EVENT_TYPES, ...FACT_TYPES, 'custom']),
+    events: createEvents([...PERSON_EVENT_TYPES, 'occupation', 'custom']),
   }),
-  createPerson('Carl', { sex: 'x', living: true }),
+  createPerson('Carl', { sex: 'x', living: true, events: FACTS }),
   ...['Dora', 'Emil', 'Fenna', 'Greta'].map((given) => createPerson(given)),
   {
     kind: 'family',

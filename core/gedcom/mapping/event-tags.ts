@@ -88,6 +88,7 @@ const KINDS_BY_TAG = new Map<string, EventKind>([
 ]);
 
 const VALUE_TAGS = new Set(['EVEN', ...FACT_TYPES.map((type) => STANDARD_TAGS.person[type])]);
+const FLAG_TAGS = new Set(['BIRT', 'CHR', 'DEAT', 'MARR']);
 const MAX_LINE_DESCRIPTION_LENGTH = 90;
 
 export function isEventTag(tag: string): boolean {
@@ -124,9 +125,13 @@ export function formatEventType({ type, customLabel }: EventKind, tag: string): 
  * Returns the value that GEDCOM 5.5.1 wants on the line of `event`: a fact's description where it
  * fits, or Y, without which readers discard an event that has no date and no place.
  */
-export function formatEventValue({ description, date, placeId }: LifeEvent, tag: string): string {
-  if (!VALUE_TAGS.has(tag)) return date || placeId || tag === 'RESI' ? '' : 'Y';
-  if (!description) return '';
+export function formatEventValue(
+  { description, date, placeId }: LifeEvent,
+  tag: string,
+  ownerKind: OwnerKind,
+): string {
+  if (!VALUE_TAGS.has(tag)) return !date && !placeId && FLAG_TAGS.has(tag) ? 'Y' : '';
+  if (!description || (tag === 'EVEN' && ownerKind === 'person')) return '';
   const fitsLine = description.length <= MAX_LINE_DESCRIPTION_LENGTH && !description.includes('\n');
   return fitsLine || tag === 'DSCR' ? description : '';
 }

@@ -146,9 +146,6 @@ export const ALT_NAME_FIELDS: Field<PlaceAltName>[] = [
   defineTextField('lang', 'LANG'),
 ];
 
-/** Marks a to-do that concerns nobody. It is written inside the first person, where more programs accept it. */
-export const GENERAL_TODO_TAG = '_GENERAL';
-
 export const TODO_TITLE_TAGS = ['DESC', '_TTIL', '_GOAL', 'TITL'];
 
 export const TODO_FIELDS: Field<ToDo>[] = [

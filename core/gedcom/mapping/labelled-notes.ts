@@ -1,3 +1,4 @@
+import type { Entry } from '../../model/entry';
 import type { GedcomNode } from '../syntax/gedcom-node';
 
 /**
@@ -20,6 +21,7 @@ export type NoteLabel =
   | 'Page'
   | 'Role'
   | 'Shared cM'
+  | 'To do'
   | 'URL'
   | 'Used as';
 
@@ -50,4 +52,9 @@ export function takeLabelledNote(
     return value;
   }
   return undefined;
+}
+
+/** Tells whether `entry` has nothing that a labelled note would lose. */
+export function isPlainEntry({ importedId, hiddenFromExport, unread }: Entry): boolean {
+  return importedId === undefined && !hiddenFromExport && !unread?.length;
 }

@@ -1,6 +1,5 @@
-import type { Entry } from '../../model/entry';
 import type { Place, PlaceAltName } from '../../model/place';
-import { formatLabelledNote } from './labelled-notes';
+import { formatLabelledNote, isPlainEntry } from './labelled-notes';
 
 const ALT_NAME_TEXT = /^(.+)(?:\nLanguage: (.+))?(?:\nFrom: (-?\d+))?(?:\nUntil: (-?\d+))?$/;
 
@@ -26,10 +25,6 @@ export function listPlaceNotes({ countryCode, altNames = [], notes = [] }: Place
     ...altNames.map((altName) => formatLabelledNote('Other name', formatAltName(altName))),
     ...notes.map(({ text }) => formatLabelledNote('About this place', text)),
   ];
-}
-
-function isPlainEntry({ importedId, hiddenFromExport, unread }: Entry): boolean {
-  return importedId === undefined && !hiddenFromExport && !unread?.length;
 }
 
 /** Tells whether a PLAC structure can say everything about `place`, which otherwise needs a `_LOC` record. */

@@ -24,6 +24,7 @@ const EXTENSION_PATHS = new Set([
   'TEXT.LANG',
   'PLAC.LANG',
   'OBJE.RESN',
+  'SUBM.REFN',
 ]);
 const LOWER_CASE_PATHS = new Set(['FAMC.PEDI', 'FAMC.STAT', 'NAME.TYPE', 'FORM.MEDI']);
 const ROLE_NAMES = new Map([
@@ -100,7 +101,7 @@ function convertValue(node: GedcomNode, parent: GedcomNode): void {
   else if (tag === 'SEX' && value === 'X') {
     node.value = 'U';
     parent.children.push(createNode('_SEX', 'X', line));
-  } else if (tag === 'RESI' && value) {
+  } else if (value && (tag === 'RESI' || (tag === 'EVEN' && parent.tag === 'INDI'))) {
     node.children.unshift(createNode('NOTE', formatLabelledNote('Description', value), line));
     node.value = '';
   } else if (LOWER_CASE_PATHS.has(`${parent.tag}.${tag}`)) {
@@ -109,36 +110,41 @@ function convertValue(node: GedcomNode, parent: GedcomNode): void {
   }
 }
 
-function needsExtensionTag(
-  node: GedcomNode,
-  parent: GedcomNode,
-  grandparent: GedcomNode | undefined,
-): boolean {
+/** `ancestors` runs from the parent of `node` to its record. */
+function needsExtensionTag(node: GedcomNode, ancestors: GedcomNode[]): boolean {
+  const [parent, grandparent, greatGrandparent] = ancestors;
   const path = `${parent.tag}.${node.tag}`;
   if (node.pointer === 'VOID') return true;
   if (path === 'NOTE.SOUR') return grandparent !== undefined;
   if (path === 'DATE.TIME') return grandparent?.tag !== 'CHAN';
   if (path === 'OBJE.TITL') return parent.pointer !== undefined;
   if (path === 'FAMC.PEDI') return node.value === 'other';
+  if (path === 'INDI.SLGC') return findChild(node, 'FAMC')?.pointer === 'VOID';
+  if (path === 'INDI.FAMC')
+    return (
+      node !==
+      parent.children.find(({ tag, pointer }) => tag === 'FAMC' && pointer === node.pointer)
+    );
+  if (parent.tag === 'PLAC' && greatGrandparent?.tag === 'DATA') return true;
   if (path === 'FAM.NCHI') return node.children.length > 0;
   return EXTENSION_PATHS.has(node.tag) || EXTENSION_PATHS.has(path);
 }
 
-function convertChildren(parent: GedcomNode, grandparent?: GedcomNode): void {
+function convertChildren(ancestors: GedcomNode[]): void {
+  const [parent] = ancestors;
   for (const node of [...parent.children]) {
     convertValue(node, parent);
     if (node.tag === 'SNOTE') node.tag = 'NOTE';
     else if (node.tag === 'MEDI' && parent.tag === 'FORM') node.tag = 'TYPE';
     else if (node.tag === 'FACT' && parent.tag === 'FAM') node.tag = 'EVEN';
-    if (!node.tag.startsWith('_') && needsExtensionTag(node, parent, grandparent))
-      node.tag = `_${node.tag}`;
+    if (!node.tag.startsWith('_') && needsExtensionTag(node, ancestors)) node.tag = `_${node.tag}`;
     if (node.pointer === 'VOID') node.pointer = undefined;
-    convertChildren(node, parent);
+    if (node.children.length > 0) convertChildren([node, ...ancestors]);
   }
 }
 
 /** Rewrites a GEDCOM 7 record in place to its nearest 5.5.1 form, so that the readers know one version. */
 export function convertVersion7Record(record: GedcomNode): void {
   if (record.tag === 'SNOTE') record.tag = 'NOTE';
-  convertChildren(record);
+  convertChildren([record]);
 }

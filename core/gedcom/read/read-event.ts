@@ -44,22 +44,23 @@ function readEventType(
     keepOriginals(context, event, 'TYPE', value, [node]);
 }
 
-function readDescription(event: LifeEvent, node: GedcomNode): void {
+function readDescription(event: LifeEvent, node: GedcomNode, ownerKind: OwnerKind): void {
   const value = node.value.trim();
   if (isDescription(value, node.tag)) {
     event.description = value;
-    if (formatEventValue(event, node.tag) !== value)
+    if (formatEventValue(event, node.tag, ownerKind) !== value)
       setHint(event, 'description', createBasis(node.tag, value));
     return;
   }
   if (node.children.length > 0) {
     const needsNote = (description: string): boolean =>
-      formatEventValue({ ...event, description }, node.tag) !== description ||
+      formatEventValue({ ...event, description }, node.tag, ownerKind) !== description ||
       !isDescription(description, node.tag);
     event.description = takeLabelledNote(node, 'Description', needsNote);
   }
   const flag = value.toUpperCase();
-  if (formatEventValue(event, node.tag) !== flag) setHint(event, 'flag', `${node.tag} ${flag}`);
+  if (formatEventValue(event, node.tag, ownerKind) !== flag)
+    setHint(event, 'flag', `${node.tag} ${flag}`);
 }
 
 function readParticipant(context: ImportContext, event: LifeEvent, node: GedcomNode): boolean {
@@ -119,7 +120,7 @@ export function readEvent(context: ImportContext, owner: Owner, node: GedcomNode
     return true;
   });
   if (node.tag !== getEventTag(event, owner.kind)) setHint(event, 'tag', node.tag);
-  readDescription(event, node);
+  readDescription(event, node, owner.kind);
   if (node.children.length === 0) return;
   readFields(context, event, node, EVENT_FIELDS[owner.kind]);
   consumeChildren(node, (child) => readParticipant(context, event, child));

@@ -104,7 +104,7 @@ export class RecordReader {
     const { context, settings } = this;
     if (record.tag === 'HEAD') readHeader(context, settings, record);
     else if (id === TREE_SETTINGS_ID) readSubmitter(context, settings, record);
-    else if (record.tag === 'NOTE') this.sharedNotes.push({ id, record });
+    else if (record.tag === 'NOTE' && !isToDo(record)) this.sharedNotes.push({ id, record });
     else if (record.tag === 'FAM' && this.personCount < context.index.personCount)
       this.deferredFamilies.push({ id, record });
     else {

@@ -19,7 +19,7 @@ const MAX_CACHED_PERSONS = 20_000;
 
 /** The records to write, apart from the places and media that the context holds. */
 export interface ExportPlan {
-  /** Written before the other persons, since programs open a file at its first person. */
+  /** The home person, written before the others, since programs open a file at its first person. */
   firstPerson?: Person;
   personCount: number;
   personPages: Iterable<Person[]> | AsyncIterable<Person[]>;
@@ -60,12 +60,11 @@ async function planPersons(
   const { homePersonId, gedcomHints } = context.settings;
   const personCount = await tree.countRecords('person');
   const cachedPages: Person[][] | undefined = personCount <= MAX_CACHED_PERSONS ? [] : undefined;
-  let firstPerson = gedcomHints?.homePersonTag
+  const firstPerson = gedcomHints?.homePersonTag
     ? undefined
     : await getRecord(tree, 'person', homePersonId);
   let readCount = 0;
   for await (const page of tree.readPages('person')) {
-    firstPerson ??= page[0];
     for (const person of page) context.xrefs.addRecord(person, 'I');
     cachedPages?.push(page);
     readCount += page.length;
@@ -107,12 +106,11 @@ function planPlaces(context: ExportContext, places: Place[]): void {
 }
 
 /** Returns the to-dos that are records. Persons must have their xrefs. */
-function planToDos(context: ExportContext, todos: ToDo[], firstPerson: Person | undefined): ToDo[] {
+function planToDos(context: ExportContext, todos: ToDo[]): ToDo[] {
   const recordToDos = [];
   for (const todo of todos) {
-    const defaultHolderId = todo.gedcomHints?.form === 'record' ? undefined : firstPerson?.id;
-    const holderId = context.xrefs.getXref(todo.personId) ? todo.personId : defaultHolderId;
-    if (holderId) appendToGroup(context.todosByPersonId, holderId, todo);
+    if (todo.personId && context.xrefs.getXref(todo.personId))
+      appendToGroup(context.todosByPersonId, todo.personId, todo);
     else {
       if (todo.importedId !== undefined) context.xrefs.addRecord(todo, 'T');
       recordToDos.push(todo);
@@ -153,6 +151,6 @@ export async function planExport(
   xrefs.addRecord(context.settings, 'U');
   xrefs.assignNewXrefs();
   for (const record of unreadRecords) registerUnreadRecord(context, record);
-  const todos = planToDos(context, await loadRecords(tree, 'todo', job), personPlan.firstPerson);
+  const todos = planToDos(context, await loadRecords(tree, 'todo', job));
   return { ...personPlan, families, sources, todos, unreadRecords };
 }

@@ -19,9 +19,9 @@ import { writeEventPlace } from './write-places';
 import { writeFields, writeNodes, writeRemainder } from './write-unread';
 
 /** Returns the value of the event's own line: as imported while that is unedited, and otherwise the standard one. */
-function getLineValue(event: LifeEvent, tag: string): string {
+function getLineValue(event: LifeEvent, tag: string, ownerKind: OwnerKind): string {
   const { description, gedcomHints } = event;
-  const standardValue = formatEventValue(event, tag);
+  const standardValue = formatEventValue(event, tag, ownerKind);
   if (!gedcomHints || isDescription(standardValue, tag)) return standardValue;
   if (description && gedcomHints.description === createBasis(tag, description)) return description;
   const [flagTag, flag] = gedcomHints.flag?.split(' ') ?? [];
@@ -52,7 +52,7 @@ function writeEvent(
   isPreferred: boolean,
 ): void {
   const tag = getEventTag(event, ownerKind);
-  const value = getLineValue(event, tag);
+  const value = getLineValue(event, tag, ownerKind);
   const typeText = formatEventType(event, tag);
   const place = event.placeId === undefined ? undefined : context.placesById.get(event.placeId);
   context.lines.writeLine(1, tag, value);
