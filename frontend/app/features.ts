@@ -11,12 +11,14 @@ import { sharingFeature } from './sharing/routes';
 import { sourcesFeature } from './sources/routes';
 import { todosFeature } from './todos/routes';
 import { transferFeature } from './transfer/routes';
+import { treeFeature } from './tree/routes';
 import { treeDetailsFeature } from './tree-details/routes';
 import { treesFeature } from './trees/routes';
 
 /** Every subject of the app. The order is that of the rows within each group of the More tab. */
 export const FEATURES: Feature[] = [
   treesFeature,
+  treeFeature,
   peopleFeature,
   personFeature,
   familyFeature,

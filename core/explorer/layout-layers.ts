@@ -1,0 +1,71 @@
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import { getChildConnectorKind, type ConnectorKind } from './connectors';
+import { layoutTree } from './layout-tree';
+import type { Neighborhood } from './neighborhood';
+
+const LAYER_PITCH = 120;
+const MIN_RADIUS = 70;
+const FOCUS_LAYER_RADIUS = 120;
+const ARC_PER_NODE = 84;
+
+/** The vertical axis is y, growing downward. Positive z is toward the viewer. */
+export interface Point3d {
+  x: number;
+  y: number;
+  z: number;
+}
+
+/** The 3D tree: one ring of persons per generation, with the focus person on the axis. */
+export interface LayeredTree {
+  layers: { y: number; radius: number }[];
+  nodes: (Point3d & { personId: string })[];
+  links: { from: Point3d; to: Point3d; kind: ConnectorKind }[];
+}
+
+function getMidpoint([first, second = first]: Point3d[]): Point3d {
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, z: (first.z + second.z) / 2 };
+}
+
+/** Bends each row of the flat layout into a ring, which keeps families together. Each person appears once. */
+export function layoutLayers(neighborhood: Neighborhood): LayeredTree {
+  const { focus, cards, unions } = layoutTree(neighborhood);
+  const result: LayeredTree = {
+    layers: [],
+    nodes: [{ personId: focus.personId, x: 0, y: 0, z: 0 }],
+    links: [],
+  };
+  const relatives = uniqBy(cards, 'personId').filter(({ personId }) => personId !== focus.personId);
+
+  for (const row of Object.values(groupBy(relatives, 'generation'))) {
+    const y = row[0].generation * LAYER_PITCH;
+    const radius = Math.max(
+      y === 0 ? FOCUS_LAYER_RADIUS : MIN_RADIUS + 10 * Math.min(row.length, 8),
+      (row.length * ARC_PER_NODE) / (2 * Math.PI),
+    );
+    result.layers.push({ y, radius });
+    sortBy(row, 'x').forEach(({ personId }, index) => {
+      const angle = ((index + 0.5) / row.length - 0.5) * 2 * Math.PI;
+      result.nodes.push({ personId, x: radius * Math.sin(angle), y, z: radius * Math.cos(angle) });
+    });
+  }
+
+  const nodesById = new Map(result.nodes.map((node) => [node.personId, node]));
+  for (const union of unions) {
+    const partners = union.partners.flatMap(({ personId }) => nodesById.get(personId) ?? []);
+    if (partners.length === 0) continue;
+    if (partners.length === 2)
+      result.links.push({ from: partners[0], to: partners[1], kind: 'partners' });
+    for (const child of union.children) {
+      const to = nodesById.get(child.personId);
+      if (to)
+        result.links.push({
+          from: getMidpoint(partners),
+          to,
+          kind: getChildConnectorKind(neighborhood.graph, union, child),
+        });
+    }
+  }
+  return result;
+}

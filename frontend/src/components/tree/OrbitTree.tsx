@@ -1,0 +1,122 @@
+import { layoutLayers, type LayeredTree } from '@kinbough/core/explorer/layout-layers';
+import type { Neighborhood } from '@kinbough/core/explorer/neighborhood';
+import maxBy from 'lodash/maxBy';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+import type { Point, Size } from '@/components/canvas/camera';
+import { MeasuredView } from '@/components/canvas/MeasuredView';
+import { useWheelZoom } from '@/components/canvas/use-wheel-zoom';
+import { ZoomPill } from '@/components/canvas/ZoomPill';
+import {
+  getFraming,
+  INITIAL_ORBIT,
+  projectPoint,
+  rotateOrbit,
+  zoomOrbit,
+  type Framing,
+  type Orbit,
+} from './orbit';
+import { OrbitLines } from './OrbitLines';
+import { NODE_SIZE, OrbitNode } from './OrbitNode';
+
+interface OrbitTreeProps {
+  label: string;
+  neighborhood: Neighborhood;
+  onFocus: (personId: string) => void;
+  onOpen: (personId: string) => void;
+}
+
+/** Returns the id of the nearest person whose card covers the screen point `point`. */
+function findPersonAt(
+  { nodes }: LayeredTree,
+  point: Point,
+  orbit: Orbit,
+  framing: Framing,
+): string | undefined {
+  const hits = nodes
+    .map((node) => ({ personId: node.personId, ...projectPoint(node, orbit, framing) }))
+    .filter(
+      ({ x, y, scale }) =>
+        Math.abs(point.x - x) <= (NODE_SIZE.width * scale) / 2 &&
+        Math.abs(point.y - y) <= (NODE_SIZE.height * scale) / 2,
+    );
+  return maxBy(hits, 'depth')?.personId;
+}
+
+function SizedOrbitTree({
+  view,
+  label,
+  neighborhood,
+  onFocus,
+  onOpen,
+}: OrbitTreeProps & { view: Size }): ReactElement {
+  const layeredTree = useMemo(() => layoutLayers(neighborhood), [neighborhood]);
+  const framing = useMemo(() => getFraming(layeredTree, view), [layeredTree, view]);
+  const orbit = useSharedValue(INITIAL_ORBIT);
+  const surfaceRef = useRef<View>(null);
+  useWheelZoom(surfaceRef, (factor) => orbit.set(zoomOrbit(orbit.get(), factor)));
+
+  const glideTo = ({ yaw, pitch, zoom }: Orbit): void =>
+    orbit.set(withTiming({ yaw, pitch, zoom }));
+  const selectPerson = (point: Point, onSelect: (personId: string) => void): void => {
+    const personId = findPersonAt(layeredTree, point, orbit.get(), framing);
+    if (personId) onSelect(personId);
+  };
+  const gesture = Gesture.Race(
+    Gesture.Simultaneous(
+      Gesture.Pan()
+        .averageTouches(true)
+        .onChange(({ changeX, changeY }) => orbit.set(rotateOrbit(orbit.get(), changeX, changeY))),
+      Gesture.Pinch().onChange(({ scaleChange }) => orbit.set(zoomOrbit(orbit.get(), scaleChange))),
+    ),
+    Gesture.LongPress()
+      .runOnJS(true)
+      .onStart((event) => selectPerson(event, onOpen)),
+    Gesture.Tap()
+      .runOnJS(true)
+      .onStart((event) => selectPerson(event, onFocus)),
+  );
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={surfaceRef}
+          accessible
+          role="img"
+          aria-label={label}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          <OrbitLines layeredTree={layeredTree} orbit={orbit} framing={framing} />
+          {layeredTree.nodes.map((node) => {
+            const person = neighborhood.persons.get(node.personId);
+            return (
+              person && (
+                <OrbitNode
+                  key={person.id}
+                  person={person}
+                  point={node}
+                  isFocus={person.id === neighborhood.focusId}
+                  orbit={orbit}
+                  framing={framing}
+                />
+              )
+            );
+          })}
+        </View>
+      </GestureDetector>
+      <ZoomPill
+        onZoom={(factor) => glideTo(zoomOrbit(orbit.get(), factor))}
+        onFit={() => glideTo(INITIAL_ORBIT)}
+      />
+    </>
+  );
+}
+
+/** The 3D view: generations as discs in perspective, which the user rotates and zooms. */
+export function OrbitTree(props: OrbitTreeProps): ReactElement {
+  return <MeasuredView>{(view) => <SizedOrbitTree {...props} view={view} />}</MeasuredView>;
+}

@@ -1,0 +1,74 @@
+import { getButton, getField, openSampleTree } from './support/app';
+import { expect, test } from './support/fixtures';
+
+const getCanvas = (page, name) => page.getByRole('img', { name: `family tree around ${name}` });
+
+/** Returns the middle of a card's text once the camera has stopped. The canvas takes all pointer events. */
+async function getCardCenter(page, text) {
+  const card = page.getByRole('img').getByText(text, { exact: true });
+  await (await card.elementHandle()).waitForElementState('stable');
+  const { x, y, width, height } = await card.boundingBox();
+  return { x: x + width / 2, y: y + height / 2, width };
+}
+
+async function dragCanvas(page, distance) {
+  await page.mouse.move(20, 600);
+  await page.mouse.down();
+  await page.mouse.move(20 + distance, 600, { steps: 8 });
+  await page.mouse.up();
+}
+
+test.beforeEach(({ page }) => openSampleTree(page));
+
+test('tapping a card refocuses the tree', async ({ page }) => {
+  const { x, y } = await getCardCenter(page, 'Thomas');
+  await page.mouse.click(x, y);
+  await expect(getCanvas(page, 'Thomas Alder')).toContainText('Margaret');
+});
+
+test('holding a card opens the person', async ({ page }) => {
+  const { x, y } = await getCardCenter(page, 'Thomas');
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await expect(page.getByRole('heading', { name: 'Thomas Alder' }).first()).toBeVisible();
+});
+
+test('dragging pans the tree', async ({ page }) => {
+  const before = await getCardCenter(page, 'Clara');
+  await dragCanvas(page, 120);
+  await expect
+    .poll(async () => (await getCardCenter(page, 'Clara')).x)
+    .toBeGreaterThan(before.x + 60);
+});
+
+test('the wheel zooms the tree', async ({ page }) => {
+  const before = await getCardCenter(page, 'Clara');
+  await page.mouse.move(before.x, before.y);
+  await page.mouse.wheel(0, -300);
+  await expect
+    .poll(async () => (await getCardCenter(page, 'Clara')).width)
+    .toBeGreaterThan(before.width * 1.5);
+});
+
+test('finding a person centres the tree on them', async ({ page }) => {
+  await getButton(page, 'Find in the tree').click();
+  await getField(page, 'Search').fill('helene');
+  await page.getByRole('button', { name: 'Hélène Dufresne' }).click();
+  await expect(getCanvas(page, 'Hélène Dufresne')).toBeVisible();
+});
+
+test('dragging rotates the 3D view', async ({ page }) => {
+  await page.getByRole('radio', { name: '3D' }).click();
+  const before = await getCardCenter(page, 'Thomas Alder');
+  await dragCanvas(page, 300);
+  await expect
+    .poll(async () => (await getCardCenter(page, 'Thomas Alder')).x)
+    .toBeGreaterThan(before.x + 60);
+});
+
+test('tapping a person refocuses the 3D view', async ({ page }) => {
+  await page.getByRole('radio', { name: '3D' }).click();
+  const { x, y } = await getCardCenter(page, 'Thomas Alder');
+  await page.mouse.click(x, y);
+  await expect(getCanvas(page, 'Thomas Alder')).toContainText('Margaret Alder');
+});
