@@ -1,4 +1,6 @@
 import type { Locale } from '../i18n/locale';
+import type { EventType } from '../model/event';
+import { getEventLabel } from '../model/event-label';
 import type { RecordKind } from '../model/record';
 import type { FieldMap } from '../store/fields';
 import { getRecordTitle, type StatesById } from './record-titles';
@@ -29,18 +31,14 @@ export function parseFieldPath(path: string): FieldPath {
   };
 }
 
-export function getEventLabel(
-  eventId: string,
-  { knownFields, locale: { t } }: FieldContext,
-): string {
-  const type = knownFields[`events/${eventId}/type`];
-  const customLabel = knownFields[`events/${eventId}/customLabel`];
-  if (customLabel && (type === 'custom' || type === 'customFact')) return String(customLabel);
-  return t(type ? `model:eventType.${type}` : 'changes:item.events');
+export function getEventLabelById(eventId: string, { knownFields, locale }: FieldContext): string {
+  const type = knownFields[`events/${eventId}/type`] as EventType | null;
+  const customLabel = knownFields[`events/${eventId}/customLabel`]?.toString();
+  return type ? getEventLabel({ type, customLabel }, locale.t) : locale.t('changes:item.events');
 }
 
 function getItemLabel(collection: string, itemId: string, context: FieldContext): string {
-  if (collection === 'events') return getEventLabel(itemId, context);
+  if (collection === 'events') return getEventLabelById(itemId, context);
   const { t } = context.locale;
   return t(`changes:item.${collection}`, {
     name: collection === 'children' ? getRecordTitle(itemId, context.states, t) : undefined,

@@ -7,7 +7,7 @@ import type { Json } from '../model/json';
 import type { DnaTest } from '../model/person';
 import type { Coordinates } from '../model/place';
 import { formatCoordinates } from '../places/coordinates';
-import { getEventLabel, parseFieldPath, type FieldContext } from './field-labels';
+import { getEventLabelById, parseFieldPath, type FieldContext } from './field-labels';
 import { getRecordTitle } from './record-titles';
 
 type FormatValue = (value: unknown, context: FieldContext) => string;
@@ -83,7 +83,7 @@ const FORMATTERS: Partial<Record<string, FormatValue>> = {
       .join(' '),
   eventId: (value, context) =>
     [
-      getEventLabel(String(value), context),
+      getEventLabelById(String(value), context),
       formatGenDate(context.knownFields[`events/${value}/date`], context),
     ]
       .filter(Boolean)

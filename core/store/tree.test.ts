@@ -41,7 +41,8 @@ describe('commitEdit', () => {
   it('logs only the changed field with the value it replaced', async () => {
     const tree = await createTreeWith([ana]);
     await tree.commitEdit({ label, changes: [updateRecord(ana, { ...ana, sex: 'f' })] });
-    const [{ entries }] = await tree.history.listEdits();
+    const [{ id }] = await tree.history.listEdits();
+    const entries = await tree.history.listEntries(id);
     expect(entries).toEqual([
       {
         entity: 'person',

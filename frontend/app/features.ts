@@ -1,6 +1,8 @@
 import type { Feature } from '@/navigation/routes';
 import { accountFeature } from './account/routes';
 import { authFeature } from './auth/routes';
+import { checksFeature } from './checks/routes';
+import { historyFeature } from './history/routes';
 import { mediaFeature } from './media/routes';
 import { familyFeature } from './family/routes';
 import { peopleFeature } from './people/routes';
@@ -27,6 +29,8 @@ export const FEATURES: Feature[] = [
   mediaFeature,
   todosFeature,
   treeDetailsFeature,
+  checksFeature,
+  historyFeature,
   sharingFeature,
   transferFeature,
   settingsFeature,
