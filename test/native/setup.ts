@@ -9,6 +9,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// react-native-maps needs its native module as soon as it is imported, and ships no mock.
+jest.mock('react-native-maps', () => {
+  const { View } = jest.requireActual('react-native');
+  return { __esModule: true, default: View, Marker: View, PROVIDER_GOOGLE: 'google' };
+});
+
 // expo-linking reads the scheme from the app's manifest, which exists only in a built app.
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

@@ -21,7 +21,7 @@ const MAP_FRAME = { width: 24_000, height: 24_000, padding: 8000, minSpanDegrees
 const MARGIN = 1100;
 
 /** The distance in points within which markers merge. */
-const CLUSTER_RADIUS = 44;
+const CLUSTER_RADIUS = 30;
 const TAP_RADIUS = 28;
 const MAX_LABEL_LENGTH = 18;
 
@@ -63,7 +63,7 @@ function ClusterShape({
   } as const;
   return (
     <G transform={`translate(${x} ${y}) scale(${1 / scale})`}>
-      <Circle r={isSingle ? 7 : 16} fill={colors.gold} stroke={colors.onGold} strokeWidth={1.5} />
+      <Circle r={isSingle ? 7 : 15} fill={colors.gold} stroke={colors.onGold} strokeWidth={1.5} />
       {!isSingle && (
         <SvgText {...textProps} y={4} fill={colors.onGold}>
           {items.length}
@@ -105,7 +105,7 @@ export function OutlineMap({ markers, onSelect }: MapProps): ReactElement {
           height: 2 * MARGIN,
         })),
       ),
-      getClusters: (scale: number) => clusterAtLevel(Math.round(2 * Math.log2(scale))),
+      getClusters: (scale: number) => clusterAtLevel(Math.floor(2 * Math.log2(scale))),
     };
   }, [markers]);
   const coarseOutlines = useProjectedOutlines(projection, 'coarse').data ?? [];

@@ -6,6 +6,8 @@ import { FlatList } from 'react-native';
 import { Sheet } from '@/components/overlays/Sheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { MapMarker } from '@/platform/map';
+import { useServices } from '@/services/app-services';
+import { useIsSignedIn } from '@/state/cloud';
 import { SPACING } from '@/theme/theme';
 import { OutlineMap } from './OutlineMap';
 import { PlaceRow } from './PlaceRow';
@@ -25,6 +27,8 @@ export function PlacesMap({
   onOpen: (placeId: string) => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const { StreetMap } = useServices().platform;
+  const MapView = useIsSignedIn() && StreetMap ? StreetMap : OutlineMap;
   const markers = useMemo(() => createMarkers(places), [places]);
   const [selectedIds, setSelectedIds] = useState<Set<string>>();
 
@@ -43,7 +47,7 @@ export function PlacesMap({
   };
   return (
     <>
-      <OutlineMap
+      <MapView
         markers={markers}
         onSelect={(ids) => (ids.length === 1 ? onOpen(ids[0]) : setSelectedIds(new Set(ids)))}
       />

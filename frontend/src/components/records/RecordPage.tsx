@@ -99,7 +99,7 @@ export function RecordPage<Kind extends SharedRecordKind>({
         label={t(getTextKey(kind, 'delete'))}
         onPress={() => deleteRecord(record, getName(record))}
       />
-      <IconButton icon="pencil-outline" label={t(getTextKey(kind, 'edit'))} onPress={onEdit} />
+      <IconButton icon="create-outline" label={t(getTextKey(kind, 'edit'))} onPress={onEdit} />
     </>
   );
 
