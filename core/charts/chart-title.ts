@@ -3,6 +3,7 @@ import type { ChartDoc } from '../model/chart-doc';
 import { formatName, getBirthName, getPrimaryName } from '../model/names';
 import { getRecord, getTreeSettings, type TreeReader } from '../store/tree-reader';
 import { findChartDefinition } from './catalogue';
+import { normalizeName } from './data/person-label';
 import { getChartSettings, hasOption } from './settings';
 
 /** Returns the user's title, or one that names the chart's persons or its tree. */
@@ -22,7 +23,7 @@ export async function getChartTitle(
     const person = await getRecord(reader, 'person', personId);
     return (
       person &&
-      (formatName(usesBirthNames ? getBirthName(person) : getPrimaryName(person)) ||
+      (normalizeName(formatName(usesBirthNames ? getBirthName(person) : getPrimaryName(person))) ||
         t('model:unnamed'))
     );
   };

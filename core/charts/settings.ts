@@ -13,6 +13,7 @@ const DEFAULT_SETTINGS: Omit<ChartSettings, 'colorMode' | 'showsPortraits'> = {
   showsEmptySlots: false,
   expandsRepeats: false,
   generationsPerSheet: 'auto',
+  routeCount: 3,
   sweep: 270,
   scope: 'family',
   showsHistory: false,
@@ -25,6 +26,7 @@ const DEFAULT_SETTINGS: Omit<ChartSettings, 'colorMode' | 'showsPortraits'> = {
   arcs: 'lives',
   measure: 'births',
   mapDisplay: 'circles',
+  showsOutliers: false,
   textSize: 'medium',
   fields: ['years'],
   usesBirthNames: true,
@@ -82,9 +84,10 @@ export function hasOption(doc: ChartDoc, key: ChartOptionKey): boolean {
   const definition = findChartDefinition(doc.type);
   if (!definition || ![...definition.requiredOptions, ...definition.otherOptions].includes(key))
     return false;
-  const { scope, measure } = getChartSettings(doc);
+  const { scope, measure, mapDisplay } = getChartSettings(doc);
   if (key === 'rootPersonId') return scope !== 'everyone';
   if (key === 'generations' || key === 'line') return scope !== 'everyone' && scope !== 'person';
+  if (key === 'showsOutliers') return mapDisplay === 'circles';
   if (key === 'showsHistory') return scope !== 'person';
   return key !== 'surname' || measure === 'surname';
 }

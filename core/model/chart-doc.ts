@@ -35,6 +35,8 @@ export interface ChartOptions {
   showsEmptySlots: boolean;
   expandsRepeats: boolean;
   generationsPerSheet: 'auto' | 4 | 5 | 'all';
+  /** How many routes a relationship chart draws. It lists the others in a note. */
+  routeCount: number;
   sweep: 180 | 270 | 360;
   scope: 'family' | 'ancestors' | 'descendants' | 'person' | 'everyone';
   showsHistory: boolean;
@@ -50,6 +52,7 @@ export interface ChartOptions {
   measure: 'births' | 'marriages' | 'deaths' | 'surname' | 'lifespan';
   surname?: string;
   mapDisplay: 'circles' | 'countries';
+  showsOutliers: boolean;
 }
 
 /** How a chart looks. An absent colour or font is the template's. */

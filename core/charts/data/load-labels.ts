@@ -18,7 +18,7 @@ import { getPlaceNameInYear, type Place } from '../../model/place';
 import { getPlaceCountryCode } from '../../places/countries';
 import { splitPlaceName } from '../../places/place-names';
 import type { ChartContext } from '../chart';
-import type { PersonLabel, Wordings } from './person-label';
+import { normalizeName, type PersonLabel, type Wordings } from './person-label';
 
 export interface ChartLabels {
   persons: Map<string, PersonLabel>;
@@ -30,10 +30,6 @@ type PlacesById = ReadonlyMap<string | undefined, Place>;
 
 const PAGE_SIZE = 500;
 
-function normalizeSpaces(text = ''): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
 /** Words an event with its abbreviation, from full date and place down to the year alone. */
 function getEventWordings(
   event: LifeEvent | undefined,
@@ -43,7 +39,7 @@ function getEventWordings(
   if (!event) return undefined;
   const place = places?.get(event.placeId);
   const placeParts = place ? splitPlaceName(getPlaceNameInYear(place, getYear(event.date))) : [];
-  const date = normalizeSpaces(formatDate(event.date, locale));
+  const date = formatDate(event.date, locale);
   const year = formatYear(event.date, locale);
   const details = [
     [date, ...placeParts],
@@ -66,14 +62,14 @@ function createLabel(
 ): PersonLabel {
   const { fields } = settings;
   const name = settings.usesBirthNames ? getBirthName(person) : getPrimaryName(person);
-  const surname = normalizeSpaces(`${formatSurname(name)} ${name?.suffix ?? ''}`);
+  const surname = normalizeName(`${formatSurname(name)} ${name?.suffix ?? ''}`);
   const birth = getBirthOrBaptism(person);
   const birthPlace = places.get(birth?.placeId);
   const shownPlaces = fields.includes('places') ? places : undefined;
   return {
     id: person.id,
     sex: person.sex,
-    given: normalizeSpaces(name?.given) || (surname ? '' : locale.t('model:unnamed')),
+    given: normalizeName(name?.given) || (surname ? '' : locale.t('model:unnamed')),
     surname,
     years: formatLifeYears(person, locale),
     birth: fields.includes('birth') ? getEventWordings(birth, shownPlaces, locale) : undefined,
@@ -81,7 +77,7 @@ function createLabel(
       ? getEventWordings(getDeathOrBurial(person), shownPlaces, locale)
       : undefined,
     occupation: fields.includes('occupation')
-      ? normalizeSpaces(getPreferredEvent(person, 'occupation')?.description)
+      ? normalizeName(getPreferredEvent(person, 'occupation')?.description)
       : undefined,
     countryCode:
       birthPlace && settings.colorMode === 'country' ? getPlaceCountryCode(birthPlace) : undefined,

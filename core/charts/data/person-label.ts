@@ -1,3 +1,4 @@
+import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
 import type { Sex } from '../../model/person';
 
@@ -28,10 +29,27 @@ export function getFullName({ given, surname }: PersonLabel): string {
   return `${given} ${surname}`.trim();
 }
 
-/** Shortens given names in steps: middle names become initials, then go. */
+/** Collapses white space, and the underscores with which some programs join the words of one name. */
+export function normalizeName(name = ''): string {
+  return name
+    .replace(/([^\s_])_(?=[^\s_])/g, '$1 ')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Shortens given names in steps: middle names become initials, then go. A regnal number stays. */
 export function getGivenWordings(given: string): Wordings {
-  const [firstName, ...middleNames] = given.split(' ');
-  return uniq([given, [firstName, ...middleNames.map(getInitial)].join(' '), firstName]);
+  const [firstName, ...laterWords] = given.split(' ');
+  // A lower-case word starts an epithet, as in "Anne of Cleves", which has no initials.
+  const middleNames = takeWhile(laterWords, (word) => !/^[a-z]/.test(word));
+  const isNumeral = (word: string): boolean => /^[IVX]+$/.test(word);
+  return uniq([
+    given,
+    [firstName, ...middleNames.map((name) => (isNumeral(name) ? name : getInitial(name)))].join(
+      ' ',
+    ),
+    [firstName, ...middleNames.filter(isNumeral)].join(' '),
+  ]);
 }
 
 /** Shortens a whole name in steps, down to one initial and the surname. */

@@ -25,7 +25,7 @@ export function getPointBounds(points: readonly Point[], margin = 3): Rect {
 function buildRoutePath(points: Point[], { connector }: ChartStyle): string {
   const [start, first, second, end] = points;
   // Lines between rows can run far sideways, where an S-curve would be too flat to follow.
-  const joinsColumns = points.length === 4 && start.y === first.y && second.y === end.y;
+  const joinsColumns = points.length === 4 && (first.x - start.x) * (end.x - second.x) > 0;
   if (connector === 'curve' && joinsColumns)
     return formatPath`M${start.x} ${start.y}C${end.x} ${start.y} ${start.x} ${end.y} ${end.x} ${end.y}`;
   return buildPolylinePath(points, CORNER_RADII[connector]);

@@ -1,3 +1,4 @@
+import { getBoundingRect } from '../../paper/geometry';
 import type { Rect, Shape } from '../../paper/scene';
 import type { ChartElement } from '../chart';
 import { assignLanes, createSpan } from '../layout/lanes';
@@ -16,8 +17,10 @@ export interface PlacedChild {
 export interface PlacedUnion {
   /** One or two boxes. Children hang below the last one unless two partners are neighbours. */
   partners: Rect[];
-  /** The number of boxes between the partners. The line between them passes above these. */
+  /** The number of boxes between the partners. The line between them passes around these. */
   skippedBoxCount?: number;
+  /** The partners stand below each other. */
+  isVertical?: boolean;
   children: PlacedChild[];
 }
 
@@ -29,9 +32,9 @@ const MAX_BRACKET_HEIGHT = 16;
 const LANE_MARGINS = { top: 6, bottom: 10 };
 
 /** Returns the point from which the lines to the children start. */
-export function getJunction({ partners, skippedBoxCount }: PlacedUnion): Point {
+export function getJunction({ partners, skippedBoxCount, isVertical }: PlacedUnion): Point {
   const last = partners[partners.length - 1];
-  if (partners.length === 1 || skippedBoxCount)
+  if (partners.length === 1 || skippedBoxCount || isVertical)
     return { x: getCenter(last).x, y: last.y + last.height };
   const [a, b] = partners.map(getCenter);
   return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
@@ -41,8 +44,23 @@ function getEntryX({ box, spineX }: PlacedChild): number {
   return spineX ?? box.x + box.width / 2;
 }
 
-function routePartners({ partners, skippedBoxCount }: PlacedUnion, junction: Point): Route[] {
+function routeVerticalPartners({ partners: [upper, lower], skippedBoxCount }: PlacedUnion): Route {
+  const [start, end] = [upper, lower].map(getCenter);
+  if (!skippedBoxCount)
+    return {
+      points: [
+        { x: start.x, y: upper.y + upper.height },
+        { x: end.x, y: lower.y },
+      ],
+    };
+  const x = Math.max(upper.x, lower.x) + upper.width + 2 * BRACKET_STEP;
+  return { points: [start, { x, y: start.y }, { x, y: end.y }, end] };
+}
+
+function routePartners(union: PlacedUnion, junction: Point): Route[] {
+  const { partners, skippedBoxCount, isVertical } = union;
   if (partners.length === 1) return [];
+  if (isVertical) return [routeVerticalPartners(union)];
   const [left, right] = partners[0].x < partners[1].x ? partners : [partners[1], partners[0]];
   if (skippedBoxCount) {
     const y =
@@ -109,8 +127,13 @@ function createUnionElement(
     ...getPointBounds([junction, ...getRoutes().flatMap(({ points }) => points)]),
     drawShapes() {
       const shapes: Shape[] = drawRoutes(getRoutes(), style);
-      if (union.partners.length === 2)
-        shapes.push({ type: 'circle', ...junction, radius: JUNCTION_RADIUS, fill: style.line });
+      if (union.partners.length === 2 && !union.skippedBoxCount)
+        shapes.push({
+          type: 'circle',
+          ...getCenter(getBoundingRect(union.partners)),
+          radius: JUNCTION_RADIUS,
+          fill: style.line,
+        });
       return shapes;
     },
   };

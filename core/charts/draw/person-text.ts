@@ -45,5 +45,9 @@ export function fitName(
       fitLine(getGivenWordings(given), font, fill, maxWidth),
       fitLine([surname], font, fill, maxWidth),
     ];
-  return wrapText(given || surname, font, maxWidth, 2).map((text) => ({ text, font, fill }));
+  const [firstLine, ...rest] = wrapText(given || surname, font, maxWidth);
+  const remainder = (given || surname).slice(firstLine.length).trim();
+  return [firstLine, ...(rest.length > 0 ? [remainder] : [])].map((text) =>
+    fitLine([text], font, fill, maxWidth),
+  );
 }

@@ -3,6 +3,7 @@ import type { ChartPaper } from '../../model/chart-doc';
 import {
   getPageSize,
   ORIENTATIONS,
+  POINTS_PER_MM,
   type PageSetup,
   type PageSize,
   type PageSizeId,
@@ -13,6 +14,7 @@ import type { Paper } from '../chart';
 export const TILE_MARGIN = 28;
 export const TILE_OVERLAP = 28;
 
+const MIN_SHEET_COVERAGE = 0.6;
 const AUTOMATIC_SIZES: PageSizeId[] = ['a4', 'a3', 'a2', 'a1', 'a0'];
 
 /** Returns the length of poster that `tileCount` overlapping sheets cover. */
@@ -74,6 +76,17 @@ function fitOnTiles(
   return (maxBy(candidates, 'merit') ?? candidates[0]).paper;
 }
 
+/** Trims the sheet of a long, low poster to a banner, because most of a standard sheet would stay blank. */
+function trimToBanner(poster: PageSize, paper: Paper): Paper {
+  const [width, height] = [poster.width * paper.scale, poster.height * paper.scale];
+  if ((width * height) / (paper.size.width * paper.size.height) >= MIN_SHEET_COVERAGE) return paper;
+  const [customWidthMm, customHeightMm] = [width, height].map(
+    (side) => Math.ceil(side / POINTS_PER_MM / 10) * 10,
+  );
+  const setup: PageSetup = { ...paper.setup, pageSize: 'custom', customWidthMm, customHeightMm };
+  return { ...paper, setup, size: getPageSize(setup) };
+}
+
 /** Chooses the sheets for a poster whose text is legible from `minScale`. */
 export function choosePaper(poster: PageSize, settings: ChartPaper, minScale: number): Paper {
   const pageSizes = settings.pageSize === 'auto' ? AUTOMATIC_SIZES : [settings.pageSize];
@@ -83,7 +96,9 @@ export function choosePaper(poster: PageSize, settings: ChartPaper, minScale: nu
     fitOnOneSheet(poster, listSetups(settings, pageSize), minScale),
   );
   const paper = papers.find(({ isLegible }) => isLegible) ?? papers[papers.length - 1];
-  return paper.isLegible || settings.split === 'single'
-    ? paper
-    : fitOnTiles(poster, listSetups(settings, paper.setup.pageSize), minScale);
+  if (!paper.isLegible && settings.split === 'auto')
+    return fitOnTiles(poster, listSetups(settings, paper.setup.pageSize), minScale);
+  return settings.pageSize === 'auto' && settings.orientation === 'auto'
+    ? trimToBanner(poster, paper)
+    : paper;
 }

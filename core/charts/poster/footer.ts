@@ -5,7 +5,7 @@ import type { ChartElement, LegendEntry } from '../chart';
 import { createCenteredRect, getCenter } from '../draw/paths';
 import { fitLine, placeLine } from '../draw/text';
 import type { ChartStyle } from '../style/chart-style';
-import { FOOTER_LINE_HEIGHT, POSTER_MARGIN, type PosterPlan } from './plan-poster';
+import { FOOTER_LINE_HEIGHT, type PosterPlan } from './plan-poster';
 
 /** One line of the legend or the notes, centred on the origin and not yet scaled by the poster's unit. */
 export interface FooterLine {
@@ -70,14 +70,14 @@ export function layOutFooter(
 }
 
 /** Places `lines` at the bottom of the poster. */
-export function createFooter(lines: FooterLine[], { bounds, unit }: PosterPlan): ChartElement[] {
+export function createFooter(
+  lines: FooterLine[],
+  { bounds, unit, bottom }: PosterPlan,
+): ChartElement[] {
   return lines.map(({ width, shapes }, index) => {
     const center = {
       x: getCenter(bounds).x,
-      y:
-        bounds.y +
-        bounds.height -
-        (POSTER_MARGIN + (lines.length - 1 - index) * FOOTER_LINE_HEIGHT) * unit,
+      y: bottom - (lines.length - 1 - index) * FOOTER_LINE_HEIGHT * unit,
     };
     return {
       ...createCenteredRect(center, width * unit, FOOTER_LINE_HEIGHT * unit),

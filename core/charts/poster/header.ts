@@ -53,13 +53,13 @@ function drawOrnament({ x, y }: Point, unit: number, { accent, fontFamily }: Cha
 /** Draws the crest, the title and the subtitle at the top of the poster. */
 export function createHeader(
   { style, settings, crestKey }: ChartContext,
-  { bounds, unit }: PosterPlan,
+  { bounds, unit, top: headerTop }: PosterPlan,
   title: string,
   subtitle: string,
 ): ChartElement[] {
   const { x } = getCenter(bounds);
   const maxWidth = bounds.width - 2.4 * POSTER_MARGIN * unit;
-  const top = bounds.y + (POSTER_MARGIN + (crestKey ? CREST_HEIGHT : 0)) * unit;
+  const top = headerTop + (crestKey ? CREST_HEIGHT * unit : 0);
   const elements: ChartElement[] = [];
   if (crestKey) {
     const crest = createCenteredRect(

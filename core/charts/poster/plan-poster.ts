@@ -22,13 +22,16 @@ const MIN_PRINTED_TEXT_SIZE = 5.5;
 
 export interface PosterPlan {
   bounds: Rect;
+  /** The top of the header and the bottom of the footer. */
+  top: number;
+  bottom: number;
   unit: number;
   paper: Paper;
 }
 
 /** Titles and margins grow with the content, so that a large chart keeps its proportions on the wall. */
 function getPosterUnit({ width, height }: PageSize): number {
-  return clamp(Math.max(width, height) / 1100, 1, 8);
+  return clamp(Math.sqrt(width * height) / 850, 1, 10);
 }
 
 /** Returns the width that the header and footer can count on, in multiples of the unit. */
@@ -62,7 +65,15 @@ export function planPoster(
   const [width, height] = paper.isTiled
     ? [size.width, size.height]
     : [paper.size.width / paper.scale, paper.size.height / paper.scale];
-  return { bounds: createCenteredRect(center, width, height), unit, paper };
+  // On a sheet with room to spare, header and footer move part of the way toward the content.
+  const reach = (height + size.height) / 4 - POSTER_MARGIN * unit;
+  return {
+    bounds: createCenteredRect(center, width, height),
+    top: center.y - reach,
+    bottom: center.y + reach,
+    unit,
+    paper,
+  };
 }
 
 /** Plans one of several panels, each of which has a sheet to itself. */

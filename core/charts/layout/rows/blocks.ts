@@ -28,6 +28,8 @@ export interface Link {
   union: Union;
   child: Slot;
   relation: ChildRelation;
+  /** The layout keeps the ends of such links close. They form a spanning tree of their group. */
+  isStructural: boolean;
 }
 
 /** Persons who are joined by partnerships and stand side by side in one row. */
@@ -38,6 +40,8 @@ export interface Block {
   childLinks: Link[];
   /** The link to the parents under whom the block is placed. */
   primaryLink?: Link;
+  /** The blocks that primary links join this one to, itself included. */
+  tree?: Block[];
   width: number;
   row: number;
   x: number;
@@ -57,6 +61,7 @@ function createBlock(width: number): Block {
     parentLinks: [],
     childLinks: [],
     primaryLink: undefined,
+    tree: undefined,
     width,
     row: 0,
     x: 0,
@@ -80,7 +85,7 @@ export function createPointUnion(family: FamilyNode): Union {
 }
 
 export function addLink(union: Union, child: Slot, relation: ChildRelation): void {
-  const link = { union, child, relation };
+  const link = { union, child, relation, isStructural: false };
   union.links.push(link);
   union.block.childLinks.push(link);
   child.block.parentLinks.push(link);
@@ -88,6 +93,11 @@ export function addLink(union: Union, child: Slot, relation: ChildRelation): voi
 
 export function getX({ block, offset }: Slot | Union): number {
   return block.x + offset;
+}
+
+/** Positive when the child lies right of its parents. */
+export function getLinkDistance({ union, child }: Link): number {
+  return getX(child) - getX(union);
 }
 
 /** Returns the column of everyone whom partnerships join to `start`, in the order in which they are reached. */

@@ -9,7 +9,7 @@ import { createFamilyLines, getJunction, type PlacedUnion } from '../../draw/fam
 import { explainDashedLinks } from '../../draw/legend-entries';
 import { createLinkReferences, type CutUnion } from '../../draw/link-references';
 import { inflateRect } from '../../draw/paths';
-import { FAMILY_GAP, PARTNER_GAP, SIBLING_GAP } from '../../layout/descendant-rows';
+import { FAMILY_GAP, PARTNER_GAP, SIBLING_GAP } from '../../layout/gaps';
 import type { Block } from '../../layout/rows/blocks';
 import { layOutRows } from '../../layout/rows/lay-out-rows';
 import { SlotBoxes } from '../../layout/rows/slot-boxes';
@@ -54,12 +54,10 @@ async function drawLines(
         const union: PlacedUnion = {
           partners: partners.map((slot) => boxes.getBox(slot)),
           skippedBoxCount: skippedSlotCount,
-          children: links
-            .filter(isDrawn)
-            .map(({ child, relation }) => ({
-              box: boxes.getBox(child),
-              isDashed: relation !== 'birth',
-            })),
+          children: links.filter(isDrawn).map(({ child, relation }) => ({
+            box: boxes.getBox(child),
+            isDashed: relation !== 'birth',
+          })),
         };
         const children = links
           .filter((link) => !isDrawn(link))

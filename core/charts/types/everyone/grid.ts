@@ -3,7 +3,6 @@ import type { ChartElement } from '../../chart';
 import { getCenter } from '../../draw/paths';
 import { placeLine } from '../../draw/text';
 import type { ChartStyle } from '../../style/chart-style';
-import { mixColors } from '../../style/colors';
 
 const TARGET_SQUARE = { width: 620, height: 400 };
 
@@ -19,7 +18,7 @@ function formatColumn(index: number): string {
 export class Grid {
   private readonly squareWidth: number;
   private readonly squareHeight: number;
-  private readonly usedSquares = new Map<string, { bounds: Rect; isShaded: boolean }>();
+  private readonly usedSquares = new Map<string, Rect>();
 
   constructor(readonly bounds: Rect) {
     this.squareWidth = bounds.width / Math.ceil(bounds.width / TARGET_SQUARE.width);
@@ -32,30 +31,28 @@ export class Grid {
     const { x, y } = getCenter(box);
     const [column, row] = [Math.floor((x - bounds.x) / width), Math.floor((y - bounds.y) / height)];
     const name = formatColumn(column) + (row + 1);
-    if (!this.usedSquares.has(name))
-      this.usedSquares.set(name, {
-        bounds: { x: bounds.x + column * width, y: bounds.y + row * height, width, height },
-        isShaded: (column + row) % 2 === 1,
-      });
+    this.usedSquares.set(name, {
+      x: bounds.x + column * width,
+      y: bounds.y + row * height,
+      width,
+      height,
+    });
     return name;
   }
 
-  /** Draws the squares that `locateBox` has named. They are shaded alternately, as rules would look like links. */
+  /** Draws the squares that `locateBox` has named. Their rules are dotted, so that they do not look like links. */
   createElements(style: ChartStyle): ChartElement[] {
-    const fills = [0.012, 0.04].map((fraction) =>
-      mixColors(style.background, style.text, fraction),
-    );
-    const label = { font: style.getFont(11, { bold: true }), fill: style.mutedText };
-    return Array.from(this.usedSquares, ([text, { bounds, isShaded }]) => ({
+    const label = { font: style.getFont(9, { bold: true }), fill: style.mutedText };
+    return Array.from(this.usedSquares, ([text, bounds]) => ({
       ...bounds,
       isDecoration: true,
-      drawShapes: () => [{ type: 'rect', ...bounds, fill: fills[Number(isShaded)] }],
-      // A box can cover one of the labels, so opposite corners both have one.
       drawDetails: () => [
-        placeLine({ ...label, text }, { x: bounds.x + 6, y: bounds.y + 11 }, 'start'),
+        { type: 'rect', ...bounds, stroke: style.faintLine, strokeWidth: 0.7, dash: [0.7, 5] },
+        // A box can cover one of the labels, so opposite corners both have one.
+        placeLine({ ...label, text }, { x: bounds.x + 5, y: bounds.y + 9 }, 'start'),
         placeLine(
           { ...label, text },
-          { x: bounds.x + bounds.width - 6, y: bounds.y + bounds.height - 11 },
+          { x: bounds.x + bounds.width - 5, y: bounds.y + bounds.height - 9 },
           'end',
         ),
       ],

@@ -14,7 +14,7 @@ export interface IndexEntry {
   sortKey: string;
 }
 
-const MIN_COLUMN_WIDTH = 210;
+const COLUMN_WIDTH = 210;
 const LINE_HEIGHT = 12;
 const SQUARE_WIDTH = 32;
 const HEADING_HEIGHT = 56;
@@ -34,7 +34,7 @@ function drawEntry({ label, square }: IndexEntry, { x, y }: Point, style: ChartS
       'end',
     ),
     placeLine(
-      fitLine(wordings, style.getFont(8), style.text, MIN_COLUMN_WIDTH - SQUARE_WIDTH - 6),
+      fitLine(wordings, style.getFont(8), style.text, COLUMN_WIDTH - SQUARE_WIDTH - 6),
       { x: x + SQUARE_WIDTH, y },
       'start',
     ),
@@ -53,9 +53,10 @@ export async function createNameIndex(
     (a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey),
     job,
   );
-  const columnCount = Math.max(1, Math.floor(chartBounds.width / MIN_COLUMN_WIDTH));
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH, chartBounds.width / columnCount);
-  const columns = chunk(sorted, Math.ceil(sorted.length / columnCount));
+  const columnCount = Math.ceil(
+    Math.min(chartBounds.width / COLUMN_WIDTH - 1, Math.sqrt(entries.length)),
+  );
+  const columns = chunk(sorted, Math.ceil(sorted.length / Math.max(1, columnCount)));
   const middle = chartBounds.x + chartBounds.width / 2;
   const top = chartBounds.y + chartBounds.height + HEADING_HEIGHT;
   const heading = {
@@ -65,13 +66,13 @@ export async function createNameIndex(
   };
   const elements = [createTextElement(placeLine(heading, { x: middle, y: top - 20 }))];
   for (const [columnIndex, column] of columns.entries()) {
-    const x = middle + (columnIndex - columns.length / 2) * columnWidth;
+    const x = middle + (columnIndex - columns.length / 2) * COLUMN_WIDTH;
     chunk(column, LINES_PER_ELEMENT).forEach((lines, chunkIndex) => {
       const y = top + chunkIndex * LINES_PER_ELEMENT * LINE_HEIGHT;
       elements.push({
         x,
         y,
-        width: MIN_COLUMN_WIDTH - 6,
+        width: COLUMN_WIDTH - 6,
         height: lines.length * LINE_HEIGHT,
         overviewColor: style.faintLine,
         drawDetails: () =>

@@ -4,9 +4,8 @@ import type { Point } from '../../draw/paths';
 import { countOverlaps, createSpan } from '../../layout/lanes';
 import { getPackedArea, packShelves } from '../../layout/pack-shelves';
 import { isDirectLink } from '../../layout/rows/assign-rows';
-import { getX, type Block, type Link } from '../../layout/rows/blocks';
+import { getLinkDistance, getX, type Block, type Link } from '../../layout/rows/blocks';
 import type { RowGroup } from '../../layout/rows/lay-out-rows';
-import { getLinkDistance, MAX_SECONDARY_DISTANCE } from '../../layout/rows/order-row';
 
 /** A row of a group at its final position. `x` is added to the x of its blocks. */
 export interface PlacedRow extends Point {
@@ -22,7 +21,9 @@ interface Section extends PageSize {
 const MIN_ROW_GAP = 44;
 const LANE_HEIGHT = 5;
 const SECTION_GAP = 60;
-const MAX_PRIMARY_DISTANCE = 5000;
+
+/** A link that runs further sideways than this is too hard to follow, and becomes a reference. */
+const MAX_LINK_DISTANCES = { structural: 8000, other: 2000 };
 
 /** A group wider than this is cut into bands that lie below each other, like lines of text. */
 const MIN_BAND_WIDTH = 16_000;
@@ -31,8 +32,7 @@ const TARGET_ASPECT = 2;
 function createSection({ rows }: RowGroup, start: number, end: number, boxHeight: number): Section {
   const isInSection = ({ x }: Block): boolean => x >= start && x < end;
   const isDrawn = (link: Link): boolean => {
-    const maxDistance =
-      link.child.block.primaryLink === link ? MAX_PRIMARY_DISTANCE : MAX_SECONDARY_DISTANCE;
+    const maxDistance = MAX_LINK_DISTANCES[link.isStructural ? 'structural' : 'other'];
     return (
       isDirectLink(link) &&
       isInSection(link.child.block) &&

@@ -94,7 +94,7 @@ export function drawWedgeText(wedge: Wedge, text: FanText): TextShape[] {
   const breadth = (wedge.innerRadius + PADDING) * (wedge.endAngle - wedge.startAngle);
   if (wedge.isRadial)
     return stackLines(
-      fitFanLines(text, depth, breadth * 0.9, 1),
+      fitFanLines(text, depth, breadth * 0.86, 1),
       center,
       'middle',
       toDegrees(angle) + (angle > 0 ? -90 : 90),

@@ -53,7 +53,7 @@ export const genogramChart: ChartDefinition = {
     const cellSize = getCellSize(context);
     const groups = await layOutRows(
       selection,
-      { ...GAPS, slotWidth: cellSize.width, keepsMenLeft: true },
+      { ...GAPS, slotWidth: cellSize.width, keepsMenLeft: true, keepsBirthOrder: true },
       job.createSubJob(0.4, 0.8),
     );
     const rows = groups.flatMap((group) => group.rows);

@@ -5,7 +5,7 @@ import type { CrossReferences } from '../../data/cross-references';
 import { getAncestorLineage } from '../../data/lineage';
 import type { CardLayer } from '../../draw/card-layer';
 import type { PlacedUnion } from '../../draw/family-lines';
-import { PARTNER_GAP, ROW_GAP, SIBLING_GAP } from '../../layout/descendant-rows';
+import { PARTNER_GAP, ROW_GAP, SIBLING_GAP } from '../../layout/gaps';
 import { layOutTidyTree, type TidyNode } from '../../layout/tidy-tree';
 
 interface AncestorNode extends TidyNode {

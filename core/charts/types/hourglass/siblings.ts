@@ -9,7 +9,7 @@ import type { Rect } from '../../../paper/scene';
 import type { CardLayer } from '../../draw/card-layer';
 import type { PlacedUnion } from '../../draw/family-lines';
 import { getCenter } from '../../draw/paths';
-import { ROW_GAP, SIBLING_GAP } from '../../layout/descendant-rows';
+import { ROW_GAP, SIBLING_GAP } from '../../layout/gaps';
 import type { AncestorRows } from './ancestor-rows';
 
 /** The root's siblings within one family. */

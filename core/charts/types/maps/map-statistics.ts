@@ -1,10 +1,16 @@
 import maxBy from 'lodash/maxBy';
 import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import type { Coordinates } from '../../../model/place';
 import { foldText } from '../../../text/fold';
 import { isPlaceholderName } from '../../../text/placeholder-name';
 import type { ChartContext } from '../../chart';
 import { isInPeriod } from '../../data/years';
-import type { GeoEvent } from './load-geography';
+import type { GeoEvent, Site } from './load-geography';
+
+/** The share of records, on each of the four sides, that the map need not take in. */
+const OUTLIER_SHARE = 0.015;
 
 export interface Tally {
   count: number;
@@ -27,6 +33,29 @@ export function findCommonestSurname(events: readonly GeoEvent[]): string {
   return (
     maxBy([...counts], ([surname, count]) => (isPlaceholderName(surname) ? 0 : count))?.[0] ?? ''
   );
+}
+
+/** Returns the corners of the area that holds the counted records, less the outermost ones unless `includesOutliers`. */
+export function findExtent(
+  tallies: ReadonlyMap<Site, Tally>,
+  includesOutliers: boolean,
+): Coordinates[] {
+  const counted = [...tallies].filter(([, { count }]) => count > 0);
+  const trimmedCount = includesOutliers
+    ? 0
+    : Math.floor(sumBy(counted, ([, { count }]) => count) * OUTLIER_SHARE);
+  const findEdge = (axis: keyof Coordinates, direction: number): number => {
+    let passedCount = 0;
+    const sorted = sortBy(counted, ([{ coordinates }]) => direction * coordinates[axis]);
+    return (sorted.find(([, { count }]) => (passedCount += count) > trimmedCount) ?? sorted[0])[0]
+      .coordinates[axis];
+  };
+  return counted.length > 0
+    ? [1, -1].map((direction) => ({
+        lat: findEdge('lat', direction),
+        lng: findEdge('lng', direction),
+      }))
+    : [];
 }
 
 /** Totals the chart's measure by area. Surnames and lifespans count at the place of birth. */

@@ -1,4 +1,5 @@
 import { geoContains, type GeoProjection } from 'd3-geo';
+import clamp from 'lodash/clamp';
 import { containsPoint } from '../../../paper/geometry';
 import type { Shape } from '../../../paper/scene';
 import type { CountryOutline } from '../../../places/outlines';
@@ -6,11 +7,11 @@ import { fitProjection, projectOutlines, projectPoint } from '../../../places/pr
 import type { ChartContext, ChartDefinition, ChartElement, LegendEntry } from '../../chart';
 import { formatPeriod, getYearRange } from '../../data/years';
 import { createSwatchEntry } from '../../draw/legend-entries';
-import { buildCirclePath, type Point } from '../../draw/paths';
+import { buildCirclePath, inflateRect, type Point } from '../../draw/paths';
 import { mixColors } from '../../style/colors';
 import { createColorScale } from './color-scale';
 import { loadGeography, type Geography } from './load-geography';
-import { findCommonestSurname, tallyMeasure, type Tally } from './map-statistics';
+import { findCommonestSurname, findExtent, tallyMeasure, type Tally } from './map-statistics';
 import {
   createMarkerEntry,
   drawMarkerLabels,
@@ -24,6 +25,9 @@ import {
 const FRAME = { x: 0, y: 0, width: 960, height: 520 };
 const MAX_MARKER_RADIUS = 22;
 
+/** All circles together cover about this much, so that many places do not merge into one blot. */
+const TOTAL_MARKER_AREA = 14_000;
+
 /** The Mercator scale from which the coarse outlines look angular: the frame then spans about 110 degrees. */
 const MIN_FINE_SCALE = 500;
 
@@ -32,6 +36,8 @@ interface MapLayer extends Pick<ChartElement, 'drawShapes' | 'drawDetails'> {
   legend: LegendEntry[];
   usedCount: number;
   omittedCount: number;
+  /** The records whose place lies beyond the edge of the map. */
+  outsideCount?: number;
 }
 
 function getMaxCount(tallies: ReadonlyMap<unknown, Tally>): number {
@@ -110,10 +116,17 @@ async function createCircleLayer(
   const scale = settings.measure === 'lifespan' ? createColorScale(context, maxCount) : undefined;
   const markers: Marker[] = [];
   const zeroPoints: Point[] = [];
+  let outsideCount = 0;
+  const maxRadius = clamp(
+    Math.sqrt((TOTAL_MARKER_AREA * maxCount) / (Math.PI * counts.usedCount)),
+    9,
+    MAX_MARKER_RADIUS,
+  );
   for (const [site, { count, value = 0 }] of [...tallies].sort((a, b) => b[1].count - a[1].count)) {
     const point = projectPoint(projection, site.coordinates);
-    const radius = getMarkerRadius(count, maxCount, MAX_MARKER_RADIUS);
-    if (count === 0) zeroPoints.push(point);
+    const radius = getMarkerRadius(count, maxCount, maxRadius);
+    if (!containsPoint(inflateRect(FRAME, -radius), point)) outsideCount += count;
+    else if (count === 0) zeroPoints.push(point);
     else
       markers.push({
         ...point,
@@ -136,6 +149,7 @@ async function createCircleLayer(
       : [];
   return {
     ...counts,
+    outsideCount,
     getCountryFill: () => land,
     drawShapes: () => drawZeros(zeroPoints).concat(drawMarkers(markers, style)),
     drawDetails: () => drawMarkerLabels(markers, style, (point) => containsPoint(FRAME, point)),
@@ -162,7 +176,7 @@ export const statisticMapChart: ChartDefinition = {
   type: 'statistic-map',
   defaultGenerations: 1,
   requiredOptions: ['measure', 'surname', 'mapDisplay'],
-  otherOptions: ['period'],
+  otherOptions: ['showsOutliers', 'period'],
   personDisplay: 'none',
   requiresLegend: true,
   async drawChart(context) {
@@ -173,19 +187,28 @@ export const statisticMapChart: ChartDefinition = {
       measure === 'surname'
         ? settings.surname?.trim() || findCommonestSurname(geography.events)
         : '';
-    // The map takes in every place, so that it stands still while the period changes.
-    const projection = fitProjection(
-      Array.from(geography.sites.values(), ({ coordinates }) => coordinates),
-      { ...FRAME, padding: 40 },
+    // The extent ignores the period, so that the map stands still while the period changes.
+    const allTime = await tallyMeasure(
+      { ...context, settings: { ...settings, period: undefined } },
+      geography.events,
+      geography.sites,
+      surname,
     );
-    const outlines = await cache.getValue('outlines', [], async () =>
+    const isShaded = settings.mapDisplay === 'countries';
+    const extent = findExtent(allTime.tallies, settings.showsOutliers || isShaded);
+    const projection = fitProjection(extent, {
+      ...FRAME,
+      padding: 56,
+      minSpanDegrees: isShaded ? 20 : 4,
+    });
+    const outlines = await cache.getValue('outlines', extent, async () =>
       projectOutlines(
         await geoData.loadOutlines(projection.scale() >= MIN_FINE_SCALE ? 'fine' : 'coarse'),
         projection,
       ),
     );
-    const { getCountryFill, legend, usedCount, omittedCount, ...layer } =
-      await (settings.mapDisplay === 'countries'
+    const { getCountryFill, legend, usedCount, omittedCount, outsideCount, ...layer } =
+      await (isShaded
         ? createCountryLayer(context, geography, surname)
         : createCircleLayer(context, geography, surname, projection));
     const { sea, border } = getMapColors(style);
@@ -212,7 +235,10 @@ export const statisticMapChart: ChartDefinition = {
         .filter(Boolean)
         .join(' · '),
       legend,
-      notes: [locale.t('charts:maps.statisticNote', { usedCount, omittedCount })],
+      notes: [
+        locale.t('charts:maps.statisticNote', { usedCount, omittedCount }),
+        ...(outsideCount ? [locale.t('charts:maps.outsideNote', { count: outsideCount })] : []),
+      ],
       yearRange: getYearRange(geography.events),
       unlocatedPlaceCount: geography.unlocatedPlaceCount,
     };

@@ -1,4 +1,5 @@
 import { intersectsRect } from '../../../paper/geometry';
+import type { Rect } from '../../../paper/scene';
 import type { ChartContext, ChartElement } from '../../chart';
 import { inflateRect } from '../../draw/paths';
 import { fitLine, getTextBounds, placeLine } from '../../draw/text';
@@ -10,8 +11,8 @@ const MAX_NAME_WIDTH = 620;
 const ASPECT = 1.8;
 
 /** How much the spiral's radius grows with each radian, and the distance between the positions tried on it. */
-const SPIRAL_GROWTH = 0.7;
-const SPIRAL_STEP = 5;
+const SPIRAL_GROWTH = 1.3;
+const SPIRAL_STEP = 7;
 
 /** Places each name, most frequent first, at the first free position on a spiral from the centre. */
 export async function drawNameCloud(
@@ -19,6 +20,7 @@ export async function drawNameCloud(
   frequencies: NameFrequency[],
 ): Promise<ChartElement[]> {
   const elements: ChartElement[] = [];
+  const takenBounds: Rect[] = [];
   for (const [index, { name, personIds }] of frequencies.entries()) {
     const size = Math.max(
       MIN_TEXT_SIZE,
@@ -31,7 +33,7 @@ export async function drawNameCloud(
       fill,
       MAX_NAME_WIDTH,
     );
-    const centered = inflateRect(getTextBounds(placeLine(line, { x: 0, y: 0 })), 2);
+    const { x, y, width, height } = inflateRect(getTextBounds(placeLine(line, { x: 0, y: 0 })), 3);
     for (
       let angle = 0;
       elements.length === index;
@@ -42,8 +44,9 @@ export async function drawNameCloud(
         x: ASPECT * radius * Math.cos(angle + index),
         y: radius * Math.sin(angle + index),
       };
-      const bounds = { ...centered, x: centered.x + center.x, y: centered.y + center.y };
-      if (elements.some((element) => intersectsRect(element, bounds))) continue;
+      const bounds = { x: x + center.x, y: y + center.y, width, height };
+      if (takenBounds.some((taken) => intersectsRect(taken, bounds))) continue;
+      takenBounds.push(bounds);
       elements.push({
         ...bounds,
         target: { kind: 'personList', title: name, personIds },

@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import { UserError } from '../../../i18n/user-error';
 import { findKinships, reverseKinship } from '../../../kinship/find-kinships';
 import { formatKinship } from '../../../kinship/format-kinship';
@@ -19,6 +20,7 @@ const COLUMN_GAP = 34;
 const ROW_GAP = 26;
 const ROUTE_GAP = 56;
 const MIN_ROUTE_WIDTH = 340;
+const MAX_SINGLE_ROW_COUNT = 3;
 const MAX_CAPTION_LINE_COUNT = 6;
 
 /** The first person's line is cool, the other's warm, and the common ancestors have the accent colour. */
@@ -64,7 +66,7 @@ export const relationshipChart: ChartDefinition = {
   type: 'relationship',
   defaultGenerations: 1,
   requiredOptions: ['rootPersonId', 'otherPersonId'],
-  otherOptions: [],
+  otherOptions: ['routeCount'],
   personDisplay: 'cards',
   async drawChart(context) {
     const { reader, rootId, settings, style, locale, cache } = context;
@@ -77,7 +79,7 @@ export const relationshipChart: ChartDefinition = {
     );
     const grids =
       kinships.length > 0
-        ? kinships.map((kinship) => new RouteGrid(rootId, kinship))
+        ? kinships.slice(0, settings.routeCount).map((kinship) => new RouteGrid(rootId, kinship))
         : [rootId, otherId].map((id) => new RouteGrid(id, { steps: [] }));
     const labels = await loadLabels(
       context,
@@ -115,7 +117,11 @@ export const relationshipChart: ChartDefinition = {
       const captionHeight = caption.length * getLineHeight(font) + ROW_GAP;
       return { grid, gridWidth, caption, captionHeight, width, height: gridHeight + captionHeight };
     });
-    const elements = packShelves(routes, ROUTE_GAP).flatMap(({ x, y }, index) => {
+    const elements = packShelves(
+      routes,
+      ROUTE_GAP,
+      routes.length <= MAX_SINGLE_ROW_COUNT ? Infinity : undefined,
+    ).flatMap(({ x, y }, index) => {
       const { grid, gridWidth, caption, captionHeight, width, height } = routes[index];
       const lines = caption.map((text) => ({ text, font, fill: style.text }));
       return [
@@ -125,8 +131,17 @@ export const relationshipChart: ChartDefinition = {
         ),
       ];
     });
+    const termCounts = countBy(kinships.slice(settings.routeCount), (kinship) =>
+      formatKinship(kinship, language),
+    );
+    const terms = Object.entries(termCounts)
+      .map(([term, count]) => (count > 1 ? `${term} (${count}×)` : term))
+      .join('; ');
     return {
       elements: elements.concat(cards.elements),
+      notes: terms
+        ? [t('charts:relationship.furtherRoutes', { name: otherName, otherName: name, terms })]
+        : [],
       subtitle:
         kinships.length > 0
           ? t('charts:relationship.routeCount', { count: kinships.length })

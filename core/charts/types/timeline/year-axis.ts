@@ -22,7 +22,6 @@ const HISTORY_PERIODS: Record<string, YearRange> = {
   firstWorldWar: [1914, 1918],
   greatDepression: [1929, 1933],
   secondWorldWar: [1939, 1945],
-  coldWar: [1947, 1991],
 };
 
 const TARGET_WIDTH = 760;
