@@ -1,12 +1,9 @@
 import type { Job } from '../jobs/job';
+import type { EncodedPicture } from '../media/pictures';
 import type { ReadFont } from './font-faces';
 import type { Font, Scene } from './scene';
 
-export interface PaperImage {
-  bytes: Uint8Array;
-  /** `image/jpeg` or `image/png`. */
-  mimeType: string;
-}
+export type PaperImage = EncodedPicture;
 
 /** Returns the picture at up to `maxSize` pixels a side, or undefined when this device cannot read it. */
 export type ReadImage = (fileKey: string, maxSize: number) => Promise<PaperImage | undefined>;

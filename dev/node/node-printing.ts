@@ -28,7 +28,12 @@ async function encodePicture(bytes: Uint8Array, maxSize: number): Promise<PaperI
   context.fillStyle = 'white';
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.drawImage(image, 0, 0, canvas.width, canvas.height);
-  return { bytes: await canvas.encode('jpeg', JPEG_QUALITY), mimeType: 'image/jpeg' };
+  return {
+    bytes: await canvas.encode('jpeg', JPEG_QUALITY),
+    mimeType: 'image/jpeg',
+    width: canvas.width,
+    height: canvas.height,
+  };
 }
 
 export function createNodeImageReader(tree: Tree): ReadImage {

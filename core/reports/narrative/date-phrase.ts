@@ -1,0 +1,68 @@
+import { formatDate } from '../../dates/format-date';
+import type { DatePart } from '../../dates/parse-date-part';
+import { DATE_VOCABULARIES } from '../../dates/vocabulary';
+import type { DateQualifier, GenDate } from '../../model/gen-date';
+import type { SentenceWriter } from './sentence-writer';
+
+/** The phrase of each qualifier when the date has no second part. */
+const PHRASE_KEYS: Record<DateQualifier, string> = {
+  exact: 'exact',
+  about: 'about',
+  calculated: 'about',
+  estimated: 'about',
+  before: 'before',
+  after: 'after',
+  between: 'after',
+  from: 'from',
+  fromTo: 'from',
+  to: 'to',
+};
+
+function spellOutDate(writer: SentenceWriter, part: DatePart): string {
+  const { locale, grammar } = writer;
+  const { m, d, calendar } = part;
+  const formatPart = (fields: DatePart): string =>
+    formatDate({ ...fields, qualifier: 'exact', raw: '' }, locale);
+  if (!m || calendar === 'hebrew' || calendar === 'french') return formatPart(part);
+
+  const values = {
+    day: d === 1 ? grammar.firstDay : String(d),
+    month: DATE_VOCABULARIES[locale.language].months[m - 1],
+    year: formatPart({ y: part.y, dualYear: part.dualYear, calendar }),
+  };
+  const isMonthFirst = locale.dateFormat === 'monthNameDay' || locale.dateFormat === 'mdy';
+  const dayKey = isMonthFirst ? 'date.format.monthFirstDay' : 'date.format.day';
+  return writer.fillPlainTemplate(d ? dayKey : 'date.format.month', values);
+}
+
+function writePhrase(writer: SentenceWriter, phraseKey: string, part: DatePart): string {
+  const precision = part.d ? 'day' : part.m ? 'month' : 'year';
+  return writer.fillPlainTemplate(`date.${phraseKey}.${precision}`, {
+    date: spellOutDate(writer, part),
+  });
+}
+
+/** Writes "on 3 March 1901", "in 1901", "about 1850" and so on. An unreadable date is quoted as it was entered. */
+export function writeDatePhrase(writer: SentenceWriter, date: GenDate | undefined): string {
+  if (!date) return '';
+  const { qualifier, y, m, d, calendar, dualYear } = date;
+  if (y === undefined) {
+    const text = date.raw.replace(/^\((.*)\)$/, '$1').trim();
+    return text && writer.fillPlainTemplate('date.unreadable', { date: text });
+  }
+  const start = { y, m, d, calendar, dualYear };
+  if (date.y2 === undefined) return writePhrase(writer, PHRASE_KEYS[qualifier], start);
+
+  const end = {
+    y: date.y2,
+    m: date.m2,
+    d: date.d2,
+    calendar: date.calendar2,
+    dualYear: date.dualYear2,
+  };
+  const isPeriod = qualifier === 'fromTo';
+  return writer.fillPlainTemplate(isPeriod ? 'date.period' : 'date.between', {
+    start: writePhrase(writer, isPeriod ? 'periodStart' : 'bound', start),
+    end: writePhrase(writer, isPeriod ? 'periodEnd' : 'bound', end),
+  });
+}
