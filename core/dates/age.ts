@@ -17,9 +17,9 @@ export interface Age {
   maxDays: number;
   /** The completed years between the midpoints of both dates. Absent when either is open-ended. */
   years?: number;
+  /** The completed calendar months. Present only in the first year, when both days are known. */
+  months?: number;
 }
-
-const DAYS_PER_MONTH = DAYS_PER_YEAR / 12;
 
 /** Within this fraction of a year from a birthday, leap days decide the count. */
 const BIRTHDAY_MARGIN = 0.01;
@@ -39,10 +39,17 @@ export function countCompletedYears(startDay: number, endDay: number): number {
   return end.y - start.y - yearZeroCorrection - (isBeforeBirthday ? 1 : 0);
 }
 
-function getMidpoint([earliest, latest]: DayRange): number | undefined {
-  return earliest === MIN_DAY || latest === MAX_DAY
-    ? undefined
-    : Math.ceil((earliest + latest) / 2);
+function countInfantMonths(startDay: number, endDay: number): number {
+  const start = convertDayToGregorian(startDay);
+  const end = convertDayToGregorian(endDay);
+  return (end.m - start.m - (end.d < start.d ? 1 : 0) + 12) % 12;
+}
+
+function estimateYears(birth: DayRange, at: DayRange): number | undefined {
+  if (Math.min(birth[0], at[0]) === MIN_DAY || Math.max(birth[1], at[1]) === MAX_DAY)
+    return undefined;
+  const daysBetweenMidpoints = (at[0] + at[1] - birth[0] - birth[1]) / 2;
+  return Math.floor(daysBetweenMidpoints / DAYS_PER_YEAR + BIRTHDAY_MARGIN);
 }
 
 /** Returns undefined when a range is absent or `at` lies wholly before `birth`. */
@@ -53,18 +60,15 @@ export function getAgeFromRanges(
   if (!birth || !at || at[1] < birth[0]) return undefined;
   const hasUpperBound = birth[0] !== MIN_DAY && at[1] !== MAX_DAY;
   const minDays = Math.max(0, at[0] - birth[1]);
-  const start = getMidpoint(birth);
-  const end = getMidpoint(at);
-  return {
-    minDays,
-    maxDays: hasUpperBound ? at[1] - birth[0] : Infinity,
-    minYears: minDays > 0 ? countCompletedYears(birth[1], at[0]) : 0,
-    maxYears: hasUpperBound ? countCompletedYears(birth[0], at[1]) : Infinity,
-    years:
-      start === undefined || end === undefined
-        ? undefined
-        : Math.max(0, countCompletedYears(start, end)),
-  };
+  const maxDays = hasUpperBound ? at[1] - birth[0] : Infinity;
+  const minYears = minDays > 0 ? countCompletedYears(birth[1], at[0]) : 0;
+  const maxYears = hasUpperBound ? countCompletedYears(birth[0], at[1]) : Infinity;
+  const estimate = estimateYears(birth, at);
+  const years =
+    estimate === undefined ? undefined : Math.max(minYears, Math.min(maxYears, estimate));
+  const months =
+    maxYears === 0 && minDays === maxDays ? countInfantMonths(birth[0], at[0]) : undefined;
+  return { minDays, maxDays, minYears, maxYears, years, months };
 }
 
 /** Returns undefined when a date is absent or unreadable, or `at` lies wholly before `birth`. */
@@ -72,12 +76,11 @@ export function getAge(birth: GenDate | undefined, at: GenDate | undefined): Age
   return getAgeFromRanges(getDayRange(birth), getDayRange(at));
 }
 
-function formatInfantAge({ minDays, maxDays }: Age, t: Translate): string {
-  if (minDays !== maxDays) return t('dates:age.underOne');
-  if (minDays < 2 * DAYS_PER_MONTH) return t('dates:age.days', { count: minDays });
-  // Calendar months are up to two days shorter than average ones.
-  const monthCount = Math.min(11, Math.floor((minDays + 2) / DAYS_PER_MONTH));
-  return t('dates:age.months', { count: monthCount });
+function formatInfantAge({ minDays, months }: Age, t: Translate): string {
+  if (months === undefined) return t('dates:age.underOne');
+  return months < 2
+    ? t('dates:age.days', { count: minDays })
+    : t('dates:age.months', { count: months });
 }
 
 /** Formats "74", "about 74", "at least 40", "20 to 45" or "3 months". Empty when nothing is known. */

@@ -2,6 +2,7 @@ import isEmpty from 'lodash/isEmpty';
 import { deletePerson } from '../editing/delete-person';
 import { WorkingSet } from '../editing/working-set';
 import type { Translate } from '../i18n/locale';
+import type { RecordKind } from '../model/record';
 import type { Edit, EditLabel, RecordChange } from '../store/changes';
 import type { EditSummary } from '../store/history';
 import { getPersonLinks } from '../store/record-index';
@@ -19,12 +20,37 @@ export function formatEditLabel(label: EditLabel, t: Translate): string {
   return t(undoCount % 2 === 1 ? 'changes:undone' : 'changes:redone', { label: text });
 }
 
+function getDeletedIds(changes: RecordChange[], kind: RecordKind): string[] {
+  return changes
+    .filter((change) => change.kind === kind && change.fields.deleted && !change.fields.mergedInto)
+    .map(({ id }) => id);
+}
+
+/**
+ * Returns the records that `undoChanges` would delete although later edits build on them: a place,
+ * source or picture that was used again, or a family that came with a person and has grown since.
+ */
+async function findReusedIds(
+  tree: Tree,
+  editId: string,
+  undoChanges: RecordChange[],
+): Promise<Set<string>> {
+  const findMentions = (kind: RecordKind, fieldName: string): Promise<string[]> =>
+    tree.history.filterLaterMentions(editId, fieldName, getDeletedIds(undoChanges, kind));
+  const deletesPerson = getDeletedIds(undoChanges, 'person').length > 0;
+  const ids = await Promise.all([
+    findMentions('place', 'placeId'),
+    findMentions('source', 'sourceId'),
+    findMentions('media', 'mediaId'),
+    deletesPerson ? findMentions('family', 'entityId') : [],
+  ]);
+  return new Set(ids.flat());
+}
+
 /** Removes the links that other edits gave the persons whom `undoChanges` delete. */
 async function getUnlinkChanges(tree: Tree, undoChanges: RecordChange[]): Promise<RecordChange[]> {
   const revertedIds = new Set(undoChanges.map(({ id }) => id));
-  const deletedIds = undoChanges
-    .filter(({ kind, fields }) => kind === 'person' && fields.deleted && !fields.mergedInto)
-    .map(({ id }) => id);
+  const deletedIds = getDeletedIds(undoChanges, 'person');
   const linkedRecords = await tree.queries.getLinkedRecords(deletedIds, LINK_ROLES);
   const linkedPersonIds = new Set(
     linkedRecords
@@ -43,7 +69,11 @@ export async function createRevertEdit(
   tree: Tree,
   { id, label }: EditSummary,
 ): Promise<Edit | undefined> {
-  const changes = (await tree.history.getUndoChanges(id)).filter(({ fields }) => !isEmpty(fields));
+  const undoChanges = await tree.history.getUndoChanges(id);
+  const reusedIds = await findReusedIds(tree, id, undoChanges);
+  const changes = undoChanges.filter(
+    (change) => !isEmpty(change.fields) && !reusedIds.has(change.id),
+  );
   if (changes.length === 0) return undefined;
   return {
     label: { textKey: 'store:undone', undoneLabel: label },

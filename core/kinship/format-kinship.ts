@@ -31,12 +31,22 @@ const AFFINITIES_BY_ROLES: Partial<Record<string, Affinity>> = {
   'spouse child': 'stepChild',
 };
 
-function getRole(step: KinshipStep | undefined): string | undefined {
-  if (step?.type === 'partnership')
+function getRole(step: KinshipStep): string | undefined {
+  if (step.type === 'partnership')
     return step.familyType === 'partners' || step.isDissolved ? undefined : 'spouse';
-  if (step?.relation !== 'birth' || step.up > 1 || step.down > 1) return undefined;
+  if (step.relation !== 'birth' || step.up > 1 || step.down > 1) return undefined;
   if (step.down === 0) return 'parent';
   return step.up === 0 ? 'child' : 'sibling';
+}
+
+function findAffinity(step: KinshipStep, nextStep: KinshipStep | undefined): Affinity | undefined {
+  if (!nextStep) return undefined;
+  const affinity = AFFINITIES_BY_ROLES[`${getRole(step)} ${getRole(nextStep)}`];
+  const [union, childId] =
+    affinity === 'stepParent' ? [nextStep, step.fromId] : [step, nextStep.toId];
+  return union.type === 'partnership' && union.laterChildIds.includes(childId)
+    ? undefined
+    : affinity;
 }
 
 function createTerm(step: KinshipStep): Term {
@@ -50,7 +60,7 @@ function createTerm(step: KinshipStep): Term {
 function groupIntoTerms(steps: KinshipStep[]): Term[] {
   const terms: Term[] = [];
   for (let index = 0; index < steps.length; index++) {
-    const affinity = AFFINITIES_BY_ROLES[`${getRole(steps[index])} ${getRole(steps[index + 1])}`];
+    const affinity = findAffinity(steps[index], steps[index + 1]);
     if (affinity) index++;
     const step = steps[index];
     terms.push(affinity ? { type: 'affinity', affinity, sex: step.sex } : createTerm(step));

@@ -33,6 +33,8 @@ export interface Partnership extends StepEnds {
   familyId: string;
   familyType: FamilyType;
   isDissolved: boolean;
+  /** Either partner's children from after this union, who are not stepchildren of the other. */
+  laterChildIds: string[];
 }
 
 export type KinshipStep = Lineage | Partnership;

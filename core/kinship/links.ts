@@ -57,6 +57,22 @@ export function getChildRelations(graph: TreeGraph, parentId: string): Relations
   return relations;
 }
 
+/** Lists the children that `parentId` had in later unions, or after the death of the partner in `union`. */
+function getLaterChildIds(graph: TreeGraph, union: FamilyNode, parentId: string): string[] {
+  const startDay = union.eventSpan?.[0] ?? Infinity;
+  const partnerDeathDay =
+    graph.getPerson(getOtherPartnerId(union, parentId))?.death?.[1] ?? Infinity;
+  return graph.getPartnerFamilies(parentId).flatMap((family) => {
+    if (family === union) return [];
+    const isLaterUnion = (family.eventSpan?.[0] ?? -Infinity) > startDay;
+    return family.children
+      .map(({ childId }) => childId)
+      .filter(
+        (id) => isLaterUnion || (graph.getPerson(id)?.birth?.[0] ?? -Infinity) > partnerDeathDay,
+      );
+  });
+}
+
 /** Returns one step to each partner. Of several unions with one partner, the latest counts. */
 export function getPartnerships(graph: TreeGraph, fromId: string): Partnership[] {
   const familiesByPartner = new Map<string, FamilyNode>();
@@ -72,6 +88,9 @@ export function getPartnerships(graph: TreeGraph, fromId: string): Partnership[]
     familyId: family.id,
     familyType: family.type,
     isDissolved: family.dissolved === true,
+    laterChildIds: getLaterChildIds(graph, family, fromId).concat(
+      getLaterChildIds(graph, family, toId),
+    ),
   }));
 }
 

@@ -62,10 +62,10 @@ async function findClosestLineages(
   const birthLevels: Lineage[][] = [[root]];
   const otherLevels: Lineage[][] = [];
   const closestById = new Map<string, Lineage>();
-  // A later route is still followed when it has descended less, because it reaches further.
-  const minDownById = new Map<string, number>();
 
   for (const levels of birthLinksOnly ? [birthLevels] : [birthLevels, otherLevels]) {
+    // A later route is still followed when it has descended less, because it reaches further.
+    const minDownById = new Map<string, number>();
     for (let distance = 0; distance < levels.length; distance++) {
       for (const lineage of levels[distance]?.sort(compareLineages) ?? []) {
         const { toId, up, down } = lineage;

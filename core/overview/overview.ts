@@ -69,18 +69,17 @@ function mergeSorted<Item>(
   return merged.concat(sorted.slice(index));
 }
 
-/** A new loop passes through a partner of a changed family. The graph is loaded only if needed. */
+/** A new loop passes through a changed person or a partner of a changed family. */
 async function recheckLoops(
   tree: Tree,
   findings: Finding[],
-  changedFamilies: Family[],
+  changedPersonIds: string[],
   job: Job,
 ): Promise<Finding[]> {
   const startIds = findings
     .filter(({ rule }) => rule === 'ownAncestor')
     .flatMap(({ personIds }) => personIds)
-    .concat(changedFamilies.flatMap(getPartnerIds));
-  if (startIds.length === 0) return [];
+    .concat(changedPersonIds);
   const graph = await tree.getGraph(job);
   return findAncestorLoops(startIds, (id) => getAncestralParentIds(graph, id), job);
 }
@@ -99,13 +98,14 @@ export async function updateOverview(
     .filter((finding) => involvesAnyRecord(finding, changedIds))
     .map(({ ownerId }) => ownerId);
   const check = await checkRecords(tree, [...changedIds, ...previousOwnerIds]);
+  const personIds = persons.map(({ id }) => id).concat(families.flatMap(getPartnerIds));
   return {
     scanDay,
     findings: mergeSorted(
       findings.filter(
         ({ rule, ownerId }) => rule !== 'ownAncestor' && !check.ownerIds.has(ownerId),
       ),
-      check.findings.concat(await recheckLoops(tree, findings, families, job)),
+      check.findings.concat(await recheckLoops(tree, findings, personIds, job)),
       compareFindings,
     ),
     anniversaries: mergeSorted(

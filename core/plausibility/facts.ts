@@ -61,8 +61,10 @@ function isInvalidDay(
 function hasInvalidDay(event: LifeEvent): event is LifeEvent & Pick<FindingEvent, 'date'> {
   if (!event.date) return false;
   const { y, m, d, dualYear, calendar, y2, m2, d2, dualYear2, calendar2 } = event.date;
+  // Dual years were written only while the Julian calendar was in use.
   return (
-    isInvalidDay(dualYear ?? y, m, d, calendar) || isInvalidDay(dualYear2 ?? y2, m2, d2, calendar2)
+    isInvalidDay(dualYear ?? y, m, d, dualYear ? 'julian' : calendar) ||
+    isInvalidDay(dualYear2 ?? y2, m2, d2, dualYear2 ? 'julian' : calendar2)
   );
 }
 

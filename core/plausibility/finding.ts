@@ -10,6 +10,7 @@ export const RULE_SEVERITIES = {
   birthAfterDeath: 'impossible',
   parentBornAfterChild: 'impossible',
   birthAfterMotherDeath: 'impossible',
+  marriageBeforeBirth: 'impossible',
   marriageAfterDeath: 'impossible',
   baptismBeforeBirth: 'impossible',
   burialBeforeDeath: 'impossible',

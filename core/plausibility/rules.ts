@@ -64,8 +64,11 @@ export const RULES: Rule[] = [
   {
     id: 'marriageTooYoung',
     checkMarriage: ({ birth }, marriage) =>
-      checkOrder(birth, marriage) ??
       checkAge(birth, marriage, (age) => age.maxYears < THRESHOLDS.minMarriageAge),
+  },
+  {
+    id: 'marriageBeforeBirth',
+    checkMarriage: ({ birth }, marriage) => checkOrder(birth, marriage),
   },
   { id: 'marriageAfterDeath', checkMarriage: ({ death }, marriage) => checkOrder(marriage, death) },
   {

@@ -116,6 +116,18 @@ export class TreeHistory {
     });
   }
 
+  /** Returns those of `recordIds` that an edit after `editId` holds in a field named `fieldName`. */
+  filterLaterMentions(editId: string, fieldName: string, recordIds: string[]): Promise<string[]> {
+    return selectJson(
+      this.context.database,
+      `SELECT json_quote(record_id.value) AS json FROM json_each(?4) AS record_id WHERE EXISTS (
+         SELECT 1 FROM change_log
+         WHERE tree_key = ?1 AND sequence > (SELECT sequence FROM change_log WHERE tree_key = ?1 AND id = ?2)
+           AND instr(entries, json_quote(?3) || ':' || json_quote(record_id.value)))`,
+      [this.treeKey, editId, fieldName, JSON.stringify(recordIds)],
+    );
+  }
+
   /** Returns the latest edit that deleted `recordId`. */
   async findDeletion(recordId: string): Promise<LoggedEdit | undefined> {
     const [edit] = await selectEdits(
