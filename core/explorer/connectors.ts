@@ -15,6 +15,8 @@ export type ConnectorKind = 'partners' | 'birth' | 'nonBirth';
 /** SVG path data for each kind of line. */
 export type Connectors = Record<ConnectorKind, string>;
 
+const BRIDGE_HEIGHT = 18;
+const BRIDGE_INSET = 24;
 const LANE_COUNT = 5;
 const LANE_PITCH = 8;
 const FIRST_LANE_HEIGHT = 28;
@@ -39,13 +41,12 @@ function areAdjacent([first, second]: TreeCard[]): boolean {
 }
 
 /** Joins neighbours directly, and reaches a partner further away over the cards between them. */
-function buildPartnerPath({ partners, lane }: CardUnion): string {
+function buildPartnerPath({ partners }: CardUnion): string {
   if (partners.length < 2) return '';
   const [left, right] = sortBy(partners, 'x');
   if (areAdjacent(partners))
     return `M${left.x + CARD_WIDTH} ${left.y + CARD_HEIGHT / 2}H${right.x}`;
-  const offset = (lane % LANE_COUNT) * 3;
-  return `M${left.x + CARD_WIDTH - 20 - 2 * offset} ${left.y}v${-8 - offset}H${right.x + 24}V${right.y}`;
+  return `M${left.x + CARD_WIDTH - BRIDGE_INSET} ${left.y}v${-BRIDGE_HEIGHT}H${right.x + BRIDGE_INSET}V${right.y}`;
 }
 
 /** Returns the path from the parents down to the height `laneY`, where it branches to the children. */

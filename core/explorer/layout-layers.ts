@@ -1,14 +1,17 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
+import type { TreeCard } from './card-block';
 import { getChildConnectorKind, type ConnectorKind } from './connectors';
 import { layoutTree } from './layout-tree';
 import type { Neighborhood } from './neighborhood';
 
-const LAYER_PITCH = 120;
-const MIN_RADIUS = 70;
-const FOCUS_LAYER_RADIUS = 120;
-const ARC_PER_NODE = 84;
+const MIN_LAYER_PITCH = 150;
+/** Wide rings stand further apart, so that they do not hide each other when tilted. */
+const PITCH_PER_RADIUS = 0.8;
+const MIN_RADIUS = 90;
+const MIN_FOCUS_RADIUS = 135;
+const RADIUS_PER_NODE = 13;
 
 /** The vertical axis is y, growing downward. Positive z is toward the viewer. */
 export interface Point3d {
@@ -22,6 +25,11 @@ export interface LayeredTree {
   layers: { y: number; radius: number }[];
   nodes: (Point3d & { personId: string })[];
   links: { from: Point3d; to: Point3d; kind: ConnectorKind }[];
+}
+
+function getRingRadius(row: TreeCard[]): number {
+  const radius = MIN_RADIUS + (row.length - 1) * RADIUS_PER_NODE;
+  return row[0].generation === 0 ? Math.max(MIN_FOCUS_RADIUS, radius) : radius;
 }
 
 function getMidpoint([first, second = first]: Point3d[]): Point3d {
@@ -38,12 +46,14 @@ export function layoutLayers(neighborhood: Neighborhood): LayeredTree {
   };
   const relatives = uniqBy(cards, 'personId').filter(({ personId }) => personId !== focus.personId);
 
-  for (const row of Object.values(groupBy(relatives, 'generation'))) {
-    const y = row[0].generation * LAYER_PITCH;
-    const radius = Math.max(
-      y === 0 ? FOCUS_LAYER_RADIUS : MIN_RADIUS + 10 * Math.min(row.length, 8),
-      (row.length * ARC_PER_NODE) / (2 * Math.PI),
-    );
+  const rows = Object.values(groupBy(relatives, 'generation'));
+  const layerPitch = Math.max(
+    MIN_LAYER_PITCH,
+    ...rows.map((row) => getRingRadius(row) * PITCH_PER_RADIUS),
+  );
+  for (const row of rows) {
+    const y = row[0].generation * layerPitch;
+    const radius = getRingRadius(row);
     result.layers.push({ y, radius });
     sortBy(row, 'x').forEach(({ personId }, index) => {
       const angle = ((index + 0.5) / row.length - 0.5) * 2 * Math.PI;

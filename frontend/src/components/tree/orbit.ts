@@ -23,7 +23,7 @@ export interface ProjectedPoint {
   scale: number;
 }
 
-export const INITIAL_ORBIT: Orbit = { yaw: 0.42, pitch: 0.26, zoom: 1 };
+export const INITIAL_ORBIT: Orbit = { yaw: 0.42, pitch: 0.42, zoom: 1 };
 
 /** Room for the node cards that overhang the rings. */
 const MARGIN = 64;
@@ -33,13 +33,16 @@ export function getFraming({ layers }: LayeredTree, view: Size): Framing {
   const heights = [0, ...layers.map(({ y }) => y)];
   const [top, bottom] = [Math.min(...heights), Math.max(...heights)];
   const radius = Math.max(0, ...layers.map((layer) => layer.radius)) + MARGIN;
-  const height = bottom - top + 2 * radius * Math.sin(INITIAL_ORBIT.pitch) + MARGIN;
+  const height =
+    (bottom - top) * Math.cos(INITIAL_ORBIT.pitch) +
+    2 * radius * Math.sin(INITIAL_ORBIT.pitch) +
+    MARGIN;
   const scale = Math.min(MAX_FIT_SCALE, view.width / (2 * radius), view.height / height);
   return {
     ...view,
     centerY: (top + bottom) / 2,
     scale,
-    eyeDistance: 3.5 * Math.hypot(radius, height / 2),
+    eyeDistance: 5 * Math.hypot(radius, height / 2),
   };
 }
 
