@@ -123,7 +123,7 @@ export class TreeHistory {
       `SELECT json_quote(record_id.value) AS json FROM json_each(?4) AS record_id WHERE EXISTS (
          SELECT 1 FROM change_log
          WHERE tree_key = ?1 AND sequence > (SELECT sequence FROM change_log WHERE tree_key = ?1 AND id = ?2)
-           AND instr(entries, json_quote(?3) || ':' || json_quote(record_id.value)))`,
+           AND instr(entries, ?3 || '":' || json_quote(record_id.value)))`,
       [this.treeKey, editId, fieldName, JSON.stringify(recordIds)],
     );
   }
