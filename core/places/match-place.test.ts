@@ -43,6 +43,11 @@ describe('matchPlace', () => {
     expect(getLocationNames(first, 'en')).toEqual(['Butler County', 'Ohio', 'United States']);
   });
 
+  it('offers the town that a site is named after', () => {
+    const [first] = matcher.matchPlace({ name: 'Windsor Castle, Berkshire, England' }).candidates;
+    expect(first).toMatchObject({ name: 'Windsor' });
+  });
+
   it('offers the town that an alternative name identifies', () => {
     const match = matcher.matchPlace({ name: 'Old Town', altNames: [{ name: 'Gdańsk, Poland' }] });
     expect(match.candidates[0]).toMatchObject({ name: 'Gdańsk' });

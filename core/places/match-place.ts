@@ -61,12 +61,21 @@ export class PlaceMatcher {
     const countryCodes = countryCode ? [countryCode] : (parts.at(-1)?.countryCodes ?? []);
     const nameCandidates = {
       parts,
-      towns: this.findCandidates(parts, countryCodes, (part) => this.findTowns(part.nameKey)),
+      towns: this.findCandidates(parts, countryCodes, (part) =>
+        part.siteNameKey ? this.findTowns(part.nameKey) : [],
+      ),
       regions: this.findCandidates(parts, countryCodes, (part) => this.findPartRegions(part)),
     };
+    // A site is often named after its town, which is worth offering but never certain.
+    const siteTowns = this.findCandidates(parts, countryCodes, (part) =>
+      part.isSite ? this.findTowns(part.siteNameKey) : [],
+    );
     return {
       certainTown: findCertainTown(nameCandidates, countryCode !== undefined),
-      candidates: rankCandidates(nameCandidates),
+      candidates: rankCandidates({
+        ...nameCandidates,
+        towns: [...nameCandidates.towns, ...siteTowns],
+      }),
       enclosingRegion: findEnclosingRegion(nameCandidates),
     };
   }

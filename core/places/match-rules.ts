@@ -116,6 +116,7 @@ export function rankCandidates({ parts, towns, regions }: NameCandidates): (Town
   };
   return sortBy([...towns, ...regions].filter(isPlausible), [
     ({ partIndex, mismatchCount }) => partIndex + mismatchCount,
+    ({ partIndex, mismatchCount }) => parts[partIndex].isSite && mismatchCount > 0,
     'partIndex',
     getSizeRank,
   ]).map(({ location }) => location);

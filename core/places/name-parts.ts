@@ -9,6 +9,8 @@ export interface NamePart {
   isApproximate: boolean;
   /** The part names a building, a street or a cemetery, so the next part is its town. */
   isSite: boolean;
+  /** The name key without its site word: "windsor" for Windsor Castle. */
+  siteNameKey: string;
   /** Empty unless the part names a country or a well-known state. */
   countryCodes: string[];
 }
@@ -26,6 +28,7 @@ export function parseNamePart(text: string): NamePart {
     regionKey: getRegionKey(nameKey),
     isApproximate: nameKey !== fullKey || text.includes('?'),
     isSite: SITE_WORD.test(nameKey),
+    siteNameKey: nameKey.replace(SITE_WORD, '').trim(),
     countryCodes: findCountryCodes(nameKey),
   };
 }

@@ -1,10 +1,11 @@
 import { expect, it } from 'vitest';
 import { createTreeWith } from '../../test/support/edited-trees';
-import { PlaceResolver } from './place-resolver';
+import { PlaceResolver, suggestPlaces } from './place-resolver';
 
 const tree = await createTreeWith([
   { kind: 'place', id: 'munster', name: 'Münster, Germany' },
   { kind: 'place', id: 'wroclaw', name: 'Wrocław', altNames: [{ id: '1', name: 'Breslau' }] },
+  { kind: 'place', id: 'cathedral', name: 'Cathedral, Wrocław' },
   { kind: 'place', id: 'newport1', name: 'Newport' },
   { kind: 'place', id: 'newport2', name: 'Newport' },
 ]);
@@ -23,6 +24,10 @@ it.each([
   const resolver = new PlaceResolver(tree);
   expect(await resolver.resolvePlace(value)).toBe(expectedId);
   expect(resolver.changes).toEqual([]);
+});
+
+it('suggests places that start with the typed text first', async () => {
+  expect(await suggestPlaces(tree, 'wroc')).toMatchObject([{ id: 'wroclaw' }, { id: 'cathedral' }]);
 });
 
 it('tells names apart by their accents', async () => {

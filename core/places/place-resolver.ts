@@ -1,13 +1,18 @@
+import sortBy from 'lodash/sortBy';
 import type { Place } from '../model/place';
 import { createRecord, type RecordChange } from '../store/changes';
 import type { Tree } from '../store/tree';
 import { getRecord } from '../store/tree-reader';
+import { getNameKey } from './place-names';
 
 /** What a place field holds. Typing clears `placeId`, which tells namesakes apart. */
 export interface PlaceValue {
   name: string;
   placeId?: string;
 }
+
+const MAX_SUGGESTIONS = 4;
+const MAX_RANKED_MATCHES = 500;
 
 export function getPlaceValue(place: Place | undefined): PlaceValue {
   return place ? { name: place.name, placeId: place.id } : { name: '' };
@@ -16,6 +21,16 @@ export function getPlaceValue(place: Place | undefined): PlaceValue {
 /** Ignores case and spacing. Accents count, since Munster is not Münster. */
 function getComparisonKey(name: string): string {
   return name.normalize('NFC').toLowerCase().replace(/\s+/g, ' ').replace(/ ?, ?/g, ',').trim();
+}
+
+/** Returns a few places for what has been typed so far: those that start with it first, then the shortest. */
+export async function suggestPlaces(tree: Tree, search: string): Promise<Place[]> {
+  const matches = await tree.queries.listRecords('place', { search, limit: MAX_RANKED_MATCHES });
+  const searchKey = getNameKey(search);
+  return sortBy(matches, [
+    ({ name }) => !getNameKey(name).startsWith(searchKey),
+    ({ name }) => name.length,
+  ]).slice(0, MAX_SUGGESTIONS);
 }
 
 /** Returns the place with that main name, or else the only place with that alternative name. */

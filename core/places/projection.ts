@@ -1,5 +1,6 @@
 import { geoMercator, geoPath, type GeoProjection } from 'd3-geo';
 import clamp from 'lodash/clamp';
+import maxBy from 'lodash/maxBy';
 import type { Job } from '../jobs/job';
 import type { Coordinates } from '../model/place';
 import type { Rect } from '../paper/scene';
@@ -22,6 +23,8 @@ export interface ProjectedOutline {
   /** SVG path data. */
   path: string;
   bounds: Rect;
+  /** Where the country's name fits. Only `projectPolygons` sets it, on each country's main landmass. */
+  labelPoint?: { x: number; y: number };
 }
 
 /** Mercator has no poles. */
@@ -106,24 +109,33 @@ export function projectOutlines(
   });
 }
 
+function splitPolygons(outline: CountryOutline): CountryOutline[] {
+  if (outline.geometry.type === 'Polygon') return [outline];
+  return outline.geometry.coordinates.map((coordinates) => ({
+    ...outline,
+    geometry: { type: 'Polygon', coordinates },
+  }));
+}
+
 /** Projects each mainland and island as its own path, so that a screen can skip those out of view. */
 export async function projectPolygons(
   outlines: readonly CountryOutline[],
   projection: GeoProjection,
   job: Job,
 ): Promise<ProjectedOutline[]> {
-  const polygons = outlines.flatMap((outline): CountryOutline[] =>
-    outline.geometry.type === 'Polygon'
-      ? [outline]
-      : outline.geometry.coordinates.map((coordinates) => ({
-          ...outline,
-          geometry: { type: 'Polygon', coordinates },
-        })),
-  );
   const paths: ProjectedOutline[] = [];
-  for (const [index, polygon] of polygons.entries()) {
-    paths.push(...projectOutlines([polygon], projection));
-    if (job.shouldYield()) await job.reportProgress(index / polygons.length);
+  for (const [index, outline] of outlines.entries()) {
+    const polygons = splitPolygons(outline);
+    const mainland = maxBy(polygons, ({ geometry }) => geometry.coordinates[0].length);
+    for (const polygon of polygons) {
+      const path = projectOutlines([polygon], projection).at(0);
+      if (path && polygon === mainland) {
+        const [x, y] = geoPath(projection).centroid(polygon);
+        path.labelPoint = { x, y };
+      }
+      if (path) paths.push(path);
+      if (job.shouldYield()) await job.reportProgress(index / outlines.length);
+    }
   }
   return paths;
 }

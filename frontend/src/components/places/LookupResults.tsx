@@ -1,4 +1,4 @@
-import type { Region } from '@kinbough/core/places/gazetteer';
+import { isTown, type Region } from '@kinbough/core/places/gazetteer';
 import {
   getLocationNames,
   setPlaceLocation,
@@ -32,9 +32,12 @@ const OUTCOMES = ['certain', 'ambiguous', 'notFound'] as const;
 
 type Outcome = (typeof OUTCOMES)[number];
 
-function getOutcome({ certainTown, candidates }: PlaceLookup): Outcome {
+function getOutcome({ place, certainTown, candidates }: PlaceLookup): Outcome {
   if (certainTown) return 'certain';
-  return candidates.length > 0 ? 'ambiguous' : 'notFound';
+  // Knowing only the state or country of a long name does not count as finding it.
+  const mayBeState = splitPlaceName(place.name).length <= 2;
+  const isFound = candidates.some((location) => isTown(location) || location.county || mayBeState);
+  return isFound ? 'ambiguous' : 'notFound';
 }
 
 /** Lets the user review what the gazetteer found. Nothing is saved without their tap. */
@@ -72,8 +75,8 @@ export function LookupResults({ lookups }: { lookups: PlaceLookup[] }): ReactEle
   const renderRow = (lookup: PlaceLookup): ReactElement => {
     const { place, certainTown, candidates } = lookup;
     const title = splitPlaceName(place.name).join(', ');
-    if (candidates.length === 0)
-      return <ListRow title={title} onPress={() => editPlace(place.id)} />;
+    if (outcome === 'notFound')
+      return <ListRow title={title} onPress={() => setOpenLookup(lookup)} />;
     if (!certainTown)
       return (
         <ListRow

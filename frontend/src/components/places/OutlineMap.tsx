@@ -13,7 +13,7 @@ import type { Point } from '@/components/canvas/camera';
 import { SYSTEM_FONT } from '@/components/canvas/system-font';
 import { ZoomableCanvas, type Viewport } from '@/components/canvas/ZoomableCanvas';
 import type { MapMarker, MapProps } from '@/platform/map';
-import { getSeaColor, OutlinePaths } from './OutlinePaths';
+import { CountryLabels, getSeaColor, OutlinePaths } from './OutlinePaths';
 import { useProjectedOutlines } from './use-geo-data';
 
 /** The places fill the middle third, which leaves land to pan over and room to zoom in on villages. */
@@ -119,13 +119,12 @@ export function OutlineMap({ markers, onSelect }: MapProps): ReactElement {
   const renderContent = ({ scale, ...viewport }: Viewport): ReactElement => {
     const outlines =
       projection.scale() * scale < FINE_DETAIL_POINTS ? coarseOutlines : fineOutlines;
+    const visibleOutlines = outlines.filter((outline) => intersectsRect(viewport, outline.bounds));
     const clusters = getClusters(scale).filter((cluster) => containsPoint(viewport, cluster));
     return (
       <>
-        <OutlinePaths
-          outlines={outlines.filter((outline) => intersectsRect(viewport, outline.bounds))}
-          scale={scale}
-        />
+        <OutlinePaths outlines={visibleOutlines} scale={scale} />
+        <CountryLabels outlines={visibleOutlines} scale={scale} />
         {clusters.map((cluster) => (
           <ClusterShape
             key={cluster.items[0].id}

@@ -1,4 +1,9 @@
-import { getPlaceValue, type PlaceValue } from '@kinbough/core/places/place-resolver';
+import { splitPlaceName } from '@kinbough/core/places/place-names';
+import {
+  getPlaceValue,
+  suggestPlaces,
+  type PlaceValue,
+} from '@kinbough/core/places/place-resolver';
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +14,6 @@ import { TouchableCard } from '@/components/ui/Touchable';
 import { useTreeQuery } from '@/hooks/use-tree-query';
 import { SPACING } from '@/theme/theme';
 
-const MAX_SUGGESTIONS = 4;
 const MIN_SEARCH_LENGTH = 2;
 
 /**
@@ -23,7 +27,7 @@ export function PlaceField({ name, label }: { name: string; label?: string }): R
   const isSearching = !value?.placeId && search.length >= MIN_SEARCH_LENGTH;
   const { data: matches = [] } = useTreeQuery(
     ['placeSuggestions', search],
-    (tree) => tree.queries.listRecords('place', { search, limit: MAX_SUGGESTIONS }),
+    (tree) => suggestPlaces(tree, search),
     { enabled: isSearching, keepPrevious: true },
   );
   const isTypedInFull = matches.filter((place) => place.name === search).length === 1;
@@ -47,7 +51,7 @@ export function PlaceField({ name, label }: { name: string; label?: string }): R
           onPress={() => void setValue(getPlaceValue(place))}
         >
           <Text variant="label" color="accent">
-            {place.name}
+            {splitPlaceName(place.name).join(', ')}
           </Text>
         </TouchableCard>
       ))}

@@ -12,7 +12,6 @@ import { FormSelectField, FormTextField } from '@/components/form/fields';
 import { Button } from '@/components/ui/Button';
 import { useLocale } from '@/hooks/use-locale';
 import { runJob } from '@/services/run-job';
-import { showDialog } from '@/state/overlays';
 import { CandidateSheet } from './CandidateSheet';
 import { MapPreview } from './MapPreview';
 import { useGeoData } from './use-geo-data';
@@ -55,13 +54,7 @@ export function PositionFields(): ReactElement {
       countryCode,
     });
     if (match.certainTown && !coordinates) applyLocation(match.certainTown);
-    else if (match.candidates.length > 0) setCandidates(match.candidates);
-    else
-      await showDialog({
-        title: t('places:lookup.notFoundTitle'),
-        message: t('places:lookup.notFoundMessage'),
-        actions: [],
-      });
+    else setCandidates(match.candidates);
   };
   const getHint = (): string => {
     if (!coordinates) return t('places:coordinatesHint');

@@ -14,6 +14,7 @@ import { QueryContent } from '@/components/screen/QueryContent';
 import { Screen } from '@/components/screen/Screen';
 import { CitationList } from '@/components/sources/CitationList';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
@@ -99,7 +100,12 @@ export function RecordPage<Kind extends SharedRecordKind>({
         label={t(getTextKey(kind, 'delete'))}
         onPress={() => deleteRecord(record, getName(record))}
       />
-      <IconButton icon="create-outline" label={t(getTextKey(kind, 'edit'))} onPress={onEdit} />
+      <Button
+        isPill
+        label={t('common:edit')}
+        aria-label={t(getTextKey(kind, 'edit'))}
+        onPress={onEdit}
+      />
     </>
   );
 
