@@ -135,6 +135,27 @@ describe('a hidden entry', () => {
     expect(person.portraitMediaId).toBeUndefined();
   });
 
+  test('place: goes with its pointer and the imported coordinates', async () => {
+    const event = { id: '1', type: 'residence', placeId: 'home', unread: [{ tag: 'MAP' }] };
+    const place = hideEntry({ kind: 'place', id: 'home', name: 'Home' });
+    const person = await exportFather({ events: [event] }, [place], { includeUnread: true });
+    expect(person.events).toEqual([{ id: '1', type: 'residence', unread: [] }]);
+  });
+
+  test("child link: goes with the adoption's pointer to that family", async () => {
+    const adoption = { id: '1', type: 'adoption', unread: [{ tag: 'FAMC', recordId: 'family' }] };
+    const exportable = await exportRecords(
+      [
+        father,
+        { ...child, events: [adoption] },
+        { ...family, children: family.children.map(hideEntry) },
+      ],
+      { includeUnread: true },
+    );
+    expect((await getRecord(exportable, 'person', 'root')).events[0].unread).toEqual([]);
+    expect((await exportable.getGraph()).getParents('root')).toEqual([]);
+  });
+
   test('source: goes with its citations', async () => {
     expect((await exportFather({ citations: [citation] }, [hideEntry(source)])).citations).toEqual(
       [],

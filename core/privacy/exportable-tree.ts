@@ -24,6 +24,8 @@ class ExportableTree implements TreeReader {
   private readonly context: FilterContext;
   private readonly usage: SharedRecordUsage;
   private readonly exportedFileKeys = new Set<string>();
+  /** Lets the scans that a read triggers yield to the screen. The progress bar is the writer's. */
+  private readonly scanJob = createJob();
   private graph?: TreeGraph;
 
   constructor(
@@ -33,11 +35,9 @@ class ExportableTree implements TreeReader {
     readonly options: Readonly<ExportOptions>,
   ) {
     const { locale, includeDna = false, includeHidden = false, includeUnread = false } = options;
-    // Scans that a read triggers yield to the screen, and leave the progress bar to the writer.
-    const scanJob = createJob();
     this.context = {
       exclusions,
-      blanker: new NameBlanker(tree, exclusions, locale.t('privacy:blankedName'), scanJob),
+      blanker: new NameBlanker(tree, exclusions, locale.t('privacy:blankedName'), this.scanJob),
       livingName: locale.t('privacy:living'),
       includeDna: includeDna || includeHidden,
       includeHidden,
@@ -45,7 +45,7 @@ class ExportableTree implements TreeReader {
     };
     // A record that only an unread structure uses is in use for every writer.
     const usageContext = { ...this.context, includeUnread: true };
-    this.usage = new SharedRecordUsage(tree, usageContext, !options.scope, scanJob);
+    this.usage = new SharedRecordUsage(tree, usageContext, !options.scope, this.scanJob);
   }
 
   async getRecords<Kind extends RecordKind>(
@@ -63,11 +63,11 @@ class ExportableTree implements TreeReader {
   }
 
   async *readPages<Kind extends RecordKind>(kind: Kind): AsyncIterable<RecordOfKind<Kind>[]> {
-    for await (const storedPage of this.tree.readPages(kind)) {
-      let page = await filterRecords(this.tree, kind, storedPage, this.context);
-      if (isSharedKind(kind)) page = await this.usage.removeOrphans(page);
-      this.addFileKeys(page);
+    // GEDCOM export reads the same pages as the search for orphans, so one pass serves both.
+    const sharesScan = this.context.includeUnread && this.usage.needsScan(kind);
+    for await (const page of sharesScan ? this.usage.scanRootPages(kind) : this.filterPages(kind)) {
       if (page.length > 0) yield page;
+      else await this.scanJob.reportProgress(0);
     }
   }
 
@@ -128,6 +128,17 @@ class ExportableTree implements TreeReader {
       if (job.shouldYield()) await job.reportProgress(1);
     }
     return counts;
+  }
+
+  private async *filterPages<Kind extends RecordKind>(
+    kind: Kind,
+  ): AsyncIterable<RecordOfKind<Kind>[]> {
+    for await (const storedPage of this.tree.readPages(kind)) {
+      let page = await filterRecords(this.tree, kind, storedPage, this.context);
+      if (isSharedKind(kind)) page = await this.usage.removeOrphans(page);
+      this.addFileKeys(page);
+      yield page;
+    }
   }
 
   private addFileKeys(records: readonly TreeRecord[]): void {

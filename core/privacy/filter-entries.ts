@@ -74,7 +74,7 @@ function filterEventDetails(event: LifeEvent, context: FilterContext): void {
   blankFields(event, ['customLabel', 'description', 'age', 'cause'], context);
   // Only an unreadable date or a date phrase is free text.
   if (event.date && (event.date.y === undefined || event.date.raw.includes('(')))
-    blankFields(event.date, ['raw'], context);
+    event.date.raw = context.blanker.blankText(event.date.raw, 2);
   if (exclusions.isRemoved(event.placeId)) {
     event.placeId = undefined;
     removeUnreadTags(event, ['PLAC', 'MAP', 'ADDR']);

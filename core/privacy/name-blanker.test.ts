@@ -68,6 +68,11 @@ test('keeps a one-word name that is part of a visible name', async () => {
   expect(await blankNames('The Silva farm', records)).toBe('The Silva farm');
 });
 
+test('blanks a one-word name but not the ordinary word', async () => {
+  const records = [buildHiddenPerson({ given: 'Will' })];
+  expect(await blankNames('Will left no will', records)).toBe('[private] left no will');
+});
+
 test('finds the namesake among many hidden names', async () => {
   const hiddenPersons = range(50).map((index) =>
     buildHiddenPerson({ given: 'Ana', surname: `Silva${index}` }, `hidden-${index}`),

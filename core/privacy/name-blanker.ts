@@ -41,7 +41,7 @@ export class NameBlanker {
     }
   }
 
-  /** `minWordCount` 2 spares text that equals a one-word name, such as the place "Virginia". */
+  /** `minWordCount` 2 spares text that equals a one-word name, such as the place "Virginia" or the month "Jan". */
   blankText(text: string, minWordCount = 1): string {
     if (!this.exclusions.isRestricted) return text;
     let blanked = '';

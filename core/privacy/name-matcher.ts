@@ -14,6 +14,27 @@ export interface NameMatch {
   end: number;
 }
 
+interface Word {
+  folded: string;
+  start: number;
+  end: number;
+}
+
+function splitWords(text: string): Word[] {
+  // An encoded space in an address separates words. The replacement keeps the offsets.
+  const spacedText = text.replace(/%20/g, '   ');
+  let end = 0;
+  return (spacedText.match(WORD) ?? []).map((word) => {
+    const start = spacedText.indexOf(word, end);
+    end = start + word.length;
+    return { folded: foldText(word), start, end };
+  });
+}
+
+function isLowerCase(character: string): boolean {
+  return character !== character.toUpperCase();
+}
+
 function createKeys(spellings: (string | undefined)[][]): string[] {
   return spellings
     .map((parts) => foldText((parts.join(' ').match(WORD) ?? []).join(' ')))
@@ -59,15 +80,12 @@ export class NameMatcher {
   findMatches(text: string): NameMatch[] {
     const matches: NameMatch[] = [];
     if (this.keys.size === 0) return matches;
-    // An encoded space in an address separates words. The replacement keeps the offsets.
-    const words = Array.from(text.replace(/%20/g, '   ').matchAll(WORD), (match) => ({
-      folded: foldText(match[0]),
-      start: match.index,
-      end: match.index + match[0].length,
-    }));
+    const words = splitWords(text);
     words.forEach(({ folded, start, end }, firstIndex) => {
       const joinedKey = this.keysByJoinedForm.get(folded);
-      if (joinedKey) matches.push({ key: joinedKey, start, end });
+      // A person recorded as "Son" or "Unknown" must not blank the ordinary word.
+      if (joinedKey && (joinedKey !== folded || !isLowerCase(text[start])))
+        matches.push({ key: joinedKey, start, end });
       let key = folded;
       for (let index = firstIndex + 1; index < words.length && this.keyPrefixes.has(key); index++) {
         key += ` ${words[index].folded}`;

@@ -40,10 +40,6 @@ function collectReferences(value: object, ids: Set<string>): Set<string> {
   return ids;
 }
 
-function addReferences(references: ReferenceMap, records: readonly TreeRecord[]): void {
-  for (const record of records) references.set(record.id, collectReferences(record, new Set()));
-}
-
 function addReachableIds(ids: Set<string>, references: ReferenceMap): void {
   // Iterating a Set also visits the ids that are added meanwhile.
   for (const id of ids) references.get(id)?.forEach((targetId) => ids.add(targetId));
@@ -51,7 +47,11 @@ function addReachableIds(ids: Set<string>, references: ReferenceMap): void {
 
 /** Finds the sources, places, media and unread records that only removed entries used. */
 export class SharedRecordUsage {
+  /** What the stored records that were read so far point to. */
+  private readonly referencedIds = new Set<string>();
+  /** What the filtered records that were read so far point to. */
   private readonly usedIds = new Set<string>();
+  private readonly scannedKinds = new Set<RecordKind>();
   private orphanIds?: Promise<ReadonlySet<string>>;
 
   constructor(
@@ -64,7 +64,27 @@ export class SharedRecordUsage {
 
   /** Notes what filtered `records` point to, so that following those pointers needs no scan. */
   markReferencesUsed(records: readonly TreeRecord[]): void {
-    if (!this.orphanIds) collectReferences(records, this.usedIds);
+    collectReferences(records, this.usedIds);
+  }
+
+  /** Tells whether the search for orphans still has to read every record of `kind`. */
+  needsScan(kind: RecordKind): boolean {
+    return (
+      this.context.exclusions.isRestricted &&
+      ROOT_KINDS.includes(kind) &&
+      !this.scannedKinds.has(kind)
+    );
+  }
+
+  /** Yields the filtered records of `kind` with their unread structures, and notes what they point to. */
+  async *scanRootPages<Kind extends RecordKind>(kind: Kind): AsyncGenerator<RecordOfKind<Kind>[]> {
+    for await (const storedPage of this.tree.readPages(kind)) {
+      collectReferences(storedPage, this.referencedIds);
+      const page = await filterRecords(this.tree, kind, storedPage, this.context);
+      this.markReferencesUsed(page);
+      yield page;
+    }
+    this.scannedKinds.add(kind);
   }
 
   /** Scans the tree, once, unless all of `records` are known to be in use. */
@@ -92,23 +112,26 @@ export class SharedRecordUsage {
 
   private async findOrphanIds(): Promise<ReadonlySet<string>> {
     if (!(await this.canHaveOrphans())) return new Set();
-    const idsUsedBefore = new Set<string>();
-    const idsUsedAfter = new Set<string>();
+    for (const kind of ROOT_KINDS.filter((rootKind) => !this.scannedKinds.has(rootKind))) {
+      const pages = this.scanRootPages(kind);
+      while (!(await pages.next()).done) await this.job.reportProgress(0);
+    }
     const sharedReferences: ReferenceMap = new Map();
-    for (const kind of [...ROOT_KINDS, ...SHARED_KINDS]) {
-      for await (const page of this.tree.readPages(kind)) {
-        collectReferences(page, idsUsedBefore);
-        const keptRecords = await filterRecords(this.tree, kind, page, this.context);
-        if (isSharedKind(kind)) addReferences(sharedReferences, keptRecords);
-        else collectReferences(keptRecords, idsUsedAfter);
+    for (const kind of SHARED_KINDS) {
+      for await (const storedPage of this.tree.readPages(kind)) {
+        collectReferences(storedPage, this.referencedIds);
+        for (const record of await filterRecords(this.tree, kind, storedPage, this.context))
+          sharedReferences.set(record.id, collectReferences(record, new Set()));
         await this.job.reportProgress(1);
       }
     }
     const sharedIds = [...sharedReferences.keys()];
-    if (this.keepsUnused) {
-      for (const id of sharedIds) if (!idsUsedBefore.has(id)) idsUsedAfter.add(id);
-    }
-    addReachableIds(idsUsedAfter, sharedReferences);
-    return new Set(sharedIds.filter((id) => !idsUsedAfter.has(id)));
+    const keptIds = new Set(
+      sharedIds.filter(
+        (id) => this.usedIds.has(id) || (this.keepsUnused && !this.referencedIds.has(id)),
+      ),
+    );
+    addReachableIds(keptIds, sharedReferences);
+    return new Set(sharedIds.filter((id) => !keptIds.has(id)));
   }
 }

@@ -1,7 +1,8 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { getButton, getText, openMenuItem, openTab, startOffline } from './support/app';
+import { getButton, getText, openMenuItem, openPerson, openTab, startOffline } from './support/app';
+import { saveForm } from './support/editors';
 import { expect, test } from './support/fixtures';
-import { chooseFile, downloadFile, importFile } from './support/import';
+import { chooseFile, downloadFile, exportGedcomText, importFile } from './support/import';
 
 const FAMILY_LINES = [
   '0 HEAD',
@@ -49,6 +50,19 @@ async function expectNoTreeAfterRestart(page) {
 }
 
 test.beforeEach(({ page }) => startOffline(page));
+
+test('acceptance 4: a child adopted by one parent exports as PEDI adopted', async ({ page }) => {
+  await importFile(page, createGeneratedFile(2));
+  await openPerson(page, 'Ancestor2');
+  await page.getByRole('button', { name: 'Edit family' }).click();
+  await page.getByRole('button', { name: 'Relation and order: Ancestor1' }).click();
+  await page.getByRole('button', { name: 'Relation to Ancestor2' }).click();
+  await page.getByRole('radio', { name: 'Adopted' }).click();
+  await getButton(page, 'Done').click();
+  await saveForm(page);
+  await getButton(page, 'Back').click();
+  expect(await exportGedcomText(page)).toContain('2 PEDI adopted');
+});
 
 test('acceptance 5: importing 250 persons shows 250 in the summary and in People', async ({
   page,

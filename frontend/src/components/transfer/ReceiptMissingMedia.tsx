@@ -55,7 +55,7 @@ export function ReceiptMissingMedia({
             icon="image-outline"
             iconColor="muted"
             title={getBaseName(path)}
-            detail={getBaseName(path) === path ? undefined : path}
+            detail={path.replace(/[^\\/]*$/, '')}
             onPress={() => navigation.navigate('Media', { treeId: tree.id, mediaId })}
           />
         )}
