@@ -15,7 +15,7 @@ import {
   resolveEventPlaces,
   type EventValues,
 } from './event-form';
-import { saveFamily, type PartnerSlot } from './family-members';
+import { inferFamilyType, saveFamily, type PartnerSlot } from './family-members';
 import { compactItem } from './form-values';
 import type { FormRecords } from './form-warnings';
 import { buildPerson, type PersonValues } from './person-form';
@@ -77,6 +77,7 @@ export async function buildFamilyEdit(
   const places = new PlaceResolver(tree);
   const before = buildFamily(initialValues.family);
   const after = buildFamily(await resolveEventPlaces(places, values.family));
+  after.type = inferFamilyType(before, after);
   for (const person of getNewMembers(after, values.newPersons)) {
     records.createRecord(buildPerson(await resolveEventPlaces(places, person)));
   }

@@ -1,4 +1,5 @@
 import { UserError } from '../i18n/user-error';
+import { getPreferredEvent } from '../model/event';
 import {
   getChildIds,
   getMemberIds,
@@ -6,6 +7,7 @@ import {
   type ChildLink,
   type ChildRelation,
   type Family,
+  type FamilyType,
   type Partners,
 } from '../model/family';
 import type { Person } from '../model/person';
@@ -77,6 +79,13 @@ export function removeMember<Value extends Family>(family: Value, personId: stri
     if (remainder[slot] === personId) remainder[slot] = undefined;
   }
   return remainder;
+}
+
+/** Returns `married` for a union of unknown type that gains its first marriage, and otherwise its own type. */
+export function inferFamilyType(before: Family, after: Family): FamilyType {
+  const gainsMarriage =
+    !getPreferredEvent(before, 'marriage') && getPreferredEvent(after, 'marriage');
+  return after.type === 'unknown' && gainsMarriage ? 'married' : after.type;
 }
 
 function isRedundant(family: Family): boolean {

@@ -1,4 +1,5 @@
 import { UserError } from '../i18n/user-error';
+import type { LifeEvent } from '../model/event';
 import {
   getChildIds,
   getOtherPartnerId,
@@ -13,6 +14,7 @@ import {
   addPartner,
   buildEmptyFamily,
   hasFreeSlot,
+  inferFamilyType,
   saveFamily,
   setRelation,
   unlinkPerson,
@@ -43,6 +45,8 @@ export interface PartnerLink extends LinkOptions {
   personId: string;
   partnerId: string;
   type?: FamilyType;
+  /** Added to the union's events. */
+  events?: LifeEvent[];
   /** The relation of a partner who joins a family to its children. */
   relation?: ChildRelation;
 }
@@ -129,7 +133,7 @@ export async function linkParentAndChild(
 /** Links two partners and returns their union: by default the one they already have, or a new one. */
 export async function linkPartners(
   records: WorkingSet,
-  { personId, partnerId, familyId, type, relation }: PartnerLink,
+  { personId, partnerId, familyId, type, events = [], relation }: PartnerLink,
 ): Promise<Family> {
   assertDifferentPersons(personId, partnerId);
   const before = await resolveFamily(records, familyId, async () => {
@@ -144,7 +148,8 @@ export async function linkPartners(
   // A man or a woman takes the slot that GEDCOM gives that sex before anyone else can.
   if (partners[0].sex !== 'm' && partners[0].sex !== 'f') partners.reverse();
   for (const partner of partners) family = addPartner(family, partner, relation);
-  return saveFamily(records, before, { ...family, type: type ?? family.type });
+  const union = { ...family, events: [...family.events, ...events] };
+  return saveFamily(records, before, { ...union, type: type ?? inferFamilyType(family, union) });
 }
 
 /** Makes two persons children of one family: by default one that either is in, or a new one without parents. */

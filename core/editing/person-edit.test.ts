@@ -173,6 +173,28 @@ describe('adding a relative', () => {
     expect(describeLink(preview, locale.t)).toEqual(['Ned will be the partner of Mary Miller.']);
   });
 
+  it('records a partner with a marriage date as married', async () => {
+    const union = {
+      events: [{ id: '1', type: 'marriage', date: parseDate('1975'), place: { name: '' } }],
+    };
+    const preview = await previewRelative(buildFamily(['father'], ['ana']), ana, 'partner', {
+      union,
+    });
+    expect(preview.family).toMatchObject({ type: 'married', events: [{ date: { y: 1975 } }] });
+  });
+
+  it('does not record a couple twice when the mother’s partner becomes the father', async () => {
+    const singleParentFamily = buildFamily([undefined, 'mother'], ['ana']);
+    const union = buildFamily(['father', 'mother']);
+    const tree = await createTreeWith([father, mother, ana, singleParentFamily, union]);
+    const relative = createRelative(tree, 'parent', {
+      isExisting: true,
+      existingId: 'father',
+      familyId: singleParentFamily.id,
+    });
+    expect((await previewLinks(tree, ana, [relative])).get(relative.id).family.id).toBe(union.id);
+  });
+
   it('refuses a link that exists', async () => {
     const preview = await previewRelative(buildFamily(['father'], ['ana']), ana, 'parent', {
       isExisting: true,

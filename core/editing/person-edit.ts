@@ -59,6 +59,19 @@ function assertNoBlankPerson(values: PersonEditorValues): void {
   if (newPersons.some(isBlankPerson)) throw new UserError('editing:errors.blankPerson');
 }
 
+/** Skips the fields that the form hides for this kind of link, so that they create no place. */
+async function resolveRelativePlaces(
+  places: PlaceResolver,
+  relative: RelativeValues,
+): Promise<RelativeValues> {
+  const { kind, isExisting, newPerson, union } = relative;
+  return {
+    ...relative,
+    newPerson: isExisting ? newPerson : await resolveEventPlaces(places, newPerson),
+    union: kind === 'partner' ? await resolveEventPlaces(places, union) : union,
+  };
+}
+
 /** Builds one edit from the fields in which `values` differ from `initialValues`, and the new links. */
 export async function buildPersonEdit(
   values: PersonEditorValues,
@@ -77,10 +90,11 @@ export async function buildPersonEdit(
 
   let label = createEditLabel(values.isNew ? 'personAdded' : 'personEdited', [person]);
   for (const relative of values.relatives) {
-    const newPerson = relative.isExisting
-      ? relative.newPerson
-      : await resolveEventPlaces(places, relative.newPerson);
-    const { relativeId } = await applyRelative(records, person.id, { ...relative, newPerson });
+    const { relativeId } = await applyRelative(
+      records,
+      person.id,
+      await resolveRelativePlaces(places, relative),
+    );
     if (!isPersonChanged && values.relatives.length === 1) {
       label = createEditLabel(relative.isExisting ? 'personLinked' : 'personAdded', [
         await records.requireRecord('person', relativeId),

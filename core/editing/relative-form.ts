@@ -1,9 +1,16 @@
 import uniqBy from 'lodash/uniqBy';
 import { object, string } from 'yup';
 import { UserError } from '../i18n/user-error';
-import { getChildIds, type ChildRelation, type Family, type FamilyType } from '../model/family';
+import {
+  getChildIds,
+  getPartnerIds,
+  type ChildRelation,
+  type Family,
+  type FamilyType,
+} from '../model/family';
 import type { IdGenerator } from '../model/ids';
 import type { Sex } from '../model/person';
+import { buildEventOwner, createPinnedEventValues, type EventOwnerValues } from './event-form';
 import { buildEmptyFamily, hasFreeSlot } from './family-members';
 import {
   findParentChildFamily,
@@ -29,6 +36,8 @@ export interface RelativeValues {
   relation?: ChildRelation;
   otherRelation?: ChildRelation;
   familyType?: FamilyType;
+  /** The marriage to a partner. */
+  union: EventOwnerValues;
 }
 
 export interface RelativeLink {
@@ -51,7 +60,13 @@ export function createRelativeValues(
   kind: RelativeKind,
   sex?: Sex,
 ): RelativeValues {
-  return { id: ids.createUuid(), kind, isExisting: false, newPerson: createPersonValues(ids, sex) };
+  return {
+    id: ids.createUuid(),
+    kind,
+    isExisting: false,
+    newPerson: createPersonValues(ids, sex),
+    union: { events: [createPinnedEventValues(ids, 'marriage')] },
+  };
 }
 
 /** Returns undefined while no existing person has been chosen. */
@@ -73,9 +88,14 @@ async function getParentChildChoices(
 ): Promise<FamilyChoices> {
   const unions = await records.getFamilies([parentId], 'partner');
   const parentFamilies = await records.getFamilies([childId], 'child');
+  // Joining a family whose parent is already a partner would record that couple twice.
+  const partnerIds = unions.flatMap(getPartnerIds);
+  const joinableFamilies = parentFamilies.filter(
+    (family) => hasFreeSlot(family) && !partnerIds.includes(getPartnerIds(family)[0]),
+  );
   const hasOnlyUnion = prefersUnion && unions.length === 1 && parentFamilies.length === 0;
   return {
-    candidates: [...parentFamilies.filter(hasFreeSlot), ...unions],
+    candidates: [...joinableFamilies, ...unions],
     defaultFamily: hasOnlyUnion
       ? unions[0]
       : await findParentChildFamily(records, parentId, childId),
@@ -102,7 +122,7 @@ async function getFamilyChoices(
 
 function linkInFamily(
   records: WorkingSet,
-  { kind, relation, otherRelation, familyType }: RelativeValues,
+  { kind, relation, otherRelation, familyType, union }: RelativeValues,
   { personId, relativeId, familyId }: { personId: string; relativeId: string; familyId: string },
 ): Promise<Family> {
   const options = { familyId, relation };
@@ -127,6 +147,7 @@ function linkInFamily(
         personId,
         partnerId: relativeId,
         type: familyType,
+        events: buildEventOwner(union).events,
       });
     case 'sibling':
       return linkSiblings(records, { ...options, personId, siblingId: relativeId });

@@ -2,6 +2,7 @@ import { PNG } from 'pngjs';
 import { getButton, getText } from './support/app';
 import { addRelative, fillFields, saveForm, startWithPerson } from './support/editors';
 import { expect, test } from './support/fixtures';
+import { chooseFile } from './support/import';
 
 function getRow(page, name) {
   return page.getByRole('button', { name: new RegExp(`^${name}`) });
@@ -46,12 +47,11 @@ test('three generations with a source, a photo and a place are entered on a phon
   await getButton(page, 'Cite a source').click();
   await fillFields(page, { Search: 'Parish register' });
   await getButton(page, 'New source').click();
+  await getRow(page, 'Sources').click();
   await getButton(page, 'Photos and documents').click();
   await getButton(page, 'Add a photo or document').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a file').click();
   const buffer = PNG.sync.write(new PNG({ width: 8, height: 8 }));
-  await (await fileChooser).setFiles({ name: 'cora.png', mimeType: 'image/png', buffer });
+  await chooseFile(page, 'Choose a file', { name: 'cora.png', mimeType: 'image/png', buffer });
   await fillFields(page, { Caption: 'At the seaside' });
   await saveForm(page);
 
@@ -75,9 +75,8 @@ test('making someone their own ancestor is refused with the reason', async ({ pa
 
 test('deleting a partner asks before deleting the marriage', async ({ page }) => {
   await startWithPerson(page);
-  await addRelative(page, 'Add partner', 'Ben');
-  await getRow(page, 'Edit family').click();
-  await fillFields(page, { 'Date of marriage': '1975' });
+  await getButton(page, 'Add partner').click();
+  await fillFields(page, { 'Given names': 'Ben', Surname: 'Test', 'Date of marriage': '1975' });
   await saveForm(page);
 
   await getRow(page, 'Ben Test').click();

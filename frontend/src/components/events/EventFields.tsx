@@ -18,9 +18,9 @@ import { ItemAnnotationFields } from '@/components/form/AnnotationFields';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FormTextField } from '@/components/form/fields';
+import { RemoveButton } from '@/components/form/RemoveButton';
 import { useItemList } from '@/components/form/use-item-list';
 import { PlaceField } from '@/components/places/PlaceField';
-import { Button } from '@/components/ui/Button';
 import { PickerField } from '@/components/ui/PickerField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useTree } from '@/hooks/use-tree';
@@ -146,11 +146,10 @@ export function RemoveEventButton({ ownerName, event }: EventFieldProps): ReactE
     setItems(items.flatMap((item) => (item.id === event.id ? replacements : item)));
   };
   return (
-    <Button
-      variant="danger"
-      icon="trash-outline"
+    <RemoveButton
       label={t('person:events.remove')}
-      onPress={removeEvent}
+      isBlank={isBlankEvent(event)}
+      onRemove={removeEvent}
     />
   );
 }

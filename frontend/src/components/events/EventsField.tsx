@@ -25,9 +25,13 @@ import { EventTypeSheet } from './EventTypeSheet';
 
 type OwnerProps = Pick<EventFieldProps, 'ownerName' | 'ownerKind'>;
 
+function isFact(event: EventValues): boolean {
+  return FACT_TYPES.some((type) => type === event.type);
+}
+
 function DescriptionField({ name, event }: EventFieldProps): ReactElement {
   const { t } = useTranslation();
-  const isNamedFact = FACT_TYPES.some((type) => type === event.type) && !isCustomType(event.type);
+  const isNamedFact = isFact(event) && !isCustomType(event.type);
   return (
     <FormTextField
       name={`${name}.description`}
@@ -89,8 +93,9 @@ function FoldedEvent(props: EventFieldProps): ReactElement {
             label={locale.t('person:events.customLabel')}
           />
         )}
-        <DescriptionField {...props} />
+        {isFact(event) && <DescriptionField {...props} />}
         <DateAndPlaceFields {...props} />
+        {!isFact(event) && <DescriptionField {...props} />}
         {showsDetails ? (
           <EventDetailFields {...props} />
         ) : (

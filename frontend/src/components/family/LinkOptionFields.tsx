@@ -10,7 +10,9 @@ import {
 } from '@kinbough/core/model/family';
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
+import { PinnedEventsField } from '@/components/events/EventsField';
 import { ChoiceTiles } from '@/components/ui/ChoiceTiles';
+import { Section } from '@/components/ui/Section';
 import { SelectField } from '@/components/ui/SelectField';
 import { useLocale } from '@/hooks/use-locale';
 import { getFamilyTypeChoices } from './choices';
@@ -64,31 +66,45 @@ function ParentRelationFields({ name, preview }: LinkOptionProps): ReactElement 
   );
 }
 
-/** The choices that a link needs: which family, and the kind of partnership or parentage. */
+/** The choices that a link needs: a marriage, which family, and the kind of partnership or parentage. */
 export function LinkOptionFields(props: LinkOptionProps): ReactElement {
   const { name, preview } = props;
   const { kind, family, candidates } = preview;
+  const hasOptions = kind !== 'sibling' || candidates.length > 0;
   const { t } = useLocale();
   const [{ value: familyType }, , { setValue: setFamilyType }] = useField<FamilyType | undefined>(
     `${name}.familyType`,
   );
   return (
     <>
-      {candidates.length > 0 && <FamilyField {...props} />}
-      {(kind === 'parent' || kind === 'child') && <ParentRelationFields {...props} />}
       {kind === 'partner' && (
-        <ChoiceTiles
-          label={t('family:type')}
-          choices={getFamilyTypeChoices(t)}
-          value={familyType ?? family.type}
-          onChange={(type) => void setFamilyType(type)}
-        />
+        <PinnedEventsField isShort ownerName={`${name}.union`} ownerKind="family" />
       )}
-      {kind === 'partner' && family.children.length > 0 && (
-        <RelationField name={`${name}.relation`} label={t('family:relative.relationToChildren')} />
-      )}
-      {kind === 'sibling' && getPartnerIds(family).length > 0 && (
-        <RelationField name={`${name}.relation`} label={t('family:relative.relationToParents')} />
+      {hasOptions && (
+        <Section isForm title={t('family:relative.link')}>
+          {candidates.length > 0 && <FamilyField {...props} />}
+          {(kind === 'parent' || kind === 'child') && <ParentRelationFields {...props} />}
+          {kind === 'partner' && (
+            <ChoiceTiles
+              label={t('family:type')}
+              choices={getFamilyTypeChoices(t)}
+              value={familyType ?? family.type}
+              onChange={(type) => void setFamilyType(type)}
+            />
+          )}
+          {kind === 'partner' && family.children.length > 0 && (
+            <RelationField
+              name={`${name}.relation`}
+              label={t('family:relative.relationToChildren')}
+            />
+          )}
+          {kind === 'sibling' && getPartnerIds(family).length > 0 && (
+            <RelationField
+              name={`${name}.relation`}
+              label={t('family:relative.relationToParents')}
+            />
+          )}
+        </Section>
       )}
     </>
   );

@@ -82,10 +82,11 @@ export function RelativeFields({ name, preview }: RelativeFieldsProps): ReactEle
   const [{ value: relative }, , { setValue }] = useField<RelativeValues>(name);
   const [isPicking, setIsPicking] = useState(false);
   const acceptedPreview = preview instanceof UserError ? undefined : preview;
-  // The link's options belong to one kind of link to one relative, so they start afresh.
-  const changeLink = (changes: Partial<RelativeValues>): void => {
-    const { id, kind, isExisting, existingId, newPerson } = relative;
-    void setValue({ id, kind, isExisting, existingId, newPerson, ...changes });
+  const changeLink = (changes: Partial<RelativeValues>): void =>
+    void setValue({ ...relative, ...changes });
+  const changeKind = (kind: RelativeKind): void => {
+    if (kind !== relative.kind)
+      changeLink({ kind, familyId: undefined, relation: undefined, otherRelation: undefined });
   };
   const changeSource = (isExisting: boolean): void => {
     changeLink({ isExisting });
@@ -104,7 +105,7 @@ export function RelativeFields({ name, preview }: RelativeFieldsProps): ReactEle
             icon: RELATIVE_ICONS[value],
           }))}
           value={relative.kind}
-          onChange={(kind) => changeLink({ kind })}
+          onChange={changeKind}
         />
         <SegmentedControl
           label={t('family:relative.source')}
@@ -143,11 +144,7 @@ export function RelativeFields({ name, preview }: RelativeFieldsProps): ReactEle
           suggestedSurname={acceptedPreview && getSuggestedName(acceptedPreview)}
         />
       )}
-      {acceptedPreview && (
-        <Column>
-          <LinkOptionFields name={name} preview={acceptedPreview} />
-        </Column>
-      )}
+      {acceptedPreview && <LinkOptionFields name={name} preview={acceptedPreview} />}
     </>
   );
 }

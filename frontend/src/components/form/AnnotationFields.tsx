@@ -24,7 +24,7 @@ export function HiddenFlagField({
       icon="eye-off-outline"
       iconColor="muted"
       title={t('person:privacy.hide')}
-      detail={detail}
+      detail={detail ?? t('person:privacy.hideItemDetail')}
     />
   );
 }
@@ -41,7 +41,7 @@ export function AnnotationFields({
   return (
     <>
       <Disclosure
-        icon="library-outline"
+        icon="book-outline"
         title={t('person:sections.sources')}
         detail={describeCount('person:counts.citations', entry.citations)}
       >

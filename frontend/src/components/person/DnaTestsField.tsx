@@ -1,4 +1,5 @@
 import { parseMarkers, type DnaTestValues } from '@kinbough/core/editing/dna-form';
+import { isBlankItem } from '@kinbough/core/editing/form-values';
 import { DNA_TEST_KINDS } from '@kinbough/core/model/person';
 import { useField } from 'formik';
 import { Fragment, type ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { DateField } from '@/components/form/DateField';
 import { Disclosure } from '@/components/form/Disclosure';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FormChoiceTiles, FormTextField } from '@/components/form/fields';
+import { RemoveButton } from '@/components/form/RemoveButton';
 import { useItemList } from '@/components/form/use-item-list';
 import { MediaField } from '@/components/media/MediaField';
 import { NotesField } from '@/components/notes/NotesField';
@@ -96,11 +98,10 @@ export function DnaTestsField({ name }: { name: string }): ReactElement {
       {items.map((test, index) => (
         <Fragment key={test.id}>
           <DnaTestFields name={`${name}.${index}`} test={test} />
-          <Button
-            variant="danger"
-            icon="trash-outline"
+          <RemoveButton
             label={t('person:dna.remove')}
-            onPress={() => removeItem(test.id)}
+            isBlank={isBlankItem(test, ['kind'])}
+            onRemove={() => removeItem(test.id)}
           />
           <Divider />
         </Fragment>

@@ -1,4 +1,5 @@
 import type { PersonEditorValues } from '@kinbough/core/editing/person-edit';
+import { isBlankPerson } from '@kinbough/core/editing/person-form';
 import { createRelativeValues, type RelativeValues } from '@kinbough/core/editing/relative-form';
 import { getPartnerIds, type Family } from '@kinbough/core/model/family';
 import { joinNames } from '@kinbough/core/profile/person-profile';
@@ -7,6 +8,7 @@ import { Fragment, type ReactElement } from 'react';
 import { LinkSummary, RelativeFields } from '@/components/family/RelativeFields';
 import { useLinkPreviews } from '@/components/family/use-link-previews';
 import { Disclosure } from '@/components/form/Disclosure';
+import { RemoveButton } from '@/components/form/RemoveButton';
 import { useItemList } from '@/components/form/use-item-list';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/layout';
@@ -50,16 +52,15 @@ function NewLinks(): ReactElement {
   const previews = useLinkPreviews();
   return (
     <>
-      {items.map(({ id }, index) => (
+      {items.map(({ id, newPerson }, index) => (
         <Fragment key={id}>
           <Divider />
           <RelativeFields name={`relatives.${index}`} preview={previews?.get(id)} />
           <LinkSummary name={`relatives.${index}`} preview={previews?.get(id)} />
-          <Button
-            variant="danger"
-            icon="trash-outline"
+          <RemoveButton
             label={t('person:links.remove')}
-            onPress={() => removeItem(id)}
+            isBlank={isBlankPerson(newPerson)}
+            onRemove={() => removeItem(id)}
           />
         </Fragment>
       ))}

@@ -1,3 +1,4 @@
+import { isBlankItem } from '@kinbough/core/editing/form-values';
 import { formatName } from '@kinbough/core/model/names';
 import { NAME_TYPES, type PersonName } from '@kinbough/core/model/person';
 import { useField } from 'formik';
@@ -9,6 +10,7 @@ import { Disclosure } from '@/components/form/Disclosure';
 import { ExpandableSection } from '@/components/form/ExpandableSection';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FormSelectField, FormTextField } from '@/components/form/fields';
+import { RemoveButton } from '@/components/form/RemoveButton';
 import { useItemList } from '@/components/form/use-item-list';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/layout';
@@ -102,11 +104,10 @@ function NameDetailFields(props: NameProps): ReactElement {
       )}
       <ItemAnnotationFields name={`${personName}.names.${index}`} />
       {otherName && (
-        <Button
-          variant="danger"
-          icon="trash-outline"
+        <RemoveButton
           label={t('person:names.remove')}
-          onPress={() => removeItem(nameId)}
+          isBlank={isBlankItem(names[index], ['type'])}
+          onRemove={() => removeItem(nameId)}
         />
       )}
     </>
