@@ -1,5 +1,5 @@
 import type { Job } from '../jobs/job';
-import type { RecordKind, TreeRecord } from '../model/record';
+import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
 import type { Tree } from '../store/tree';
 import type { FilterContext } from './filter-context';
 import { filterRecord } from './filter-record';
