@@ -15,16 +15,16 @@ export const STATE_JSON = `
   || coalesce(',"stamps":' || stamps, '') || coalesce(',"record":' || record, '')
   || coalesce(',"fields":' || fields, '') || '}'`;
 
-/** Each statement takes the tree key and a JSON array of rows, and they run in this order. */
+/** Each statement takes the tree key and its rows as JSON, and they run in this order. */
 const WRITE_STATEMENTS = {
   records: `
     INSERT OR REPLACE INTO records (row_id, tree_key, id, kind, is_visible, trashed_at, stamp, stamps, fields, record)
-    SELECT value->>0, ?1, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6, value->>7, value->>8
+    SELECT key->>0, ?1, key->>1, key->>2, key->>3, key->>4, key->>5, key->>6, key->>7, value
     FROM json_each(?2)`,
   staleIndexRows: `DELETE FROM record_index WHERE +tree_key = ?1 AND row_id IN (SELECT value FROM json_each(?2))`,
   indexRows: `
     INSERT INTO record_index (row_id, tree_key, kind, sort_name, search_text, birth_day, death_day, is_hidden, node)
-    SELECT value->>0, ?1, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6, value->>7
+    SELECT key->>0, ?1, key->>1, key->>2, key->>3, key->>4, key->>5, key->>6, value
     FROM json_each(?2)`,
   staleLinks: `
     DELETE FROM person_links WHERE (tree_key, person_id, role, row_id) IN
@@ -38,6 +38,21 @@ const WRITE_STATEMENTS = {
 };
 
 type StatementName = keyof typeof WRITE_STATEMENTS;
+
+/** These statements read the form that `serializeWideRows` gives. */
+const WIDE_STATEMENT_NAMES = new Set(['records', 'indexRows']);
+
+/**
+ * Serialises rows as one object, with the last column of each as a value and the other columns as its
+ * key. From an array of rows, SQLite would render the large last column again for every column it reads.
+ */
+function serializeWideRows(rows: unknown[][]): string {
+  const members = rows.map(
+    (row) =>
+      `${JSON.stringify(JSON.stringify(row.slice(0, -1)))}:${JSON.stringify(row[row.length - 1] ?? null)}`,
+  );
+  return `{${members.join(',')}}`;
+}
 
 export async function readRows(
   reader: SqlReader,
@@ -119,7 +134,10 @@ export async function writeRows(
 
   for (const [name, sql] of Object.entries(WRITE_STATEMENTS)) {
     const statementRows = rows[name as StatementName];
-    if (statementRows.length > 0)
-      await connection.executeStatement(sql, [treeKey, JSON.stringify(statementRows)]);
+    if (statementRows.length === 0) continue;
+    const json = WIDE_STATEMENT_NAMES.has(name)
+      ? serializeWideRows(statementRows as unknown[][])
+      : JSON.stringify(statementRows);
+    await connection.executeStatement(sql, [treeKey, json]);
   }
 }
