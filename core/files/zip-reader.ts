@@ -1,8 +1,16 @@
-import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
+import { Inflate, ZipPassThrough } from 'fflate';
 import sumBy from 'lodash/sumBy';
 import { UserError } from '../i18n/user-error';
 import type { Job } from '../jobs/job';
 import type { InputFile } from './byte-streams';
+import {
+  assertIntact,
+  END_SIGNATURE,
+  readDirectory,
+  readInteger,
+  readRange,
+  type DirectoryEntry,
+} from './zip-directory';
 
 /** The largest entry that `readZipEntry` loads into memory. */
 export const MAX_ENTRY_BYTES = 500_000_000;
@@ -10,13 +18,7 @@ export const MAX_ENTRY_BYTES = 500_000_000;
 export const MAX_EXPANSION_BYTES = 2_000_000_000;
 
 const LOCAL_HEADER_SIGNATURE = 0x04034b50;
-const DIRECTORY_SIGNATURE = 0x02014b50;
-const END_SIGNATURE = 0x06054b50;
 const LOCAL_HEADER_BYTES = 30;
-const DIRECTORY_HEADER_BYTES = 46;
-const END_RECORD_BYTES = 22;
-const MAX_COMMENT_BYTES = 0xffff;
-const ZIP64_MARKER = 0xffffffff;
 const ENCRYPTED_FLAG = 1;
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
@@ -32,30 +34,15 @@ export interface ZipEntry {
   readChunks(): AsyncIterable<Uint8Array>;
 }
 
-interface EntryHeader {
-  method: number;
-  crc: number;
-  packedSize: number;
-  size: number;
-  offset: number;
-}
-
-function assertIntact(condition: boolean): void {
-  if (!condition) throw new UserError('gedcom:zip.damaged');
-}
-
-async function readView(file: InputFile, offset: number, length: number): Promise<DataView> {
-  assertIntact(offset + length <= file.size);
-  const bytes = await file.readBytes(offset, length);
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-}
-
-async function* unpackEntry(file: InputFile, header: EntryHeader): AsyncGenerator<Uint8Array> {
-  const view = await readView(file, header.offset, LOCAL_HEADER_BYTES);
+async function* unpackEntry(file: InputFile, header: DirectoryEntry): AsyncGenerator<Uint8Array> {
+  const localHeader = await readRange(file, header.offset, LOCAL_HEADER_BYTES);
   const start =
-    header.offset + LOCAL_HEADER_BYTES + view.getUint16(26, true) + view.getUint16(28, true);
+    header.offset +
+    LOCAL_HEADER_BYTES +
+    readInteger(localHeader, 26, 2) +
+    readInteger(localHeader, 28, 2);
   const end = start + header.packedSize;
-  assertIntact(view.getUint32(0, true) === LOCAL_HEADER_SIGNATURE && end <= file.size);
+  assertIntact(readInteger(localHeader, 0, 4) === LOCAL_HEADER_SIGNATURE && end <= file.size);
   const isStored = header.method === STORED_METHOD;
   const chunkSize = isStored ? STORED_CHUNK_BYTES : DEFLATED_CHUNK_BYTES;
   const chunks: Uint8Array[] = [];
@@ -74,7 +61,7 @@ async function* unpackEntry(file: InputFile, header: EntryHeader): AsyncGenerato
 
 async function* readVerifiedChunks(
   file: InputFile,
-  header: EntryHeader,
+  header: DirectoryEntry,
 ): AsyncGenerator<Uint8Array> {
   // fflate exposes its CRC-32 only through this class.
   const checksum = new ZipPassThrough('');
@@ -88,69 +75,29 @@ async function* readVerifiedChunks(
   assertIntact(checksum.size === header.size && checksum.crc >>> 0 === header.crc);
 }
 
-async function readDirectory(file: InputFile): Promise<DataView> {
-  const tailLength = Math.min(file.size, END_RECORD_BYTES + MAX_COMMENT_BYTES);
-  const tail = await readView(file, file.size - tailLength, tailLength);
-  let index = tailLength - END_RECORD_BYTES;
-  while (index >= 0 && tail.getUint32(index, true) !== END_SIGNATURE) index--;
-  assertIntact(index >= 0);
-  const directoryOffset = tail.getUint32(index + 16, true);
-  if (directoryOffset === ZIP64_MARKER) throw new UserError('gedcom:zip.unsupported');
-  return readView(file, directoryOffset, tail.getUint32(index + 12, true));
-}
-
-function readEntryHeader(directory: DataView, index: number): EntryHeader {
-  const header = {
-    method: directory.getUint16(index + 10, true),
-    crc: directory.getUint32(index + 16, true),
-    packedSize: directory.getUint32(index + 20, true),
-    size: directory.getUint32(index + 24, true),
-    offset: directory.getUint32(index + 42, true),
-  };
-  const isEncrypted = (directory.getUint16(index + 8, true) & ENCRYPTED_FLAG) !== 0;
-  const isKnownMethod = header.method === STORED_METHOD || header.method === DEFLATE_METHOD;
-  if (isEncrypted || !isKnownMethod || header.size === ZIP64_MARKER)
-    throw new UserError('gedcom:zip.unsupported');
-  return header;
+function isReadable({ flags, method }: DirectoryEntry): boolean {
+  return (flags & ENCRYPTED_FLAG) === 0 && (method === STORED_METHOD || method === DEFLATE_METHOD);
 }
 
 export async function isZipFile(file: InputFile): Promise<boolean> {
   if (file.size < 4) return false;
-  const signature = (await readView(file, 0, 4)).getUint32(0, true);
+  const signature = readInteger(await file.readBytes(0, 4), 0, 4);
   return signature === LOCAL_HEADER_SIGNATURE || signature === END_SIGNATURE;
 }
 
-/**
- * Lists the files of a ZIP archive without unpacking them. It reads the central directory itself,
- * because fflate can do that only for an archive that is wholly in memory.
- */
+/** Lists the files of a ZIP archive without unpacking them. */
 export async function listZipEntries(file: InputFile): Promise<ZipEntry[]> {
-  const directory = await readDirectory(file);
-  const entries: ZipEntry[] = [];
-  let index = 0;
-  while (index < directory.byteLength) {
-    const nameIndex = index + DIRECTORY_HEADER_BYTES;
-    assertIntact(
-      nameIndex <= directory.byteLength && directory.getUint32(index, true) === DIRECTORY_SIGNATURE,
-    );
-    const header = readEntryHeader(directory, index);
-    const nameLength = directory.getUint16(index + 28, true);
-    assertIntact(nameIndex + nameLength <= directory.byteLength);
-    const name = strFromU8(
-      new Uint8Array(directory.buffer, directory.byteOffset + nameIndex, nameLength),
-    );
-    const path = name.replace(/\\/g, '/');
-    if (!path.endsWith('/'))
-      entries.push({ path, size: header.size, readChunks: () => readVerifiedChunks(file, header) });
-    index =
-      nameIndex +
-      nameLength +
-      directory.getUint16(index + 30, true) +
-      directory.getUint16(index + 32, true);
-  }
-  if (sumBy(entries, 'size') > file.size + MAX_EXPANSION_BYTES)
+  const headers = await readDirectory(file);
+  if (!headers.every(isReadable)) throw new UserError('gedcom:zip.unsupported');
+  if (sumBy(headers, 'size') > file.size + MAX_EXPANSION_BYTES)
     throw new UserError('gedcom:zip.unpacksTooLarge');
-  return entries;
+  return headers
+    .map((header) => ({
+      path: header.name.replace(/\\/g, '/'),
+      size: header.size,
+      readChunks: () => readVerifiedChunks(file, header),
+    }))
+    .filter(({ path }) => !path.endsWith('/'));
 }
 
 /** Loads the whole content of `entry`. */

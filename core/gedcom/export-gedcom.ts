@@ -13,7 +13,7 @@ import { writeHeader } from './write/write-header';
 import { writeNoteRecord } from './write/write-notes';
 import { writePerson } from './write/write-person';
 import { writePlaceRecord } from './write/write-places';
-import { writeNewRepositories, writeSource } from './write/write-source';
+import { omitReplacedRepositories, writeNewRepositories, writeSource } from './write/write-source';
 import { writeToDo } from './write/write-todo';
 import { writeRemainder } from './write/write-unread';
 
@@ -30,7 +30,7 @@ function writeUnreadRecord(context: ExportContext, record: UnreadRecord): void {
 function* writeMediaAndNotes(context: ExportContext): Generator<void> {
   const unwrittenMedia = new Set(context.mediaById.values());
   const needsRecord = ({ id }: Media): boolean =>
-    context.referencedMediaIds.has(id) || !context.inlinedMediaIds.has(id);
+    context.referencedIds.has(id) || !context.inlinedMediaIds.has(id);
   do {
     for (const media of unwrittenMedia) {
       if (!needsRecord(media)) continue;
@@ -53,7 +53,8 @@ function* writeOtherRecords(context: ExportContext, plan: ExportPlan): Generator
     if (!context.describedPlaceIds.has(place.id)) yield writePlaceRecord(context, place);
   }
   for (const todo of plan.todos) yield writeToDo(context, 0, todo);
-  for (const record of plan.unreadRecords) yield writeUnreadRecord(context, record);
+  for (const record of omitReplacedRepositories(context, plan.unreadRecords, plan.sources))
+    yield writeUnreadRecord(context, record);
   writeNewRepositories(context);
   yield* writeMediaAndNotes(context);
 }

@@ -36,3 +36,11 @@ export async function exportText(
   });
   return new TextDecoder().decode(await collectBytes((sink) => exportGedcom(exportableTree, sink)));
 }
+
+/** Wraps `records`, GEDCOM lines in which " | " also ends a line, in a header and a trailer. */
+export function buildGedcom(records: string, version = '5.5.1'): string {
+  return `0 HEAD | 1 GEDC | 2 VERS ${version} | ${records.trim()} | 0 TRLR\n`.replace(
+    / \| |\n +/g,
+    '\n',
+  );
+}

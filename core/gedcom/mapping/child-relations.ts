@@ -42,18 +42,18 @@ export function parseRelations(lines: RelationLine[], adopters: string[]): Relat
   const motherLine = lines.find(
     ({ tag, value }) => tag === '_MREL' || tag === '_PEDW' || /\(mother\)/i.test(value),
   );
-  if (!fatherLine && !motherLine && adopters.length === 0) {
-    const relation = parseRelation(lines[0]);
-    return { relToP1: relation, relToP2: relation };
-  }
-  return {
-    relToP1:
-      parseRelation(fatherLine) ??
-      (adopters.some((adopter) => adopter !== 'WIFE') ? 'adopted' : undefined),
-    relToP2:
-      parseRelation(motherLine) ??
-      (adopters.some((adopter) => adopter !== 'HUSB') ? 'adopted' : undefined),
+  const pedigree = fatherLine || motherLine ? undefined : parseRelation(lines[0]);
+  const getRelation = (
+    line: RelationLine | undefined,
+    otherParent: string,
+  ): ChildRelation | undefined => {
+    if (adopters.some((adopter) => adopter !== otherParent))
+      return parseRelation(line) ?? 'adopted';
+    return (
+      parseRelation(line) ?? (adopters.length > 0 && pedigree === 'adopted' ? undefined : pedigree)
+    );
   };
+  return { relToP1: getRelation(fatherLine, 'WIFE'), relToP2: getRelation(motherLine, 'HUSB') };
 }
 
 /** Returns the standard PEDI value, which cannot tell the parents apart and has no word for step. */

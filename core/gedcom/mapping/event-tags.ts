@@ -1,4 +1,5 @@
 import { FACT_TYPES, type EventType, type LifeEvent } from '../../model/event';
+import type { GedcomNode } from '../syntax/gedcom-node';
 import { createSpellingLookup } from './field';
 
 export type OwnerKind = 'person' | 'family';
@@ -91,8 +92,9 @@ const VALUE_TAGS = new Set(['EVEN', ...FACT_TYPES.map((type) => STANDARD_TAGS.pe
 const FLAG_TAGS = new Set(['BIRT', 'CHR', 'DEAT', 'MARR']);
 const MAX_LINE_DESCRIPTION_LENGTH = 90;
 
-export function isEventTag(tag: string): boolean {
-  return KINDS_BY_TAG.has(tag);
+/** `DEAT N` says that the event did not happen, so it is no event. */
+export function isEvent({ tag, value, pointer }: GedcomNode): boolean {
+  return KINDS_BY_TAG.has(tag) && pointer === undefined && (value !== 'N' || VALUE_TAGS.has(tag));
 }
 
 /** Returns what an event with `tag` and the TYPE value `typeText` is. */

@@ -1,3 +1,4 @@
+import type { GedcomNode } from '../syntax/gedcom-node';
 import { parseFlag } from './fields';
 
 export interface PrivacyMark {
@@ -15,4 +16,9 @@ const FLAG_TAGS = new Set(['_PRIV', '_PRIVATE', '_PRIVACY', '_HID']);
 export function isPrivacyMark({ tag, value = '' }: { tag: string; value?: string }): boolean {
   if (tag === 'RESN' || tag === '_RESN') return /confidential|privacy/i.test(value);
   return FLAG_TAGS.has(tag) && parseFlag(value) !== false;
+}
+
+/** A line with its own privacy mark stays unread, because a field cannot be hidden by itself. */
+export function isMarkedPrivate(node: GedcomNode): boolean {
+  return node.children.some(isPrivacyMark);
 }

@@ -2,7 +2,7 @@ import type { Entry, UnreadNode } from '../../model/entry';
 import { CONTAINER_BASIS, createBasis } from '../mapping/basis';
 import type { Field } from '../mapping/field';
 import { takeLabelledNote } from '../mapping/labelled-notes';
-import { EXTENSION_MARK, isPrivacyMark } from '../mapping/privacy-marks';
+import { EXTENSION_MARK, isMarkedPrivate, isPrivacyMark } from '../mapping/privacy-marks';
 import { takeChild, takeChildren, type GedcomNode } from '../syntax/gedcom-node';
 import type { ImportContext } from './import-context';
 
@@ -112,8 +112,11 @@ export function readFields<Owner extends Entry>(
     if (node.children.length === 0) return;
     const child = takeChild(
       node,
-      ({ tag, value, pointer }) =>
-        field.tags.includes(tag) && pointer === undefined && field.parseValue(owner, value),
+      (candidate) =>
+        field.tags.includes(candidate.tag) &&
+        candidate.pointer === undefined &&
+        !isMarkedPrivate(candidate) &&
+        field.parseValue(owner, candidate.value),
     );
     if (!child) {
       if (field.noteLabel)

@@ -1,7 +1,7 @@
 import type { AnnotatedEntry, Citation, CitedEntry, MediaLink } from '../../model/entry';
 import type { Media } from '../../model/media';
 import { CITATION_FIELDS, TEXT_CITATION_FIELDS, TRANSCRIPTION_FIELDS } from '../mapping/fields';
-import type { PrivacyMark } from '../mapping/privacy-marks';
+import { isMarkedPrivate, type PrivacyMark } from '../mapping/privacy-marks';
 import { consumeChildren, takeChild, type GedcomNode } from '../syntax/gedcom-node';
 import { getNextItemId, type ImportContext } from './import-context';
 import { keepContainer, keepRemainder, readFields, setHint } from './keep-unread';
@@ -39,7 +39,11 @@ function readCitation(context: ImportContext, id: string, node: GedcomNode): Cit
     readFields(context, citation, node, CITATION_FIELDS);
     const dataNode = takeChild(
       node,
-      ({ tag, value, children }) => tag === 'DATA' && value === '' && children.length > 0,
+      (child) =>
+        child.tag === 'DATA' &&
+        child.value === '' &&
+        child.children.length > 0 &&
+        !isMarkedPrivate(child),
     );
     if (dataNode) {
       readFields(context, citation, dataNode, TRANSCRIPTION_FIELDS);

@@ -13,7 +13,7 @@ import { EVENT_FIELDS, parseFlag } from '../mapping/fields';
 import { hasStandardSpelling } from '../mapping/gedcom-date';
 import { takeLabelledNote } from '../mapping/labelled-notes';
 import { getParticipantFields, getParticipantTag, PARTICIPANT_TAGS } from '../mapping/participants';
-import { RESTRICTION_MARK } from '../mapping/privacy-marks';
+import { isMarkedPrivate, RESTRICTION_MARK } from '../mapping/privacy-marks';
 import { consumeChildren, hasText, takeChild, type GedcomNode } from '../syntax/gedcom-node';
 import { getNextItemId, type ImportContext } from './import-context';
 import { keepOriginals, keepRemainder, readFields, setHint } from './keep-unread';
@@ -110,7 +110,7 @@ export function readEvent(context: ImportContext, owner: Owner, node: GedcomNode
   owner.events.push(event);
   let hasType = false;
   consumeChildren(node, (child) => {
-    if (!hasText(child)) return false;
+    if (!hasText(child) || isMarkedPrivate(child)) return false;
     if (child.tag === 'DATE' && !event.date) readEventDate(context, event, child);
     else if (child.tag === 'PLAC' && !event.placeId) readEventPlace(context, event, child);
     else if (child.tag === 'TYPE' && !hasType) {

@@ -6,7 +6,7 @@ import {
   parseRelations,
   serializeRelations,
 } from '../mapping/child-relations';
-import { isEventTag } from '../mapping/event-tags';
+import { isEvent } from '../mapping/event-tags';
 import { FAMILY_FIELDS, inferFamilyType } from '../mapping/fields';
 import { isPrivacyMark, RESTRICTION_MARK } from '../mapping/privacy-marks';
 import {
@@ -151,11 +151,7 @@ export function readFamily(context: ImportContext, id: string, record: GedcomNod
   readPartners(context, family, record, claims.partners);
   readChildren(context, family, record, claims.children);
   context.log.currentPersonId = getPartnerIds(family)[0] ?? family.children[0]?.childId;
-  for (const node of takeChildren(
-    record,
-    ({ tag, pointer }) => isEventTag(tag) && pointer === undefined,
-  ))
-    readEvent(context, family, node);
+  for (const node of takeChildren(record, isEvent)) readEvent(context, family, node);
   family.type = inferFamilyType(family.events);
   readFields(context, family, record, FAMILY_FIELDS);
   readCitedEntry(context, family, record, RESTRICTION_MARK);

@@ -10,6 +10,7 @@ import {
   serializeNestedName,
   type NameParts,
 } from '../mapping/name-parts';
+import { isMarkedPrivate } from '../mapping/privacy-marks';
 import {
   consumeChildren,
   createNode,
@@ -37,7 +38,8 @@ function readNameParts(context: ImportContext, id: string, node: GedcomNode): Pe
   const parts: NameParts = {};
   for (const partNode of partNodes) {
     const key = PART_KEYS.get(partNode.tag);
-    if (key && hasText(partNode)) parts[key] ??= partNode.value.trim();
+    if (key && hasText(partNode) && !isMarkedPrivate(partNode))
+      parts[key] ??= partNode.value.trim();
   }
   const name: PersonName = { id, ...parseNameValue(node.value, parts) };
   if (partNodes.length > 0) setHint(name, 'parts', partNodes.map(({ tag }) => tag).join(' '));

@@ -1,5 +1,5 @@
 import { DNA_TEST_KINDS, type DnaTest, type ExternalLink, type Person } from '../../model/person';
-import { isEventTag } from '../mapping/event-tags';
+import { isEvent } from '../mapping/event-tags';
 import { DNA_TEST_FIELDS, EXTERNAL_LINK_FIELDS, parseFlag, PERSON_FIELDS } from '../mapping/fields';
 import { parseLabelledNote } from '../mapping/labelled-notes';
 import { RESTRICTION_MARK } from '../mapping/privacy-marks';
@@ -102,7 +102,7 @@ export function readPerson(context: ImportContext, id: string, record: GedcomNod
     if (node.pointer !== undefined) return false;
     if (tag === 'ADOP' && readAdoptionClaim(context, person, node)) return true;
     if (tag === 'NAME') readName(context, person, node);
-    else if (isEventTag(tag)) readEvent(context, person, node);
+    else if (isEvent(node)) readEvent(context, person, node);
     else if (isToDo(node))
       context.pendingRecords.push(readToDo(context, context.createId(), node, id));
     else if (tag === '_DNA') return readDnaTest(context, person, node);

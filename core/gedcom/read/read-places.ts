@@ -39,8 +39,10 @@ function keepDeviatingMap(
 function getOrCreatePlace(context: ImportContext, name: string): Place {
   let place = context.placesByName.get(name);
   if (!place) {
-    place = { kind: 'place', id: context.createId(), name };
-    context.placesByName.set(name, place);
+    // V8 makes a substring a view of its source, so without this copy the names would retain the whole file.
+    const nameCopy = JSON.parse(JSON.stringify(name)) as string;
+    place = { kind: 'place', id: context.createId(), name: nameCopy };
+    context.placesByName.set(nameCopy, place);
   }
   return place;
 }

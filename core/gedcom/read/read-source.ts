@@ -1,5 +1,6 @@
 import type { Source } from '../../model/source';
 import { SOURCE_FIELDS } from '../mapping/fields';
+import { isMarkedPrivate } from '../mapping/privacy-marks';
 import { findChild, getChildText, takeChild, type GedcomNode } from '../syntax/gedcom-node';
 import type { ImportContext } from './import-context';
 import { keepOriginals, readFields } from './keep-unread';
@@ -9,10 +10,9 @@ import { readAnnotatedEntry } from './read-annotations';
 function readRepository(context: ImportContext, source: Source, record: GedcomNode): void {
   const link = findChild(record, 'REPO');
   if (!link) return;
-  const name =
-    getChildText(context.index.parseSharedRecord(link, 'REPO') ?? link, 'NAME') ??
-    link.value.trim();
-  if (!name) return;
+  const repository = context.index.parseSharedRecord(link, 'REPO') ?? link;
+  const name = getChildText(repository, 'NAME') ?? link.value.trim();
+  if (!name || isMarkedPrivate(link) || isMarkedPrivate(repository)) return;
   source.repository = name;
   takeChild(record, (child) => child === link);
   keepOriginals(context, source, 'REPO', name, [link]);

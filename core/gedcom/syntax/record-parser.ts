@@ -21,7 +21,7 @@ export interface ParsedRecord {
   nextLine: number;
 }
 
-const LINE_END = /\r\n|\n\r(?!\n)|\r|\n/;
+const LINE_END = /\r\n|\n\r|\r|\n/;
 const LINE = /^\s*(\d+)[ \t]+(?:@([^@]+)@[ \t]*)?([A-Za-z_]\S*)(?:[ \t]([^]*))?$/;
 const POINTER = /^\s*@([^@#\s][^@\n]*)@\s*$/;
 /** DOS programs end a file with the character 0x1A. */
@@ -34,6 +34,13 @@ function decodeValue(node: GedcomNode, { isAnsel, isVersion7 }: Dialect): void {
   node.pointer = POINTER.exec(node.value)?.[1];
   if (node.pointer !== undefined) node.value = '';
   else node.value = node.value.replace(isVersion7 ? /^@@/gm : /@@/g, '@');
+}
+
+/** Stray text is usually the rest of a note in which a program left a line break. */
+function attachStrayText(previousNode: GedcomNode, text: string, line: number): void {
+  const holdsText = previousNode.tag === 'NOTE' || previousNode.tag === 'TEXT';
+  if (holdsText && !previousNode.value.startsWith('@')) previousNode.value += `\n${text}`;
+  else previousNode.children.push(createNode('_TEXT', text, line));
 }
 
 /** Parses the text of one level-0 record that starts at line number `firstLine`. */
@@ -54,15 +61,13 @@ export function parseRecord(text: string, firstLine: number, dialect: Dialect): 
     const level = match ? Number(match[1]) : 0;
     if (level > MAX_LEVEL && depth > MAX_LEVEL)
       throw new UserError('gedcom:nestingTooDeep', { line, limit: MAX_LEVEL });
-    if (!match || level > MAX_LEVEL || (level === 0) !== (depth === 0)) {
+    const skipsLevel = depth > 0 && level > openLevels[depth - 1] + 1;
+    // Prose such as "12 children" has the shape of a line, but neither its level nor a tag's capitals.
+    const isProse = !match || level > MAX_LEVEL || (skipsLevel && /[a-z]/.test(match[3]));
+    if (isProse || (level === 0) !== (depth === 0)) {
       if (lineText === '' || BLANK_LINE.test(lineText)) continue;
-      // Usually a line break that a program left inside a note.
       problems.push({ kind: 'malformedLine', line, text: lineText });
-      const previousNode = openNodes[depth - 1];
-      if (!previousNode) continue;
-      const holdsText = previousNode.tag === 'NOTE' || previousNode.tag === 'TEXT';
-      if (holdsText && !POINTER.test(previousNode.value)) previousNode.value += `\n${lineText}`;
-      else previousNode.children.push(createNode('_TEXT', lineText, line));
+      if (depth > 0) attachStrayText(openNodes[depth - 1], lineText, line);
       continue;
     }
 
@@ -86,8 +91,7 @@ export function parseRecord(text: string, firstLine: number, dialect: Dialect): 
     const node = createNode(tag, value, line);
     if (depth === 0) node.xref = match[2];
     else {
-      if (level > openLevels[depth - 1] + 1)
-        problems.push({ kind: 'skippedLevel', line, text: lineText });
+      if (skipsLevel) problems.push({ kind: 'skippedLevel', line, text: lineText });
       openNodes[depth - 1].children.push(node);
     }
     nodes.push(node);

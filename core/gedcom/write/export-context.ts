@@ -25,12 +25,14 @@ export class ExportContext {
   readonly describedPlaceIds = new Set<string>();
   /** The media that were written inside their link. */
   readonly inlinedMediaIds = new Set<string>();
-  /** The media that a pointer was written to. */
-  readonly referencedMediaIds = new Set<string>();
+  /** The media and repositories that a pointer was written to. */
+  readonly referencedIds = new Set<string>();
   /** By `getSharedNoteKey`. A `note` is present while its record still has to be written. */
   readonly sharedNotes = new Map<string, { xref: string; note?: Note }>();
-  /** By name. `isNew` is set when the record still has to be written. */
-  readonly repositories = new Map<string, { xref: string; isNew: boolean }>();
+  /** The ids of the REPO records that the tree holds unread. */
+  readonly repositoryIdsByName = new Map<string, string>();
+  /** The repositories that sources name and that have no record yet. */
+  readonly newRepositoryXrefsByName = new Map<string, string>();
 
   /** `mediaPaths` overrides the FILE value, by media id. */
   constructor(
@@ -42,7 +44,7 @@ export class ExportContext {
   writePointer(level: number, tag: string, recordId: string | undefined): boolean {
     const xref = this.xrefs.getXref(recordId);
     if (recordId === undefined || xref === undefined) return false;
-    if (this.mediaById.has(recordId)) this.referencedMediaIds.add(recordId);
+    if (tag === 'REPO' || this.mediaById.has(recordId)) this.referencedIds.add(recordId);
     this.lines.writePointer(level, tag, xref);
     return true;
   }

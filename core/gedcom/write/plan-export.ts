@@ -125,7 +125,7 @@ function registerUnreadRecord(context: ExportContext, record: UnreadRecord): voi
   const xref = context.xrefs.getXref(record.id);
   if (xref === undefined) return;
   const name = getChildText({ children: record.unread }, 'NAME');
-  if (record.tag === 'REPO' && name) context.repositories.set(name, { xref, isNew: false });
+  if (record.tag === 'REPO' && name) context.repositoryIdsByName.set(name, record.id);
   if (record.tag === 'NOTE')
     context.sharedNotes.set(getSharedNoteKey(record, record.value ?? ''), { xref });
 }

@@ -1,3 +1,4 @@
+import type { UnreadRecord } from '../../model/record';
 import type { Source } from '../../model/source';
 import { findOriginals } from '../mapping/basis';
 import { SOURCE_FIELDS } from '../mapping/fields';
@@ -7,12 +8,10 @@ import { writeFields, writeNodes } from './write-unread';
 
 function writeRepositoryLink(context: ExportContext, source: Source, name: string): void {
   if (writeNodes(context, 1, findOriginals(source, 'REPO', name))) return;
-  let repository = context.repositories.get(name);
-  if (!repository) {
-    repository = { xref: context.xrefs.createXref('R'), isNew: true };
-    context.repositories.set(name, repository);
-  }
-  context.lines.writePointer(1, 'REPO', repository.xref);
+  if (context.writePointer(1, 'REPO', context.repositoryIdsByName.get(name))) return;
+  const xref = context.newRepositoryXrefsByName.get(name) ?? context.xrefs.createXref('R');
+  context.newRepositoryXrefsByName.set(name, xref);
+  context.lines.writePointer(1, 'REPO', xref);
 }
 
 export function writeSource(context: ExportContext, source: Source): void {
@@ -23,9 +22,25 @@ export function writeSource(context: ExportContext, source: Source): void {
 }
 
 export function writeNewRepositories(context: ExportContext): void {
-  for (const [name, { xref, isNew }] of context.repositories) {
-    if (!isNew) continue;
+  for (const [name, xref] of context.newRepositoryXrefsByName) {
     context.lines.writeRecordLine(xref, 'REPO');
     context.lines.writeLine(1, 'NAME', name);
   }
+}
+
+/** Returns `records` without the repositories that hold only a name which their sources have replaced. */
+export function omitReplacedRepositories(
+  context: ExportContext,
+  records: UnreadRecord[],
+  sources: Source[],
+): UnreadRecord[] {
+  const importedTargetIds = new Set(
+    sources.flatMap(({ unread = [] }) => unread.map(({ recordId }) => recordId)),
+  );
+  const isReplaced = ({ id, tag, unread }: UnreadRecord): boolean =>
+    tag === 'REPO' &&
+    unread?.length === 1 &&
+    importedTargetIds.has(id) &&
+    !context.referencedIds.has(id);
+  return records.filter((record) => !isReplaced(record));
 }
