@@ -1,11 +1,10 @@
 import { strFromU8 } from 'fflate';
-import isPlainObject from 'lodash/isPlainObject';
 import type { InputFile } from '../files/byte-streams';
 import { isSafeFileKey } from '../files/media-files';
 import { isZipFile, listZipEntries, readZipEntry, type ZipEntry } from '../files/zip-reader';
 import { UserError } from '../i18n/user-error';
 import type { Job } from '../jobs/job';
-import type { RecordState } from '../store/record-state';
+import { isRecordState, type RecordState } from '../store/record-state';
 import {
   BACKUP_VERSION,
   getMediaPath,
@@ -36,13 +35,6 @@ async function readJson(entry: ZipEntry, job?: Job): Promise<unknown> {
   } catch {
     throw new UserError('backup:damaged');
   }
-}
-
-function isRecordState(value: unknown): value is RecordState {
-  if (!isPlainObject(value)) return false;
-  const { kind, id, stamp, record } = value as RecordState;
-  if (![kind, id, stamp].every((field) => typeof field === 'string')) return false;
-  return !record || (record.kind === kind && record.id === id);
 }
 
 /** Tells whether `file` is a backup, of any version. */

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import type { InputFile } from '../files/byte-streams';
 import type { Translate } from '../i18n/locale';
 import { UserError } from '../i18n/user-error';
@@ -17,13 +18,20 @@ export interface RestoreOptions {
   job: Job;
 }
 
+const STATES_PER_WRITE = 500;
+
 async function copyEntries(backup: BackupReader, writer: BulkWriter, job: Job): Promise<void> {
   const { pageCount, fileKeys } = backup.manifest;
   const entryCount = pageCount + fileKeys.length;
   const createEntryJob = (index: number): Job =>
     job.createSubJob(index / entryCount, (index + 1) / entryCount);
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++)
-    await writer.writeStates(await backup.readPage(pageIndex, createEntryJob(pageIndex)));
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    const pageJob = createEntryJob(pageIndex);
+    for (const states of chunk(await backup.readPage(pageIndex, pageJob), STATES_PER_WRITE)) {
+      await pageJob.reportProgress(1);
+      await writer.writeStates(states);
+    }
+  }
   for (const [index, fileKey] of fileKeys.entries()) {
     const bytes = await backup.readMediaFile(fileKey, createEntryJob(pageCount + index));
     await writer.tree.writeMediaFile(fileKey, bytes);

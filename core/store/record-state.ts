@@ -1,5 +1,6 @@
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
+import isPlainObject from 'lodash/isPlainObject';
 import pickBy from 'lodash/pickBy';
 import type { RecordKind, TreeRecord } from '../model/record';
 import type { Stamp } from './clock';
@@ -29,6 +30,14 @@ export interface MergeResult {
   replaced: FieldMap;
   /** The incoming values that lost to a later write. */
   superseded: FieldMap;
+}
+
+/** Checks the fields that the store relies on in a state from a backup or another device. */
+export function isRecordState(value: unknown): value is RecordState {
+  if (!isPlainObject(value)) return false;
+  const { kind, id, stamp, record } = value as RecordState;
+  if (![kind, id, stamp].every((field) => typeof field === 'string')) return false;
+  return !record || (record.kind === kind && record.id === id);
 }
 
 export function getStateFields(state: RecordState): FieldMap {

@@ -5,7 +5,7 @@ import { createAssociatedData, NewerFormatError, type Cipher } from '../crypto/c
 import type { KeyRing } from '../crypto/key-ring';
 import { JobCancelledError, type Job } from '../jobs/job';
 import type { SealedBatch } from '../protocol/sync';
-import type { RecordState } from '../store/record-state';
+import { isRecordState } from '../store/record-state';
 import type { StampedEdit } from '../store/write-edits';
 import { compressBytes, decompressBytes } from './compression';
 
@@ -19,14 +19,9 @@ function isString(value: unknown): value is string {
 }
 
 // These run on each record of a whole tree, for which a schema library is too slow.
-function isValidState({ kind, id, stamp, record }: RecordState): boolean {
-  const matchesRecord = !record || (record.id === id && record.kind === kind);
-  return isString(kind) && isString(id) && isString(stamp) && matchesRecord;
-}
-
 function isValidEdit({ id, label, clientTime, stamp, states }: BatchEdit): boolean {
   const hasValidHeader = isString(id) && isString(stamp) && Number.isFinite(clientTime);
-  return hasValidHeader && (!label || isString(label.textKey)) && states.every(isValidState);
+  return hasValidHeader && (!label || isString(label.textKey)) && states.every(isRecordState);
 }
 
 export async function sealBatch(
