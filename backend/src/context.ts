@@ -26,6 +26,6 @@ export interface ServerContext extends ServerOptions {
 }
 
 /** Returns the server's current time plus `offsetMs`. */
-export function getDate(context: ServerContext, offsetMs = 0): Date {
+export function getDate(context: Pick<ServerContext, 'getTime'>, offsetMs = 0): Date {
   return new Date(context.getTime() + offsetMs);
 }

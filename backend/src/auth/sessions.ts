@@ -21,6 +21,8 @@ export interface Caller extends User {
   language: Language;
 }
 
+type SessionContext = Pick<ServerContext, 'database' | 'getTime'>;
+
 type Tokens = Pick<Session, 'accessToken' | 'refreshToken'>;
 
 type TokenColumns = Omit<
@@ -28,7 +30,7 @@ type TokenColumns = Omit<
   'id' | 'userId' | 'deviceName' | 'previousRefreshHash'
 >;
 
-function issueTokens(context: ServerContext): { tokens: Tokens; columns: TokenColumns } {
+function issueTokens(context: SessionContext): { tokens: Tokens; columns: TokenColumns } {
   const tokens = { accessToken: createToken(), refreshToken: createToken() };
   return {
     tokens,
@@ -44,7 +46,7 @@ function issueTokens(context: ServerContext): { tokens: Tokens; columns: TokenCo
 }
 
 export async function createSession(
-  context: ServerContext,
+  context: SessionContext,
   { userId, email }: User,
   deviceName: string,
 ): Promise<Session> {
@@ -58,7 +60,7 @@ export async function createSession(
 }
 
 export async function authenticateToken(
-  context: ServerContext,
+  context: SessionContext,
   accessToken: string,
 ): Promise<Caller> {
   const accessHash = hashToken(accessToken);
@@ -97,7 +99,7 @@ export async function revokeSessions(
  * token, because the reply can get lost. After that, its use means a stolen copy and ends the session.
  */
 export async function rotateSession(
-  context: ServerContext,
+  context: SessionContext,
   sessionId: string,
   refreshToken: string,
 ): Promise<Session> {

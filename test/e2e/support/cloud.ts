@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { findFreePort } from '../../server/ports';
+import { findFreePort } from '@kinbough/dev/server/ports';
 import { getButton, getField, getText, openMenuItem } from './app';
 import { test as baseTest, collectPageErrors, expect } from './fixtures';
 
