@@ -15,6 +15,7 @@ import { Card, Column, Divider, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { TextCard } from '@/components/ui/TextCard';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLocale } from '@/hooks/use-locale';
 import { useTree } from '@/hooks/use-tree';
@@ -105,12 +106,11 @@ function EventDetails({ profile, entry: { event } }: EntryProps): ReactElement {
         return person ? (
           <RelativeRow key={participant.id} person={person} detail={role} />
         ) : (
-          <Card key={participant.id} $gap="none">
-            <Text selectable>{participant.name ?? t('model:unnamed')}</Text>
-            <Text variant="detail" color="muted">
-              {role}
-            </Text>
-          </Card>
+          <TextCard
+            key={participant.id}
+            title={participant.name ?? t('model:unnamed')}
+            detail={role}
+          />
         );
       })}
       <EntryAnnotations entry={event} />

@@ -6,11 +6,9 @@ import { Disclosure } from '@/components/form/Disclosure';
 import { MediaStrip } from '@/components/media/MediaStrip';
 import { NoteList } from '@/components/notes/NoteList';
 import { CitationList } from '@/components/sources/CitationList';
-import { Card } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { TextCard } from '@/components/ui/TextCard';
 import { useLocale } from '@/hooks/use-locale';
-import { SPACING } from '@/theme/theme';
 import { EntryAnnotations, summarizeAnnotations } from './EntryAnnotations';
 import type { ProfileProps } from './use-person-profile';
 
@@ -36,16 +34,7 @@ function NameRow({ name }: { name: PersonName }): ReactElement {
       </Disclosure>
     );
   }
-  return (
-    <Card $gap="none" style={{ paddingVertical: SPACING.md }}>
-      <Text selectable>{title}</Text>
-      {detail ? (
-        <Text variant="detail" color="muted">
-          {detail}
-        </Text>
-      ) : null}
-    </Card>
-  );
+  return <TextCard title={title} detail={detail} />;
 }
 
 /** The names that the page's heading does not already show in full. */
