@@ -4,10 +4,10 @@ import { MAX_ANCESTOR_GENERATIONS } from '../graph/ancestors';
 import type { Locale } from '../i18n/locale';
 import { UserError } from '../i18n/user-error';
 import type { Job } from '../jobs/job';
-import { CHART_LAYOUT_VERSION, type ChartDoc } from '../model/chart-doc';
+import type { ChartDoc } from '../model/chart-doc';
 import type { GeoData } from '../places/geo-data';
 import { getRecord, getTreeSettings, type TreeReader } from '../store/tree-reader';
-import { getChartDefinition } from './catalogue';
+import { assertSupported, getChartDefinition } from './catalogue';
 import type { Chart, ChartContext } from './chart';
 import { ChartCache } from './chart-cache';
 import { getChartTitle } from './chart-title';
@@ -31,9 +31,8 @@ export async function buildChart(
   options: BuildOptions,
 ): Promise<Chart> {
   const { locale, geoData, job, isEditable = false, cache = new ChartCache() } = options;
+  assertSupported(doc);
   const definition = getChartDefinition(doc.type);
-  if ((doc.layout.version ?? 0) > CHART_LAYOUT_VERSION)
-    throw new UserError('charts:errors.newerVersion');
   const rootId = doc.rootPersonId ?? '';
   const graph = await reader.getGraph(job.createSubJob(0, 0.2));
   if (hasOption(doc, 'rootPersonId') && !graph.persons.has(rootId))

@@ -35,11 +35,16 @@ export function findChartDefinition(type: string): ChartDefinition | undefined {
   return CHART_DEFINITIONS.find((definition) => definition.type === type);
 }
 
-/** @throws UserError for a type that a newer version of the app has added. */
 export function getChartDefinition(type: string): ChartDefinition {
   const definition = findChartDefinition(type);
-  if (!definition) throw new UserError('charts:errors.newerVersion');
+  if (!definition) throw new Error(`Unknown chart type: ${type}`);
   return definition;
+}
+
+/** @throws UserError for a chart that only a newer version of the app can draw. */
+export function assertSupported({ type, layout }: ChartDoc): void {
+  if (!findChartDefinition(type) || (layout.version ?? 0) > CHART_LAYOUT_VERSION)
+    throw new UserError('charts:errors.newerVersion');
 }
 
 export function createChartDoc(

@@ -7,6 +7,7 @@ import { buildCirclePath, buildRectPath } from './draw/paths';
 const MAX_OUTLINE_COUNT = 2500;
 const CELL_PIXELS = 2;
 const MIN_TEXT_PIXELS = 2;
+const MIN_STROKE_PIXELS = 0.5;
 
 function getPathData(shape: RectShape | CircleShape | PathShape): string {
   if (shape.type === 'rect') return buildRectPath(shape, shape.radius);
@@ -24,7 +25,8 @@ function drawOutlines(elements: readonly ChartElement[], scale: number): Shape[]
         shapes.push(shape);
         continue;
       }
-      const { fill, stroke, strokeWidth, dash, opacity } = shape;
+      const { fill, stroke, dash, opacity } = shape;
+      const strokeWidth = Math.max(shape.strokeWidth ?? 1, MIN_STROKE_PIXELS / scale);
       const key = `${isDecoration} ${fill} ${stroke} ${strokeWidth} ${dash} ${opacity}`;
       const path = pathsByPaint.get(key) ?? {
         type: 'path',
@@ -88,8 +90,13 @@ function drawCells(elements: readonly ChartElement[], view: Rect, scale: number)
   return [{ type: 'group', x: left, y: top + size / 2, scale: size, shapes }];
 }
 
-export function findElementsInView(elements: readonly ChartElement[], view: Rect): ChartElement[] {
-  return elements.filter((element) => intersectsRect(element, view));
+/** Returns the indexes of the elements that intersect `view`. */
+export function findIndexesInView(elements: readonly ChartElement[], view: Rect): number[] {
+  const indexes: number[] = [];
+  for (let index = 0; index < elements.length; index++) {
+    if (intersectsRect(elements[index], view)) indexes.push(index);
+  }
+  return indexes;
 }
 
 /** Draws a distant view of `elements`, which lie within `view`, at `scale` pixels for each chart unit. */

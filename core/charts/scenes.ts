@@ -11,7 +11,11 @@ export function drawElement({ drawShapes, drawDetails }: ChartElement): Shape[] 
 }
 
 /** Scales and centres the part `source` of `shapes` into `target`. */
-export function fitShapes(shapes: Shape[], source: Rect, target: Rect): GroupShape {
+export function fitShapes(
+  shapes: Shape[],
+  source: Rect,
+  target: Rect,
+): GroupShape & { scale: number } {
   const scale = Math.min(target.width / source.width, target.height / source.height);
   return {
     type: 'group',

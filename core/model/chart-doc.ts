@@ -95,6 +95,8 @@ export type ChartSettings = ChartOptions & ChartAppearance & ChartPaper;
 export interface ChartItem {
   id: string;
   mediaId?: string;
+  /** A viewer cannot add media records, so their own picture is a file on their device. */
+  localFileKey?: string;
   text?: string;
   x: number;
   y: number;

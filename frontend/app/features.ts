@@ -1,6 +1,7 @@
 import type { Feature } from '@/navigation/routes';
 import { accountFeature } from './account/routes';
 import { authFeature } from './auth/routes';
+import { chartsFeature } from './charts/routes';
 import { checksFeature } from './checks/routes';
 import { historyFeature } from './history/routes';
 import { mediaFeature } from './media/routes';
@@ -24,6 +25,7 @@ export const FEATURES: Feature[] = [
   peopleFeature,
   personFeature,
   familyFeature,
+  chartsFeature,
   placesFeature,
   sourcesFeature,
   mediaFeature,

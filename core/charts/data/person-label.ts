@@ -25,10 +25,6 @@ function getInitial(word: string): string {
   return `${Array.from(word.replace(/^["'(]+(?=.)/, ''))[0]}.`;
 }
 
-export function getFullName({ given, surname }: PersonLabel): string {
-  return `${given} ${surname}`.trim();
-}
-
 /** Collapses white space, and the underscores with which some programs join the words of one name. */
 export function normalizeName(name = ''): string {
   return name
@@ -57,4 +53,9 @@ export function getNameWordings({ given, surname }: PersonLabel): Wordings {
   if (!given) return [surname];
   if (!surname) return getGivenWordings(given);
   return [...getGivenWordings(given), getInitial(given)].map((wording) => `${wording} ${surname}`);
+}
+
+/** Returns the first given name with the surname, or all given names when there is no surname. */
+export function getShortName({ given, surname }: PersonLabel): string {
+  return surname ? `${getGivenWordings(given).pop()} ${surname}`.trim() : given;
 }

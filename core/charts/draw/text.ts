@@ -1,4 +1,10 @@
-import { getCapHeight, measureText, shrinkFontToFit, truncateText } from '../../paper/measure-text';
+import {
+  getCapHeight,
+  measureText,
+  shrinkFontToFit,
+  truncateText,
+  wrapText,
+} from '../../paper/measure-text';
 import type { Font, Rect, TextShape } from '../../paper/scene';
 import type { ChartElement } from '../chart';
 import type { ChartStyle } from '../style/chart-style';
@@ -31,6 +37,16 @@ export function fitLine(
     candidates[candidates.length - 1];
   const fittedFont = shrinkFontToFit(text, font, maxWidth, font.size * MIN_SHRINK);
   return { text: truncateText(text, fittedFont, maxWidth), font: fittedFont, fill };
+}
+
+/** Wraps `text` into lines of about equal length, so that centred text leaves no lone word. */
+export function wrapEvenly(text: string, font: Font, maxWidth: number): string[] {
+  const width = measureText(text, font);
+  return wrapText(
+    text,
+    font,
+    Math.min(maxWidth, width / Math.ceil(width / maxWidth) + 4 * font.size),
+  );
 }
 
 /** Positions `line` so that its capitals are centred on `point` vertically. */

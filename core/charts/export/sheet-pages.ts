@@ -26,7 +26,7 @@ export function drawSheetGuides(
   return sheets.flatMap((sheet, index): Shape[] => {
     if (!isShown(sheet)) return [];
     const { bounds } = sheet;
-    const size = Math.min(lineWidth * 12, bounds.width / 4);
+    const size = Math.min(lineWidth * 11, bounds.width / 7);
     const label = {
       text: String(index + 1),
       font: { family: 'sans', size, bold: true },

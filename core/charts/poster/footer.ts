@@ -1,9 +1,9 @@
 import sumBy from 'lodash/sumBy';
-import { measureText, wrapText } from '../../paper/measure-text';
+import { measureText } from '../../paper/measure-text';
 import type { Shape } from '../../paper/scene';
 import type { ChartElement, LegendEntry } from '../chart';
 import { createCenteredRect, getCenter } from '../draw/paths';
-import { fitLine, placeLine } from '../draw/text';
+import { fitLine, placeLine, wrapEvenly } from '../draw/text';
 import type { ChartStyle } from '../style/chart-style';
 import { FOOTER_LINE_HEIGHT, type PosterPlan } from './plan-poster';
 
@@ -18,7 +18,7 @@ const ENTRY_GAP = 16;
 const MAX_LABEL_WIDTH = 280;
 
 /** Splits `items` into as few rows as fit `maxWidth`, of about equal widths. */
-function wrapEvenly<Item extends { width: number }>(items: Item[], maxWidth: number): Item[][] {
+function splitIntoRows<Item extends { width: number }>(items: Item[], maxWidth: number): Item[][] {
   const totalWidth = sumBy(items, 'width');
   const targetWidth = totalWidth / Math.ceil(totalWidth / maxWidth);
   const rows: Item[][] = [];
@@ -48,7 +48,7 @@ export function layOutFooter(
       width: SYMBOL_WIDTH + measureText(line.text, line.font) + ENTRY_GAP,
     };
   });
-  const legendLines = wrapEvenly(entries, maxWidth).map((row) => {
+  const legendLines = splitIntoRows(entries, maxWidth).map((row) => {
     const width = sumBy(row, 'width') - ENTRY_GAP;
     const shapes = row.flatMap(({ line, drawSymbol }, index) => {
       const x = sumBy(row.slice(0, index), 'width') - width / 2;
@@ -61,7 +61,7 @@ export function layOutFooter(
   });
   const font = style.getFont(8.5, { italic: style.fontFamily === 'serif' });
   const noteLines = notes
-    .flatMap((note) => wrapText(note, font, maxWidth))
+    .flatMap((note) => wrapEvenly(note, font, maxWidth))
     .map((text) => ({
       width: measureText(text, font),
       shapes: [placeLine({ text, font, fill: style.mutedText }, { x: 0, y: 0 })],

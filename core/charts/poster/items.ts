@@ -65,8 +65,8 @@ export async function createItemElements(
   );
   return items.flatMap((item): ChartElement[] => {
     const target = { kind: 'item', itemId: item.id } as const;
-    if (!item.mediaId) return [{ ...createTextItem(item, poster, style), target }];
-    const fileKey = media.get(item.mediaId)?.fileKey;
+    if (item.text !== undefined) return [{ ...createTextItem(item, poster, style), target }];
+    const fileKey = item.mediaId ? media.get(item.mediaId)?.fileKey : item.localFileKey;
     const bounds = getItemBounds(item, 1, poster);
     return fileKey
       ? [

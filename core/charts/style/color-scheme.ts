@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { SEXES } from '../../model/person';
 import { getCountryName } from '../../places/countries';
 import type { ChartContext, LegendEntry } from '../chart';
-import { getFullName, type PersonLabel } from '../data/person-label';
+import { getShortName, type PersonLabel } from '../data/person-label';
 import { createSwatchEntry } from '../draw/legend-entries';
 import { mixColors } from './colors';
 
@@ -97,7 +97,7 @@ export class ColorScheme {
     const head = this.labels.get(headId);
     if (!head) return color;
     return this.recordColor(index, color, () =>
-      this.context.locale.t('charts:legend.line', { name: getFullName(head) }),
+      this.context.locale.t('charts:legend.line', { name: getShortName(head) }),
     );
   }
 

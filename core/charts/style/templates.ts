@@ -289,3 +289,25 @@ export const CHART_TEMPLATES: ChartTemplate[] = [
 export function getChartTemplate(templateId: string): ChartTemplate {
   return CHART_TEMPLATES.find(({ id }) => id === templateId) ?? CHART_TEMPLATES[0];
 }
+
+/** The colours that the editor offers for backgrounds, boxes, lines and text, by name. */
+export const COLOR_SWATCHES = {
+  white: '#FFFFFF',
+  ivory: '#FAF5E8',
+  sand: '#EADFC8',
+  paleGreen: '#E6EFE0',
+  paleBlue: '#E3EDF7',
+  palePink: '#F9E8E8',
+  gold: '#D4AF37',
+  orange: '#C96A06',
+  red: '#B23A3A',
+  purple: '#75559B',
+  blue: '#2F6DB5',
+  green: '#47805A',
+  grey: '#7C8794',
+  brown: '#6B4A2F',
+  burgundy: '#4E1622',
+  darkGreen: '#14352A',
+  navy: '#0A1628',
+  black: '#111111',
+};

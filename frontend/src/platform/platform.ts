@@ -9,6 +9,7 @@ import type { ComponentType } from 'react';
 import type { Images } from './images';
 import type { MapProps } from './map';
 import type { Network } from './network';
+import type { Rasterizer } from './rasterizer';
 
 export interface PickedFile extends InputFile {
   mimeType?: string;
@@ -55,6 +56,7 @@ export interface Platform {
   files: Files;
   mediaFiles: DisplayableMediaFiles;
   printing: Printing;
+  rasterizer: Rasterizer;
   images: Images;
   secrets: SecretStore;
   cipher: Cipher;

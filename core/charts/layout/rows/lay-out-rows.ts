@@ -53,7 +53,7 @@ async function layOutGroup(blocks: Block[], options: RowOptions, job: Job): Prom
     if (tree.length > 1) await sweepRows(splitIntoRows(tree, tree[0].row), options, treeJob);
   }
   await alignTrees(trees, job.createSubJob(0.6, 0.7));
-  const rows = splitIntoRows(blocks, 0);
+  const rows = splitIntoRows(trees.flat(), 0);
   // Making room from the bottom first keeps the ancestors of a couple from crossing.
   for (const row of [...rows].reverse()) {
     packRow(interleaveTrees(getTargetsAboveChildren(row, options)), options);

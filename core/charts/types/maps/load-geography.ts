@@ -1,3 +1,7 @@
+import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
+import minBy from 'lodash/minBy';
+import uniq from 'lodash/uniq';
 import { getAge } from '../../../dates/age';
 import { getSortDay } from '../../../dates/day-range';
 import { getYear } from '../../../dates/format-years';
@@ -12,7 +16,7 @@ import {
 import { getPartnerIds, type Family } from '../../../model/family';
 import { formatSurname, getBirthName } from '../../../model/names';
 import type { Person } from '../../../model/person';
-import type { Coordinates } from '../../../model/place';
+import type { Coordinates, Place } from '../../../model/place';
 import { getCountryName, getPlaceCountryCode } from '../../../places/countries';
 import { locatePlaces } from '../../../places/locate-places';
 import { splitPlaceName } from '../../../places/place-names';
@@ -83,6 +87,16 @@ function listEvents(owner: Person | Family): GeoEvent[] {
   });
 }
 
+/** Returns the smallest name part that most of `places` have: "London" for several addresses in London. */
+function getSharedName(places: Place[]): string {
+  const partLists = places.map(({ name }) => splitPlaceName(name));
+  const counts = countBy(partLists.flatMap(uniq));
+  const sharedParts = partLists.flatMap(
+    (parts) => parts.find((part) => counts[part] > places.length / 2) ?? [],
+  );
+  return minBy(sharedParts, (part) => counts[part]) ?? partLists[0][0] ?? '';
+}
+
 async function readGeography({ reader, geoData, locale, job }: ChartContext): Promise<Geography> {
   const events: GeoEvent[] = [];
   const placeIds = new Set<string>();
@@ -100,24 +114,28 @@ async function readGeography({ reader, geoData, locale, job }: ChartContext): Pr
     countryCodes: new Map(),
     unlocatedPlaceCount: 0,
   };
-  const sitesByPosition = new Map<string, Site>();
-  for (const place of places) {
+  const locatedPlaces = places.flatMap((place) => {
     const position = positions.get(place.id);
     geography.countryCodes.set(place.id, position?.countryCode ?? getPlaceCountryCode(place));
     if (!place.coordinates) geography.unlocatedPlaceCount++;
-    if (!position) continue;
-    const { coordinates, precision, countryCode } = position;
-    const key = `${coordinates.lat.toFixed(2)} ${coordinates.lng.toFixed(2)}`;
+    return position ? { place, ...position } : [];
+  });
+  for (const group of Object.values(
+    groupBy(
+      locatedPlaces,
+      ({ coordinates }) => `${coordinates.lat.toFixed(2)} ${coordinates.lng.toFixed(2)}`,
+    ),
+  )) {
+    const [{ coordinates, precision, countryCode }] = group;
     const isApproximate = precision === 'region' || precision === 'country';
     const areaName =
       precision === 'country' && countryCode ? getCountryName(countryCode, locale.language) : '';
-    const site = sitesByPosition.get(key) ?? {
-      name: isApproximate ? areaName : (splitPlaceName(place.name)[0] ?? ''),
+    const site = {
+      name: isApproximate ? areaName : getSharedName(group.map(({ place }) => place)),
       coordinates,
       isApproximate,
     };
-    sitesByPosition.set(key, site);
-    geography.sites.set(place.id, site);
+    for (const { place } of group) geography.sites.set(place.id, site);
   }
   return geography;
 }

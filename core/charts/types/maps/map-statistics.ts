@@ -10,7 +10,7 @@ import { isInPeriod } from '../../data/years';
 import type { GeoEvent, Site } from './load-geography';
 
 /** The share of records, on each of the four sides, that the map need not take in. */
-const OUTLIER_SHARE = 0.015;
+const OUTLIER_SHARE = 0.03;
 
 export interface Tally {
   count: number;

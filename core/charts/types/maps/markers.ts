@@ -87,7 +87,7 @@ export function drawMarkerLabels(
       continue;
     const line = fitLine(
       [`${site.name} · ${figure}`, site.name],
-      style.getFont(8.5, { italic: site.isApproximate }),
+      style.getFont(10, { italic: site.isApproximate }),
       style.text,
       130,
     );

@@ -3,16 +3,16 @@ import { UserError } from '../../../i18n/user-error';
 import { findKinships, reverseKinship } from '../../../kinship/find-kinships';
 import { formatKinship } from '../../../kinship/format-kinship';
 import type { TreeGraph } from '../../../graph/tree-graph';
-import { wrapText } from '../../../paper/measure-text';
+
 import type { Rect } from '../../../paper/scene';
 import type { ChartContext, ChartDefinition, ChartElement } from '../../chart';
 import { getLabel, loadLabels } from '../../data/load-labels';
-import { getFullName } from '../../data/person-label';
+import { getShortName } from '../../data/person-label';
 import { CardLayer } from '../../draw/card-layer';
 import { createFamilyLines } from '../../draw/family-lines';
 import { explainDashedLinks } from '../../draw/legend-entries';
 import type { Point } from '../../draw/paths';
-import { createTextElement, getLineHeight, stackLines } from '../../draw/text';
+import { createTextElement, getLineHeight, stackLines, wrapEvenly } from '../../draw/text';
 import { packShelves } from '../../layout/pack-shelves';
 import { isNonBirthLink, RouteGrid, type RouteCell } from './route-grid';
 
@@ -21,7 +21,6 @@ const ROW_GAP = 26;
 const ROUTE_GAP = 56;
 const MIN_ROUTE_WIDTH = 340;
 const MAX_SINGLE_ROW_COUNT = 3;
-const MAX_CAPTION_LINE_COUNT = 6;
 
 /** The first person's line is cool, the other's warm, and the common ancestors have the accent colour. */
 function getLine({ column, isCommonAncestor }: RouteCell): { index: number } | undefined {
@@ -86,8 +85,8 @@ export const relationshipChart: ChartDefinition = {
       grids.flatMap(({ cells }) => cells.flatMap(({ personId }) => personId ?? [])),
     );
     const cards = new CardLayer(context, labels, 'wide');
-    const [name, otherName] = [rootId, otherId].map((id) => getFullName(getLabel(labels, id)));
-    const font = style.getFont(10, { italic: true });
+    const [name, otherName] = [rootId, otherId].map((id) => getShortName(getLabel(labels, id)));
+    const font = style.getFont(11, { italic: true });
 
     const routes = grids.map((grid, index) => {
       const kinship = kinships[index];
@@ -111,10 +110,8 @@ export const relationshipChart: ChartDefinition = {
       const gridHeight =
         Math.max(...grid.cells.map(({ row }) => row + 1)) * (cards.size.height + ROW_GAP) - ROW_GAP;
       const width = Math.max(gridWidth, MIN_ROUTE_WIDTH);
-      const caption = sentences.flatMap((sentence) =>
-        wrapText(sentence, font, width, MAX_CAPTION_LINE_COUNT),
-      );
-      const captionHeight = caption.length * getLineHeight(font) + ROW_GAP;
+      const caption = sentences.flatMap((sentence) => wrapEvenly(sentence, font, width));
+      const captionHeight = caption.length * getLineHeight(font) + 1.5 * ROW_GAP;
       return { grid, gridWidth, caption, captionHeight, width, height: gridHeight + captionHeight };
     });
     const elements = packShelves(

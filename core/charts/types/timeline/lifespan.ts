@@ -26,9 +26,23 @@ function getYearBounds([earliest, latest]: DayRange): [number, number] {
   return last - first <= 1 ? [middle, middle] : [first, last];
 }
 
-export function getCentralYear(range: DayRange): number {
+function getCentralYear(range: DayRange): number {
   const years = range.filter((day) => day !== MIN_DAY && day !== MAX_DAY).map(convertDayToYear);
   return (years[0] + years[years.length - 1]) / 2;
+}
+
+/** Lists the dated marriages of a person, and the dated births of their children. */
+export function listFamilyEvents(
+  graph: TreeGraph,
+  personId: string,
+): { year: number; isMarriage: boolean }[] {
+  return graph
+    .getPartnerFamilies(personId)
+    .flatMap(({ marriage, children }) =>
+      [marriage, ...children.map(({ childId }) => graph.getPerson(childId)?.birth)].flatMap(
+        (date, index) => (date ? { year: getCentralYear(date), isMarriage: index === 0 } : []),
+      ),
+    );
 }
 
 /** Returns undefined for a person with neither a birth date nor a death date. */
@@ -38,7 +52,11 @@ export function getLifespan(
   today: number,
 ): Lifespan | undefined {
   if (!eventSpan || (!birth && !death)) return undefined;
-  const [firstEvent, lastEvent] = eventSpan.map(convertDayToYear);
+  const eventYears = [
+    ...eventSpan.map(convertDayToYear),
+    ...listFamilyEvents(graph, id).map(({ year }) => year),
+  ];
+  const [firstEvent, lastEvent] = [Math.min(...eventYears), Math.max(...eventYears)];
   const thisYear = convertDayToYear(today);
   const living = !death && isLiving(graph, id, today);
   const [start, solidStart] = birth

@@ -19,7 +19,7 @@ import {
   drawMarriageMark,
 } from './life-bar';
 import { drawLifeStory } from './life-story';
-import { getCentralYear, getLifespan, type Lifespan } from './lifespan';
+import { getLifespan, listFamilyEvents, type Lifespan } from './lifespan';
 import { YearAxis } from './year-axis';
 
 const NAME_WIDTH = 190;
@@ -33,21 +33,11 @@ function drawMarks(
   axis: YearAxis,
   y: number,
 ): Shape[] {
-  const marks = graph
-    .getPartnerFamilies(life.personId)
-    .flatMap(({ marriage, children }) => [
-      { date: marriage, drawMark: drawMarriageMark },
-      ...children.map(({ childId }) => ({
-        date: graph.getPerson(childId)?.birth,
-        drawMark: drawChildMark,
-      })),
-    ]);
-  return marks.flatMap(({ date, drawMark }) => {
-    const year = date && getCentralYear(date);
-    return year !== undefined && year >= life.start && year <= life.end
-      ? drawMark({ x: axis.getX(year), y }, style)
-      : [];
-  });
+  return listFamilyEvents(graph, life.personId)
+    .filter(({ year }) => year >= life.start && year <= life.end)
+    .map(({ year, isMarriage }) =>
+      (isMarriage ? drawMarriageMark : drawChildMark)({ x: axis.getX(year), y }, style),
+    );
 }
 
 function createRow(

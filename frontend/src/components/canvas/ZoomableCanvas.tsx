@@ -15,6 +15,7 @@ import {
 import { createCanvasGesture, type CanvasHandlers } from './canvas-gesture';
 import { MeasuredView } from './MeasuredView';
 import { OVERSCAN, useCamera } from './use-camera';
+import { useKeepFitted } from './use-keep-fitted';
 import { useWheelZoom } from './use-wheel-zoom';
 import { ZoomPill } from './ZoomPill';
 
@@ -26,6 +27,7 @@ export interface Viewport extends Rect {
 export interface CanvasHandle {
   /** Glides until `rect` is in the middle of the view. */
   centerOn(rect: Rect): void;
+  getVisibleRect(): Rect;
 }
 
 interface ZoomableCanvasProps extends CanvasHandlers {
@@ -68,7 +70,11 @@ function SizedCanvas({
   const glideTo = ({ x, y, scale }: Camera): void => camera.set(withTiming({ x, y, scale }, GLIDE));
   const centerOn = (rect: Rect): void =>
     glideTo(centerCamera(rect, view, Math.max(camera.get().scale, focusScale / 2)));
-  useImperativeHandle(ref, () => ({ centerOn }));
+  useImperativeHandle(ref, () => ({
+    centerOn,
+    getVisibleRect: () => getVisibleRect(camera.get(), view, 0),
+  }));
+  useKeepFitted(camera, fitCamera, focus === undefined);
   useWheelZoom(surfaceRef, (factor, anchor) =>
     camera.set(zoomCamera(camera.get(), anchor, factor, minScale)),
   );

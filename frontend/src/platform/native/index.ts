@@ -10,6 +10,7 @@ import { images } from './images';
 import { mediaFiles } from './media-files';
 import { network } from './network';
 import { printing } from './printing';
+import { rasterizer } from './rasterizer';
 import { secrets } from './secrets';
 
 export const nativePlatform: Platform = {
@@ -20,6 +21,7 @@ export const nativePlatform: Platform = {
   files,
   mediaFiles,
   printing,
+  rasterizer,
   images,
   secrets,
   cipher,

@@ -8,6 +8,7 @@ import { images } from './images';
 import { mediaFiles } from './media-files';
 import { network } from './network';
 import { printing } from './printing';
+import { rasterizer } from './rasterizer';
 import { secrets } from './secrets';
 
 export const webPlatform: Platform = {
@@ -18,6 +19,7 @@ export const webPlatform: Platform = {
   files,
   mediaFiles,
   printing,
+  rasterizer,
   images,
   secrets,
   cipher,

@@ -1,0 +1,19 @@
+import type { Feature } from '@/navigation/routes';
+import { ChartEditorScreen } from './chart-editor';
+import { ChartExportScreen } from './chart-export';
+import { ChartsScreen } from './charts';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    ChartEditor: { treeId: string; chartId: string };
+    ChartExport: { treeId: string; chartId: string };
+  }
+}
+
+export const chartsFeature: Feature = {
+  screens: {
+    ChartEditor: { component: ChartEditorScreen, path: 'tree/:treeId/chart/:chartId' },
+    ChartExport: { component: ChartExportScreen, path: 'tree/:treeId/chart/:chartId/export' },
+  },
+  tabs: { Charts: ChartsScreen },
+};

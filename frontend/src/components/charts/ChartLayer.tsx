@@ -1,0 +1,58 @@
+import type { Chart, ChartElement } from '@kinbough/core/charts/chart';
+import { drawSheetGuides } from '@kinbough/core/charts/export/sheet-pages';
+import { drawOverview, findIndexesInView } from '@kinbough/core/charts/overview';
+import { drawElement } from '@kinbough/core/charts/scenes';
+import { intersectsRect } from '@kinbough/core/paper/geometry';
+import { memo, type ReactElement } from 'react';
+import { SceneShapes } from '@/components/canvas/SceneShapes';
+import type { Viewport } from '@/components/canvas/ZoomableCanvas';
+
+/** From this scale a name is about 3 pixels high, and can be told from a blank box. */
+const MIN_DETAIL_SCALE = 0.26;
+
+/** So few elements are drawn in full at any scale. */
+const SMALL_ELEMENT_COUNT = 300;
+const MAX_DETAILED_ELEMENT_COUNT = 1100;
+const MAX_GUIDE_COUNT = 120;
+
+const ElementShapes = memo(function ElementShapes({
+  element,
+}: {
+  element: ChartElement;
+}): ReactElement {
+  return <SceneShapes shapes={drawElement(element)} />;
+});
+
+/** Draws the part of `chart` that is in view, with less detail from a distance, and its page split. */
+export const ChartLayer = memo(function ChartLayer({
+  chart,
+  ...viewport
+}: Viewport & { chart: Chart }): ReactElement {
+  const { elements, sheets, paper } = chart;
+  const indexes = findIndexesInView(elements, viewport);
+  const maxCount =
+    viewport.scale >= MIN_DETAIL_SCALE ? MAX_DETAILED_ELEMENT_COUNT : SMALL_ELEMENT_COUNT;
+  const shownSheets = new Set(
+    paper.isTiled ? sheets.filter(({ bounds }) => intersectsRect(bounds, viewport)) : [],
+  );
+  return (
+    <>
+      {indexes.length <= maxCount ? (
+        indexes.map((index) => <ElementShapes key={index} element={elements[index]} />)
+      ) : (
+        <SceneShapes
+          shapes={drawOverview(
+            indexes.map((index) => elements[index]),
+            viewport,
+            viewport.scale,
+          )}
+        />
+      )}
+      {shownSheets.size <= MAX_GUIDE_COUNT && (
+        <SceneShapes
+          shapes={drawSheetGuides(sheets, 1 / viewport.scale, (sheet) => shownSheets.has(sheet))}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,92 @@
+import type { Chart, ChartElement } from '@kinbough/core/charts/chart';
+import {
+  findElementAt,
+  getSelectionKey,
+  isMovable,
+  type Adjustment,
+} from '@kinbough/core/charts/edit-chart';
+import { useState, type ReactElement, type Ref } from 'react';
+import type { Point } from '@/components/canvas/camera';
+import { ZoomableCanvas, type CanvasHandle } from '@/components/canvas/ZoomableCanvas';
+import { useTree } from '@/hooks/use-tree';
+import { useAppNavigation } from '@/navigation/routes';
+import { ChartLayer } from '../ChartLayer';
+import { GlobeControl } from './GlobeControl';
+import { PersonListSheet } from './PersonListSheet';
+import { SelectionFrame } from './SelectionFrame';
+import { useGlobeSpin } from './use-globe-spin';
+
+interface EditorCanvasProps {
+  chart: Chart;
+  selection: ChartElement | undefined;
+  onSelect: (selectionKey: string | undefined) => void;
+  onAdjust: (adjustment: Adjustment) => void;
+  ref: Ref<CanvasHandle>;
+}
+
+export function EditorCanvas({
+  chart,
+  selection,
+  onSelect,
+  onAdjust,
+  ref,
+}: EditorCanvasProps): ReactElement {
+  const navigation = useAppNavigation();
+  const treeId = useTree().id;
+  const { shownChart, spinGlobe } = useGlobeSpin(chart);
+  const [personList, setPersonList] = useState<{ title: string; personIds: string[] }>();
+
+  const handleTap = (point: Point): void => {
+    const target = findElementAt(chart, point)?.target;
+    onSelect(getSelectionKey(target));
+    if (target?.kind === 'personList') setPersonList(target);
+    if (target?.kind === 'missingParent') {
+      const { childId, sex, familyId } = target;
+      navigation.navigate('AddRelative', {
+        treeId,
+        personId: childId,
+        relation: 'parent',
+        sex,
+        ...(familyId && { familyId }),
+      });
+    }
+  };
+  const openPersonAt = (point: Point): void => {
+    const target = findElementAt(chart, point)?.target;
+    if (target?.kind === 'person')
+      navigation.navigate('Person', { treeId, personId: target.personId });
+  };
+
+  return (
+    <>
+      <ZoomableCanvas
+        ref={ref}
+        label={chart.title}
+        bounds={chart.bounds}
+        onTap={handleTap}
+        onLongPress={openPersonAt}
+        renderContent={(viewport) => <ChartLayer chart={shownChart} {...viewport} />}
+        renderOverlay={(camera) => (
+          <>
+            {chart.globe && <GlobeControl camera={camera} onAdjust={spinGlobe} />}
+            {selection && isMovable(selection.target) && (
+              <SelectionFrame
+                bounds={selection}
+                camera={camera}
+                isResizable={selection.target?.kind === 'item'}
+                onAdjust={onAdjust}
+              />
+            )}
+          </>
+        )}
+      />
+      {personList && (
+        <PersonListSheet
+          title={personList.title}
+          personIds={personList.personIds}
+          onClose={() => setPersonList(undefined)}
+        />
+      )}
+    </>
+  );
+}
