@@ -72,12 +72,16 @@ async function layOutChart(
   const titleSlices = createTitleSlices({ title }, typography);
   const height = Math.max(typography.height / 2, typography.height - measureSlices(titleSlices));
   const size = { width: Math.floor(typography.width), height: Math.floor(height) };
-  const scenes = await buildChartPages(tree, changeSettings(doc, { showsTitle: false }), {
-    size,
-    locale,
-    geoData,
-    job,
-  });
+  const scenes = await buildChartPages(
+    tree,
+    changeSettings(doc, { showsTitle: false, showsCrest: false, showsFrame: false }),
+    {
+      size,
+      locale,
+      geoData,
+      job,
+    },
+  );
   const chartSlices = scenes.map((scene): Slice => ({
     height: scene.height,
     draw: (canvas, y) => canvas.shapes.push(embedScene(scene, 0, y)),

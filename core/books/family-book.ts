@@ -1,3 +1,4 @@
+import without from 'lodash/without';
 import { createChartDoc } from '../charts/catalogue';
 import { listAncestors } from '../graph/ancestors';
 import { listDescendants } from '../graph/descendants';
@@ -6,11 +7,12 @@ import type { Job } from '../jobs/job';
 import { getDisplayName } from '../model/names';
 import type { Person } from '../model/person';
 import type { Book } from '../model/report-doc';
-import type { ReportTypeId } from '../reports/catalogue';
+import { PAPER_COLOR } from '../pages/typography';
+import { REPORT_TYPES, type ReportTypeId } from '../reports/catalogue';
 import { createReportDoc, type ParamChanges } from '../reports/report-docs';
 import type { Tree } from '../store/tree';
 import type { BookContents, ChapterDoc } from './book-contents';
-import { setChapters } from './book-edits';
+import { DEFAULT_BOOK_STYLE_ID, setChapters } from './book-edits';
 
 const DEFAULT_GENERATIONS = 8;
 /** More rings than this are too small to read on a book page. */
@@ -43,7 +45,7 @@ export async function createFamilyBook(
     id: tree.ids.createUuid(),
     title: t('reports:book.familyTitle', { name }),
     subtitle: t('reports:book.familySubtitle'),
-    styleId: 'heirloom',
+    styleId: DEFAULT_BOOK_STYLE_ID,
   };
   const createReport = (type: ReportTypeId, params?: ParamChanges): ChapterDoc => ({
     ...createReportDoc(tree.ids.createUuid(), type, { personId: person.id, ...params }),
@@ -53,11 +55,15 @@ export async function createFamilyBook(
     id: tree.ids.createUuid(),
     rootPersonId: person.id,
     generations: Math.min(generations, MAX_FAN_GENERATIONS),
-    templateId: 'ink',
-    layout: { sweep: 360 },
+    templateId: 'heirloom',
+    layout: { sweep: 360, title: t('reports:book.fanTitle'), backgroundColor: PAPER_COLOR },
   });
   const docs = [
-    createReport('person'),
+    // The narratives print the notes.
+    createReport(
+      'person',
+      hasAncestors || hasDescendants ? { parts: without(REPORT_TYPES.person.parts, 'notes') } : {},
+    ),
     hasAncestors && fanChart,
     hasAncestors && createReport('narrative', { narrativeScope: 'ancestors', generations }),
     hasDescendants && createReport('narrative', { narrativeScope: 'descendants', generations }),

@@ -33,6 +33,7 @@ const DEFAULT_SETTINGS: Omit<ChartSettings, 'colorMode' | 'showsPortraits'> = {
   showsTitle: true,
   showsLegend: true,
   showsCrest: true,
+  showsFrame: true,
   nudges: {},
   pageSize: 'auto',
   orientation: 'auto',

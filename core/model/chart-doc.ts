@@ -73,6 +73,7 @@ export interface ChartAppearance {
   showsTitle: boolean;
   showsLegend: boolean;
   showsCrest: boolean;
+  showsFrame: boolean;
   /** How far the user moved each box, by box key. */
   nudges: Record<string, [dx: number, dy: number]>;
 }

@@ -13,19 +13,19 @@ const SPACE_BEFORE: Record<Paragraph['role'], number> = {
   note: 0.2,
 };
 const ENTRY_SPACE = 1.2;
-const INDENT_STEP = 1.3;
+const INDENT_STEP = 0.9;
 const LABEL_GAP = 0.55;
 const PORTRAIT = { width: 6, height: 7.5, gap: 1.1 };
 /** The deepest level of an outline starts at no more than this share of the text width. */
-const MAX_INDENT_SHARE = 0.35;
+const MAX_INDENT_SHARE = 0.2;
 /** A label that is wider than this share of the text width runs into the text instead of hanging. */
 const MAX_LABEL_SHARE = 0.25;
 
 /** Sets consecutive paragraphs, and lets them flow around a portrait at the right. */
 export class ParagraphFlow {
   private readonly indentStep: number;
-  /** The width of the column in which the labels of a role align to the right. */
-  private readonly labelWidths: Partial<Record<Paragraph['role'], number>> = {};
+  /** The width of the column in which the labels of each role and depth align to the right. */
+  private readonly labelWidths = new Map<string, number>();
   /** The height that the current portrait still occupies. */
   private portraitRemainder = 0;
 
@@ -39,10 +39,11 @@ export class ParagraphFlow {
       if (block.type !== 'paragraph') continue;
       const { indent, label, role } = block;
       maxIndent = Math.max(maxIndent, indent ?? 0);
-      if (label && indent === undefined)
-        this.labelWidths[role] = Math.max(
-          this.labelWidths[role] ?? em,
-          measureText(label, fonts[role]),
+      const key = `${role} ${indent}`;
+      if (label)
+        this.labelWidths.set(
+          key,
+          Math.max(this.labelWidths.get(key) ?? em, measureText(label, fonts[role])),
         );
     }
     this.indentStep = Math.min(INDENT_STEP * em, (MAX_INDENT_SHARE * width) / maxIndent);
@@ -117,11 +118,10 @@ export class ParagraphFlow {
     role,
     text,
   }: Paragraph): Pick<Paragraph, 'label' | 'text'> & { left: number } {
-    const { em, width, fonts } = this.typography;
+    const { em, width } = this.typography;
     const start = (indent ?? 0) * this.indentStep;
     if (!label) return { left: start, text };
-    const ownWidth = measureText(label, fonts[role]);
-    const labelWidth = indent === undefined ? (this.labelWidths[role] ?? ownWidth) : ownWidth;
+    const labelWidth = this.labelWidths.get(`${role} ${indent}`) ?? em;
     if (labelWidth > MAX_LABEL_SHARE * width)
       return { left: start, text: [`${label} `, text].flat() };
     return { left: start + labelWidth + LABEL_GAP * em, label, text };

@@ -7,10 +7,12 @@ import type { ColumnSurvey } from '../reports/table-columns';
 import { measureRichText } from './text-lines';
 
 /** The space between a cell's edge and its text, in ems. */
-export const CELL_PADDING = 0.4;
-/** Names and dates up to this share of the table get their full width before longer text gets more. */
-const SHORT_COLUMN_SHARE = 0.24;
-const BAR_SHARE = 0.36;
+export const CELL_PADDING = 0.45;
+/** A word that is wider than this share of the table is broken. */
+const MAX_WORD_SHARE = 0.24;
+const BAR_SHARE = 0.3;
+/** The amounts, in ems, by which a column can grow in one step. */
+const GROWTH_STEPS = [0.5, 1, 2, 4, 8];
 
 export interface PlacedColumn extends Column {
   /** The column's index in a row's `cells`. */
@@ -25,35 +27,57 @@ export interface TableMetrics {
   fonts: Record<'cell' | 'columnTitle', Font>;
 }
 
-/** Returns four growing widths: for the longest word, for most cells of a short column, for most cells, and for all. */
+interface GrowingColumn {
+  /** The width for text, without padding. */
+  width: number;
+  /** The unwrapped widths of the title and the sampled cells. */
+  textWidths: number[];
+}
+
 function measureColumn(
   column: Column,
   index: number,
   { sampleRows }: ColumnSurvey,
   { width, em, fonts }: TableMetrics,
-): number[] {
-  if (column.kind === 'bar') return [0.5, 0.5, 1, 1].map((factor) => factor * BAR_SHARE * width);
+): GrowingColumn {
+  if (column.kind === 'bar') return { width: BAR_SHARE * width, textWidths: [] };
   const cells = sampleRows.map((row) => row.cells[index]);
-  const cellWidths = cells
-    .map((cell) => measureRichText(cell, fonts.cell))
-    .filter(Boolean)
-    .sort((a, b) => a - b);
+  const words = new Set(cells.flatMap((cell) => toPlainText(cell).split(/[ /-]/, 8)));
   const longestWord = Math.max(
     ...column.title.split(' ').map((word) => measureText(word, fonts.columnTitle)),
-    ...cells
-      .flatMap((cell) => toPlainText(cell).split(/[ /-]/, 8))
-      .map((word) => measureText(word, fonts.cell)),
+    ...Array.from(words, (word) => measureText(word, fonts.cell)),
   );
-  const minimum = Math.min(longestWord + 0.2 * em, SHORT_COLUMN_SHARE * width);
-  const typical = Math.min(width, cellWidths[Math.floor(cellWidths.length * 0.9)] ?? 0);
-  const full = Math.min(
-    width,
-    Math.max(cellWidths[cellWidths.length - 1] ?? 0, measureText(column.title, fonts.columnTitle)),
-  );
-  const short = typical <= SHORT_COLUMN_SHARE * width ? typical : 0.7 * SHORT_COLUMN_SHARE * width;
-  return [minimum, short, typical, full].map(
-    (textWidth) => Math.max(minimum, textWidth) + 2 * CELL_PADDING * em,
-  );
+  return {
+    width: Math.min(longestWord + 0.3 * em, MAX_WORD_SHARE * width),
+    textWidths: [
+      measureText(column.title, fonts.columnTitle),
+      ...cells.map((cell) => measureRichText(cell, fonts.cell)),
+    ],
+  };
+}
+
+/** A row is as tall as its tallest cell, so each further line of a cell costs more than the one before. */
+function getWrappingCost({ textWidths }: GrowingColumn, width: number): number {
+  let cost = 0;
+  for (const textWidth of textWidths) cost += Math.ceil(textWidth / width) ** 2;
+  return cost;
+}
+
+/** Spends `spareWidth` where it saves the most lines. Returns what is left once nothing saves any. */
+function growColumns(columns: GrowingColumn[], spareWidth: number, em: number): number {
+  let best: { column: GrowingColumn; step: number; gain: number } | undefined;
+  for (const column of columns) {
+    const cost = getWrappingCost(column, column.width);
+    const fullStep = Math.max(...column.textWidths) - column.width + 0.01;
+    for (const step of [...GROWTH_STEPS.map((ems) => ems * em), fullStep]) {
+      if (step <= 0 || step > spareWidth) continue;
+      const gain = (cost - getWrappingCost(column, column.width + step)) / step;
+      if (gain > (best?.gain ?? 0)) best = { column, step, gain };
+    }
+  }
+  if (!best) return spareWidth;
+  best.column.width += best.step;
+  return growColumns(columns, spareWidth - best.step, em);
 }
 
 /** Shares the table's width among the columns that have content, so that as few cells as possible wrap. */
@@ -62,24 +86,20 @@ export function layOutColumns(
   survey: ColumnSurvey,
   metrics: TableMetrics,
 ): PlacedColumn[] {
-  const measured = survey.usedIndices.map((index) =>
-    measureColumn(columns[index], index, survey, metrics),
-  );
-  const stages = [0, 1, 2, 3].map((stage) => measured.map((widths) => widths[stage]));
-  // In the last stage, text columns share whatever is left.
-  stages.push(
-    survey.usedIndices.map(
-      (index, position) =>
-        stages[3][position] + (columns[index].kind === 'number' ? 0.1 : 1) * metrics.width,
-    ),
+  const { usedIndices } = survey;
+  const padding = 2 * CELL_PADDING * metrics.em;
+  const growing = usedIndices.map((index) => measureColumn(columns[index], index, survey, metrics));
+  const remainder = growColumns(
+    growing,
+    metrics.width - sum(growing.map(({ width }) => width + padding)),
+    metrics.em,
   );
 
-  let widths = measured.map(() => 0);
-  for (const targets of stages) {
-    const fraction = Math.min(1, (metrics.width - sum(widths)) / (sum(targets) - sum(widths) || 1));
-    widths = widths.map((width, position) => width + fraction * (targets[position] - width));
-  }
-  return survey.usedIndices.map((index, position) => ({
+  // The remainder is negative when even the longest words do not fit side by side.
+  const widths = growing.map(
+    ({ width }) => ((width + padding) * metrics.width) / (metrics.width - remainder),
+  );
+  return usedIndices.map((index, position) => ({
     ...columns[index],
     index,
     x: sum(widths.slice(0, position)),

@@ -93,7 +93,7 @@ export function createTitleSlices(
   return [
     ...texts.flatMap((text) => createDisplaySlices({ ...text, isCentered }, width)),
     {
-      height: 2 * em,
+      height: 2.5 * em,
       draw: (canvas, y) => canvas.shapes.push(...drawTitleRule(typography, y + em, isCentered)),
     },
   ];

@@ -1,3 +1,4 @@
+import type { Note } from '../model/entry';
 import type { Scene } from '../paper/scene';
 import type { Finding } from '../plausibility/finding';
 
@@ -53,7 +54,7 @@ export type RowLink =
   | { type: 'persons'; personIds: string[] }
   | { type: 'place'; placeId: string }
   | { type: 'source'; sourceId: string }
-  | { type: 'finding'; finding: Finding; name: string };
+  | { type: 'finding'; finding: Finding };
 
 export interface Row {
   cells: Cell[];
@@ -120,14 +121,28 @@ export function createParagraph(text: RichText, role: Paragraph['role'] = 'prose
   return { type: 'paragraph', role, text };
 }
 
+/** A line break after a long line that does not end a sentence comes from a program's word wrap. */
+const WORD_WRAP = /^(.{44,79}[^.!?:"”\s]) *\n(?=[^\s*•-])/gm;
+
 /** Splits the user's own text into one paragraph a line. */
 export function createParagraphs(text: string): Paragraph[] {
-  return text.split(/[\r\n]+/).flatMap((line) => (line.trim() ? createParagraph(line.trim()) : []));
+  return text
+    .split(/[\r\n]+/)
+    .flatMap((line) => (line.trim() ? createParagraph(line.trim().replace(/[ \t]+/g, ' ')) : []));
+}
+
+/** Returns the paragraphs of `notes`, rejoining lines that were wrapped to a fixed width before import. */
+export function createNoteParagraphs(notes: readonly Note[] = []): Paragraph[] {
+  return notes.flatMap(({ text }) => createParagraphs(text.replace(WORD_WRAP, '$1 ')));
 }
 
 /** Returns no block when there are no `rows`. */
-export function createTable(columns: Column[], rows: Row[]): Table[] {
-  return rows.length > 0 ? [{ type: 'table', columns, rows }] : [];
+export function createTable(
+  columns: Column[],
+  rows: Row[],
+  options?: Pick<Table, 'hidesHeader'>,
+): Table[] {
+  return rows.length > 0 ? [{ type: 'table', columns, rows, ...options }] : [];
 }
 
 /** Returns `blocks` under a heading, or nothing when there are none. */

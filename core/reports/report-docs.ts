@@ -4,10 +4,17 @@ import type { Locale } from '../i18n/locale';
 import { UserError } from '../i18n/user-error';
 import { getDisplayName } from '../model/names';
 import type { ReportDoc } from '../model/report-doc';
-import { getRecord, type TreeReader } from '../store/tree-reader';
+import type { Tree } from '../store/tree';
+import { getHomePerson, getRecord, type TreeReader } from '../store/tree-reader';
 import { isReportTypeId, REPORT_TYPES, type ReportTypeId } from './catalogue';
 import { SentenceWriter } from './narrative/sentence-writer';
-import { DEFAULT_PARAMS, PARAM_SPECS, PARAMS_VERSION, type ReportParams } from './params';
+import {
+  DEFAULT_PARAMS,
+  PARAM_SPECS,
+  PARAMS_VERSION,
+  type ParamName,
+  type ReportParams,
+} from './params';
 import type { ReportType } from './report-type';
 import { readSettings } from './settings-spec';
 
@@ -35,8 +42,36 @@ export function getReportType({ type, params }: ReportDoc): ReportType {
   return REPORT_TYPES[type];
 }
 
+/** @throws UserError when a newer version of the app saved `doc`. */
+export function assertSupportedReport(doc: ReportDoc): void {
+  getReportType(doc);
+}
+
+/** Returns a new report. A type that needs a person is about the home person, unless `personId` is given. */
+export async function createDefaultReportDoc(
+  tree: Tree,
+  type: ReportTypeId,
+  personId?: string,
+): Promise<ReportDoc> {
+  const needsHomePerson = !personId && REPORT_TYPES[type].personRole === 'root';
+  return createReportDoc(tree.ids.createUuid(), type, {
+    personId: needsHomePerson ? (await getHomePerson(tree))?.id : personId,
+  });
+}
+
 export function getReportParams(doc: ReportDoc): ReportParams {
   return readSettings(PARAM_SPECS, DEFAULT_PARAMS, doc.params);
+}
+
+/** Returns the type's own parameters and those of its scope, without any that the others make pointless. */
+export function listEffectiveParams(doc: ReportDoc): ParamName[] {
+  const { personRole, paramNames } = getReportType(doc);
+  const { personId, scope, narrativeScope } = getReportParams(doc);
+  if (narrativeScope === 'person') return difference(paramNames, ['generations', 'line']);
+  if (personRole !== 'filter' || !personId) return paramNames;
+  return scope === 'person' || scope === 'relatives'
+    ? ['scope', ...paramNames]
+    : ['scope', 'generations', ...paramNames];
 }
 
 /** Returns the sections or columns to show, in order. */

@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import type { JsonObject } from '../model/json';
 import { ORIENTATIONS, type Orientation, type StandardPageSizeId } from '../paper/page-sizes';
 import type { FontFamily } from '../paper/scene';
@@ -138,4 +139,22 @@ export function resolveStyle(choice: StyleChoice): ReportStyle {
     STYLE_TEMPLATES[getStyleId(choice)],
     choice.styleOverrides,
   );
+}
+
+/** Switches the template. Of the user's changes, only the paper and their own words carry over. */
+export function switchTemplate<Styled extends StyleChoice>(
+  styled: Styled,
+  styleId: StyleId,
+): Styled {
+  return {
+    ...styled,
+    styleId,
+    styleOverrides: pick(
+      styled.styleOverrides,
+      'pageSize',
+      'orientation',
+      'headerText',
+      'footerText',
+    ),
+  };
 }

@@ -2,6 +2,7 @@ import type { Feature } from '@/navigation/routes';
 import { accountFeature } from './account/routes';
 import { authFeature } from './auth/routes';
 import { chartsFeature } from './charts/routes';
+import { booksFeature } from './books/routes';
 import { checksFeature } from './checks/routes';
 import { historyFeature } from './history/routes';
 import { mediaFeature } from './media/routes';
@@ -9,6 +10,7 @@ import { familyFeature } from './family/routes';
 import { peopleFeature } from './people/routes';
 import { personFeature } from './person/routes';
 import { placesFeature } from './places/routes';
+import { reportsFeature } from './reports/routes';
 import { settingsFeature } from './settings/routes';
 import { sharingFeature } from './sharing/routes';
 import { sourcesFeature } from './sources/routes';
@@ -26,6 +28,8 @@ export const FEATURES: Feature[] = [
   personFeature,
   familyFeature,
   chartsFeature,
+  reportsFeature,
+  booksFeature,
   placesFeature,
   sourcesFeature,
   mediaFeature,

@@ -48,7 +48,9 @@ export async function composeChart(
     createDecoration(plan.bounds, () => [{ type: 'rect', ...plan.bounds, fill: style.background }]),
   );
   const frames = plans.map((plan) =>
-    createDecoration(plan.bounds, () => drawFrame(plan.bounds, plan.unit, style)),
+    createDecoration(plan.bounds, () =>
+      settings.showsFrame ? drawFrame(plan.bounds, plan.unit, style) : [],
+    ),
   );
   const texts = plans.flatMap((plan, index) => {
     const subtitles = [panels && settings.subtitle, parts[index].subtitle].filter(Boolean);

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import type { CitedEntry } from '../../model/entry';
 import { getMediaTitle } from '../../media/media-names';
 import type { Source } from '../../model/source';
@@ -12,8 +13,9 @@ import { buildSortedTables, type ListItem } from './sorted-table';
 
 interface SourceUsage {
   citationCount: number;
-  /** The first `maxCitationCount` of them. */
-  citingEntries: RichText[];
+  /** What is cited, for the first `maxCitationCount` persons, couples, places and pictures. */
+  labelsByOwner: Map<RichText, string[]>;
+  unlistedCount: number;
 }
 
 interface SourceItem extends ListItem {
@@ -23,9 +25,12 @@ interface SourceItem extends ListItem {
 
 function listCitingEntries({ usage }: SourceItem, { locale }: ReportContext): Inline[] {
   if (!usage) return [{ text: locale.t('reports:sources.unused'), italic: true }];
-  const count = usage.citationCount - usage.citingEntries.length;
+  const owners = Array.from(usage.labelsByOwner, ([owner, labels]) =>
+    appendParenthesis(owner, joinRichText(uniq(labels), ', ')),
+  );
+  const count = usage.unlistedCount;
   return joinRichText(
-    [...usage.citingEntries, count > 0 ? locale.t('reports:sources.more', { count }) : ''],
+    [...owners, count > 0 ? locale.t('reports:sources.more', { count }) : ''],
     '; ',
   );
 }
@@ -51,12 +56,20 @@ async function collectUsage(
   const { reader, records, params, locale } = context;
   const matchesEvent = createEventFilter(context);
   const usageBySource = new Map<string | undefined, SourceUsage>();
-  const addCitations = ({ citations = [] }: CitedEntry, owner: RichText, label?: string): void => {
+  const addCitations = ({ citations = [] }: CitedEntry, owner: RichText, label = ''): void => {
     for (const { sourceId } of citations) {
-      const usage = usageBySource.get(sourceId) ?? { citationCount: 0, citingEntries: [] };
+      const usage = usageBySource.get(sourceId) ?? {
+        citationCount: 0,
+        labelsByOwner: new Map(),
+        unlistedCount: 0,
+      };
       usageBySource.set(sourceId, usage);
-      if (usage.citationCount++ < params.maxCitationCount)
-        usage.citingEntries.push(appendParenthesis(owner, label));
+      usage.citationCount++;
+      const labels = usage.labelsByOwner.get(owner);
+      if (labels) labels.push(label);
+      else if (usage.labelsByOwner.size < params.maxCitationCount)
+        usage.labelsByOwner.set(owner, [label]);
+      else usage.unlistedCount++;
     }
   };
 

@@ -2,7 +2,7 @@ import upperFirst from 'lodash/upperFirst';
 import type { Person } from '../../model/person';
 import {
   createParagraph,
-  createParagraphs,
+  createNoteParagraphs,
   type Inline,
   type Paragraph,
   type RichText,
@@ -57,7 +57,7 @@ export function writeBiography(
       }
     } else if (part === 'notes' && person.notes) {
       endParagraph();
-      paragraphs.push(...person.notes.flatMap(({ text }) => createParagraphs(text)));
+      paragraphs.push(...createNoteParagraphs(person.notes));
     } else {
       tellOwnPart(narrator, person, part);
     }

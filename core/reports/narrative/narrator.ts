@@ -76,9 +76,15 @@ export class Narrator {
     const pronoun =
       this.topicId === person.id ? this.sentences.grammar.pronouns[person.sex] : undefined;
     this.topicId = person.id;
+    return pendingName ?? pronoun ?? this.getShortName(person);
+  }
+
+  private getShortName(person: Person): Inline {
     const [firstName] = getBirthName(person)?.given?.split(' ') ?? [];
     const isUsable = firstName?.length > 2 && !/[.?_("]/.test(firstName);
-    return pendingName ?? pronoun ?? (isUsable ? { text: firstName } : this.getFullName(person.id));
+    if (isUsable) return { text: firstName };
+    if (formatName(getBirthName(person))) return this.getFullName(person.id);
+    return this.sentences.fillPlainTemplate('unnamedSubject', {}, { context: person.sex });
   }
 
   /** Sets the person whom the next pronoun refers to. Without one, the next sentence uses a name. */

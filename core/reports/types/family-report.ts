@@ -8,7 +8,7 @@ import { getFamilyRecords, getRelationLabel, loadCloseFamily } from '../data/clo
 import { getEventDetails } from '../data/event-details';
 import {
   createHeading,
-  createParagraphs,
+  createNoteParagraphs,
   createSection,
   createTable,
   type Block,
@@ -133,7 +133,7 @@ function buildChild(
   ];
   return [
     createHeading(joinRichText([name, role, ...relations], ' · '), 2),
-    ...createTable(columns, rows),
+    ...createTable(columns, rows, { hidesHeader: true }),
   ];
 }
 
@@ -172,11 +172,7 @@ function buildSheet(sheet: Sheet): Block[] {
         ...graph.getChildren(node).flatMap((link, index) => buildChild(sheet, family, link, index)),
         ...buildBlankChildren(context),
       ]),
-    notes: () =>
-      createSection(
-        locale.t('reports:part.notes'),
-        (family.notes ?? []).flatMap(({ text }) => createParagraphs(text)),
-      ),
+    notes: () => createSection(locale.t('reports:part.notes'), createNoteParagraphs(family.notes)),
   });
 }
 

@@ -8,7 +8,7 @@ import { isPicture } from '../../media/pictures';
 import { FACT_TYPES, getBirthOrBaptism, getDeathOrBurial, type LifeEvent } from '../../model/event';
 import { getOtherPartnerId } from '../../model/family';
 import type { Media } from '../../model/media';
-import { formatName } from '../../model/names';
+import { formatName, getBirthName } from '../../model/names';
 import type { Person } from '../../model/person';
 import { buildTimeline, type TimelineEntry } from '../../profile/timeline';
 import {
@@ -21,7 +21,7 @@ import { getEventDetails } from '../data/event-details';
 import {
   createHeading,
   createParagraph,
-  createParagraphs,
+  createNoteParagraphs,
   createSection,
   createTable,
   type Block,
@@ -53,7 +53,7 @@ function buildSummary(
     {
       ...createLabelledItem(records.getLabel('reports:part.name'), [
         records.getName(person.id),
-        ...notes.citeEntries(person),
+        ...notes.citeEntries(person, getBirthName(person)),
       ]),
       portraitFileKey,
     },
@@ -64,7 +64,9 @@ function buildSummary(
   ];
 }
 
-function buildNames({ records, notes }: ReportContext, { names }: Person): Block[] {
+function buildNames({ records, notes, parts }: ReportContext, { names }: Person): Block[] {
+  const hasPlainName = names.length === 1 && !names[0].prefix && !names[0].nickname;
+  if (hasPlainName && parts.includes('summary')) return [];
   return names.map((name) => {
     const label = records.getLabel(name.type ? `model:nameType.${name.type}` : 'reports:part.name');
     const fullName = appendParenthesis(
@@ -134,7 +136,7 @@ function buildUnion(
   );
   const events = (family?.events ?? []).map((event) =>
     createLabelledItem(records.getEventLabel(event), [
-      ...records.getDateAndPlace(event),
+      ...joinRichText([records.getDateAndPlace(event), event.description], '; '),
       ...notes.citeEntries(event),
     ]),
   );
@@ -153,12 +155,10 @@ function buildUnion(
 }
 
 function buildNotes({ records }: ReportContext, person: Person): Block[] {
-  const listParagraphs = ({ notes = [] }: Person | LifeEvent): Block[] =>
-    notes.flatMap(({ text }) => createParagraphs(text));
   return [
-    ...listParagraphs(person),
+    ...createNoteParagraphs(person.notes),
     ...person.events.flatMap((event) =>
-      createSection(records.getEventLabel(event), listParagraphs(event), 2),
+      createSection(records.getEventLabel(event), createNoteParagraphs(event.notes), 2),
     ),
   ];
 }

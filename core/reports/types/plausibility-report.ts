@@ -63,7 +63,7 @@ export const plausibilityReport: ReportType = {
         return {
           finding: described,
           sortKey: index,
-          link: { type: 'finding', finding, name: described.names[0] ?? '' },
+          link: { type: 'finding', finding },
         };
       },
     );

@@ -8,6 +8,7 @@ import { getBirthOrBaptism, getPreferredEvent, type EventType } from '../../../m
 import { formatSurname, getBirthName } from '../../../model/names';
 import type { Person } from '../../../model/person';
 import { THRESHOLDS } from '../../../plausibility/rules';
+import { isPlaceholderName } from '../../../text/placeholder-name';
 import type { ReportContext } from '../../report-type';
 import { toPlainText } from '../../rich-text';
 import { listBirthChildren } from '../particularities/measurements';
@@ -44,7 +45,12 @@ export const AXES: Record<string, Axis> = {
     getValue: ({ person, context }) =>
       person.sex === 'u' ? '' : context.records.getLabel(`model:sex.${person.sex}`),
   },
-  surname: { getValue: ({ person }) => formatSurname(getBirthName(person)) },
+  surname: {
+    getValue: ({ person }) => {
+      const surname = formatSurname(getBirthName(person));
+      return isPlaceholderName(surname) ? '' : surname;
+    },
+  },
   birthDecade: {
     getValue({ person }) {
       const date = getBirthOrBaptism(person)?.date;

@@ -84,7 +84,7 @@ export function numberDescendants(
     const continuationMark = numbering === 'ngsq' && hasOwnEntry(descendant) ? '+' : '';
     const romanRank = `${formatRoman(descendant.rank).toLowerCase()}.`;
     const childLabel = hasRomanRank
-      ? [continuationMark, number, romanRank].filter(Boolean).join(' ')
+      ? [continuationMark, number, romanRank].filter(Boolean).join('   ')
       : number;
     numbers.set(descendant, { number, childLabel });
   }

@@ -1,11 +1,12 @@
 import countBy from 'lodash/countBy';
 import { getSortDay } from '../../../dates/day-range';
 import { formatDate } from '../../../dates/format-date';
+import type { Translate } from '../../../i18n/locale';
 import type { Job } from '../../../jobs/job';
 import { forEachInJob, mapInJob, sortInJob } from '../../../jobs/job-collections';
 import type { LifeEvent } from '../../../model/event';
 import { getPartnerIds } from '../../../model/family';
-import { locatePlaces } from '../../../places/locate-places';
+import { locatePlaces, type PlacePosition } from '../../../places/locate-places';
 import { foldText } from '../../../text/fold';
 import { createEventFilter, scanSelection } from '../../data/selection';
 import {
@@ -62,6 +63,19 @@ async function buildUnplottedRows(
   return sortInJob(rows, job);
 }
 
+function describeMap(positions: PlacePosition[], placeCount: number, t: Translate): string {
+  const counts = {
+    basis: positions.length,
+    approximate: positions.filter(
+      ({ precision }) => precision === 'region' || precision === 'country',
+    ).length,
+    omitted: placeCount - positions.length,
+  };
+  return Object.entries(counts)
+    .flatMap(([key, count]) => (count > 0 ? t(`reports:map.${key}`, { count }) : []))
+    .join(' ');
+}
+
 export const mapReport: ReportType = {
   personRole: 'filter',
   hasEventFilter: true,
@@ -104,17 +118,12 @@ export const mapReport: ReportType = {
 
     const mapBlocks: Block[] = [];
     if (positions.size > 0 && parts.includes('map')) {
-      const description = t('reports:map.basis', {
-        count: positions.size,
-        omittedCount: places.length - positions.size,
-      });
+      const description = describeMap(Array.from(positions.values()), places.length, t);
       const scene = await map.drawScene(geoData, job.createSubJob(0.9, 1));
-      const count = Array.from(positions.values()).filter(
-        ({ precision }) => precision === 'region' || precision === 'country',
-      ).length;
-      const remark =
-        count > 0 ? `${description} ${t('reports:map.approximate', { count })}` : description;
-      mapBlocks.push({ type: 'figure', scene, description }, createParagraph(remark, 'remark'));
+      mapBlocks.push(
+        { type: 'figure', scene, description },
+        createParagraph(description, 'remark'),
+      );
     }
     const unplottedCounts = Object.entries(eventCounts).filter(
       ([placeId]) => !positions.has(placeId),

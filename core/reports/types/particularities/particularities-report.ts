@@ -172,7 +172,7 @@ export const particularitiesReport: ReportType = {
           const rows = entries.map((entry) => ({ cells: createCells(context, entry) }));
           return createSection(
             t(`reports:particularities.superlative.${ranking.id}`),
-            createTable(columns, rows).map((table) => ({ ...table, hidesHeader: true })),
+            createTable(columns, rows, { hidesHeader: true }),
             2,
           );
         }),

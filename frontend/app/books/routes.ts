@@ -1,0 +1,29 @@
+import type { Feature } from '@/navigation/routes';
+import { BookScreen } from './book';
+import { BookEditorScreen } from './book-editor';
+import { ChapterEditorScreen } from './chapter-editor';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    Book: { treeId: string; bookId: string };
+    BookEditor: { treeId: string; bookId?: string };
+    /** Without `chapterId`, it appends a text chapter. */
+    ChapterEditor: { treeId: string; bookId: string; chapterId?: string };
+  }
+}
+
+export const booksFeature: Feature = {
+  screens: {
+    Book: { component: BookScreen, path: 'tree/:treeId/book/:bookId' },
+    BookEditor: {
+      component: BookEditorScreen,
+      path: 'tree/:treeId/edit-book/:bookId?',
+      isEditor: true,
+    },
+    ChapterEditor: {
+      component: ChapterEditorScreen,
+      path: 'tree/:treeId/book/:bookId/edit-chapter',
+      isEditor: true,
+    },
+  },
+};
