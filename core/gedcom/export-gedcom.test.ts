@@ -113,6 +113,15 @@ describe('edited data', () => {
     ]);
   });
 
+  it('drops a place that was removed from its only event', async () => {
+    const lines = await exportAfterEdit(
+      '0 @I1@ INDI | 1 BIRT | 2 PLAC Ur | 3 FORM City',
+      'person',
+      (person) => delete person.events[0].placeId,
+    );
+    expect(lines).toContain('1 BIRT Y | 0 TRLR');
+  });
+
   it('says which parent adopted a child', async () => {
     const lines = await exportAfterEdit(
       `0 @I1@ INDI | ${FAMILY}`,

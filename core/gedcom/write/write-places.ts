@@ -33,6 +33,18 @@ export function writeEventPlace(context: ExportContext, event: LifeEvent, place:
   writeNodes(context, 3, findOriginals(event, 'PLAC', place.name));
 }
 
+/**
+ * Call it after all events are written. A place that no event uses is usually left over from a
+ * correction, so it is exported only when the user has written something about it.
+ */
+export function needsPlaceRecord(context: ExportContext, place: Place): boolean {
+  if (context.xrefs.getXref(place.id)) return true;
+  return (
+    !context.describedPlaceIds.has(place.id) &&
+    Boolean(place.altNames?.length || place.notes?.length)
+  );
+}
+
 /** Writes a place record as the German vendors' GEDCOM-L addendum defines it. */
 export function writePlaceRecord(context: ExportContext, place: Place): void {
   context.lines.writeRecordLine(
