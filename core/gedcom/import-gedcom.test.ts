@@ -40,6 +40,10 @@ describe('syntax', () => {
     expect(receipt.problems).toMatchObject([{ kind: 'malformedLine', personId: person.id }]);
   });
 
+  it('accepts no-break spaces as delimiters', async () => {
+    expect((await importRecords('0\xa0@I1@\xa0INDI | 1\xa0SEX\xa0F')).person.sex).toBe('f');
+  });
+
   it('reports a file without a trailer', async () => {
     const { receipt } = await importContent('0 HEAD\n0 @I1@ INDI\n1 NAME An');
     expect(receipt.problems).toMatchObject([{ kind: 'missingTrailer' }]);

@@ -37,6 +37,7 @@ function runProgram(
     cwd: directory,
     env,
     encoding: 'utf8',
+    maxBuffer: Infinity,
   });
   if (error)
     throw new Error(`Could not run ${command}, which the corpus check needs: ${error.message}`);

@@ -86,6 +86,14 @@ const KINDS_BY_TAG = new Map<string, EventKind>([
   ['_ELEC', { type: 'custom', customLabel: 'Election' }],
   ['_EXCM', { type: 'custom', customLabel: 'Excommunication' }],
   ['_MISN', { type: 'custom', customLabel: 'Mission' }],
+  ['_DCAUSE', { type: 'customFact', customLabel: 'Cause of death' }],
+  ['_MDCL', { type: 'customFact', customLabel: 'Medical condition' }],
+  ['_HEIG', { type: 'customFact', customLabel: 'Height' }],
+  ['_WEIG', { type: 'customFact', customLabel: 'Weight' }],
+  ['_NAMS', { type: 'customFact', customLabel: 'Namesake' }],
+  ['_ORIG', { type: 'customFact', customLabel: 'Origin' }],
+  ['_DEST', { type: 'customFact', customLabel: 'Destination' }],
+  ['_MILTID', { type: 'customFact', customLabel: 'Military ID' }],
 ]);
 
 const VALUE_TAGS = new Set(['EVEN', ...FACT_TYPES.map((type) => STANDARD_TAGS.person[type])]);

@@ -18,7 +18,7 @@ export interface IndexedRecord {
   duplicate?: IndexedRecord;
 }
 
-const FIRST_LINE = /^\s*0[ \t]+(?:@([^@\r\n]+)@[ \t]*)?(\S+)/;
+const FIRST_LINE = /^\s*0[ \t\xa0]+(?:@([^@\r\n]+)@[ \t\xa0]*)?(\S+)/;
 const SHARED_TAGS = new Set(['NOTE', 'REPO', '_LOC']);
 /** These describe other records without being pointed to. */
 const DEFINITION_TAGS = new Set(['PEDIGREELINK', '_PLAC', '_PLAC_DEFN']);

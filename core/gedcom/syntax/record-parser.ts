@@ -22,7 +22,8 @@ export interface ParsedRecord {
 }
 
 const LINE_END = /\r\n|\n\r|\r|\n/;
-const LINE = /^\s*(\d+)[ \t]+(?:@([^@]+)@[ \t]*)?([A-Za-z_]\S*)(?:[ \t]([^]*))?$/;
+/** A file pasted from a web page can have no-break spaces as delimiters. */
+const LINE = /^\s*(\d+)[ \t\xa0]+(?:@([^@]+)@[ \t\xa0]*)?([A-Za-z_]\S*)(?:[ \t\xa0]([^]*))?$/;
 const POINTER = /^\s*@([^@#\s][^@\n]*)@\s*$/;
 /** DOS programs end a file with the character 0x1A. */
 const BLANK_LINE = /^[\s\0\x1a]*$/;

@@ -17,7 +17,7 @@ export interface RecordTextBatch {
   fraction: number;
 }
 
-const RECORD_START = /[\r\n][ \t\ufeff]*0[ \t]+[@\w]/g;
+const RECORD_START = /[\r\n][ \t\xa0\ufeff]*0[ \t\xa0]+[@\w]/g;
 
 async function* readTextChunks(
   source: ByteSource,
