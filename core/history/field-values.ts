@@ -41,6 +41,7 @@ const ENUM_TEXT_KEYS: Partial<Record<string, string>> = {
   'todo.priority': 'changes:priority',
   'todo.status': 'changes:status',
   'media.mediaKind': 'changes:mediaKind',
+  'chart.type': 'charts:type',
   'chapters.kind': 'changes:chapterKind',
 };
 

@@ -43,6 +43,15 @@ function getOwnTitle(record: TreeRecord, states: StatesById, t: Translate): stri
       return record.title;
     case 'media':
       return record.caption ?? record.originalPath;
+    case 'chart':
+      return (
+        record.layout.title?.toString() || t(`charts:type.${record.type}`, { defaultValue: '' })
+      );
+    case 'report':
+      return (
+        record.params.title?.toString() ||
+        t(`reports:type.${record.type}.name`, { defaultValue: '' })
+      );
     default:
       return undefined;
   }

@@ -1,7 +1,8 @@
+import memoize from 'lodash/memoize';
 import type { TreeGraph } from '../graph/tree-graph';
 import type { Lineage } from './kinship';
 import { compareLineages, createLineage } from './lineage';
-import { getParentRelations, type RelationsById } from './links';
+import { getParentRelations } from './links';
 
 /** Pedigree collapse makes the number of paths exponential, so only the shortest ones are kept. */
 const MAX_PATHS_PER_ANCESTOR = 8;
@@ -18,34 +19,59 @@ interface Ascent {
 
 type AscentPair = [from: Ascent, to: Ascent];
 
-/** Finds the shortest paths to each ancestor. Birth paths have their own quota, so none is displaced. */
-function findAscents(graph: TreeGraph, startId: string): Map<string, Ascent[]> {
+/** The paths to one ancestor. */
+interface Arrivals {
+  ascents: Ascent[];
+  birthAscentCount: number;
+}
+
+type GetParents = (personId: string) => { id: string; isBirthParent: boolean }[];
+
+/**
+ * Finds the shortest paths to each ancestor, none of which passes through `otherEndId`. Birth paths
+ * have their own quota, so that other paths cannot displace them.
+ */
+function findAscents(
+  startId: string,
+  otherEndId: string,
+  getParents: GetParents,
+): Map<string, Arrivals> {
   const queue: Ascent[] = [{ id: startId, length: 0, isByBirth: true }];
-  const ascentsById = new Map([[startId, [queue[0]]]]);
-  const parentsById = new Map<string, RelationsById>();
+  const arrivalsById = new Map([[startId, { ascents: [queue[0]], birthAscentCount: 1 }]]);
   for (const previous of queue) {
-    const parents = parentsById.get(previous.id) ?? getParentRelations(graph, previous.id);
-    parentsById.set(previous.id, parents);
-    for (const [id, relation] of parents) {
-      const isByBirth = previous.isByBirth && relation === 'birth';
-      const ascents = ascentsById.get(id) ?? [];
-      const usedQuota = ascents.filter((other) => other.isByBirth === isByBirth).length;
+    if (previous.id === otherEndId) continue;
+    for (const { id, isBirthParent } of getParents(previous.id)) {
+      const isByBirth = previous.isByBirth && isBirthParent;
+      const arrivals = arrivalsById.get(id) ?? { ascents: [], birthAscentCount: 0 };
+      const { ascents, birthAscentCount } = arrivals;
+      const usedQuota = isByBirth ? birthAscentCount : ascents.length - birthAscentCount;
       if (id === startId || usedQuota >= MAX_PATHS_PER_ANCESTOR) continue;
+      if (ascents.length === 0) arrivalsById.set(id, arrivals);
+      if (isByBirth) arrivals.birthAscentCount++;
       const ascent = { id, length: previous.length + 1, isByBirth, previous };
       ascents.push(ascent);
-      ascentsById.set(id, ascents);
       queue.push(ascent);
     }
   }
-  return ascentsById;
+  return arrivalsById;
 }
 
 /** Pairs the paths that reach one ancestor through different children. */
 function pairAscents(graph: TreeGraph, fromId: string, toId: string): AscentPair[] {
-  const toAscentsById = findAscents(graph, toId);
+  const getParents: GetParents = memoize((personId) =>
+    Array.from(getParentRelations(graph, personId), ([id, relation]) => ({
+      id,
+      isBirthParent: relation === 'birth',
+    })),
+  );
+  const toArrivalsById = findAscents(toId, fromId, getParents);
   const pairs: AscentPair[] = [];
-  for (const [ancestorId, fromAscents] of findAscents(graph, fromId)) {
-    for (const to of toAscentsById.get(ancestorId) ?? []) {
+  for (const [ancestorId, { ascents: fromAscents }] of findAscents(fromId, toId, getParents)) {
+    const toAscents = toArrivalsById.get(ancestorId)?.ascents ?? [];
+    const usesOtherChild = ({ previous }: Ascent): boolean =>
+      previous?.id !== fromAscents[0].previous?.id;
+    if (!toAscents.some(usesOtherChild) && !fromAscents.some(usesOtherChild)) continue;
+    for (const to of toAscents) {
       for (const from of fromAscents) {
         if (from.previous?.id !== to.previous?.id) pairs.push([from, to]);
       }

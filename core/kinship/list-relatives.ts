@@ -40,7 +40,9 @@ function extendUp(graph: TreeGraph, lineage: Lineage): Lineage[] {
 
 function extendDown(graph: TreeGraph, lineage: Lineage): Lineage[] {
   const siblingId = lineage.down === 0 ? lineage.fromPath.at(-1) : undefined;
-  return Array.from(getChildRelations(graph, lineage.toId), ([toId, relation]) => ({
+  const children = getChildRelations(graph, lineage.toId);
+  if (siblingId !== undefined) children.delete(siblingId);
+  return Array.from(children, ([toId, relation]) => ({
     ...lineage,
     ...(siblingId !== undefined && getSiblinghood(graph, siblingId, toId)),
     toId,
@@ -70,7 +72,7 @@ async function findClosestLineages(
       for (const lineage of levels[distance]?.sort(compareLineages) ?? []) {
         const { toId, up, down } = lineage;
         if (down >= (minDownById.get(toId) ?? Infinity)) continue;
-        minDownById.set(toId, down);
+        minDownById.set(toId, maxDown === Infinity ? Math.min(down, 1) : down);
         if (!closestById.has(toId) && graph.persons.has(toId)) closestById.set(toId, lineage);
         const parents = down === 0 && up < maxUp ? extendUp(graph, lineage) : [];
         const children = down < maxDown ? extendDown(graph, lineage) : [];

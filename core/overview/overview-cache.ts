@@ -5,7 +5,6 @@ import {
 } from '../anniversaries/upcoming';
 import { createJob, type Job } from '../jobs/job';
 import { Emitter } from '../store/emitter';
-import type { LogPosition } from '../store/history';
 import type { Tree } from '../store/tree';
 import { OVERVIEW_LIFETIME_DAYS, scanOverview, updateOverview, type Overview } from './overview';
 import { readSnapshot, writeSnapshot, type OverviewSnapshot } from './overview-snapshot';
@@ -16,22 +15,15 @@ const MAX_UPDATED_RECORDS = 200;
 /** The snapshot is rewritten after this many edits. A restart replays fewer from the ChangeLog. */
 const EDITS_PER_SNAPSHOT = 20;
 
-function isUsable(
-  { overview, position }: OverviewSnapshot,
-  current: LogPosition,
-  today: number,
-): boolean {
-  const ageDays = today - overview.scanDay;
-  // A refusal takes edits out of the tree without logging what changed.
-  const hasNewRefusal = position.lastRefusedSequence !== current.lastRefusedSequence;
-  return ageDays >= 0 && ageDays <= OVERVIEW_LIFETIME_DAYS && !hasNewRefusal;
+function isExpired({ scanDay }: Overview, today: number): boolean {
+  return today < scanDay || today > scanDay + OVERVIEW_LIFETIME_DAYS;
 }
 
 /** Keeps a tree's overview current across edits and restarts, scanning the tree only when it must. */
 export class OverviewCache {
   /** Emits the fraction done while a scan runs. */
   readonly progress = new Emitter<number>();
-  /** The latest overview, with the position of the stored snapshot that it derives from. */
+  /** The latest overview, with the sequence of the stored snapshot that it derives from. */
   private current?: OverviewSnapshot;
   private changedIds = new Set<string>();
   private queueTail: Promise<unknown> = Promise.resolve();
@@ -56,28 +48,28 @@ export class OverviewCache {
   private async refreshOverview(today: number): Promise<Overview> {
     const job = createJob({ onProgress: (fraction) => this.progress.emit(fraction) });
     const base = this.current ?? (await this.restoreSnapshot(job));
-    const position = await this.tree.history.getPosition();
+    const sequence = await this.tree.history.getLastSequence();
     const changedIds = this.changedIds;
     this.changedIds = new Set();
-    if (!base || !isUsable(base, position, today) || changedIds.size > MAX_UPDATED_RECORDS) {
+    if (!base || isExpired(base.overview, today) || changedIds.size > MAX_UPDATED_RECORDS) {
       const overview = await scanOverview(this.tree, today, job);
-      await this.saveSnapshot({ overview, position }, job);
+      await this.saveSnapshot({ overview, sequence }, job);
       return overview;
     }
     const overview =
       changedIds.size > 0
         ? await updateOverview(this.tree, base.overview, changedIds, job)
         : base.overview;
-    this.current = { overview, position: base.position };
-    if (position.sequence - base.position.sequence >= EDITS_PER_SNAPSHOT)
-      await this.saveSnapshot({ overview, position }, job);
+    this.current = { overview, sequence: base.sequence };
+    if (sequence - base.sequence >= EDITS_PER_SNAPSHOT)
+      await this.saveSnapshot({ overview, sequence }, job);
     return overview;
   }
 
   private async restoreSnapshot(job: Job): Promise<OverviewSnapshot | undefined> {
     const snapshot = await readSnapshot(this.tree.localValues, job);
     if (!snapshot) return undefined;
-    const changedIds = await this.tree.history.listChangedRecordIds(snapshot.position.sequence);
+    const changedIds = await this.tree.history.listChangedRecordIds(snapshot.sequence);
     if (!changedIds) return undefined;
     for (const id of changedIds) this.changedIds.add(id);
     return snapshot;
@@ -85,7 +77,7 @@ export class OverviewCache {
 
   private async saveSnapshot(snapshot: OverviewSnapshot, job: Job): Promise<void> {
     this.current = snapshot;
-    const isTreeDeleted = (await this.tree.history.getPosition()).sequence === 0;
+    const isTreeDeleted = (await this.tree.history.getLastSequence()) === 0;
     if (isTreeDeleted) return;
     // A write that fails on a full disk costs only another scan after the next start.
     await writeSnapshot(this.tree.localValues, snapshot, job).catch(() => undefined);

@@ -1,6 +1,5 @@
 import chunk from 'lodash/chunk';
 import type { Job } from '../jobs/job';
-import type { LogPosition } from '../store/history';
 import type { LocalValues } from '../store/local-values';
 import type { Overview } from './overview';
 
@@ -12,16 +11,16 @@ const HEADER_NAME = 'overview';
 /** Keeps each `JSON.parse` and `JSON.stringify` within one time slice. */
 const ITEMS_PER_PAGE = 2000;
 
-/** An overview that reflects every edit up to `position`. */
+/** An overview that reflects every edit up to `sequence` in the ChangeLog. */
 export interface OverviewSnapshot {
   overview: Overview;
-  position: LogPosition;
+  sequence: number;
 }
 
 interface SnapshotHeader {
   version: number;
   scanDay: number;
-  position: LogPosition;
+  sequence: number;
   pageCount: number;
 }
 
@@ -45,13 +44,13 @@ export async function readSnapshot(
     overview.anniversaries.push(...page.anniversaries);
     await job.reportProgress(pageIndex / header.pageCount);
   }
-  return { overview, position: header.position };
+  return { overview, sequence: header.sequence };
 }
 
 /** Removes the header first and writes it last, so an interrupted write leaves no snapshot. */
 export async function writeSnapshot(
   values: LocalValues,
-  { overview, position }: OverviewSnapshot,
+  { overview, sequence }: OverviewSnapshot,
   job: Job,
 ): Promise<void> {
   const findingPages = chunk(overview.findings, ITEMS_PER_PAGE);
@@ -68,6 +67,6 @@ export async function writeSnapshot(
     await job.reportProgress(1);
   }
   const { scanDay } = overview;
-  const header: SnapshotHeader = { version: SNAPSHOT_VERSION, scanDay, position, pageCount };
+  const header: SnapshotHeader = { version: SNAPSHOT_VERSION, scanDay, sequence, pageCount };
   await values.setValue(HEADER_NAME, header);
 }

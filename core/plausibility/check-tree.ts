@@ -46,7 +46,7 @@ export class TreeChecker {
       if (job.shouldYield()) await job.reportProgress(0.5);
     }
     const getParentIds = (id: string): string[] => parentIdsByChild.get(id) ?? [];
-    const loops = await findAncestorLoops(parentIdsByChild.keys(), getParentIds, job);
+    const loops = await findAncestorLoops(index.getPartnerIds(), getParentIds, job);
     return findings.concat(loops).sort(compareFindings);
   }
 }

@@ -33,14 +33,12 @@ export interface FamilyFacts {
   invalidEvents: FindingEvent[];
 }
 
-function findDatedEvent(owner: Person | Family, types: EventType[]): DatedEvent | undefined {
-  for (const type of types) {
-    const event = getPreferredEvent(owner, type);
-    const range = getDayRange(event?.date);
-    if (event?.date && range)
-      return { ownerId: owner.id, eventId: event.id, type, date: event.date, range };
-  }
-  return undefined;
+function findDatedEvent(owner: Person | Family, type: EventType): DatedEvent | undefined {
+  const event = getPreferredEvent(owner, type);
+  const range = getDayRange(event?.date);
+  return (
+    event?.date && range && { ownerId: owner.id, eventId: event.id, type, date: event.date, range }
+  );
 }
 
 /** Adults are baptised and remains are reburied, so a substitute gives only the latest day. */
@@ -55,6 +53,8 @@ function isInvalidDay(
   calendar: Calendar = 'gregorian',
 ): boolean {
   if (y === undefined || m === undefined || d === undefined) return false;
+  // Only the French complementary days form a month of fewer than 28 days.
+  if (d >= 1 && d <= 28 && calendar !== 'french') return false;
   return d < 1 || getDayNumber(calendar, y, m, 1) + d - 1 > getMonthEnd(calendar, y, m);
 }
 
@@ -84,15 +84,16 @@ export class FactIndex {
   constructor(readonly today: number) {}
 
   addPerson(person: Person): void {
-    const baptism = findDatedEvent(person, ['baptism', 'christening']);
-    const burial = findDatedEvent(person, ['burial', 'cremation']);
+    const baptism = findDatedEvent(person, 'baptism') ?? findDatedEvent(person, 'christening');
+    const burial = findDatedEvent(person, 'burial') ?? findDatedEvent(person, 'cremation');
+    const stillbirth = findDatedEvent(person, 'stillbirth');
     this.persons.set(person.id, {
       id: person.id,
       sex: person.sex,
       isMarkedLiving: person.living === true,
-      birth: findDatedEvent(person, ['birth', 'stillbirth']) ?? convertToUpperBound(baptism),
+      birth: findDatedEvent(person, 'birth') ?? stillbirth ?? convertToUpperBound(baptism),
       baptism,
-      death: findDatedEvent(person, ['death', 'stillbirth']) ?? convertToUpperBound(burial),
+      death: findDatedEvent(person, 'death') ?? stillbirth ?? convertToUpperBound(burial),
       burial,
       invalidEvents: findInvalidEvents(person),
     });
@@ -112,12 +113,16 @@ export class FactIndex {
           ({ relToP1 = 'birth', relToP2 = 'birth' }) => relToP1 === 'birth' && relToP2 === 'birth',
         )
         .map(({ childId }) => childId),
-      marriage: findDatedEvent(family, ['marriage']),
+      marriage: findDatedEvent(family, 'marriage'),
       invalidEvents: findInvalidEvents(family),
     };
     this.families.set(family.id, facts);
     for (const { id } of facts.partners)
       this.unionsByPartner.set(id, [...this.getUnions(id), facts]);
+  }
+
+  getPartnerIds(): Iterable<string> {
+    return this.unionsByPartner.keys();
   }
 
   getUnions(personId: string): FamilyFacts[] {

@@ -28,12 +28,6 @@ export interface EditSummary extends Omit<EditHeader, 'stamp'> {
   hasSupersededValues?: true;
 }
 
-/** A point in a tree's ChangeLog. Both sequence numbers are 0 when there is no such edit. */
-export interface LogPosition {
-  sequence: number;
-  lastRefusedSequence: number;
-}
-
 /** `octet_length` does not load a value, so the list skips the content of larger edits. */
 const MAX_SCANNED_ENTRY_BYTES = 100_000;
 
@@ -157,23 +151,25 @@ export class TreeHistory {
     );
   }
 
-  async getPosition(): Promise<LogPosition> {
-    const [position] = await this.context.database.selectRows<LogPosition>(
-      `SELECT coalesce(max(sequence), 0) AS sequence,
-              coalesce(max(iif(status = 'refused', sequence, 0)), 0) AS lastRefusedSequence
-       FROM change_log WHERE tree_key = ?`,
+  /** Returns the sequence number of the latest edit, or 0 when the tree was deleted. */
+  async getLastSequence(): Promise<number> {
+    const [{ sequence }] = await this.context.database.selectRows<{ sequence: number | null }>(
+      'SELECT max(sequence) AS sequence FROM change_log WHERE tree_key = ?',
       [this.treeKey],
     );
-    return position;
+    return sequence ?? 0;
   }
 
-  /** Returns the ids changed after `sequence`, or undefined when some of those edits may be pruned. */
+  /**
+   * Returns the ids that may have changed after `sequence`, or undefined when some of those edits
+   * may be pruned. The records of refused edits always count, as their rebuild is not logged.
+   */
   async listChangedRecordIds(sequence: number): Promise<string[] | undefined> {
     const idsByEdit = await selectJson<string[][]>(
       this.context.database,
       `SELECT '[' || coalesce(record_ids, '[]') || ','
               || (SELECT json_group_array(value->>'entityId') FROM json_each(entries)) || ']' AS json
-       FROM change_log WHERE tree_key = ? AND sequence > ? LIMIT ?`,
+       FROM change_log WHERE tree_key = ? AND (sequence > ? OR status = 'refused') LIMIT ?`,
       [this.treeKey, sequence, MIN_RETAINED_EDITS],
     );
     return idsByEdit.length < MIN_RETAINED_EDITS ? idsByEdit.flat(2) : undefined;

@@ -3,9 +3,10 @@ import { createDismissEdit, createReopenEdit } from '@kinbough/core/plausibility
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { styled } from 'styled-components/native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { Card, Column, Divider, Row } from '@/components/ui/layout';
+import { cardStyles, Column, Divider, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCommitEdit } from '@/hooks/use-commit-edit';
@@ -28,8 +29,11 @@ const SEVERITY_STYLES = {
 /** A loop can involve hundreds of people. */
 const MAX_PERSON_LINKS = 6;
 
+const Frame = styled.View`
+  ${cardStyles}
+`;
+
 const styles = StyleSheet.create({
-  card: { padding: 0 },
   summary: { padding: SPACING.lg },
   action: { justifyContent: 'flex-start', maxWidth: '100%' },
 });
@@ -91,7 +95,7 @@ export function FindingCard({
   const canOpenSubject = subject ? subject.id !== currentPersonId : canEdit;
 
   return (
-    <Card $gap="none" style={styles.card}>
+    <Frame>
       {canOpenSubject ? (
         <Touchable onPress={openSubject}>
           <FindingSummary finding={finding} isLink />
@@ -125,6 +129,6 @@ export function FindingCard({
           />
         )}
       </Row>
-    </Card>
+    </Frame>
   );
 }
