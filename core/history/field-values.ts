@@ -7,6 +7,7 @@ import type { Json } from '../model/json';
 import type { DnaTest } from '../model/person';
 import type { Coordinates } from '../model/place';
 import { formatCoordinates } from '../places/coordinates';
+import { formatDueDate } from '../todos/due-date';
 import { getEventLabelById, parseFieldPath, type FieldContext } from './field-labels';
 import { getRecordTitle } from './record-titles';
 
@@ -47,10 +48,7 @@ const ENUM_TEXT_KEYS: Partial<Record<string, string>> = {
 
 const formatGenDate: FormatValue = (value, { locale }) => formatDate(value as GenDate, locale);
 
-const formatIsoDate: FormatValue = (value, context) => {
-  const [y, m, d] = String(value).split('-').map(Number);
-  return formatGenDate({ qualifier: 'exact', y, m, d }, context);
-};
+const formatIsoDate: FormatValue = (value, { locale }) => formatDueDate(String(value), locale);
 
 function formatUnreadNodes(nodes: UnreadNode[]): string[] {
   return nodes.flatMap(({ tag, value, children = [] }) => [

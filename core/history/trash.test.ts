@@ -98,6 +98,18 @@ it('keeps the unrelated changes of the deleting edit', async () => {
   expect((await getRecord(tree, 'person', 'ana')).sex).toBe('x');
 });
 
+it('restores a family with its member in a copy of the tree that has no ChangeLog', async () => {
+  const original = await createTreeOf([ana, ben, couple]);
+  await moveToTrash(original, 'ben');
+  const tree = await (
+    await openNodeStore()
+  ).buildTree(label, async (writer) => {
+    for await (const states of original.readStatePages()) await writer.writeStates(states);
+  });
+  await restoreFromTrash(tree, 'ben');
+  expect(await getRecord(tree, 'family', couple.id)).toEqual(couple);
+});
+
 it('does not list a family that was deleted with a person', async () => {
   const tree = await createTreeOf([ana, ben, couple]);
   await moveToTrash(tree, 'ben');

@@ -55,7 +55,12 @@ async function isDeletedWithMember(tree: Tree, record: TreeRecord): Promise<bool
 
 /** Reverts the parts of the deleting edit that concern `record`, and nothing else that it changed. */
 async function getLinkChanges(tree: Tree, record: TreeRecord): Promise<RecordChange[]> {
-  const entries = (await tree.history.findDeletion(record.id))?.entries ?? [];
+  const entries = (await tree.history.findDeletion(record.id))?.entries;
+  if (!entries) {
+    // A tree restored from a backup has no ChangeLog, but its deleted families keep their links.
+    const families = await tree.history.listFamiliesDeletedWith(record.id);
+    return families.filter((family) => isDependentRecord(family, record)).map(restoreRecord);
+  }
   const states = await tree.history.getStates(entries.map(({ entityId }) => entityId));
   const changes: RecordChange[] = [];
   for (const entry of entries) {

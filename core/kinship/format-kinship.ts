@@ -50,7 +50,14 @@ function findAffinity(step: KinshipStep, nextStep: KinshipStep | undefined): Aff
 }
 
 function createTerm(step: KinshipStep): Term {
-  if (step.type === 'lineage') return step;
+  if (step.type === 'lineage') {
+    if (step.relation !== 'step' || step.up + step.down > 1) return step;
+    return {
+      type: 'affinity',
+      affinity: step.up === 1 ? 'stepParent' : 'stepChild',
+      sex: step.sex,
+    };
+  }
   const spouse = step.isDissolved ? 'formerSpouse' : 'spouse';
   const partner = step.isDissolved ? 'formerPartner' : 'partner';
   const affinity = step.familyType === 'married' ? spouse : partner;

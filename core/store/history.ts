@@ -133,6 +133,17 @@ export class TreeHistory {
     return edit;
   }
 
+  /** Returns the families in the trash that one edit deleted together with `personId`. */
+  listFamiliesDeletedWith(personId: string): Promise<TreeRecord[]> {
+    return selectJson(
+      this.context.database,
+      `SELECT record AS json FROM records
+       WHERE tree_key = ?1 AND trashed_at IS NOT NULL AND kind = 'family' AND stamps->>'deleted' =
+         (SELECT stamps->>'deleted' FROM records WHERE tree_key = ?1 AND id = ?2)`,
+      [this.treeKey, personId],
+    );
+  }
+
   /**
    * Lists the user's records deleted within the retention period, newest first. A family that was
    * deleted together with a person is left out, as it is restored with that person.

@@ -1,6 +1,5 @@
 import type { ChildRelation } from '../../model/family';
 import {
-  getStepAffinity,
   selectForm,
   type Forms,
   type Gender,
@@ -79,8 +78,6 @@ export const FRENCH: KinshipVocabulary = {
     stepChild: ['beau-fils', 'belle-fille'],
   },
   nameLineage(shape, gender) {
-    const affinity = getStepAffinity(shape);
-    if (affinity) return selectForm(FRENCH.affinities[affinity], gender);
     const suffix = selectForm(RELATION_SUFFIXES[shape.relation], gender);
     return `${shape.isHalf ? 'demi-' : ''}${nameBirthRelative(shape, gender)}${suffix}`;
   },

@@ -1,7 +1,6 @@
 import type { ChildRelation } from '../../model/family';
 import {
   declineStem,
-  getStepAffinity,
   selectForm,
   type Forms,
   type Gender,
@@ -84,8 +83,6 @@ export const ITALIAN: KinshipVocabulary = {
     stepChild: declineStem('figliastr'),
   },
   nameLineage(shape, gender) {
-    const affinity = getStepAffinity(shape);
-    if (affinity) return selectForm(ITALIAN.affinities[affinity], gender);
     const noun = nameBirthRelative(shape, gender) + (shape.isHalf ? ' unilaterale' : '');
     return noun + selectForm(RELATION_SUFFIXES[shape.relation], gender);
   },

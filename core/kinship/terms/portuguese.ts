@@ -1,7 +1,6 @@
 import type { ChildRelation } from '../../model/family';
 import {
   declineStem,
-  getStepAffinity,
   selectForm,
   type Forms,
   type Gender,
@@ -61,8 +60,6 @@ export const PORTUGUESE: KinshipVocabulary = {
     stepChild: declineStem('entead'),
   },
   nameLineage(shape, gender) {
-    const affinity = getStepAffinity(shape);
-    if (affinity) return selectForm(PORTUGUESE.affinities[affinity], gender);
     const prefix = shape.isHalf ? selectForm(['meio-', 'meia-'], gender) : '';
     const suffix = selectForm(RELATION_SUFFIXES[shape.relation], gender);
     return prefix + nameBirthRelative(shape, gender) + suffix;

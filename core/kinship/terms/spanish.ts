@@ -1,7 +1,6 @@
 import type { ChildRelation } from '../../model/family';
 import {
   declineStem,
-  getStepAffinity,
   selectForm,
   type Forms,
   type Gender,
@@ -72,8 +71,6 @@ export const SPANISH: KinshipVocabulary = {
     stepChild: declineStem('hijastr'),
   },
   nameLineage(shape, gender) {
-    const affinity = getStepAffinity(shape);
-    if (affinity) return selectForm(SPANISH.affinities[affinity], gender);
     if (shape.relation === 'step' && shape.up === 1 && shape.down === 1)
       return selectForm(declineStem('hermanastr'), gender);
     const prefix = shape.isHalf ? selectForm(['medio ', 'media '], gender) : '';

@@ -46,9 +46,3 @@ export function selectForm([masculine, feminine, neutral]: Forms, gender: Gender
 export function declineStem(stem: string): Forms {
   return [`${stem}o`, `${stem}a`];
 }
-
-/** Returns the noun for a step link to a parent or a child, which many languages do not derive. */
-export function getStepAffinity({ up, down, relation }: LineageShape): Affinity | undefined {
-  if (relation !== 'step' || up + down !== 1) return undefined;
-  return up === 1 ? 'stepParent' : 'stepChild';
-}
