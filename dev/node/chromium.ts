@@ -1,7 +1,13 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it opens a browser context much faster.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns Playwright's launch options for the Chromium named by `CHROMIUM_PATH` or found on `PATH`. */
 export function getChromiumLaunchOptions(): { executablePath: string; args: string[] } {
