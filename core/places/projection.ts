@@ -23,8 +23,8 @@ export interface ProjectedOutline {
   /** SVG path data. */
   path: string;
   bounds: Rect;
-  /** Where the country's name fits. Only `projectPolygons` sets it, on each country's main landmass. */
-  labelPoint?: { x: number; y: number };
+  /** The centroid and area of a country's main landmass. Only `projectPolygons` sets it. */
+  mainland?: { x: number; y: number; area: number };
 }
 
 /** Mercator has no poles. */
@@ -125,13 +125,15 @@ export async function projectPolygons(
 ): Promise<ProjectedOutline[]> {
   const paths: ProjectedOutline[] = [];
   for (const [index, outline] of outlines.entries()) {
+    // Mercator draws Antarctica larger than the rest of the world.
+    if (outline.properties.countryCode === 'AQ') continue;
     const polygons = splitPolygons(outline);
     const mainland = maxBy(polygons, ({ geometry }) => geometry.coordinates[0].length);
     for (const polygon of polygons) {
       const path = projectOutlines([polygon], projection).at(0);
       if (path && polygon === mainland) {
         const [x, y] = geoPath(projection).centroid(polygon);
-        path.labelPoint = { x, y };
+        path.mainland = { x, y, area: geoPath(projection).area(polygon) };
       }
       if (path) paths.push(path);
       if (job.shouldYield()) await job.reportProgress(index / outlines.length);

@@ -124,7 +124,7 @@ export function OutlineMap({ markers, onSelect }: MapProps): ReactElement {
     return (
       <>
         <OutlinePaths outlines={visibleOutlines} scale={scale} />
-        <CountryLabels outlines={visibleOutlines} scale={scale} />
+        <CountryLabels outlines={visibleOutlines} markers={clusters} scale={scale} />
         {clusters.map((cluster) => (
           <ClusterShape
             key={cluster.items[0].id}

@@ -4,9 +4,10 @@ import { formatCoordinates } from '@kinbough/core/places/coordinates';
 import { splitPlaceName } from '@kinbough/core/places/place-names';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Card, Column } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { TextCard } from '@/components/ui/TextCard';
 import { useLocale } from '@/hooks/use-locale';
 import { useCanEdit } from '@/hooks/use-tree';
 import { MapPreview } from './MapPreview';
@@ -57,16 +58,7 @@ export function PlaceDetails({
         <Section title={t('places:altNames.title')}>
           {altNames.map((altName) => {
             const detail = [altName.lang, describeYears(altName, t)].filter(Boolean).join(' · ');
-            return (
-              <Card key={altName.id} $gap="none">
-                <Text variant="strong">{altName.name}</Text>
-                {detail ? (
-                  <Text variant="detail" color="muted">
-                    {detail}
-                  </Text>
-                ) : null}
-              </Card>
-            );
+            return <TextCard key={altName.id} title={altName.name} detail={detail} />;
           })}
         </Section>
       )}

@@ -3,9 +3,10 @@ import type { Citation } from '@kinbough/core/model/entry';
 import type { ReactElement } from 'react';
 import { MediaStrip } from '@/components/media/MediaStrip';
 import { NoteList } from '@/components/notes/NoteList';
-import { Card, Column } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { TextCard } from '@/components/ui/TextCard';
 import { useLocale } from '@/hooks/use-locale';
 import { useRecord } from '@/hooks/use-record';
 import { useTree } from '@/hooks/use-tree';
@@ -32,16 +33,7 @@ function CitationView({ citation }: { citation: Citation }): ReactElement {
           onPress={() => navigation.push('Source', { treeId, sourceId: source.id })}
         />
       )}
-      {source === null && (
-        <Card $gap="none">
-          <Text selectable>{title}</Text>
-          {detail ? (
-            <Text variant="detail" color="muted">
-              {detail}
-            </Text>
-          ) : null}
-        </Card>
-      )}
+      {source === null && <TextCard title={title} detail={detail} />}
       {transcription || media || notes || unread.length > 0 ? (
         <Column $gap="sm" style={{ paddingLeft: SPACING.lg }}>
           {transcription ? (
