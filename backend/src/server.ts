@@ -58,7 +58,10 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     { parseAs: 'buffer' },
     (_request, body, done) => done(null, body),
   );
-  await server.register(fastifyHelmet, { contentSecurityPolicy: WEB_APP_POLICY });
+  await server.register(fastifyHelmet, {
+    contentSecurityPolicy: WEB_APP_POLICY,
+    strictTransportSecurity: { includeSubDomains: false },
+  });
   // The API authenticates by bearer token, never by cookie, so any origin may call it.
   await server.register(fastifyCors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 7200 });
 

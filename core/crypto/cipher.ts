@@ -3,8 +3,10 @@ import { strFromU8, strToU8 } from 'fflate';
 import { UserError } from '../i18n/user-error';
 
 export const KEY_BYTES = 32;
+export const NONCE_BYTES = 12;
+export const TAG_BYTES = 16;
 
-/** AES-256-GCM. Sealed bytes are a random 12-byte nonce, the ciphertext and a 16-byte tag. */
+/** AES-256-GCM. Sealed bytes are a random nonce, the ciphertext and the tag. */
 export interface Cipher {
   sealBytes(
     key: Uint8Array,

@@ -128,6 +128,7 @@ export class Store {
     }
     this.registerTree(tree);
     this.changes.emit(treeId);
+    this.builtTrees.emit({ tree, label });
     return tree;
   }
 

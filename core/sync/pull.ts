@@ -4,6 +4,7 @@ import { setEditStatus } from '../store/change-log';
 import type { StampedEdit } from '../store/write-edits';
 import { openBatch, type BatchEdit } from './batch-codec';
 import type { CloudTree } from './cloud-tree';
+import { forwardLateEdits } from './forward-late-edits';
 import { getRingWithKey } from './tree-keys';
 
 /** Stands in History for a member whose account was deleted. */
@@ -50,7 +51,8 @@ function applyBatch(cloudTree: CloudTree, batch: StoredBatch, edits: BatchEdit[]
     // This device's own edits come back when the reply to their push was lost.
     const editIds = edits.map(({ id }) => id);
     await setEditStatus(connection, cloudTree.tree.key, editIds, 'synced', settledAt);
-    return cloudTree.writeEdits(connection, remoteEdits);
+    const transitions = await cloudTree.writeEdits(connection, remoteEdits);
+    return transitions.concat(await forwardLateEdits(cloudTree, connection, editIds));
   });
 }
 

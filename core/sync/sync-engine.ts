@@ -31,6 +31,7 @@ export class SyncEngine {
   private readonly controller = new AbortController();
   private readonly accountMutex = new Mutex();
   private readonly cloudTreesById = new Map<string, CloudTree>();
+  private readonly syncedTreeIds = new Set<string>();
 
   constructor(
     store: Store,
@@ -107,11 +108,16 @@ export class SyncEngine {
     const cloudTree = this.getCloudTree(treeId);
     const reportProgress = (progress: SyncProgress): void => this.emitStatus(cloudTree, progress);
     try {
+      // A new edit must not show as synced while a slow call is under way.
+      if (this.syncedTreeIds.has(treeId)) await this.reportIdleStatus(treeId);
       if (this.context.keyPair) await this.runSteps(cloudTree, reportProgress);
       await this.reportIdleStatus(treeId);
     } catch (error) {
       if (error instanceof JobCancelledError) return;
-      if (error instanceof KeyUnavailableError) return reportProgress({ phase: 'waitingForKey' });
+      if (error instanceof KeyUnavailableError) {
+        const isOwner = this.context.store.getCloudLink(treeId)?.role === 'owner';
+        return reportProgress({ phase: isOwner ? 'keyLost' : 'waitingForKey' });
+      }
       if (error instanceof NewerFormatError) return reportProgress({ phase: 'needsUpdate' });
       if (error instanceof ConnectionError) await this.reportIdleStatus(treeId);
       else reportProgress({ phase: 'failed', error });
@@ -149,6 +155,8 @@ export class SyncEngine {
 
   private emitStatus({ tree, ring, state }: CloudTree, progress: SyncProgress): void {
     if (this.context.signal.aborted) return;
+    if (progress.phase === 'synced') this.syncedTreeIds.add(tree.id);
+    else this.syncedTreeIds.delete(tree.id);
     const { unreadableCount = 0 } = state;
     const status = { ...progress, ringTreeName: ring?.treeName, unreadableCount };
     this.statusChanges.emit({ treeId: tree.id, status });

@@ -67,7 +67,13 @@ export class SyncScheduler {
     this.dropStream();
   }
 
-  /** Skips the back-off, as when the network is back or the user returns to the app. */
+  /** Call when the network changes or the user returns to the app. The old stream may be dead without knowing it. */
+  reconnect(): void {
+    this.dropStream();
+    this.retryNow();
+  }
+
+  /** Skips the back-off. */
   retryNow(): void {
     clearTimeout(this.retryTimer);
     this.retryTimer = undefined;

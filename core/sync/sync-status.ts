@@ -12,6 +12,8 @@ export type SyncPhase =
   | 'downloading'
   | 'locked'
   | 'waitingForKey'
+  /** The owner's account key no longer opens the tree, and nobody else can share it. */
+  | 'keyLost'
   | 'needsUpdate'
   | 'failed'
   | EndReason;

@@ -1,8 +1,5 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
-import type { Cipher } from '@kinbough/core/crypto/cipher';
-
-const NONCE_BYTES = 12;
-const TAG_BYTES = 16;
+import { NONCE_BYTES, TAG_BYTES, type Cipher } from '@kinbough/core/crypto/cipher';
 
 export const nodeCipher: Cipher = {
   async sealBytes(key, plaintext, associatedData) {

@@ -1,4 +1,4 @@
-import type { Cipher } from '@kinbough/core/crypto/cipher';
+import { NONCE_BYTES, TAG_BYTES, type Cipher } from '@kinbough/core/crypto/cipher';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
 /** The system's AES-GCM: CryptoKit, javax.crypto or WebCrypto. */
@@ -11,8 +11,14 @@ export const cipher: Cipher = {
   },
 
   async openBytes(key, sealed, additionalData) {
-    return aesDecryptAsync(AESSealedData.fromCombined(sealed), await AESEncryptionKey.import(key), {
-      additionalData,
-    });
+    const output = await aesDecryptAsync(
+      AESSealedData.fromCombined(sealed),
+      await AESEncryptionKey.import(key),
+      {
+        additionalData,
+      },
+    );
+    // Android returns its whole output buffer, whose size a provider may overestimate.
+    return output.subarray(0, sealed.length - NONCE_BYTES - TAG_BYTES);
   },
 };

@@ -1,6 +1,7 @@
 import { LIST_DEVICES, SIGN_OUT_DEVICE, type Device } from '@kinbough/core/protocol/account';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatTime } from '@/components/history/format-time';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -9,12 +10,14 @@ import { Card, Column, Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useCloudQuery } from '@/hooks/use-cloud';
+import { useLocale } from '@/hooks/use-locale';
 import { useServices } from '@/services/app-services';
 import { showError } from '@/services/errors';
 import { confirmAction } from '@/state/overlays';
 
 export function DeviceList(): ReactElement {
   const { t } = useTranslation();
+  const locale = useLocale();
   const { account, backend } = useServices().cloud;
   const devices = useCloudQuery(['devices'], () => backend.callEndpoint(LIST_DEVICES, {}));
 
@@ -41,7 +44,7 @@ export function DeviceList(): ReactElement {
                 <Column $fill $gap="none">
                   <Text>{device.deviceName}</Text>
                   <Text variant="detail" color="muted">
-                    {t('account:devices.lastSeen', { date: new Date(device.lastSeenAt) })}
+                    {t('account:devices.lastSeen', { time: formatTime(device.lastSeenAt, locale) })}
                   </Text>
                 </Column>
                 {device.sessionId === account.getSession()?.sessionId ? (

@@ -1,9 +1,11 @@
 import { REQUEST_EMAIL_LINK, type CodePurpose } from '@kinbough/core/protocol/auth';
+import { EMAIL_FIELD } from '@kinbough/core/protocol/fields';
 import type { Credentials } from '@kinbough/core/sync/account';
 import { CommonActions } from '@react-navigation/native';
 import { useLocale } from '@/hooks/use-locale';
 import { useAppNavigation, type RouteName } from '@/navigation/routes';
 import { useServices } from '@/services/app-services';
+import { confirmSignOut } from '@/services/cloud/end-account';
 import { updateSettings } from '@/state/settings';
 
 const SIGN_IN_ROUTES: RouteName[] = ['SignIn', 'SignInLink', 'Register', 'ResetPassword'];
@@ -16,9 +18,13 @@ export function useRequestCode(purpose: CodePurpose): (email: string) => Promise
 
 /** Returns a function that signs in and goes back to where the user was, by way of the passphrase if there is one to enter. */
 export function useLogIn(): (credentials: Credentials) => Promise<void> {
-  const { account } = useServices().cloud;
+  const services = useServices();
+  const { account } = services.cloud;
   const navigation = useAppNavigation();
   return async (credentials) => {
+    const { email: currentEmail } = account.getState();
+    const isOtherAccount = currentEmail && currentEmail !== EMAIL_FIELD.cast(credentials.email);
+    if (isOtherAccount && !(await confirmSignOut(services))) return;
     await account.logIn(credentials);
     updateSettings({ hasSeenWelcome: true });
     // If the connection drops here, Trees offers the passphrase later.

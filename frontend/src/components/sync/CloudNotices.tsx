@@ -40,11 +40,13 @@ function TreeNotices({ title }: { title: string }): ReactNode {
 function AccountNotices({ title, isEditor }: { title: string; isEditor: boolean }): ReactNode {
   const hasTree = use(TreeContext) !== undefined;
   const offer = useCloud((state) => state.handoffOffer);
+  const isTreeList = useRoute().name === 'Trees';
+  const canOffer = isTreeList || (hasTree && !isEditor);
   if (!useIsFocused()) return null;
   return (
     <>
       {hasTree && <TreeNotices title={title} />}
-      {offer && !isEditor && <HandoffBanner offer={offer} />}
+      {offer && canOffer && <HandoffBanner offer={offer} />}
     </>
   );
 }

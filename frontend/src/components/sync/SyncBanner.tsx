@@ -34,7 +34,10 @@ export function SyncBanner({ treeId }: { treeId: string }): ReactNode {
     return (
       <Banner isFullWidth icon="cloud-offline-outline" message={t('sharing:banners.offline')} />
     );
-  if (hasSyncEnded(status) || ['waitingForKey', 'needsUpdate', 'failed'].includes(phase)) {
+  if (
+    hasSyncEnded(status) ||
+    ['waitingForKey', 'keyLost', 'needsUpdate', 'failed'].includes(phase)
+  ) {
     const message = t(`sharing:banners.${phase}`, { reason: error && describeError(error) });
     return <Banner isFullWidth icon={icon} color={color} message={message} />;
   }

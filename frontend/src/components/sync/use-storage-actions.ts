@@ -31,8 +31,7 @@ function listStorageActions(
   if (phase === 'deleted' || phase === 'missing') return ['keepCopy', 'removeCopy'];
   if (link.role !== 'owner') return ['leave'];
   if (link.isJoining) return ['delete'];
-  // An owner who reset the passphrase can no longer open the server's copy.
-  return [phase === 'waitingForKey' ? 'keepCopy' : 'moveToDevice', 'delete'];
+  return [phase === 'keyLost' ? 'keepCopy' : 'moveToDevice', 'delete'];
 }
 
 /** Returns what the user can do about where `tree` is stored. `onRemoved` runs if that takes it off this device. */

@@ -1,6 +1,7 @@
 import type { Store } from '@kinbough/core/store/store';
 import type { Tree } from '@kinbough/core/store/tree';
 import { detachTree } from '@kinbough/core/sync/storage-mode';
+import { readSyncState } from '@kinbough/core/sync/sync-state';
 import { getIdlePhase, type SyncPhase } from '@kinbough/core/sync/sync-status';
 import { i18n } from '@/i18n';
 import { confirmAction, showDialog, type DialogAction } from '@/state/overlays';
@@ -23,17 +24,23 @@ export async function confirmSignOut({ store, cloud }: AppServices): Promise<boo
   ];
   if (!hasUnsentWork) actions.push({ value: 'remove', label: i18n.t('account:signOut.remove') });
   const choice = await showDialog({
-    title: i18n.t(hasUnsentWork ? 'account:signOut.unsentTitle' : 'account:signOut.title'),
+    title: i18n.t(hasUnsentWork ? 'account:signOut.unsentTitle' : 'account:signOut.title', {
+      email: cloud.account.getState().email,
+    }),
     message: i18n.t(hasUnsentWork ? 'account:signOut.unsentMessage' : 'account:signOut.message'),
     actions,
   });
   if (!choice) return false;
   const trees = await listTreePhases(store);
+  const publicKey = cloud.account.getKeyPair()?.publicKey;
   await cloud.account.signOut();
   // The next account on this device has not chosen the cloud.
   updateSettings({ storageMode: 'local' });
   for (const { tree, phase } of choice === 'remove' ? trees : []) {
-    if (phase === 'synced' || phase === 'downloading') await store.deleteTree(tree.id);
+    // After a reset of the passphrase, this device's copy can be the only readable one.
+    const { sealedRing } = await readSyncState(tree);
+    const canDownloadAgain = phase === 'synced' && sealedRing?.recipientPublicKey === publicKey;
+    if (canDownloadAgain || phase === 'downloading') await store.deleteTree(tree.id);
   }
   return true;
 }

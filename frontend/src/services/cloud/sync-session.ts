@@ -52,13 +52,13 @@ export class SyncSession {
     const { engine, scheduler } = this;
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState !== 'active') return;
-      scheduler.retryNow();
+      scheduler.reconnect();
       void this.offerHandoff();
     });
     this.subscriptions = [
       () => appStateSubscription.remove(),
       this.network.subscribeToConnectivity((isConnected) =>
-        isConnected ? scheduler.retryNow() : scheduler.reportNetworkLoss(),
+        isConnected ? scheduler.reconnect() : scheduler.reportNetworkLoss(),
       ),
       engine.statusChanges.subscribe(({ treeId, status }) => this.publishStatus(treeId, status)),
       engine.notices.subscribe((notice) => void this.showNotice(notice)),

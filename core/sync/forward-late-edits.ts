@@ -1,0 +1,97 @@
+import { selectEdits, type ChangeLogEntry } from '../store/change-log';
+import type { RecordChange } from '../store/changes';
+import type { SqlConnection, SqlValue } from '../store/database';
+import type { FieldMap } from '../store/fields';
+import { readRows } from '../store/record-rows';
+import { getStateFields } from '../store/record-state';
+import { stampChanges } from '../store/stamp-changes';
+import type { RecordTransition } from '../store/write-edits';
+import type { CloudTree } from './cloud-tree';
+import { forwardFields, repointFields } from './merged-changes';
+
+type EditSelection = [condition: string, ...params: SqlValue[]];
+type ReadFields = (recordId: string) => Promise<FieldMap>;
+
+/** Merges go toward the smaller id, so the chain ends. */
+async function findSurvivorId(recordId: string, readFields: ReadFields): Promise<string> {
+  const { mergedInto } = await readFields(recordId);
+  const isMerged = typeof mergedInto === 'string' && mergedInto < recordId;
+  return isMerged ? findSurvivorId(mergedInto, readFields) : recordId;
+}
+
+async function createForwardedChanges(
+  mergedId: string,
+  lateEntries: ChangeLogEntry[],
+  readFields: ReadFields,
+): Promise<RecordChange[]> {
+  const survivorId = await findSurvivorId(mergedId, readFields);
+  if (survivorId === mergedId) return [];
+  const changes: RecordChange[] = [];
+  for (const { entity: kind, entityId, payload } of lateEntries) {
+    const currentFields = await readFields(entityId);
+    if (entityId === mergedId) {
+      const fields = forwardFields(payload, mergedId, currentFields, await readFields(survivorId));
+      changes.push({ kind, id: survivorId, fields });
+    } else {
+      const fields = repointFields(payload, currentFields, mergedId, survivorId);
+      changes.push({ kind, id: entityId, fields });
+    }
+  }
+  return changes;
+}
+
+/**
+ * Carries edits that were concurrent with a merge over to the survivor, in the transaction that
+ * applies `receivedEditIds`. Of a merge and such an edit, the one that comes later in the server's
+ * log is still pending on its device when the other arrives there, so exactly that device does this.
+ */
+export async function forwardLateEdits(
+  cloudTree: CloudTree,
+  connection: SqlConnection,
+  receivedEditIds: string[],
+): Promise<RecordTransition[]> {
+  const treeKey = cloudTree.tree.key;
+  const pending: EditSelection = [`status = 'pending'`];
+  const received: EditSelection = [
+    'id IN (SELECT value FROM json_each(?))',
+    JSON.stringify(receivedEditIds),
+  ];
+
+  const selectEntries = async (
+    [condition, ...params]: EditSelection,
+    text: string,
+  ): Promise<ChangeLogEntry[]> => {
+    const edits = await selectEdits(connection, treeKey, `${condition} AND instr(entries, ?)`, [
+      ...params,
+      text,
+    ]);
+    return edits
+      .flatMap(({ entries }) => entries)
+      .filter((entry) => JSON.stringify(entry).includes(text));
+  };
+  const readFields: ReadFields = async (recordId) => {
+    const row = (await readRows(connection, treeKey, [recordId])).get(recordId);
+    return row ? getStateFields(row.state) : {};
+  };
+
+  const changes: RecordChange[] = [];
+  for (const [mergeSelection, editSelection] of [
+    [pending, received],
+    [received, pending],
+  ]) {
+    for (const { entityId } of await selectEntries(mergeSelection, '"mergedInto":"')) {
+      const lateEntries = await selectEntries(editSelection, entityId);
+      changes.push(...(await createForwardedChanges(entityId, lateEntries, readFields)));
+    }
+  }
+  if (changes.length === 0) return [];
+
+  const { clock, ids, getTime } = cloudTree.context.store.context;
+  const stamp = clock.createStamp();
+  const states = await stampChanges(connection, treeKey, changes, stamp);
+  if (states.length === 0) return [];
+  const label = { textKey: 'sync:lateEditForwarded' };
+  return cloudTree.writeEdits(connection, [
+    { id: ids.createUuid(), label, stamp, states, clientTime: getTime(), status: 'pending' },
+  ]);
+}
