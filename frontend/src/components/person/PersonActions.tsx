@@ -62,6 +62,11 @@ export function MorePersonActions({ profile: { person } }: ProfileProps): ReactE
         />
       )}
       <ListRow
+        icon="document-text-outline"
+        title={t('reports:type.person.name')}
+        onPress={() => navigation.push('Report', { treeId, type: 'person', personId: person.id })}
+      />
+      <ListRow
         icon="time-outline"
         title={t('person:history')}
         onPress={() => navigation.push('History', { treeId, recordId: person.id })}
