@@ -56,7 +56,12 @@ export async function createFamilyBook(
     rootPersonId: person.id,
     generations: Math.min(generations, MAX_FAN_GENERATIONS),
     templateId: 'heirloom',
-    layout: { sweep: 360, title: t('reports:book.fanTitle'), backgroundColor: PAPER_COLOR },
+    layout: {
+      sweep: 360,
+      showsLegend: false,
+      title: t('reports:book.fanTitle'),
+      backgroundColor: PAPER_COLOR,
+    },
   });
   const docs = [
     // The narratives print the notes.

@@ -59,7 +59,7 @@ function measureColumn(
 /** A row is as tall as its tallest cell, so each further line of a cell costs more than the one before. */
 function getWrappingCost({ textWidths }: GrowingColumn, width: number): number {
   let cost = 0;
-  for (const textWidth of textWidths) cost += Math.ceil(textWidth / width) ** 2;
+  for (const textWidth of textWidths) cost += Math.ceil(textWidth / width) ** 1.3;
   return cost;
 }
 

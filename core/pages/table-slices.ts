@@ -8,7 +8,8 @@ import type { Typography } from './typography';
 const CELL_LINE_HEIGHT = 1.25;
 const ROW_PADDING = 0.24;
 /** A taller row is cut into slices, so that it can continue on the next page. */
-const MAX_SLICE_LINE_COUNT = 8;
+const MAX_WHOLE_ROW_LINE_COUNT = 8;
+const CUT_ROW_LINE_COUNT = 3;
 const BLANK_ROW_LINE_COUNT = 2;
 const MAX_CACHED_CELL_COUNT = 20_000;
 
@@ -34,8 +35,9 @@ export class TableSetter {
     for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
       const row = rows[rowIndex];
       const lineCount = this.countLines(row);
-      for (let start = 0; start < lineCount; start += MAX_SLICE_LINE_COUNT) {
-        const end = Math.min(lineCount, start + MAX_SLICE_LINE_COUNT);
+      const sliceLineCount = lineCount > MAX_WHOLE_ROW_LINE_COUNT ? CUT_ROW_LINE_COUNT : lineCount;
+      for (let start = 0; start < lineCount; start += sliceLineCount) {
+        const end = Math.min(lineCount, start + sliceLineCount);
         const paddingTop = start === 0 ? this.rowPadding : 0;
         const height =
           paddingTop + (end - start) * this.lineHeight + (end === lineCount ? this.rowPadding : 0);

@@ -126,7 +126,7 @@ export function breakLines(
 }
 
 function countSpaces(text: string): number {
-  return text.split(' ').length - 1;
+  return text.split(/[ \u00a0]/).length - 1;
 }
 
 /** Returns the space to add between words so that `line` fills `width`, or 0 when that would leave holes. */
@@ -159,8 +159,8 @@ export function drawLine(
     if (span.personId) canvas.personIds.add(span.personId);
     if (span.placeId) canvas.placeIds.add(span.placeId);
     const wordSpacing = span.isNoteMark ? 0 : spacing;
-    // Renderers differ over leading spaces, so they become an offset.
-    const visibleText = text.trimStart();
+    // Renderers differ over leading and non-breaking spaces, so neither reaches them.
+    const visibleText = text.trimStart().replaceAll('\u00a0', ' ');
     const indent = text.slice(0, text.length - visibleText.length);
     if (visibleText) {
       canvas.shapes.push({

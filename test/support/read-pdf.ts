@@ -1,3 +1,14 @@
+/** Returns the left, bottom, right and top of the baselines of `items`. */
+function getTextBounds(items) {
+  const visibleItems = items.filter(({ str }) => str.trim());
+  const xs = visibleItems.flatMap(({ transform: [, skew, , , x], width }) => [
+    x,
+    skew ? x : x + width,
+  ]);
+  const ys = visibleItems.map(({ transform }) => transform[5]);
+  return [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];
+}
+
 /** Reads each page's size and text with pdf.js. Lines end with a line feed. */
 export async function readPdfPages(bytes) {
   const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
@@ -10,6 +21,7 @@ export async function readPdfPages(bytes) {
     pages.push({
       width,
       height,
+      textBounds: getTextBounds(items),
       text: items.map(({ str, hasEOL }) => str + (hasEOL ? '\n' : '')).join(''),
     });
   }

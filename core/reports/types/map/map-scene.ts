@@ -12,7 +12,7 @@ import {
 } from '../../../places/projection';
 
 const MAP_SIZE = { width: 460, height: 340 };
-const MARKER_RADIUS = 7;
+const MARKER_RADIUS = 8;
 const MAX_FINE_OUTLINE_DEGREES = 45;
 const COLORS = {
   sea: '#E4EDF2',
@@ -32,8 +32,8 @@ function drawMarker({ number, x, y }: Marker): Shape[] {
   const text = String(number);
   const font = shrinkFontToFit(
     text,
-    { family: 'sans', size: 7.5, bold: true },
-    1.6 * MARKER_RADIUS,
+    { family: 'sans', size: 10, bold: true },
+    1.5 * MARKER_RADIUS,
     4,
   );
   return [

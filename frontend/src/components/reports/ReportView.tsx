@@ -19,9 +19,11 @@ interface ReportViewProps {
   document: ReportDocument;
   /** Changes whenever `document` does. */
   revision: number;
+  /** False when the screen's header already shows the title. */
+  showsTitle: boolean;
 }
 
-export function ReportView({ document, revision }: ReportViewProps): ReactElement {
+export function ReportView({ document, revision, showsTitle }: ReportViewProps): ReactElement {
   const { t } = useTranslation();
   const treeId = useTree().id;
   const navigation = useAppNavigation();
@@ -60,9 +62,11 @@ export function ReportView({ document, revision }: ReportViewProps): ReactElemen
         header={
           <Column>
             <Column $gap="xs">
-              <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.5}>
-                {document.title}
-              </Text>
+              {showsTitle && (
+                <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.5}>
+                  {document.title}
+                </Text>
+              )}
               {document.selection ? (
                 <Text variant="label" color="muted">
                   {document.selection}

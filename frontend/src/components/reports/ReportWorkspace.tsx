@@ -57,6 +57,7 @@ export function ReportWorkspace({
   const [progress, setProgress] = useState(0);
   const storedDoc = useRecord('report', initialDoc.id).data;
   const doc = (canEdit && storedDoc) || localDoc;
+  const typeName = t(`reports:type.${doc.type}.name`);
 
   const query = useTreeQuery(
     ['report', doc.type, doc.params, locale.language, locale.dateFormat],
@@ -95,7 +96,7 @@ export function ReportWorkspace({
 
   return (
     <Screen
-      title={t(`reports:type.${doc.type}.name`)}
+      title={typeName}
       helpKey="reportViewer:help"
       actions={
         <Button isPill label={t('reportViewer:export')} onPress={() => setOpenSheet('export')} />
@@ -104,7 +105,13 @@ export function ReportWorkspace({
       <Column $fill $gap="none">
         {query.isPending && <ProgressBar label={t('reportViewer:building')} fraction={progress} />}
         <QueryContent query={query}>
-          {(document) => <ReportView document={document} revision={query.dataUpdatedAt} />}
+          {(document) => (
+            <ReportView
+              document={document}
+              revision={query.dataUpdatedAt}
+              showsTitle={document.title !== typeName}
+            />
+          )}
         </QueryContent>
       </Column>
       <ActionBar

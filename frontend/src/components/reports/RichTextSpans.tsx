@@ -18,11 +18,12 @@ export function RichTextSpans({ text, onOpenPerson }: RichTextSpansProps): React
     if (typeof inline === 'string') return inline;
     const { personId, bold, italic, isNoteMark } = inline;
     const openPerson = onOpenPerson && personId ? (): void => onOpenPerson(personId) : undefined;
-    if (!openPerson && !bold && !italic && !isNoteMark) return inline.text;
+    if (!personId && !bold && !italic && !isNoteMark) return inline.text;
     const style: TextStyle = {
       ...(bold && { fontWeight: '700' }),
       ...(italic && { fontStyle: 'italic' }),
-      ...(openPerson && { color: colors.accent, textDecorationLine: 'underline' }),
+      ...(personId && { color: colors.accent }),
+      ...(openPerson && { textDecorationLine: 'underline' }),
       ...(isNoteMark && {
         color: colors.muted,
         fontSize: TEXT_STYLES.caption.fontSize,
