@@ -17,16 +17,26 @@ export function createFinding(rule: RuleId, subject: Subject, events: FindingEve
   };
 }
 
-function collectFindings(
-  findings: Finding[],
-  subject: Subject,
-  check: (rule: Rule) => Clash,
-): void {
-  for (const rule of RULES) {
-    const events = check(rule);
-    if (events) findings.push(createFinding(rule.id, subject, events));
-  }
+/** Returns a function that applies the rules which implement one check and appends their findings. */
+function createCollector<First, Second>(
+  getCheck: (rule: Rule) => ((first: First, second: Second) => Clash) | undefined,
+): (findings: Finding[], subject: Subject, first: First, second: Second) => void {
+  const checks = RULES.flatMap((rule) => {
+    const check = getCheck(rule);
+    return check ? [{ ruleId: rule.id, check }] : [];
+  });
+  return (findings, subject, first, second) => {
+    for (const { ruleId, check } of checks) {
+      const events = check(first, second);
+      if (events) findings.push(createFinding(ruleId, subject, events));
+    }
+  };
 }
+
+const collectForPerson = createCollector((rule) => rule.checkPerson);
+const collectForBirthLink = createCollector((rule) => rule.checkBirthLink);
+const collectForMarriage = createCollector((rule) => rule.checkMarriage);
+const collectForSiblingBirths = createCollector((rule) => rule.checkSiblingBirths);
 
 function collectSiblingFindings(
   findings: Finding[],
@@ -44,7 +54,7 @@ function collectSiblingFindings(
   births.slice(1).forEach((later, earlierIndex) => {
     const earlier = births[earlierIndex];
     const subject = { ownerId, personIds: [later.ownerId, earlier.ownerId], familyIds };
-    collectFindings(findings, subject, (rule) => rule.checkSiblingBirths?.(earlier, later));
+    collectForSiblingBirths(findings, subject, earlier, later);
   });
 }
 
@@ -54,7 +64,7 @@ export function checkPerson(person: PersonFacts, index: FactIndex): Finding[] {
   const findings = person.invalidEvents.map((event) =>
     createFinding('invalidDay', subject, [event]),
   );
-  collectFindings(findings, subject, (rule) => rule.checkPerson?.(person, index.today));
+  collectForPerson(findings, subject, person, index.today);
   if (person.sex !== 'f') return findings;
   const unions = index.getUnions(person.id);
   const personIds = unions.flatMap(
@@ -77,15 +87,12 @@ export function checkFamily(family: FamilyFacts, index: FactIndex): Finding[] {
   for (const { id, birthChildIds } of family.partners) {
     const partner = index.persons.get(id);
     if (!partner) continue;
-    if (marriage)
-      collectFindings(findings, createSubject([id]), (rule) =>
-        rule.checkMarriage?.(partner, marriage),
-      );
+    if (marriage) collectForMarriage(findings, createSubject([id]), partner, marriage);
     for (const childId of birthChildIds) {
       const child = index.persons.get(childId);
       if (!child?.birth || childId === id) continue;
       const subject = createSubject([id, childId]);
-      collectFindings(findings, subject, (rule) => rule.checkBirthLink?.(partner, child));
+      collectForBirthLink(findings, subject, partner, child);
     }
   }
   // Children listed under a father alone can have different mothers, so they are not compared.
