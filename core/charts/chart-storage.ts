@@ -8,7 +8,7 @@ import { getRecord, readAllRecords } from '../store/tree-reader';
 
 import { assertSupported } from './catalogue';
 
-const DRAFTS_NAME = 'chartDrafts/1';
+const DRAFTS_NAME = 'draft/charts/1';
 
 /** A chart as the editor opens it. Drafts stay on this device: new charts, unsaved edits and a viewer's charts. */
 export interface OpenChart {

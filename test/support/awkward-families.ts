@@ -44,9 +44,9 @@ function buildEvents(dates: EventDates): LifeEvent[] {
   }));
 }
 
-/** `name` is "Given names/Surname". */
+/** `name` is "Given names/Surname", divided at its last slash. */
 export function buildPerson(id: string, name: string, sex: Sex, dates: EventDates = {}): Person {
-  const [given, surname] = name.split('/');
+  const [given, surname] = name.split(/\/(?!.*\/)/);
   return {
     kind: 'person',
     id,

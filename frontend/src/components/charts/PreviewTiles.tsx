@@ -102,5 +102,11 @@ export function PreviewTiles({
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: 0, borderWidth: BORDER_WIDTH, overflow: 'hidden' },
+  tile: {
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    justifyContent: 'flex-start',
+    borderWidth: BORDER_WIDTH,
+    overflow: 'hidden',
+  },
 });

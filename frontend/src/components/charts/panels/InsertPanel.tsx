@@ -22,7 +22,7 @@ interface InsertPanelProps {
 }
 
 /** The width of a new item, as a fraction of what is in view. */
-const INITIAL_WIDTH = 0.25;
+const INITIAL_WIDTH = 0.18;
 
 export function InsertPanel({ poster, canvasRef, onSelect }: InsertPanelProps): ReactElement {
   const { t } = useTranslation();
