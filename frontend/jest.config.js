@@ -37,7 +37,12 @@ function createProject(platform) {
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+        {
+          presets: ['babel-preset-expo'],
+          // Metro resolves `import()` itself, but jest needs it turned into `require`.
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+          caller: { name: 'metro', bundler: 'metro', platform },
+        },
       ],
       '\\.(tsv|topojson)$': 'jest-expo/src/preset/assetFileTransformer.js',
     },

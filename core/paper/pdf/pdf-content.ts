@@ -10,12 +10,13 @@ import type {
   RectShape,
   Scene,
   Shape,
+  TextShape,
 } from '../scene';
 import { roundLength } from '../scene-resources';
 import { normalizeLine, splitByCoverage } from '../text-runs';
 import { traceRect, traceSvgPath } from './pdf-paths';
 import type { PdfResources } from './pdf-resources';
-import { drawMixedText, drawText } from './pdf-text';
+import { drawMixedText, drawText, formatTextState } from './pdf-text';
 
 /** Operators are compressed in steps of this many characters, so that a poster never blocks the thread. */
 const COMPRESSION_STEP_SIZE = 48_000;
@@ -68,9 +69,14 @@ async function drawShapes(
   emit: (operators: string) => void,
   job: Job,
 ): Promise<void> {
+  // All other shapes restore the graphics state, so the font and colour last from text to text.
+  let lastText: TextShape | undefined;
   for (let index = 0; index < shapes.length; index++) {
     const shape = shapes[index];
     if (shape.type === 'text') {
+      if (shape.font !== lastText?.font || shape.fill !== lastText.fill)
+        emit(formatTextState(shape, resources));
+      lastText = shape;
       const text = normalizeLine(shape.text);
       const runs = splitByCoverage(text, shape.font);
       const isMixed = runs.length > 1 || runs[0].needsSystemFont;

@@ -23,10 +23,18 @@ function toHex(code: number): string {
   return code.toString(16).padStart(4, '0');
 }
 
+/** Writes a byte of a literal string, which takes half the space of a hexadecimal one. */
+function escapeByte(byte: number): string {
+  const character = String.fromCharCode(byte);
+  return byte > 0x7f || '()\\\r'.includes(character)
+    ? `\\${byte.toString(8).padStart(3, '0')}`
+    : character;
+}
+
 /** One face in one PDF. Character codes are assigned in order of first use, and only those are embedded. */
 export class PdfFont {
   /** A cluster is the text of one glyph: a character, or the letters of a ligature. */
-  private readonly codeByCluster = new Map<string, string>();
+  private readonly codeByCluster = new Map<string, number>();
   private readonly encodedWords = new Map<string, string>();
   private readonly metrics: FontMetrics;
 
@@ -36,11 +44,11 @@ export class PdfFont {
 
   /** Returns the operand of a `TJ` operator. `wordSpacing` is in thousandths of the font size. */
   encodeLine(text: string, wordSpacing: number): string {
-    const space = this.encodeCluster(' ') + (wordSpacing ? `>${Math.round(-wordSpacing)}<` : '');
+    const space = this.encodeCluster(' ') + (wordSpacing ? `)${Math.round(-wordSpacing)}(` : '');
     const words = text
       .split(' ')
       .map((word) => this.encodedWords.get(word) ?? this.encodeWord(word));
-    return `[<${words.join(space)}>]`;
+    return `[(${words.join(space)})]`;
   }
 
   embedSubset(context: PDFContext, file: Uint8Array): PDFRef {
@@ -109,9 +117,9 @@ export class PdfFont {
   }
 
   private encodeCluster(cluster: string): string {
-    const code = this.codeByCluster.get(cluster) ?? toHex(this.codeByCluster.size + 1);
+    const code = this.codeByCluster.get(cluster) ?? this.codeByCluster.size + 1;
     this.codeByCluster.set(cluster, code);
-    return code;
+    return escapeByte(code >> 8) + escapeByte(code & 0xff);
   }
 
   private encodeWord(word: string): string {
@@ -121,7 +129,7 @@ export class PdfFont {
     let previous = KERNING_LIMIT;
     for (const cluster of clusters) {
       const kerning = this.getKerning(previous, cluster.charCodeAt(0));
-      if (kerning) parts.push(`>${-kerning}<`);
+      if (kerning) parts.push(`)${-kerning}(`);
       parts.push(this.encodeCluster(cluster));
       previous = cluster.charCodeAt(cluster.length - 1);
     }
@@ -134,7 +142,7 @@ export class PdfFont {
   private writeUnicodeMap(): string {
     const mappings = Array.from(this.codeByCluster, ([cluster, code]) => {
       const codeUnits = cluster.split('').map((unit) => toHex(unit.charCodeAt(0)));
-      return `<${code}> <${codeUnits.join('')}>`;
+      return `<${toHex(code)}> <${codeUnits.join('')}>`;
     });
     return [
       '/CIDInit /ProcSet findresource begin 12 dict begin begincmap',

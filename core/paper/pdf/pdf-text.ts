@@ -14,6 +14,12 @@ function measureRun(text: string, { font, wordSpacing = 0, letterSpacing = 0 }: 
   return measureText(text, font) + spaceCount * wordSpacing + text.length * letterSpacing;
 }
 
+/** Selects the font and colour that `drawText` and `drawMixedText` draw with. */
+export function formatTextState({ font, fill }: TextShape, resources: PdfResources): string {
+  const { faceId } = resources.getFont(getFontFaceId(font));
+  return `/${faceId} ${roundLength(font.size)} Tf ${resources.formatColor(fill)} rg`;
+}
+
 function showText(
   text: string,
   x: number,
@@ -21,12 +27,12 @@ function showText(
   shape: TextShape,
   resources: PdfResources,
 ): string {
-  const { font, fill, wordSpacing = 0, letterSpacing } = shape;
+  const { font, wordSpacing = 0, letterSpacing } = shape;
   const faceId = getFontFaceId(font);
   const show = `${resources.getFont(faceId).encodeLine(text, (wordSpacing * 1000) / font.size)}TJ`;
   const spacedShow = letterSpacing ? `${roundLength(letterSpacing)} Tc ${show} 0 Tc` : show;
   // The page's y axis points down, so the text matrix flips the glyphs upright.
-  return `BT/${faceId} ${roundLength(font.size)} Tf ${resources.formatColor(fill)} rg 1 0 0 -1 ${roundLength(x)} ${roundLength(y)} Tm ${spacedShow} ET`;
+  return `BT 1 0 0 -1 ${roundLength(x)} ${roundLength(y)} Tm ${spacedShow} ET`;
 }
 
 /** Draws `content` with the origin at the shape's anchor point, and with its rotation and opacity. */

@@ -6,7 +6,7 @@ import type { Scene } from '../scene';
 import { visitShapes } from '../scene-resources';
 import { writePrintHtml } from '../svg';
 import { normalizeLine, splitByCoverage } from '../text-runs';
-import { appendPages, saveDocument, type PdfWriterOptions } from './write-pdf';
+import { appendPage, appendPages, saveDocument, type PdfWriterOptions } from './write-pdf';
 
 const MAX_BATCH_PAGE_COUNT = 24;
 
@@ -58,7 +58,7 @@ async function copyPages(
   source: PDFDocument,
   pageIndices: number[],
 ): Promise<void> {
-  for (const page of await target.copyPages(source, pageIndices)) target.addPage(page);
+  for (const page of await target.copyPages(source, pageIndices)) appendPage(target, page);
 }
 
 /**
@@ -71,8 +71,8 @@ export async function printPdf(
   job: Job,
 ): Promise<Uint8Array> {
   const document = await PDFDocument.create();
+  let start = 0;
   for (const batch of splitIntoBatches(pages)) {
-    const start = document.getPageCount();
     const batchJob = job.createSubJob(start / pages.length, (start + batch.length) / pages.length);
     const printed = await printBatch(batch, options, batchJob);
     if (printed.getPageCount() === batch.length) {
@@ -83,6 +83,7 @@ export async function printPdf(
     } else {
       await appendPages(document, batch, options, batchJob);
     }
+    start += batch.length;
     await batchJob.reportProgress(1);
   }
   return saveDocument(document, options);

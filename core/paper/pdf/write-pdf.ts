@@ -1,4 +1,4 @@
-import { PDFDocument, PDFHexString, PDFName } from 'pdf-lib';
+import { PDFDocument, PDFHexString, PDFName, PDFNull, PDFPage } from 'pdf-lib';
 import type { Job } from '../../jobs/job';
 import type { ReadFont } from '../font-faces';
 import type { Bookmark, PageSequence, PdfOptions, RasterizeText } from '../printing';
@@ -8,6 +8,12 @@ import { PdfResources } from './pdf-resources';
 export interface PdfWriterOptions extends PdfOptions {
   readFont: ReadFont;
   rasterizeText?: RasterizeText;
+}
+
+/** `PDFDocument.addPage` walks all earlier pages, so its cost grows with the square of their number. */
+export function appendPage({ catalog }: PDFDocument, page: PDFPage): void {
+  page.node.set(PDFName.Parent, catalog.get(PDFName.of('Pages')) ?? PDFNull);
+  catalog.Pages().pushLeafNode(page.ref);
 }
 
 /** Draws `pages` at the end of `document`. */
@@ -24,7 +30,10 @@ export async function appendPages(
     const pageJob = job.createSubJob(index / pages.length, ++index / pages.length);
     await resources.embedImages(scene, options.readImage, pageJob.createSubJob(0, 0.2));
     const content = await writePageContent(scene, resources, pageJob.createSubJob(0.2, 1));
-    const { node } = document.addPage([scene.width, scene.height]);
+    const page = PDFPage.create(document);
+    page.setSize(scene.width, scene.height);
+    appendPage(document, page);
+    const { node } = page;
     node.set(PDFName.Resources, resources.ref);
     node.set(
       PDFName.Contents,
@@ -52,7 +61,7 @@ function addOutline(document: PDFDocument, bookmarks: readonly Bookmark[]): void
       Parent: outlineRef,
       Prev: itemRefs[index - 1],
       Next: itemRefs[index + 1],
-      Dest: [document.getPage(pageIndex).ref, 'Fit'],
+      Dest: [document.catalog.Pages().Kids().get(pageIndex), 'Fit'],
     });
     context.assign(itemRefs[index], item);
   });
@@ -69,7 +78,7 @@ export function saveDocument(
   if (author) document.setAuthor(author);
   if (language) document.setLanguage(language);
   if (bookmarks?.length) addOutline(document, bookmarks);
-  return document.save({ useObjectStreams: false, objectsPerTick: 500 });
+  return document.save({ useObjectStreams: false, addDefaultPage: false, objectsPerTick: 500 });
 }
 
 /** Load this module with `import()`: pdf-lib is large. */

@@ -16,7 +16,7 @@ function countUtf8Bytes(character: string): number {
 }
 
 function foldLine(line: string): string {
-  if (line.length * 3 <= MAX_LINE_BYTES) return line;
+  if (line.length <= MAX_LINE_BYTES && /^[ -~]*$/.test(line)) return line;
   let folded = '';
   let byteCount = 0;
   for (const character of line) {
