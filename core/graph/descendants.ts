@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import { getOtherPartnerId, getRelationToParent, type ChildRelation } from '../model/family';
 import type { FamilyNode, PersonNode } from './nodes';
 import { getLineParents, type ParentLine } from './parent-line';
@@ -80,17 +81,27 @@ export function listDescendants(
     firstAppearances.set(parent.person, parent);
     let rank = 0;
     for (const family of graph.getPartnerFamilies(parentId)) {
+      const lineChildren = getLineChildren(graph, family, parentId, line);
+      const firstParent = firstAppearances.get(family);
+      // A child who is on the line of this partner only has not been listed under the other one.
+      const isRepeat =
+        firstParent &&
+        differenceBy(
+          lineChildren,
+          getLineChildren(graph, family, firstParent.person.id, line),
+          'person',
+        ).length === 0;
       const union: DescendantUnion = {
         family,
         partner: graph.getPerson(getOtherPartnerId(family, parentId)),
         children: [],
-        repeatOf: firstAppearances.get(family),
+        repeatOf: isRepeat ? firstParent : undefined,
       };
       parent.unions.push(union);
-      if (union.repeatOf) continue;
+      if (isRepeat) continue;
       firstAppearances.set(family, parent);
       if (parent.generation >= generations) continue;
-      for (const { person, relation } of getLineChildren(graph, family, parentId, line)) {
+      for (const { person, relation } of lineChildren) {
         const child = {
           person,
           relation,

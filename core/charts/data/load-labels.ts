@@ -62,7 +62,7 @@ function createLabel(
 ): PersonLabel {
   const { fields } = settings;
   const name = settings.usesBirthNames ? getBirthName(person) : getPrimaryName(person);
-  const surname = normalizeName(`${formatSurname(name)} ${name?.suffix ?? ''}`);
+  const surname = normalizeName(formatSurname(name));
   const birth = getBirthOrBaptism(person);
   const birthPlace = places.get(birth?.placeId);
   const shownPlaces = fields.includes('places') ? places : undefined;
@@ -71,6 +71,7 @@ function createLabel(
     sex: person.sex,
     given: normalizeName(name?.given) || (surname ? '' : locale.t('model:unnamed')),
     surname,
+    suffix: normalizeName(name?.suffix),
     years: formatLifeYears(person, locale),
     birth: fields.includes('birth') ? getEventWordings(birth, shownPlaces, locale) : undefined,
     death: fields.includes('death')
@@ -162,6 +163,7 @@ export function getLabel({ persons }: ChartLabels, id: string): PersonLabel {
       sex: 'u',
       given: '?',
       surname: '',
+      suffix: '',
       years: '',
       isSourced: false,
       isHidden: false,

@@ -11,6 +11,7 @@ export interface PersonLabel {
   sex: Sex;
   given: string;
   surname: string;
+  suffix: string;
   years: string;
   birth?: Wordings;
   death?: Wordings;
@@ -48,11 +49,18 @@ export function getGivenWordings(given: string): Wordings {
   ]);
 }
 
+export function getSurnameWordings({ surname, suffix }: PersonLabel): Wordings {
+  return surname && suffix ? [`${surname} ${suffix}`, surname] : [surname || suffix];
+}
+
 /** Shortens a whole name in steps, down to one initial and the surname. */
-export function getNameWordings({ given, surname }: PersonLabel): Wordings {
-  if (!given) return [surname];
-  if (!surname) return getGivenWordings(given);
-  return [...getGivenWordings(given), getInitial(given)].map((wording) => `${wording} ${surname}`);
+export function getNameWordings(label: PersonLabel): Wordings {
+  const { given, surname } = label;
+  if (!given) return getSurnameWordings(label);
+  const wordings = getSurnameWordings(label).flatMap((lastPart) =>
+    getGivenWordings(given).map((firstPart) => `${firstPart} ${lastPart}`.trim()),
+  );
+  return surname ? [...wordings, `${getInitial(given)} ${surname}`] : wordings;
 }
 
 /** Returns the first given name with the surname, or all given names when there is no surname. */

@@ -1,10 +1,12 @@
 import type { PageSize } from '../../paper/page-sizes';
 import type { Rect } from '../../paper/scene';
-import type { ChartContext, ChartElement } from '../chart';
+import type { ChartContext, ChartElement, LegendEntry } from '../chart';
 import { getLabel, type ChartLabels } from '../data/load-labels';
+import type { BoxColors } from '../style/chart-style';
 import { ColorScheme, type Lineage } from '../style/color-scheme';
 import { mixColors } from '../style/colors';
 import { drawBoxOutline } from './box-outline';
+import { createSwatchEntry } from './legend-entries';
 import type { Point } from './paths';
 import { drawCardContent, getCardSize, type CardFormat } from './person-card';
 import { listDetails } from './person-text';
@@ -27,9 +29,11 @@ export interface CardRequest extends Point {
 /** Collects the person cards of a chart. */
 export class CardLayer {
   readonly size: PageSize;
-  readonly colorScheme: ColorScheme;
+
   readonly elements: ChartElement[] = [];
+  private readonly colorScheme: ColorScheme;
   private readonly appearanceCounts = new Map<string, number>();
+  private readonly partnerColors = new Map<string, BoxColors>();
 
   constructor(
     private readonly context: ChartContext,
@@ -66,7 +70,7 @@ export class CardLayer {
     const label = getLabel(labels, personId);
     const color = this.colorScheme.getColor(label, lineage);
     const isPale = isPartner && ['line', 'generation', 'single'].includes(settings.colorMode);
-    const colors = style.getBoxColors(isPale ? mixColors(color, style.surface, 0.55) : color);
+    const colors = isPale ? this.getPartnerColors(color) : style.getBoxColors(color);
     const outline = isEmphasized
       ? { boxShape: style.boxShape, outlineWidth: style.outlineWidth + 1.3 }
       : style;
@@ -91,6 +95,22 @@ export class CardLayer {
       this.addTag(locale.t('charts:hidden'), card.x + width - 24, card.y - 1, colors.stroke);
     if (marker) this.addTag(marker, card.x + width / 2, card.y + height + 1, colors.stroke);
     return card;
+  }
+
+  getLegend(): LegendEntry[] {
+    const [partnerColors] = this.partnerColors.values();
+    const partnerEntries = partnerColors
+      ? [createSwatchEntry(this.context.locale.t('charts:legend.partner'), partnerColors)]
+      : [];
+    return [...this.colorScheme.getLegend(), ...partnerEntries];
+  }
+
+  private getPartnerColors(color: string): BoxColors {
+    const { style } = this.context;
+    const colors =
+      this.partnerColors.get(color) ?? style.getBoxColors(mixColors(color, style.surface, 0.55));
+    this.partnerColors.set(color, colors);
+    return colors;
   }
 
   private addTag(text: string, x: number, y: number, stroke: string): void {

@@ -17,8 +17,8 @@ export interface PlacedChild {
 export interface PlacedUnion {
   /** One or two boxes. Children hang below the last one unless two partners are neighbours. */
   partners: Rect[];
-  /** The number of boxes between the partners. The line between them passes around these. */
-  skippedBoxCount?: number;
+  /** From 1 when other boxes stand between the partners. Their line then passes around those at this level. */
+  bracketLevel?: number;
   /** The partners stand below each other. */
   isVertical?: boolean;
   children: PlacedChild[];
@@ -32,9 +32,9 @@ const MAX_BRACKET_HEIGHT = 16;
 const LANE_MARGINS = { top: 6, bottom: 10 };
 
 /** Returns the point from which the lines to the children start. */
-export function getJunction({ partners, skippedBoxCount, isVertical }: PlacedUnion): Point {
+export function getJunction({ partners, bracketLevel, isVertical }: PlacedUnion): Point {
   const last = partners[partners.length - 1];
-  if (partners.length === 1 || skippedBoxCount || isVertical)
+  if (partners.length === 1 || bracketLevel || isVertical)
     return { x: getCenter(last).x, y: last.y + last.height };
   const [a, b] = partners.map(getCenter);
   return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
@@ -44,9 +44,9 @@ function getEntryX({ box, spineX }: PlacedChild): number {
   return spineX ?? box.x + box.width / 2;
 }
 
-function routeVerticalPartners({ partners: [upper, lower], skippedBoxCount }: PlacedUnion): Route {
+function routeVerticalPartners({ partners: [upper, lower], bracketLevel }: PlacedUnion): Route {
   const [start, end] = [upper, lower].map(getCenter);
-  if (!skippedBoxCount)
+  if (!bracketLevel)
     return {
       points: [
         { x: start.x, y: upper.y + upper.height },
@@ -58,14 +58,14 @@ function routeVerticalPartners({ partners: [upper, lower], skippedBoxCount }: Pl
 }
 
 function routePartners(union: PlacedUnion, junction: Point): Route[] {
-  const { partners, skippedBoxCount, isVertical } = union;
+  const { partners, bracketLevel, isVertical } = union;
   if (partners.length === 1) return [];
   if (isVertical) return [routeVerticalPartners(union)];
   const [left, right] = partners[0].x < partners[1].x ? partners : [partners[1], partners[0]];
-  if (skippedBoxCount) {
+  if (bracketLevel) {
     const y =
-      Math.min(left.y, right.y) - Math.min(MAX_BRACKET_HEIGHT, 4 + skippedBoxCount * BRACKET_STEP);
-    const inset = Math.min(left.width / 2 - 6, 8 + skippedBoxCount * 5);
+      Math.min(left.y, right.y) - Math.min(MAX_BRACKET_HEIGHT, 4 + bracketLevel * BRACKET_STEP);
+    const inset = Math.min(left.width / 2 - 6, 8 + bracketLevel * 5);
     const [startX, endX] = [left.x + left.width - inset, right.x + inset];
     return [
       {
@@ -127,7 +127,7 @@ function createUnionElement(
     ...getPointBounds([junction, ...getRoutes().flatMap(({ points }) => points)]),
     drawShapes() {
       const shapes: Shape[] = drawRoutes(getRoutes(), style);
-      if (union.partners.length === 2 && !union.skippedBoxCount)
+      if (union.partners.length === 2 && !union.bracketLevel)
         shapes.push({
           type: 'circle',
           ...getCenter(getBoundingRect(union.partners)),

@@ -4,6 +4,7 @@ import type { BoxField } from '../../model/chart-doc';
 import {
   getGivenWordings,
   getNameWordings,
+  getSurnameWordings,
   type PersonLabel,
   type Wordings,
 } from '../data/person-label';
@@ -39,11 +40,13 @@ export function fitName(
   maxWidth: number,
 ): TextLine[] {
   if (lineCount === 1) return [fitLine(getNameWordings(label), font, fill, maxWidth)];
-  const { given, surname } = label;
+  const { given } = label;
+  const surnames = getSurnameWordings(label);
+  const [surname] = surnames;
   if (given && surname)
     return [
       fitLine(getGivenWordings(given), font, fill, maxWidth),
-      fitLine([surname], font, fill, maxWidth),
+      fitLine(surnames, font, fill, maxWidth),
     ];
   const [firstLine, ...rest] = wrapText(given || surname, font, maxWidth);
   const remainder = (given || surname).slice(firstLine.length).trim();

@@ -71,7 +71,7 @@ export function addCouples(
     });
     return {
       partners: [box, partnerBox],
-      skippedBoxCount: Math.abs(index - ownIndex) - 1,
+      bracketLevel: Math.abs(index - ownIndex) - 1,
       isVertical,
       children: [],
     };

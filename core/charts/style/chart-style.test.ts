@@ -3,7 +3,8 @@ import { createChartDoc } from '../catalogue';
 import { getChartSettings } from '../settings';
 import { createChartStyle } from './chart-style';
 import { getContrast } from './colors';
-import { CHART_TEMPLATES, COLOR_SWATCHES } from './templates';
+import { COLOR_SWATCHES } from './palettes';
+import { CHART_TEMPLATES } from './templates';
 
 test.each(CHART_TEMPLATES)(
   '$id keeps text readable in every box on every background',

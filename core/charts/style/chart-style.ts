@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 import type { ChartAppearance } from '../../model/chart-doc';
 import type { Font } from '../../paper/scene';
 import { isHexColor, mixColors, pickReadableColor } from './colors';
-import type { ChartTemplate } from './templates';
+import type { ChartTemplate } from './template';
 
 export interface TextColors {
   text: string;

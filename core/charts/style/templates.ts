@@ -1,71 +1,5 @@
-import type { ColorMode } from '../../model/chart-doc';
-import type { FontFamily } from '../../paper/scene';
-
-export type BoxShape =
-  'plaque' | 'rounded' | 'stripe' | 'leaf' | 'pill' | 'square' | 'ruled' | 'bevel';
-export type ConnectorStyle = 'elbow' | 'rounded' | 'curve';
-export type FrameStyle = 'none' | 'line' | 'double' | 'deco' | 'leaves' | 'band';
-
-export interface ChartTemplate {
-  id: string;
-  fontFamily: FontFamily;
-  titleStyle: 'plain' | 'bold' | 'italic' | 'capitals';
-  background: string;
-  /** The colour of a box before it is tinted. */
-  surface: string;
-  text: string;
-  /** Frames, ornaments and boxes that have no colour of their own. */
-  accent: string;
-  line: string;
-  lineWidth: number;
-  boxShape: BoxShape;
-  /** How strongly a box takes its colour, from 0 to 1. */
-  tint: number;
-  outlineWidth: number;
-  connector: ConnectorStyle;
-  frame: FrameStyle;
-  colorMode: ColorMode;
-  showsPortraits: boolean;
-  /** The first two are cool and the next two warm: they colour the father's and the mother's lines. */
-  palette: string[];
-}
-
-const EARTH_PALETTE = [
-  '#4F7CA3',
-  '#5E9478',
-  '#B5584F',
-  '#C9973B',
-  '#85689E',
-  '#3F8F96',
-  '#B8703F',
-  '#8A8F45',
-  '#B0628A',
-  '#64708A',
-];
-const JEWEL_PALETTE = [
-  '#5899DC',
-  '#3FB8A5',
-  '#E16FA3',
-  '#E0A23C',
-  '#A58BE6',
-  '#6CC5E0',
-  '#E8825A',
-  '#9CC25B',
-  '#D98AD9',
-  '#9FB0C8',
-];
-const CLEAR_PALETTE = [
-  '#2563C9',
-  '#0B8577',
-  '#D13A5B',
-  '#C96A06',
-  '#7A4FD0',
-  '#0B7FAB',
-  '#B8431F',
-  '#4D8419',
-  '#B53A9B',
-  '#53627A',
-];
+import { CLEAR_PALETTE, EARTH_PALETTE, JEWEL_PALETTE } from './palettes';
+import type { ChartTemplate } from './template';
 
 export const CHART_TEMPLATES: ChartTemplate[] = [
   {
@@ -117,7 +51,7 @@ export const CHART_TEMPLATES: ChartTemplate[] = [
     line: '#9AA6B6',
     lineWidth: 1.1,
     boxShape: 'stripe',
-    tint: 0.11,
+    tint: 0.15,
     outlineWidth: 0,
     connector: 'rounded',
     frame: 'none',
@@ -289,25 +223,3 @@ export const CHART_TEMPLATES: ChartTemplate[] = [
 export function getChartTemplate(templateId: string): ChartTemplate {
   return CHART_TEMPLATES.find(({ id }) => id === templateId) ?? CHART_TEMPLATES[0];
 }
-
-/** The colours that the editor offers for backgrounds, boxes, lines and text, by name. */
-export const COLOR_SWATCHES = {
-  white: '#FFFFFF',
-  ivory: '#FAF5E8',
-  sand: '#EADFC8',
-  paleGreen: '#E6EFE0',
-  paleBlue: '#E3EDF7',
-  palePink: '#F9E8E8',
-  gold: '#D4AF37',
-  orange: '#C96A06',
-  red: '#B23A3A',
-  purple: '#75559B',
-  blue: '#2F6DB5',
-  green: '#47805A',
-  grey: '#7C8794',
-  brown: '#6B4A2F',
-  burgundy: '#4E1622',
-  darkGreen: '#14352A',
-  navy: '#0A1628',
-  black: '#111111',
-};

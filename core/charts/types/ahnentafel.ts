@@ -118,7 +118,7 @@ export const ahnentafelChart: ChartDefinition = {
     return {
       elements: [...columns.elements, ...cards.elements],
       subtitle: describeExtent(locale, generationCount, cards.personCount),
-      legend: [...cards.colorScheme.getLegend(), ...explainDashedLinks(context, ancestors)],
+      legend: [...cards.getLegend(), ...explainDashedLinks(context, ancestors)],
       panels,
     };
   },

@@ -38,7 +38,7 @@ export const descendantsChart: ChartDefinition = {
     return {
       elements: lines.concat(cards.elements),
       subtitle: describeExtent(locale, countGenerations(descendants), cards.personCount),
-      legend: [...cards.colorScheme.getLegend(), ...explainDashedLinks(context, descendants)],
+      legend: [...cards.getLegend(), ...explainDashedLinks(context, descendants)],
     };
   },
 };

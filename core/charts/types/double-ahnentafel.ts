@@ -50,7 +50,7 @@ export const doubleAhnentafelChart: ChartDefinition = {
     return {
       elements: [...createFamilyLines(unions, style), ...columns.elements, ...cards.elements],
       subtitle: describeExtent(locale, countGenerations(ancestors), cards.personCount),
-      legend: [...cards.colorScheme.getLegend(), ...explainDashedLinks(context, ancestors)],
+      legend: [...cards.getLegend(), ...explainDashedLinks(context, ancestors)],
     };
   },
 };

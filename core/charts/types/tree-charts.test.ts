@@ -161,8 +161,8 @@ describe('relationship', () => {
     });
     expect(listTexts(chart)).toEqual(
       expect.arrayContaining([
-        'Grace Root is the aunt of Frank Root.',
-        'Frank Root is the nephew of Grace Root.',
+        "Grace Root is Frank Root's aunt.",
+        "Frank Root is Grace Root's nephew.",
       ]),
     );
   });

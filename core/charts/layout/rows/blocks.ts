@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
 import { getParentSlot } from '../../../graph/ancestors';
 import type { ChildEdge, FamilyNode, PersonNode } from '../../../graph/nodes';
 import type { TreeGraph } from '../../../graph/tree-graph';
@@ -93,6 +94,13 @@ export function addLink(union: Union, child: Slot, relation: ChildRelation): voi
 
 export function getX({ block, offset }: Slot | Union): number {
   return block.x + offset;
+}
+
+/** Returns 0 for neighbouring partners, and a different level from 1 for each other union of the block. */
+export function getBracketLevel(union: Union): number {
+  if (union.skippedSlotCount === 0) return 0;
+  const bracketedUnions = union.block.unions.filter(({ skippedSlotCount }) => skippedSlotCount > 0);
+  return sortBy(bracketedUnions, 'skippedSlotCount').indexOf(union) + 1;
 }
 
 /** Positive when the child lies right of its parents. */

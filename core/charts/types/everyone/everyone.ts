@@ -10,7 +10,7 @@ import { explainDashedLinks } from '../../draw/legend-entries';
 import { createLinkReferences, type CutUnion } from '../../draw/link-references';
 import { inflateRect } from '../../draw/paths';
 import { FAMILY_GAP, PARTNER_GAP, SIBLING_GAP } from '../../layout/gaps';
-import type { Block } from '../../layout/rows/blocks';
+import { getBracketLevel, type Block } from '../../layout/rows/blocks';
 import { layOutRows } from '../../layout/rows/lay-out-rows';
 import { SlotBoxes } from '../../layout/rows/slot-boxes';
 import { Grid } from './grid';
@@ -50,10 +50,11 @@ async function drawLines(
   for (const [rowIndex, { blocks, isDrawn }] of rows.entries()) {
     const placedUnions = blocks
       .flatMap(({ unions }) => unions)
-      .map(({ partners, skippedSlotCount, links }) => {
+      .map((rowUnion) => {
+        const { partners, links } = rowUnion;
         const union: PlacedUnion = {
           partners: partners.map((slot) => boxes.getBox(slot)),
-          skippedBoxCount: skippedSlotCount,
+          bracketLevel: getBracketLevel(rowUnion),
           children: links.filter(isDrawn).map(({ child, relation }) => ({
             box: boxes.getBox(child),
             isDashed: relation !== 'birth',
@@ -122,7 +123,7 @@ export const everyoneChart: ChartDefinition = {
         entries.length,
       ),
       legend: [
-        ...cards.colorScheme.getLegend(),
+        ...cards.getLegend(),
         ...explainDashedLinks(
           context,
           rows.flatMap(({ blocks }) => blocks.flatMap(({ childLinks }) => childLinks)),

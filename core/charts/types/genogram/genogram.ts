@@ -20,10 +20,7 @@ const GAPS = { partnerGap: 10, siblingGap: 6, familyGap: 22 };
 
 /** Returns the space that the couple lines and sibling lines below `row` need. */
 function getRowGap(row: Block[]): number {
-  const levelCount = row.reduce(
-    (count, { unions, slots }) => Math.max(count, unions.length, slots.length - 1),
-    1,
-  );
+  const levelCount = row.reduce((count, { unions }) => Math.max(count, unions.length), 1);
   const spans = row.flatMap(({ unions }) =>
     unions.map((union) =>
       createSpan(

@@ -9,7 +9,7 @@ import { buildPolylinePath, NON_BIRTH_DASH, type Point } from '../../draw/paths'
 import { createTextElement, fitLine, placeLine } from '../../draw/text';
 import { assignLanes, createSpan } from '../../layout/lanes';
 import { isDirectLink } from '../../layout/rows/assign-rows';
-import type { Link, Slot, Union } from '../../layout/rows/blocks';
+import { getBracketLevel, type Link, type Slot, type Union } from '../../layout/rows/blocks';
 import type { SlotBoxes } from '../../layout/rows/slot-boxes';
 import { getSymbolCenter } from './person-symbol';
 import { drawSlashes } from './symbols';
@@ -68,10 +68,11 @@ export class UnionLines {
   }
 
   /** Returns the point of the couple's line from which the children hang, beside the outer partner. */
-  getJunction({ partners, skippedSlotCount, block }: Union): Point {
+  getJunction(union: Union): Point {
+    const { partners, skippedSlotCount, block } = union;
     const boxes = partners.map((slot) => this.boxes.getBox(slot));
     const [inner, outer = inner] = boxes.map(getSymbolCenter);
-    const level = partners.length === 1 ? block.unions.length - 1 : skippedSlotCount;
+    const level = partners.length === 1 ? block.unions.length - 1 : getBracketLevel(union);
     return {
       x: outer.x + (inner.x - outer.x) / (2 * (skippedSlotCount + 1)),
       y: Math.max(...boxes.map(({ y, height }) => y + height)) + UNION_STEP * (level + 1),

@@ -69,7 +69,7 @@ export const hourglassChart: ChartDefinition = {
         cards.personCount,
       ),
       legend: [
-        ...cards.colorScheme.getLegend(),
+        ...cards.getLegend(),
         ...explainDashedLinks(context, [...ancestors, ...siblings, ...descendants]),
       ],
     };

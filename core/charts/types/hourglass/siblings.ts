@@ -125,7 +125,7 @@ export function drawSiblings(
         familyId: family.id,
         isPartner: true,
       });
-      union.skippedBoxCount = parentBoxes.filter(
+      union.bracketLevel = parentBoxes.filter(
         (other) => (other.x - x) * (other.x - sharedBox.x) < 0,
       ).length;
       union.partners.push(box);

@@ -31,7 +31,7 @@ const MIN_FULL_COUNT = 8;
 
 export function getMapColors(style: ChartStyle): MapColors {
   return {
-    sea: mixColors(style.background, style.palette[0], 0.2),
+    sea: mixColors(style.background, style.palette[0], 0.24),
     land: mixColors(style.surface, style.accent, 0.09),
     border: mixColors(style.surface, style.line, 0.62),
     marker: style.colorMode === 'single' ? style.accent : style.palette[2],

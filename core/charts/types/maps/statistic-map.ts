@@ -23,6 +23,7 @@ import {
 } from './markers';
 
 const FRAME = { x: 0, y: 0, width: 960, height: 520 };
+const NO_DATA_COLOR = '#9A8C70';
 const MAX_MARKER_RADIUS = 22;
 
 /** All circles together cover about this much, so that many places do not merge into one blot. */
@@ -80,7 +81,7 @@ async function createCountryLayer(
   );
   const scale = createColorScale(context, getMaxCount(tallies));
   const stroke = getMapColors(style).border;
-  const [zeroFill, noDataFill] = [style.surface, mixColors(style.surface, '#808080', 0.3)];
+  const [zeroFill, noDataFill] = [style.surface, mixColors(style.surface, NO_DATA_COLOR, 0.24)];
   return {
     ...counts,
     getCountryFill(countryCode = '') {

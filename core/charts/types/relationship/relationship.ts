@@ -144,7 +144,7 @@ export const relationshipChart: ChartDefinition = {
           ? t('charts:relationship.routeCount', { count: kinships.length })
           : t('charts:relationship.none'),
       legend: [
-        ...cards.colorScheme.getLegend(),
+        ...cards.getLegend(),
         ...explainDashedLinks(
           context,
           kinships.flatMap(({ steps }) => steps.filter((step) => step.type === 'lineage')),

@@ -26,14 +26,17 @@ const ElementShapes = memo(function ElementShapes({
 /** Draws the part of `chart` that is in view, with less detail from a distance, and its page split. */
 export const ChartLayer = memo(function ChartLayer({
   chart,
+  showsSheets,
   ...viewport
-}: Viewport & { chart: Chart }): ReactElement {
+}: Viewport & { chart: Chart; showsSheets: boolean }): ReactElement {
   const { elements, sheets, paper } = chart;
   const indexes = findIndexesInView(elements, viewport);
   const maxCount =
     viewport.scale >= MIN_DETAIL_SCALE ? MAX_DETAILED_ELEMENT_COUNT : SMALL_ELEMENT_COUNT;
   const shownSheets = new Set(
-    paper.isTiled ? sheets.filter(({ bounds }) => intersectsRect(bounds, viewport)) : [],
+    showsSheets && paper.isTiled
+      ? sheets.filter(({ bounds }) => intersectsRect(bounds, viewport))
+      : [],
   );
   return (
     <>

@@ -6,7 +6,10 @@ export const CHART_LIST_KEY = 'charts';
 /** Returns a function that reloads the gallery's list. The store reports changes to records, but not to drafts. */
 export function useRefreshChartList(): () => Promise<void> {
   const { queryClient } = useServices();
-  const treeId = useTree().id;
-  return () =>
-    queryClient.invalidateQueries({ queryKey: [...getTreeQueryKey(treeId), CHART_LIST_KEY] });
+  const queryKey = [...getTreeQueryKey(useTree().id), CHART_LIST_KEY];
+  return async () => {
+    // Invalidation alone would let a first read that is under way finish with the old drafts.
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
+  };
 }

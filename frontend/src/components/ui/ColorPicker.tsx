@@ -1,5 +1,5 @@
 import { isHexColor } from '@kinbough/core/charts/style/colors';
-import { COLOR_SWATCHES } from '@kinbough/core/charts/style/templates';
+import { COLOR_SWATCHES } from '@kinbough/core/charts/style/palettes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

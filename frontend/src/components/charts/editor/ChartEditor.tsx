@@ -62,12 +62,17 @@ export function ChartEditor({ openedChart }: { openedChart: OpenChart }): ReactE
     if (chart && selectionKey)
       changeDoc((current) => adjustSelection(current, selectionKey, adjustment, chart.bounds));
   };
+  const showPerson = (personId: string): void => {
+    const element = chart?.elements.find(({ target }) => getSelectionKey(target) === personId);
+    if (element) canvasRef.current?.centerOn(element);
+    setSelectionKey(personId);
+  };
   const switchPanel = (panel: PanelName | undefined): void => {
     setSelectionKey(undefined);
     setOpenPanel(panel);
   };
   const panels: Record<PanelName, ReactNode> = {
-    content: <ContentPanel definition={definition} facts={chart} />,
+    content: <ContentPanel definition={definition} facts={chart} onFindPerson={showPerson} />,
     template: <TemplatePanel />,
     colors: <ColorPanel definition={definition} />,
     text: <TextPanel definition={definition} />,
@@ -122,7 +127,12 @@ export function ChartEditor({ openedChart }: { openedChart: OpenChart }): ReactE
           <ChartQueryContent {...chartQuery} onCancel={undoStack.length > 0 ? undo : goBack}>
             {(readyChart) => (
               <EditorCanvas
-                ref={canvasRef}
+                canvasRef={canvasRef}
+                showsSheets={
+                  openPanel === 'page' ||
+                  doc.layout.split === 'manual' ||
+                  doc.layout.pageSize !== undefined
+                }
                 chart={readyChart}
                 selection={selection}
                 onSelect={setSelectionKey}

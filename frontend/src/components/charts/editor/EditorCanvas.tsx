@@ -5,7 +5,7 @@ import {
   isMovable,
   type Adjustment,
 } from '@kinbough/core/charts/edit-chart';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type RefObject } from 'react';
 import type { Point } from '@/components/canvas/camera';
 import { ZoomableCanvas, type CanvasHandle } from '@/components/canvas/ZoomableCanvas';
 import { useTree } from '@/hooks/use-tree';
@@ -18,25 +18,34 @@ import { useGlobeSpin } from './use-globe-spin';
 
 interface EditorCanvasProps {
   chart: Chart;
+  showsSheets: boolean;
   selection: ChartElement | undefined;
   onSelect: (selectionKey: string | undefined) => void;
   onAdjust: (adjustment: Adjustment) => void;
-  ref: Ref<CanvasHandle>;
+  canvasRef: RefObject<CanvasHandle | null>;
 }
+
+/** Below this scale no box can be told from the next, so a tap zooms in. */
+const MIN_SELECTION_SCALE = 0.12;
 
 export function EditorCanvas({
   chart,
+  showsSheets,
   selection,
   onSelect,
   onAdjust,
-  ref,
+  canvasRef,
 }: EditorCanvasProps): ReactElement {
   const navigation = useAppNavigation();
   const treeId = useTree().id;
   const { shownChart, spinGlobe } = useGlobeSpin(chart);
   const [personList, setPersonList] = useState<{ title: string; personIds: string[] }>();
 
-  const handleTap = (point: Point): void => {
+  const handleTap = (point: Point, scale: number): void => {
+    if (scale < MIN_SELECTION_SCALE) {
+      canvasRef.current?.centerOn({ ...point, width: 0, height: 0 });
+      return;
+    }
     const target = findElementAt(chart, point)?.target;
     onSelect(getSelectionKey(target));
     if (target?.kind === 'personList') setPersonList(target);
@@ -60,12 +69,14 @@ export function EditorCanvas({
   return (
     <>
       <ZoomableCanvas
-        ref={ref}
+        ref={canvasRef}
         label={chart.title}
         bounds={chart.bounds}
         onTap={handleTap}
         onLongPress={openPersonAt}
-        renderContent={(viewport) => <ChartLayer chart={shownChart} {...viewport} />}
+        renderContent={(viewport) => (
+          <ChartLayer chart={shownChart} showsSheets={showsSheets} {...viewport} />
+        )}
         renderOverlay={(camera) => (
           <>
             {chart.globe && <GlobeControl camera={camera} onAdjust={spinGlobe} />}

@@ -85,7 +85,9 @@ export function ChartExport({ doc }: { doc: ChartDoc }): ReactElement {
           <ZoomableCanvas
             label={t('chartEditor:export.preview', { title: preview.title })}
             bounds={preview.bounds}
-            renderContent={(viewport) => <ChartLayer chart={preview} {...viewport} />}
+            renderContent={(viewport) => (
+              <ChartLayer chart={preview} showsSheets={format === 'pdf'} {...viewport} />
+            )}
           />
         )}
       </ChartQueryContent>

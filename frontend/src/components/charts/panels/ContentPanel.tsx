@@ -3,24 +3,32 @@ import { BOX_FIELDS } from '@kinbough/core/model/chart-doc';
 import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PersonField } from '@/components/people/PersonField';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { OptionFields } from '../OptionFields';
 import { SwitchSetting, useChartForm } from '../setting-fields';
 
-export function ContentPanel({
-  definition,
-  facts,
-}: {
+interface ContentPanelProps {
   definition: ChartDefinition;
   facts?: ChartFacts;
-}): ReactElement {
+  onFindPerson: (personId: string) => void;
+}
+
+export function ContentPanel({ definition, facts, onFindPerson }: ContentPanelProps): ReactElement {
   const { t } = useTranslation();
   const { settings, setSettings } = useChartForm();
   const { requiredOptions, otherOptions, personDisplay } = definition;
   return (
     <>
+      {definition.type === 'everyone' && (
+        <PersonField
+          label={t('chartEditor:findPerson')}
+          personId={undefined}
+          onChange={onFindPerson}
+        />
+      )}
       <OptionFields names={[...requiredOptions, ...otherOptions]} facts={facts} />
       {(personDisplay === 'cards' || personDisplay === 'labels') && (
         <Section isForm title={t('chartEditor:settings.fields')}>

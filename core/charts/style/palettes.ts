@@ -1,0 +1,58 @@
+export const EARTH_PALETTE = [
+  '#4F7CA3',
+  '#5E9478',
+  '#B5584F',
+  '#C9973B',
+  '#85689E',
+  '#3F8F96',
+  '#B8703F',
+  '#8A8F45',
+  '#B0628A',
+  '#64708A',
+];
+export const JEWEL_PALETTE = [
+  '#5899DC',
+  '#3FB8A5',
+  '#E16FA3',
+  '#E0A23C',
+  '#A58BE6',
+  '#6CC5E0',
+  '#E8825A',
+  '#9CC25B',
+  '#D98AD9',
+  '#9FB0C8',
+];
+export const CLEAR_PALETTE = [
+  '#2563C9',
+  '#0B8577',
+  '#D13A5B',
+  '#C96A06',
+  '#7A4FD0',
+  '#0B7FAB',
+  '#B8431F',
+  '#4D8419',
+  '#B53A9B',
+  '#53627A',
+];
+
+/** The colours that the editor offers for backgrounds, boxes, lines and text, by name. */
+export const COLOR_SWATCHES = {
+  white: '#FFFFFF',
+  ivory: '#FAF5E8',
+  sand: '#EADFC8',
+  paleGreen: '#E6EFE0',
+  paleBlue: '#E3EDF7',
+  palePink: '#F9E8E8',
+  gold: '#D4AF37',
+  orange: '#C96A06',
+  red: '#B23A3A',
+  purple: '#75559B',
+  blue: '#2F6DB5',
+  green: '#47805A',
+  grey: '#7C8794',
+  brown: '#6B4A2F',
+  burgundy: '#4E1622',
+  darkGreen: '#14352A',
+  navy: '#0A1628',
+  black: '#111111',
+};
