@@ -2,9 +2,12 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
-import { lanNetwork } from 'lan-network';
 import { startDevBackend } from './server/dev-backend';
 import { TEST_EMAILS, TEST_PASSWORD } from './server/test-logins';
+
+const requireModule = createRequire(import.meta.url);
+// The package has only a CommonJS entry.
+const { lanNetwork } = requireModule('lan-network') as typeof import('lan-network');
 
 const APP_PORT = process.env.APP_PORT ?? '8081';
 const BACKEND_PORT = process.env.BACKEND_PORT ?? '3000';
@@ -29,7 +32,7 @@ if (backend) {
   console.log(`Test logins: ${TEST_EMAILS.join(', ')} with the password ${TEST_PASSWORD}\n`);
 }
 
-const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
+const expoCliPath = requireModule.resolve('expo/bin/cli');
 const expo = spawn(
   process.execPath,
   [expoCliPath, 'start', '--port', APP_PORT, ...process.argv.slice(2)],
