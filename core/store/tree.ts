@@ -10,6 +10,7 @@ import { Emitter } from './emitter';
 import { GraphCache } from './graph-cache';
 import { TreeHistory } from './history';
 import { LocalValues } from './local-values';
+import { NameQueries } from './name-queries';
 import {
   READ_PAGE_SIZE,
   readPagesWithHiddenEntries,
@@ -29,6 +30,7 @@ import { writeEdits, type RecordTransition, type StampedEdit } from './write-edi
 export class Tree implements TreeReader {
   readonly ids: IdGenerator;
   readonly queries: RecordQueries;
+  readonly names: NameQueries;
   readonly history: TreeHistory;
   readonly localValues: LocalValues;
   /** Emits the changed records after each committed write. */
@@ -44,6 +46,7 @@ export class Tree implements TreeReader {
   ) {
     this.ids = context.ids;
     this.queries = new RecordQueries(context.database, key);
+    this.names = new NameQueries(context.database, key);
     this.history = new TreeHistory(context, key);
     this.localValues = new LocalValues(context.database, key);
     this.graphCache = new GraphCache(

@@ -1,0 +1,83 @@
+import { DAYS_PER_YEAR, MAX_DAY, MIN_DAY, type DayRange } from '../dates/day-range';
+import type { MatchTopic } from './match';
+import type { MatchProfile, VitalFact } from './match-profile';
+import { weighGivenNames } from './weigh-names';
+import { haveOppositeSexes } from './weigh-relatives';
+import { getDayGap, weighDates } from './weigh-vitals';
+
+const MIN_SIBLING_GAP_DAYS = 240;
+const MIN_PARENT_AGE = 12;
+const MAX_PARENT_AGE = 75;
+const MAX_LIFESPAN = 110;
+const MAX_PARTNER_AGE_GAP = 50;
+
+function includesProfile(profiles: MatchProfile[], { id }: MatchProfile): boolean {
+  return profiles.some((profile) => profile.id === id);
+}
+
+function isParentOrGrandparent(elder: MatchProfile, { parents }: MatchProfile): boolean {
+  return (
+    includesProfile(parents, elder) ||
+    parents.some((parent) => includesProfile(parent.parents, elder))
+  );
+}
+
+function diedBeforeBirth({ death }: MatchProfile, { birth }: MatchProfile): boolean {
+  return death?.days !== undefined && birth?.days !== undefined && death.days[1] < birth.days[0];
+}
+
+/** Returns the days on which the person can have been born, judging by the first dated relative if need be. */
+function estimateBirth(profile: MatchProfile): DayRange {
+  const shiftRange = (
+    fact: VitalFact | undefined,
+    minYears: number,
+    maxYears: number,
+  ): DayRange | undefined =>
+    fact?.days && [
+      fact.days[0] + minYears * DAYS_PER_YEAR,
+      fact.days[1] + maxYears * DAYS_PER_YEAR,
+    ];
+  const findBirth = (relatives: MatchProfile[]): VitalFact | undefined =>
+    relatives.find(({ birth }) => birth?.days)?.birth;
+  return (
+    profile.birth?.days ??
+    shiftRange(profile.death, -MAX_LIFESPAN, 0) ??
+    shiftRange(findBirth(profile.children), -MAX_PARENT_AGE, -MIN_PARENT_AGE) ??
+    shiftRange(findBirth(profile.parents), MIN_PARENT_AGE, MAX_PARENT_AGE) ??
+    shiftRange(findBirth(profile.partners), -MAX_PARTNER_AGE_GAP, MAX_PARTNER_AGE_GAP) ?? [
+      MIN_DAY,
+      MAX_DAY,
+    ]
+  );
+}
+
+function haveDisjointLifetimes(a: MatchProfile, b: MatchProfile): boolean {
+  // A record that contradicts itself says nothing about the other.
+  if (diedBeforeBirth(a, a) || diedBeforeBirth(b, b)) return false;
+  if (diedBeforeBirth(a, b) || diedBeforeBirth(b, a)) return true;
+  const hasUndatedBirth = !a.birth?.days || !b.birth?.days;
+  return hasUndatedBirth && getDayGap(estimateBirth(a), estimateBirth(b)) > 0;
+}
+
+function haveSeparateBirths({ birth: a }: MatchProfile, { birth: b }: MatchProfile): boolean {
+  if (!a?.days || !b?.days || getDayGap(a.days, b.days) === 0) return false;
+  return Math.max(a.days[1] - b.days[0], b.days[1] - a.days[0]) >= MIN_SIBLING_GAP_DAYS;
+}
+
+/** Tells whether two children of one parent are twins, or a child and a later namesake. */
+function areDistinctSiblings(a: MatchProfile, b: MatchProfile): boolean {
+  if (!a.parents.some((parent) => includesProfile(b.parents, parent))) return false;
+  const death = weighDates('death', a.death, b.death);
+  if (death?.outcome === 'different' || weighGivenNames(a, b)?.outcome === 'different') return true;
+  return haveSeparateBirths(a, b) && death?.outcome !== 'same';
+}
+
+/** Returns what proves that the two are different persons, however much else agrees. */
+export function findVeto(a: MatchProfile, b: MatchProfile): MatchTopic | undefined {
+  if (haveOppositeSexes(a, b)) return 'sex';
+  if (isParentOrGrandparent(a, b) || isParentOrGrandparent(b, a)) return 'generation';
+  if (a.ordinal && b.ordinal && a.ordinal !== b.ordinal) return 'generation';
+  if (includesProfile(a.partners, b) || includesProfile(b.partners, a)) return 'couple';
+  if (haveDisjointLifetimes(a, b)) return 'lifetime';
+  return areDistinctSiblings(a, b) ? 'siblings' : undefined;
+}
