@@ -15,6 +15,13 @@ jest.mock('react-native-maps', () => {
   return { __esModule: true, default: View, Marker: View, PROVIDER_GOOGLE: 'google' };
 });
 
+// With Node's Buffer present, which phones lack, @exodus/bytes takes Expo's TextDecoder for Node's.
+// It decides once, when its first module loads.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;
+
 // expo-linking reads the scheme from the app's manifest, which exists only in a built app.
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
