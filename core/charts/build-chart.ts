@@ -24,22 +24,21 @@ export interface BuildOptions {
   cache?: ChartCache;
 }
 
-/** Lays out `doc` with the current data of `reader`. Files are built with `buildExportableChart`. */
-export async function buildChart(
+export async function createChartContext(
   reader: TreeReader,
   doc: ChartDoc,
   options: BuildOptions,
-): Promise<Chart> {
+): Promise<ChartContext> {
   const { locale, geoData, job, isEditable = false, cache = new ChartCache() } = options;
   assertSupported(doc);
-  const definition = getChartDefinition(doc.type);
+
   const rootId = doc.rootPersonId ?? '';
   const graph = await reader.getGraph(job.createSubJob(0, 0.2));
   if (hasOption(doc, 'rootPersonId') && !graph.persons.has(rootId))
     throw new UserError('charts:errors.rootMissing');
   const settings = getChartSettings(doc);
   const crestId = settings.showsCrest ? (await getTreeSettings(reader)).crestMediaId : undefined;
-  const context: ChartContext = {
+  return {
     reader,
     doc: { ...doc, generations: clamp(doc.generations, 1, MAX_ANCESTOR_GENERATIONS) },
     rootId,
@@ -53,9 +52,15 @@ export async function buildChart(
     cache,
     job: job.createSubJob(0.2, 1),
   };
-  return composeChart(
-    context,
-    await definition.drawChart(context),
-    await getChartTitle(reader, doc, locale),
-  );
+}
+
+/** Lays out `doc` with the current data of `reader`. Files are built with `buildExportableChart`. */
+export async function buildChart(
+  reader: TreeReader,
+  doc: ChartDoc,
+  options: BuildOptions,
+): Promise<Chart> {
+  const context = await createChartContext(reader, doc, options);
+  const drawing = await getChartDefinition(doc.type).drawChart(context);
+  return composeChart(context, drawing, await getChartTitle(reader, doc, options.locale));
 }

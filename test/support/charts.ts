@@ -14,7 +14,11 @@ import { createAwkwardTree, ROOT_ID } from './awkward-families';
 export const CHART_OPTIONS = {
   locale: createLocale(),
   job: createJob(),
-  geoData: { ...nodeGeoData, loadGazetteer: once(nodeGeoData.loadGazetteer) },
+  // Projecting the fine outlines would take most of the tests' time.
+  geoData: {
+    loadOutlines: () => nodeGeoData.loadOutlines('coarse'),
+    loadGazetteer: once(nodeGeoData.loadGazetteer),
+  },
   printing: nodePrinting,
   readImage: async () => undefined,
 };

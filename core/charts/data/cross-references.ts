@@ -3,6 +3,7 @@ import type { Translate } from '../../i18n/locale';
 /** An ancestor, a descendant or a union, any of which can repeat an earlier appearance. */
 interface Appearance {
   repeatOf?: Appearance;
+  unions?: Appearance[];
 }
 
 /** Numbers the appearances that later ones refer to with "see no. N". */
@@ -13,9 +14,11 @@ export class CrossReferences {
     appearances: readonly Appearance[],
     private readonly t: Translate,
   ) {
-    for (const { repeatOf } of appearances) {
-      if (repeatOf && !this.numbers.has(repeatOf))
-        this.numbers.set(repeatOf, this.numbers.size + 1);
+    for (const appearance of appearances) {
+      for (const { repeatOf } of [appearance, ...(appearance.unions ?? [])]) {
+        if (repeatOf && !this.numbers.has(repeatOf))
+          this.numbers.set(repeatOf, this.numbers.size + 1);
+      }
     }
   }
 

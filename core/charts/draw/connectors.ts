@@ -1,14 +1,7 @@
-import { getBoundingRect } from '../../paper/geometry';
 import type { PathShape, Rect } from '../../paper/scene';
 import type { ChartElement } from '../chart';
 import type { ChartStyle } from '../style/chart-style';
-import {
-  buildPolylinePath,
-  createCenteredRect,
-  formatPath,
-  NON_BIRTH_DASH,
-  type Point,
-} from './paths';
+import { buildPolylinePath, formatPath, NON_BIRTH_DASH, type Point } from './paths';
 
 const CORNER_RADII = { elbow: 0, rounded: 6, curve: 16 };
 
@@ -19,7 +12,11 @@ export interface Route {
 }
 
 export function getPointBounds(points: readonly Point[], margin = 3): Rect {
-  return getBoundingRect(points.map((point) => createCenteredRect(point, 2 * margin)));
+  const xs = points.map(({ x }) => x);
+  const ys = points.map(({ y }) => y);
+  const x = Math.min(...xs) - margin;
+  const y = Math.min(...ys) - margin;
+  return { x, y, width: Math.max(...xs) + margin - x, height: Math.max(...ys) + margin - y };
 }
 
 function buildRoutePath(points: Point[], { connector }: ChartStyle): string {
@@ -55,5 +52,6 @@ export function drawRoutes(
 }
 
 export function createRouteElement(route: Route, style: ChartStyle, stroke?: string): ChartElement {
-  return { ...getPointBounds(route.points), drawShapes: () => drawRoutes([route], style, stroke) };
+  const { x, y, width, height } = getPointBounds(route.points);
+  return { x, y, width, height, drawShapes: () => drawRoutes([route], style, stroke) };
 }

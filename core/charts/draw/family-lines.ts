@@ -3,8 +3,8 @@ import type { Rect, Shape } from '../../paper/scene';
 import type { ChartElement } from '../chart';
 import { assignLanes, createSpan } from '../layout/lanes';
 import type { ChartStyle } from '../style/chart-style';
-import { drawRoutes, getPointBounds, type Route } from './connectors';
-import { getCenter, type Point } from './paths';
+import { drawRoutes, type Route } from './connectors';
+import { getCenter, inflateRect, type Point } from './paths';
 
 export interface PlacedChild {
   box: Rect;
@@ -118,15 +118,19 @@ function createUnionElement(
   laneFraction: number,
   style: ChartStyle,
 ): ChartElement {
-  const junction = getJunction(union);
-  const getRoutes = (): Route[] => [
-    ...routePartners(union, junction),
-    ...routeChildren(union, junction, laneFraction),
-  ];
+  const boxes = union.partners.concat(union.children.map(({ box }) => box));
+  const { x, y, width, height } = inflateRect(getBoundingRect(boxes), MAX_BRACKET_HEIGHT);
   return {
-    ...getPointBounds([junction, ...getRoutes().flatMap(({ points }) => points)]),
+    x,
+    y,
+    width,
+    height,
     drawShapes() {
-      const shapes: Shape[] = drawRoutes(getRoutes(), style);
+      const junction = getJunction(union);
+      const shapes: Shape[] = drawRoutes(
+        [...routePartners(union, junction), ...routeChildren(union, junction, laneFraction)],
+        style,
+      );
       if (union.partners.length === 2 && !union.bracketLevel)
         shapes.push({
           type: 'circle',

@@ -5,7 +5,7 @@ import {
   truncateText,
   wrapText,
 } from '../../paper/measure-text';
-import type { Font, Rect, TextShape } from '../../paper/scene';
+import type { Font, Rect, Shape, TextShape } from '../../paper/scene';
 import type { ChartElement } from '../chart';
 import type { ChartStyle } from '../style/chart-style';
 import { createCenteredRect, type Point } from './paths';
@@ -18,6 +18,8 @@ const MIN_SHRINK = 0.84;
 const LINE_HEIGHTS = { sans: 1.28, serif: 1.1 };
 const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 const TAG_FONT: Font = { family: 'sans', size: 6.5, bold: true };
+
+const TAG_PADDING = 7;
 
 export const TAG_HEIGHT = 11;
 
@@ -110,30 +112,36 @@ export function createTextElement(shape: TextShape): ChartElement {
   return { ...getTextBounds(shape), drawDetails: () => [shape] };
 }
 
-/** Creates a small pill with `text`, for numbers and cross-references. */
+function drawTag(text: string, center: Point, style: ChartStyle, stroke: string): Shape[] {
+  const bounds = createCenteredRect(
+    center,
+    Math.max(TAG_HEIGHT, measureText(text, TAG_FONT) + TAG_PADDING),
+    TAG_HEIGHT,
+  );
+  return [
+    {
+      type: 'rect',
+      ...bounds,
+      radius: TAG_HEIGHT / 2,
+      fill: style.background,
+      stroke,
+      strokeWidth: 0.6,
+    },
+    placeLine({ text, font: TAG_FONT, fill: style.text }, center),
+  ];
+}
+
+/** Creates a small pill with `text`, for numbers and cross-references. Its bounds are an upper estimate. */
 export function createTag(
   text: string,
   center: Point,
   style: ChartStyle,
   stroke = style.line,
 ): ChartElement {
-  const bounds = createCenteredRect(
+  const { x, y, width, height } = createCenteredRect(
     center,
-    Math.max(TAG_HEIGHT, measureText(text, TAG_FONT) + 7),
+    text.length * TAG_FONT.size * 0.8 + TAG_PADDING,
     TAG_HEIGHT,
   );
-  return {
-    ...bounds,
-    drawDetails: () => [
-      {
-        type: 'rect',
-        ...bounds,
-        radius: TAG_HEIGHT / 2,
-        fill: style.background,
-        stroke,
-        strokeWidth: 0.6,
-      },
-      placeLine({ text, font: TAG_FONT, fill: style.text }, center),
-    ],
-  };
+  return { x, y, width, height, drawDetails: () => drawTag(text, center, style, stroke) };
 }

@@ -105,6 +105,7 @@ export async function drawDescendantRows(
     lastGeneration: descendants[descendants.length - 1].generation,
   });
   root.start = -getOwnIndex(descendants[0]) * (width + PARTNER_GAP);
+  await job.reportProgress(0);
   const { low, high } = layOutTidyTree(root, { sibling: SIBLING_GAP, cousin: FAMILY_GAP });
   const rowGap = clamp((high - low) / 30, ROW_GAP, MAX_ROW_GAP);
 
@@ -126,13 +127,11 @@ export async function drawDescendantRows(
           isVertical,
           options,
         );
-        parentUnions
-          .get(member)
-          ?.children.push({
-            box,
-            isDashed: member.relation !== 'birth',
-            spineX: isStack ? start : undefined,
-          });
+        parentUnions.get(member)?.children.push({
+          box,
+          isDashed: member.relation !== 'birth',
+          spineX: isStack ? start : undefined,
+        });
         unions.forEach((union, index) =>
           member.unions[index].children.forEach((child) => parentUnions.set(child, union)),
         );

@@ -28,6 +28,7 @@ export async function composeChart(
     smallestTextSize,
     ...facts
   } = drawing;
+  await job.reportProgress(1);
   const parts = panels ?? [
     { bounds: getBoundingRect(content), subtitle: settings.subtitle ?? subtitle },
   ];
@@ -59,6 +60,7 @@ export async function composeChart(
       ...createFooter(footerLines, plan),
     ];
   });
+  await job.reportProgress(1);
   const items = await createItemElements(context, bounds);
   for (const element of backgrounds.concat(frames, texts, items)) element.isPosterPart = true;
   const elements = backgrounds.concat(frames, content, texts, items);

@@ -26,10 +26,7 @@ export const descendantsChart: ChartDefinition = {
       job.createSubJob(0, 0.7),
     );
     const cards = new CardLayer(context, labels, 'narrow');
-    const references = new CrossReferences(
-      descendants.flatMap((descendant) => [descendant, ...descendant.unions]),
-      locale.t,
-    );
+    const references = new CrossReferences(descendants, locale.t);
     const { lines } = await drawDescendantRows(
       descendants,
       { cards, style, references, getLineage: getDescendantLineage },

@@ -10,7 +10,7 @@ import { explainDashedLinks } from '../../draw/legend-entries';
 import { createLinkReferences, type CutUnion } from '../../draw/link-references';
 import { inflateRect } from '../../draw/paths';
 import { FAMILY_GAP, PARTNER_GAP, SIBLING_GAP } from '../../layout/gaps';
-import { getBracketLevel, type Block } from '../../layout/rows/blocks';
+import { getBracketLevel, type Block, type Link } from '../../layout/rows/blocks';
 import { layOutRows } from '../../layout/rows/lay-out-rows';
 import { SlotBoxes } from '../../layout/rows/slot-boxes';
 import { Grid } from './grid';
@@ -44,14 +44,16 @@ async function drawLines(
   rows: PlacedRow[],
   boxes: SlotBoxes,
   job: Job,
-): Promise<{ lines: ChartElement[]; cutUnions: CutUnion[] }> {
-  const lines: ChartElement[][] = [];
+): Promise<{ lines: ChartElement[]; cutUnions: CutUnion[]; nonBirthLinks: Link[] }> {
+  const lines: ChartElement[] = [];
   const cutUnions: CutUnion[] = [];
+  const nonBirthLinks: Link[] = [];
   for (const [rowIndex, { blocks, isDrawn }] of rows.entries()) {
     const placedUnions = blocks
       .flatMap(({ unions }) => unions)
       .map((rowUnion) => {
         const { partners, links } = rowUnion;
+        nonBirthLinks.push(...links.filter(({ relation }) => relation !== 'birth'));
         const union: PlacedUnion = {
           partners: partners.map((slot) => boxes.getBox(slot)),
           bracketLevel: getBracketLevel(rowUnion),
@@ -67,10 +69,13 @@ async function drawLines(
           cutUnions.push({ junction: getJunction(union), parentBox: union.partners[0], children });
         return union;
       });
-    lines.push(createFamilyLines(placedUnions, style), boxes.createWaypointLines(blocks, style));
+    lines.push(
+      ...createFamilyLines(placedUnions, style),
+      ...boxes.createWaypointLines(blocks, style),
+    );
     if (job.shouldYield()) await job.reportProgress(rowIndex / rows.length);
   }
-  return { lines: lines.flat(), cutUnions };
+  return { lines, cutUnions, nonBirthLinks };
 }
 
 export const everyoneChart: ChartDefinition = {
@@ -95,7 +100,12 @@ export const everyoneChart: ChartDefinition = {
     );
     const rows = await placeGroups(groups, cards.size.height, job.createSubJob(0.7, 0.75));
     const boxes = await addCards(rows, cards, job.createSubJob(0.75, 0.8));
-    const { lines, cutUnions } = await drawLines(context, rows, boxes, job.createSubJob(0.8, 0.9));
+    const { lines, cutUnions, nonBirthLinks } = await drawLines(
+      context,
+      rows,
+      boxes,
+      job.createSubJob(0.8, 0.9),
+    );
 
     const grid = new Grid(inflateRect(getBoundingRect(lines.concat(cards.elements)), GRID_MARGIN));
     const references = await createLinkReferences(
@@ -122,13 +132,7 @@ export const everyoneChart: ChartDefinition = {
         groups.reduce((count, group) => Math.max(count, group.rows.length), 0),
         entries.length,
       ),
-      legend: [
-        ...cards.getLegend(),
-        ...explainDashedLinks(
-          context,
-          rows.flatMap(({ blocks }) => blocks.flatMap(({ childLinks }) => childLinks)),
-        ),
-      ],
+      legend: [...cards.getLegend(), ...explainDashedLinks(context, nonBirthLinks)],
       notes: cutUnions.length > 0 ? [locale.t('charts:everyone.referenceNote')] : [],
     };
   },

@@ -46,10 +46,7 @@ export const hourglassChart: ChartDefinition = {
       await loadLabels(context, personIds, job.createSubJob(0, 0.7)),
       'narrow',
     );
-    const references = new CrossReferences(
-      [...ancestors, ...descendants.flatMap((descendant) => [descendant, ...descendant.unions])],
-      locale.t,
-    );
+    const references = new CrossReferences([...ancestors, ...descendants], locale.t);
     const { lines, rootBoxes } = await drawDescendantRows(
       descendants,
       { cards, style, references, getLineage },

@@ -142,6 +142,7 @@ export const globeChart: ChartDefinition = {
     const coarseOutlines = await geoData.loadOutlines('coarse');
     const outlines =
       view.zoom >= MIN_FINE_ZOOM ? await geoData.loadOutlines('fine') : coarseOutlines;
+    await context.job.reportProgress(1);
     const shapes = drawGlobe(data, view, outlines, style);
     const element: ChartElement = {
       ...createCenteredRect(CENTER, 2 * (GLOBE_RADIUS + MAX_MARKER_RADIUS)),

@@ -56,12 +56,17 @@ async function listEntries(
     relatives.map(({ personId }) => personId),
   );
 
+  const getName = (person: Person): string =>
+    [getDisplayName(person, t), person.hiddenFromExport && t('charts:hidden')]
+      .filter(Boolean)
+      .join(' · ');
+
   let previousDay = -Infinity;
   const entries = buildTimeline(root, [...unions.values()])
     .filter(({ rivalry }) => rivalry !== 'alternative')
     .map(({ event, union, age }): StoryEntry => {
       const partner = union && persons.get(getOtherPartnerId(union, root.id) ?? '');
-      const detail = partner ? getDisplayName(partner, t) : event.description;
+      const detail = partner ? getName(partner) : event.description;
       const day = getSortDay(event.date);
       previousDay = Math.max(previousDay, day ?? previousDay);
       const heading = [getEventLabel(event, t), detail].filter(Boolean).join(' · ');
@@ -84,7 +89,7 @@ async function listEntries(
     for (const event of new Set([getBirthOrBaptism(person), getDeathOrBurial(person)])) {
       const day = getSortDay(event?.date);
       if (!event || day === undefined || day < (birthDay ?? -Infinity) || day > deathDay) continue;
-      const heading = `${getEventLabel(event, t)} · ${getDisplayName(person, t)} (${formatKinship(kinship, language)})`;
+      const heading = `${getEventLabel(event, t)} · ${getName(person)} (${formatKinship(kinship, language)})`;
       entries.push({
         event,
         heading,

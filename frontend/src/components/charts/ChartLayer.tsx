@@ -7,12 +7,11 @@ import { memo, type ReactElement } from 'react';
 import { SceneShapes } from '@/components/canvas/SceneShapes';
 import type { Viewport } from '@/components/canvas/ZoomableCanvas';
 
-/** From this scale a name is about 3 pixels high, and can be told from a blank box. */
-const MIN_DETAIL_SCALE = 0.26;
+/** From this scale a name is over 4 points high, and can just be read. */
+const MIN_LEGIBLE_SCALE = 0.42;
 
-/** So few elements are drawn in full at any scale. */
-const SMALL_ELEMENT_COUNT = 300;
-const MAX_DETAILED_ELEMENT_COUNT = 1100;
+/** The most elements that are drawn in full. Illegible text is worth drawing only while it is cheap. */
+const MAX_DETAILED_COUNTS = { legible: 3000, illegible: 400 };
 const MAX_GUIDE_COUNT = 120;
 
 const ElementShapes = memo(function ElementShapes({
@@ -32,7 +31,7 @@ export const ChartLayer = memo(function ChartLayer({
   const { elements, sheets, paper } = chart;
   const indexes = findIndexesInView(elements, viewport);
   const maxCount =
-    viewport.scale >= MIN_DETAIL_SCALE ? MAX_DETAILED_ELEMENT_COUNT : SMALL_ELEMENT_COUNT;
+    MAX_DETAILED_COUNTS[viewport.scale >= MIN_LEGIBLE_SCALE ? 'legible' : 'illegible'];
   const shownSheets = new Set(
     showsSheets && paper.isTiled
       ? sheets.filter(({ bounds }) => intersectsRect(bounds, viewport))
