@@ -24,6 +24,11 @@ export interface Partners {
   partner2Id?: string;
 }
 
+/** Who belongs to a family, and how. */
+export interface FamilyLinks extends Partners {
+  children: Pick<ChildLink, 'childId' | 'relToP1' | 'relToP2'>[];
+}
+
 /** Concurrent edits can leave a family pointing to a deleted person; callers skip such ids. */
 export interface Family extends RecordBase<'family'>, CitedEntry, EventOwner, Partners {
   type: FamilyType;
@@ -34,11 +39,11 @@ export function getPartnerIds(family: Partners): string[] {
   return [family.partner1Id, family.partner2Id].filter((id) => id !== undefined);
 }
 
-export function getChildIds(family: Family): string[] {
+export function getChildIds(family: FamilyLinks): string[] {
   return family.children.map(({ childId }) => childId);
 }
 
-export function getMemberIds(family: Family): string[] {
+export function getMemberIds(family: FamilyLinks): string[] {
   return [...getPartnerIds(family), ...getChildIds(family)];
 }
 

@@ -1,7 +1,9 @@
 import type { FamilyNode } from '../graph/nodes';
 import type { TreeGraph } from '../graph/tree-graph';
 import type { Job } from '../jobs/job';
+import { getPortraitCandidateIds } from '../media/portraits';
 import { getPartnerIds, type Family, type Partners } from '../model/family';
+import type { Person } from '../model/person';
 import type { TreeRecord } from '../model/record';
 import type { Tree } from '../store/tree';
 import { readRecordsInPages } from '../store/tree-reader';
@@ -14,6 +16,8 @@ import { collectScopeIds } from './scope';
 export class Exclusions {
   readonly privateNames = new NameMatcher();
   readonly privateImportedIds = new Set<string>();
+  /** The media that hidden and masked persons link to, whoever else links to them. */
+  readonly privateMediaIds = new Set<string>();
   /** The persons and families that stay and have a hidden event. Their graph nodes are rebuilt. */
   readonly idsWithHiddenEvents = new Set<string>();
   /** The ids of the families to which a child's link is hidden, by child id. */
@@ -95,10 +99,19 @@ export class Exclusions {
     }
     if (record.kind === 'family') this.addHiddenChildLinks(record);
     if (record.kind !== 'person') return;
-    if (record.hiddenFromExport) this.hiddenPersonCount++;
+    if (record.hiddenFromExport) {
+      this.hiddenPersonCount++;
+      this.addPrivateMedia(record);
+    }
     for (const name of record.names) {
       if (record.hiddenFromExport || name.hiddenFromExport) this.privateNames.addName(name);
     }
+  }
+
+  private addPrivateMedia(person: Person): void {
+    for (const mediaId of getPortraitCandidateIds(person)) this.privateMediaIds.add(mediaId);
+    for (const { media } of person.events)
+      media?.forEach(({ mediaId }) => this.privateMediaIds.add(mediaId));
   }
 
   private addHiddenChildLinks(family: Family): void {
@@ -140,9 +153,10 @@ export class Exclusions {
       if (job.shouldYield()) await job.reportProgress(0);
     }
     for await (const page of readRecordsInPages(tree, 'person', livingIds, job)) {
-      for (const { names, importedId } of page) {
-        for (const name of names) this.privateNames.addName(name);
-        if (importedId) this.privateImportedIds.add(importedId);
+      for (const person of page) {
+        for (const name of person.names) this.privateNames.addName(name);
+        if (person.importedId) this.privateImportedIds.add(person.importedId);
+        this.addPrivateMedia(person);
       }
     }
   }

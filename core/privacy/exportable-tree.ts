@@ -109,6 +109,12 @@ class ExportableTree implements TreeReader {
     return this.exclusions.isMasked(personId);
   }
 
+  /** Lists the files that hidden and masked persons link to. A group photo is among them, though exported. */
+  async listPrivateFileKeys(): Promise<Set<string>> {
+    const mediaById = await this.tree.getRecords('media', this.exclusions.privateMediaIds);
+    return new Set([...mediaById.values()].flatMap(({ fileKey }) => fileKey ?? []));
+  }
+
   /** Blanks hidden and masked names in the user's own text, such as a chart title or a chapter. */
   blankNames(text: string): Promise<string> {
     const { blanker } = this.context;

@@ -3,19 +3,19 @@ import {
   getPartnerIds,
   getRelationToParent,
   type ChildRelation,
-  type Family,
+  type FamilyLinks,
 } from '../model/family';
 import type { Person } from '../model/person';
 
-export interface Sibling {
-  person: Person;
+export interface Sibling<Relative = Person> {
+  person: Relative;
   /** `half` shares one of two birth parents. Without a shared birth parent, it is the link that joins them. */
   kind: 'full' | 'half' | Exclude<ChildRelation, 'birth'>;
 }
 
 type RelationsByParent = Map<string, ChildRelation>;
 
-function getParentRelations(childId: string, families: Family[]): RelationsByParent {
+function getParentRelations(childId: string, families: FamilyLinks[]): RelationsByParent {
   const relations: RelationsByParent = new Map();
   for (const family of families) {
     const link = family.children.find((child) => child.childId === childId);
@@ -46,12 +46,12 @@ function getSiblingKind(own: RelationsByParent, other: RelationsByParent): Sibli
 }
 
 /** Lists the other children of the person's own families, then those of the parents' other unions. */
-export function listSiblings(
+export function listSiblings<Relative extends { id: string }>(
   personId: string,
-  parentFamilies: Family[],
-  parentUnions: Family[],
-  persons: ReadonlyMap<string, Person>,
-): Sibling[] {
+  parentFamilies: FamilyLinks[],
+  parentUnions: FamilyLinks[],
+  persons: ReadonlyMap<string, Relative>,
+): Sibling<Relative>[] {
   const families = [...parentFamilies, ...parentUnions];
   const ownRelations = getParentRelations(personId, families);
   const siblingIds = new Set(families.flatMap(getChildIds));
