@@ -19,7 +19,7 @@ const rasterizeOnCanvas: RasterizeText = async (text, font, fill) => {
   );
 };
 
-async function encodePicture(bytes: Uint8Array, maxSize: number): Promise<PaperImage> {
+export async function encodePicture(bytes: Uint8Array, maxSize: number): Promise<PaperImage> {
   const { createCanvas, loadImage } = await import('@napi-rs/canvas');
   const image = await loadImage(bytes);
   const scale = Math.min(1, maxSize / Math.max(image.width, image.height));
