@@ -15,7 +15,7 @@ export function getNewChildIds(
 }
 
 /** Returns the ids from the nearest of `ancestorIds` down to `personId`, or undefined when none is an ancestor. */
-async function findLineOfDescent(
+export async function findLineOfDescent(
   records: WorkingSet,
   ancestorIds: string[],
   personId: string,

@@ -21,6 +21,8 @@ export interface ImportOptions {
   job: Job;
   /** Overrides the encoding that the file declares. Any name that `findEncoding` knows. */
   encoding?: string;
+  /** Reads the file into a staging tree, for merging into another tree. */
+  isStaging?: boolean;
 }
 
 export interface ImportResult {
@@ -116,10 +118,13 @@ export async function importGedcom(options: ImportOptions): Promise<ImportResult
   const encodingName = options.encoding ?? source.declaredEncoding;
   const encoding = findEncoding(encodingName);
   if (!encoding) throw new EncodingMismatchError(encodingName);
-  const tree = await options.store.buildTree(
-    { textKey: 'gedcom:imported', params: { fileName: options.file.name } },
-    (writer) => populateTree(writer, source, encoding, options),
-  );
+  const label = { textKey: 'gedcom:imported', params: { fileName: options.file.name } };
+  const populate = (writer: BulkWriter): Promise<void> =>
+    populateTree(writer, source, encoding, options);
+  const { store, isStaging } = options;
+  const tree = await (isStaging
+    ? store.buildStagingTree(populate)
+    : store.buildTree(label, populate));
   const receipt = await getImportReceipt(tree);
   if (!receipt) throw new Error(`Tree ${tree.id} has no import receipt`);
   return { tree, receipt };

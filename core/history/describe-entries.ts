@@ -39,6 +39,7 @@ const INTERNAL_RECORD_FIELDS = new Set([
   'id',
   'kind',
   'deleted',
+  'mergedItemPaths',
   'topic',
   'fingerprint',
   'userId',

@@ -1,11 +1,14 @@
 import { DAYS_PER_YEAR, MAX_DAY, MIN_DAY, type DayRange } from '../dates/day-range';
 import type { MatchTopic } from './match';
 import type { MatchProfile, VitalFact } from './match-profile';
+import { compareTokens } from './name-token';
 import { weighGivenNames } from './weigh-names';
-import { haveOppositeSexes } from './weigh-relatives';
+import { haveOppositeSexes, weighPartners } from './weigh-relatives';
 import { getDayGap, weighDates } from './weigh-vitals';
 
 const MIN_SIBLING_GAP_DAYS = 240;
+/** Dates of death weigh this much when they overlap within a few years. */
+const MIN_SHARED_DEATH_WEIGHT = 3;
 const MIN_PARENT_AGE = 12;
 const MAX_PARENT_AGE = 75;
 const MAX_LIFESPAN = 110;
@@ -64,12 +67,28 @@ function haveSeparateBirths({ birth: a }: MatchProfile, { birth: b }: MatchProfi
   return Math.max(a.days[1] - b.days[0], b.days[1] - a.days[0]) >= MIN_SIBLING_GAP_DAYS;
 }
 
+/** Twins get names such as Kerry and Terry, or Jane and Joanna. A misspelling keeps the sound or the initial. */
+function haveTwinNames(a: MatchProfile, b: MatchProfile): boolean {
+  const nameA = a.givenNames.at(0)?.[0];
+  const nameB = b.givenNames.at(0)?.[0];
+  if (!nameA || !nameB) return true;
+  if (nameA.text === nameB.text) return false;
+  if (nameA.baseName && nameB.baseName)
+    return compareTokens(nameA, nameB) === 'different' || nameA.sound !== nameB.sound;
+  return (
+    (nameA.sound !== nameB.sound && nameA.text[0] !== nameB.text[0]) ||
+    weighPartners(a, b)?.outcome === 'different'
+  );
+}
+
 /** Tells whether two children of one parent are twins, or a child and a later namesake. */
 function areDistinctSiblings(a: MatchProfile, b: MatchProfile): boolean {
   if (!a.parents.some((parent) => includesProfile(b.parents, parent))) return false;
+  if (a.givenNames.length === 0 && b.givenNames.length === 0) return true;
   const death = weighDates('death', a.death, b.death);
   if (death?.outcome === 'different' || weighGivenNames(a, b)?.outcome === 'different') return true;
-  return haveSeparateBirths(a, b) && death?.outcome !== 'same';
+  const shareDeath = (death?.weight ?? 0) >= MIN_SHARED_DEATH_WEIGHT;
+  return !shareDeath && (haveSeparateBirths(a, b) || haveTwinNames(a, b));
 }
 
 /** Returns what proves that the two are different persons, however much else agrees. */

@@ -6,6 +6,9 @@ import { isPlaceholderName } from '../text/placeholder-name';
 import type { MatchSubject } from './match-subject';
 import { createNameToken, splitWords, type NameToken } from './name-token';
 
+export const RELATIVE_KINDS = ['parents', 'partners', 'children'] as const;
+export type RelativeKind = (typeof RELATIVE_KINDS)[number];
+
 /** A birth or a death. */
 export interface VitalFact {
   days?: DayRange;
@@ -37,7 +40,7 @@ const SURNAME_PARTICLES = new Set(
   'van von der den de del della di da dos du la le of zu'.split(' '),
 );
 
-/** A lone letter among the given names is an initial, unless it is the only word or a suffix. */
+/** A lone letter among the given names is an initial, not a number. */
 function isRegnalNumber(word: string): boolean {
   return word.length > 1 && ORDINAL.test(word);
 }

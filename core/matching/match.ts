@@ -44,7 +44,8 @@ export const LIKELY_MATCH_SCORE = 80;
 /** The weight of a finding that no agreement can outweigh. */
 export const VETO_WEIGHT = -60;
 
-const EVEN_ODDS_WEIGHT = 11;
+/** The weight that gives a score of 50. */
+export const EVEN_ODDS_WEIGHT = 11;
 const WEIGHT_PER_DOUBLING = 2.5;
 
 export function createMatch(reasons: MatchReason[]): Match {

@@ -2,7 +2,7 @@ import type { MatchReason } from './match';
 import type { MatchProfile } from './match-profile';
 import { compareTokens, type NameToken } from './name-token';
 
-const GIVEN_WEIGHTS = { same: 4, misspelt: 3, variant: 2, initial: 1, mixed: -4, different: -9 };
+const GIVEN_WEIGHTS = { same: 4, misspelt: 3, variant: 2, initial: 1, mixed: -6, different: -9 };
 const SURNAME_WEIGHTS = { same: 5, similar: 4, married: 3, different: -7 };
 const FURTHER_GIVEN_NAME_WEIGHT = 2;
 const OMITTED_GIVEN_NAME_WEIGHT = -1;

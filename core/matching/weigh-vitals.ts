@@ -22,7 +22,7 @@ export function getDayGap(a: DayRange, b: DayRange): number {
 }
 
 /** Returns the one known bound of an open-ended range, or both bounds of any other. */
-function getKnownBounds([earliest, latest]: DayRange): DayRange {
+export function getKnownBounds([earliest, latest]: DayRange): DayRange {
   return [earliest === MIN_DAY ? latest : earliest, latest === MAX_DAY ? earliest : latest];
 }
 

@@ -130,3 +130,64 @@ export function foldEntry<Value extends Entry>(
   }
   return result;
 }
+
+function listCollections(
+  entry: Entry,
+): { name: string; items: Entry[]; areEqual: AreEqual<Entry> }[] {
+  return Object.entries(entry).flatMap(([name, items]) => {
+    const areEqual = ITEM_EQUALITIES[name] as AreEqual<Entry> | undefined;
+    return areEqual && Array.isArray(items) ? { name, items, areEqual } : [];
+  });
+}
+
+/**
+ * Folds the items that became equal when `remapIds` turned `before` into `after`, such as the links to
+ * two merged children. Items that were equal before stay apart.
+ */
+export function foldRepointedItems<Value extends Entry>(
+  before: Value,
+  after: Value,
+  mergedId: string,
+): Value {
+  if (before === after) return after;
+  let result = after;
+  for (const { name, items, areEqual } of listCollections(after)) {
+    const previousItems = (before as Fields)[name] as Entry[];
+    if (previousItems === items) continue;
+    const keptItems: { previous: Entry; item: Entry }[] = [];
+    previousItems.forEach((previous, index) => {
+      const item = foldRepointedItems(previous, items[index], mergedId);
+      const target = keptItems.find(
+        (kept) => areEqual(kept.item, item) && !areEqual(kept.previous, previous),
+      );
+      if (target) target.item = foldEntry(target.item, item, mergedId);
+      else keptItems.push({ previous, item });
+    });
+    result = { ...result, [name]: keptItems.map(({ item }) => item) };
+  }
+  return result;
+}
+
+/** Maps the path of each item of `incoming`, such as `events/1/`, to the path that it has in `folded`. */
+export function mapItemPaths(
+  incoming: Entry,
+  folded: Entry,
+  incomingRecordId: string,
+): Record<string, string> {
+  const paths: Record<string, string> = {};
+  for (const { name, items, areEqual } of listCollections(incoming)) {
+    for (const item of items) {
+      const equalItems = ((folded as unknown as Fields)[name] as Entry[]).filter((other) =>
+        areEqual(other, item),
+      );
+      const target =
+        equalItems.find((other) => foldEntry(other, item, incomingRecordId) === other) ??
+        equalItems.at(0);
+      if (!target) continue;
+      const nestedPaths = { '': '', ...mapItemPaths(item, target, incomingRecordId) };
+      for (const [path, targetPath] of Object.entries(nestedPaths))
+        paths[`${name}/${item.id}/${path}`] = `${name}/${target.id}/${targetPath}`;
+    }
+  }
+  return paths;
+}

@@ -65,4 +65,6 @@ export interface RecordBase<Kind extends string> {
   deleted?: boolean;
   /** The surviving record after a merge. A merged record is also deleted. */
   mergedInto?: string;
+  /** Under the survivor's id: the path on the survivor of each item of this record, such as `events/1/`. */
+  mergedItemPaths?: Record<string, Record<string, string>>;
 }

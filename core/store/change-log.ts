@@ -9,6 +9,9 @@ export const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 /** A tree that has rested for a month still shows its latest edits. */
 export const MIN_RETAINED_EDITS = 100;
 
+/** The later steps of a large edit have its id, this separator and their index as their id. */
+export const STEP_ID_SEPARATOR = '/';
+
 export type EditStatus = 'pending' | 'synced' | 'refused';
 
 /** What one edit did to one record. */

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import type { TextParams } from '../i18n/locale';
 import type { RecordKind, TreeRecord } from '../model/record';
-import { flattenRecord, type FieldMap } from './fields';
+import { assembleRecord, flattenRecord, type FieldMap } from './fields';
 
 export interface RecordRef {
   kind: RecordKind;
@@ -30,6 +30,11 @@ export interface Edit {
 /** Flattens the JSON form of `record`, in which nested undefined properties do not exist. */
 function flattenJson(record: TreeRecord): FieldMap {
   return flattenRecord(JSON.parse(JSON.stringify(record)) as TreeRecord);
+}
+
+/** Returns `record` as the store keeps it: with sorted collections and without empty ones. */
+export function normalizeRecord(record: TreeRecord): TreeRecord {
+  return assembleRecord(record.kind, flattenRecord(record)).record ?? record;
 }
 
 export function createRecord(record: TreeRecord): RecordChange {

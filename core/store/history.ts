@@ -4,11 +4,12 @@ import {
   MIN_RETAINED_EDITS,
   RETENTION_MS,
   selectEdits,
+  STEP_ID_SEPARATOR,
   type ChangeLogEntry,
   type EditHeader,
   type LoggedEdit,
 } from './change-log';
-import { deleteRecord, type EditLabel, type RecordChange } from './changes';
+import { deleteRecord, type EditLabel, type RecordChange, type RecordRef } from './changes';
 import { selectJson, type SqlValue } from './database';
 import type { FieldMap } from './fields';
 import { LIST_PAGE_SIZE, type PageRange } from './record-queries';
@@ -103,11 +104,24 @@ export class TreeHistory {
   async getUndoChanges(editId: string): Promise<RecordChange[]> {
     const edit = await this.getEdit(editId);
     if (!edit || edit.status === 'refused') return [];
-    const states = await this.getStates(edit.entries.map(({ entityId }) => entityId));
-    return edit.entries.flatMap((entry) => {
+    const stepPrefix = editId + STEP_ID_SEPARATOR;
+    const steps = await selectEdits(this.context.database, this.treeKey, 'id > ? AND id < ?', [
+      stepPrefix,
+      `${stepPrefix}~`,
+    ]);
+    const entries = [edit, ...steps].flatMap((step) => step.entries);
+    const states = await this.getStates(entries.map(({ entityId }) => entityId));
+    const createdRecords = await selectJson<RecordRef>(
+      this.context.database,
+      `SELECT json_object('kind', kind, 'id', id) AS json FROM records
+       WHERE tree_key = ? AND +is_visible AND id IN (SELECT value FROM json_each(?))`,
+      [this.treeKey, JSON.stringify(steps.flatMap(({ recordIds }) => recordIds ?? []))],
+    );
+    const changes = entries.flatMap((entry) => {
       const state = states.get(entry.entityId);
       return state ? [invertEntry(entry, state)] : [];
     });
+    return changes.concat(createdRecords.map(deleteRecord));
   }
 
   /** Returns those of `recordIds` that an edit after `editId` holds in a field named `fieldName`. */

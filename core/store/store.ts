@@ -9,6 +9,7 @@ import { HybridClock } from './clock';
 import { Database, type SqlConnection } from './database';
 import { Emitter } from './emitter';
 import { migrateDatabase } from './migrations';
+import { deleteUnusedCopies } from './staging-files';
 import { restoreClock, type StoreContext } from './store-context';
 import { Tree } from './tree';
 import {
@@ -110,6 +111,21 @@ export class Store {
     label: EditLabel,
     populate: (writer: BulkWriter) => Promise<void>,
   ): Promise<Tree> {
+    const tree = await this.buildStagingTree(async (writer) => {
+      await populate(writer);
+      await writer.writeHistoryRow(label);
+      await this.context.database.runTransaction((connection) =>
+        setTreeComplete(connection, writer.tree.key, true),
+      );
+    });
+    this.registerTree(tree);
+    this.changes.emit(tree.id);
+    this.builtTrees.emit({ tree, label });
+    return tree;
+  }
+
+  /** Creates a tree that is never listed or synced. `purgeTree` or the next start removes it. */
+  async buildStagingTree(populate: (writer: BulkWriter) => Promise<void>): Promise<Tree> {
     const { database, ids, getTime } = this.context;
     const treeId = ids.createUuid();
     const treeKey = await database.runTransaction((connection) =>
@@ -117,18 +133,12 @@ export class Store {
     );
     const tree = new Tree(this.context, treeId, treeKey);
     try {
-      const writer = new BulkWriter(this.context, tree);
-      await populate(writer);
-      await writer.writeHistoryRow(label);
-      await database.runTransaction((connection) => setTreeComplete(connection, treeKey, true));
+      await populate(new BulkWriter(this.context, tree));
     } catch (error) {
       // If the purge fails too, the next start repeats it; the first error is the one to report.
       await this.purgeTree(tree).catch(() => undefined);
       throw error;
     }
-    this.registerTree(tree);
-    this.changes.emit(treeId);
-    this.builtTrees.emit({ tree, label });
     return tree;
   }
 
@@ -198,7 +208,9 @@ export class Store {
     tree.changes.subscribe(() => this.changes.emit(tree.id));
   }
 
-  private async purgeTree(tree: Tree): Promise<void> {
+  /** Removes the rows and files of a tree that is not listed. */
+  async purgeTree(tree: Tree): Promise<void> {
+    await deleteUnusedCopies(tree, this.treesById, this.context.mediaFiles);
     await this.context.mediaFiles.deleteTreeFiles(tree.id);
     await this.context.database.runTransaction((connection) =>
       deleteTreeRows(connection, tree.key),

@@ -1,10 +1,10 @@
 import chunk from 'lodash/chunk';
 import type { TreeGraph } from '../graph/tree-graph';
-import { UserError } from '../i18n/user-error';
 import { createJob, type Job } from '../jobs/job';
 import type { IdGenerator } from '../model/ids';
 import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
 import type { Edit } from './changes';
+import { assertCanEdit, writeSteps, type SteppedEdit } from './commit-steps';
 import { selectJson, type SqlConnection } from './database';
 import { Emitter } from './emitter';
 import { GraphCache } from './graph-cache';
@@ -22,7 +22,6 @@ import { RecordQueries } from './record-queries';
 import type { RecordState } from './record-state';
 import { stampChanges } from './stamp-changes';
 import type { StoreContext } from './store-context';
-import { selectRole } from './tree-rows';
 import type { TreeReader } from './tree-reader';
 import { writeEdits, type RecordTransition, type StampedEdit } from './write-edits';
 
@@ -123,14 +122,21 @@ export class Tree implements TreeReader {
   async commitEdit({ label, changes }: Edit): Promise<string | undefined> {
     const id = this.ids.createUuid();
     const transitions = await this.applyEdits(async (connection) => {
-      const role = await selectRole(connection, this.key);
-      if (role === undefined) throw new UserError('store:treeMissing');
-      if (role === 'viewer') throw new UserError('store:readOnly');
+      await assertCanEdit(connection, this.key);
       const stamp = this.context.clock.createStamp();
       const states = await stampChanges(connection, this.key, changes, stamp);
       if (states.length === 0) return [];
       return [{ id, label, stamp, states, clientTime: this.context.getTime(), status: 'pending' }];
     });
+    return transitions.length > 0 ? id : undefined;
+  }
+
+  /** Does what `commitEdit` does for an edit that is too large to hold in memory or to send at once. */
+  async commitSteps(edit: SteppedEdit): Promise<string | undefined> {
+    const id = this.ids.createUuid();
+    const transitions = await this.runWrite((connection) =>
+      writeSteps(this.context, connection, this.key, { ...edit, id }),
+    );
     return transitions.length > 0 ? id : undefined;
   }
 

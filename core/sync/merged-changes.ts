@@ -1,13 +1,48 @@
 import isEqual from 'lodash/isEqual';
+import maxBy from 'lodash/maxBy';
+import { remapIds } from '../merging/remap-ids';
+import type { RecordBase } from '../model/entry';
 import { getMergedItemId } from '../model/merged-item-id';
 import type { FieldMap } from '../store/fields';
 
 /** These describe the merged record itself, or point to its items, so they do not apply to the survivor. */
-const UNFORWARDED_FIELD_PATTERN = /^(id|kind|deleted|mergedInto|primaryNameId|preferred\w+)$/;
+const UNFORWARDED_FIELD_PATTERN = /^(id|kind|deleted|merged\w+|primaryNameId|preferred\w+)$/;
 
 /** Returns the paths of `payload` whose values no later edit has replaced. */
 function listStandingPaths(payload: FieldMap, currentFields: FieldMap): string[] {
   return Object.keys(payload).filter((path) => isEqual(payload[path], currentFields[path] ?? null));
+}
+
+/** Returns the path on the survivor of the nearest item above `path` that the merge moved or folded there. */
+function findItemTarget(
+  path: string,
+  mergedFields: FieldMap,
+  survivorFields: FieldMap,
+): { sourcePrefix: string; targetPrefix: string } | undefined {
+  const pathsBySurvivor = mergedFields.mergedItemPaths as RecordBase<string>['mergedItemPaths'];
+  const [sourcePrefix, targetPrefix] =
+    maxBy(
+      Object.entries(pathsBySurvivor?.[String(survivorFields.id)] ?? {}).filter(([prefix]) =>
+        path.startsWith(prefix),
+      ),
+      ([prefix]) => prefix.length,
+    ) ?? [];
+  return sourcePrefix && targetPrefix && survivorFields[`${targetPrefix}id`]
+    ? { sourcePrefix, targetPrefix }
+    : undefined;
+}
+
+/** Tells whether `path` is in a removed item that was folded into one of the survivor's own, which must stay. */
+function isFoldedItemRemoved(
+  path: string,
+  mergedId: string,
+  mergedFields: FieldMap,
+  survivorFields: FieldMap,
+): boolean {
+  const [name, itemId] = path.split('/');
+  const target = findItemTarget(path, mergedFields, survivorFields);
+  if (!target || mergedFields[`${target.sourcePrefix}id`]) return false;
+  return !target.targetPrefix.startsWith(`${name}/${getMergedItemId(mergedId, itemId)}`);
 }
 
 /**
@@ -26,6 +61,12 @@ export function forwardFields(
     if (UNFORWARDED_FIELD_PATTERN.test(name)) continue;
     if (itemId === undefined) {
       fields[name] = payload[name];
+      continue;
+    }
+    if (isFoldedItemRemoved(path, mergedId, mergedFields, survivorFields)) continue;
+    const target = findItemTarget(path, mergedFields, survivorFields);
+    if (target) {
+      fields[target.targetPrefix + path.slice(target.sourcePrefix.length)] = payload[path];
       continue;
     }
     const sourcePrefix = `${name}/${itemId}/`;
@@ -55,7 +96,11 @@ export function repointFields(
     if (payload[path] === null) continue;
     const newPath = path.replace(`/${mergedId}/`, `/${survivorId}/`);
     if (newPath !== path) Object.assign(fields, { [path]: null, [newPath]: payload[path] });
-    if (payload[path] === mergedId) fields[newPath] = survivorId;
+    const value = payload[path];
+    if (value === mergedId) fields[newPath] = survivorId;
+    // Unread structures and a chart's layout are single values with pointers inside.
+    const remapped = remapIds({ value }, (id) => (id === mergedId ? survivorId : undefined));
+    if (remapped.value !== value) fields[newPath] = remapped.value;
   }
   return fields;
 }

@@ -1,0 +1,162 @@
+import type { Job } from '../../jobs/job';
+import { forEachInJob, mapInJob } from '../../jobs/job-collections';
+import {
+  EVEN_ODDS_WEIGHT,
+  LIKELY_MATCH_SCORE,
+  WEAK_MATCH_SCORE,
+  type Match,
+} from '../../matching/match';
+import { RELATIVE_KINDS, type MatchProfile } from '../../matching/match-profile';
+import { scanPairs } from '../../matching/scan-pairs';
+import { scoreProfiles } from '../../matching/score-match';
+import type { Tree } from '../../store/tree';
+import { pairByContent } from './pair-by-content';
+import { containsFacts, indexPersons, type IndexedPerson } from './person-index';
+
+/** A person of an imported file who may already be in the tree. */
+export interface ImportMatch {
+  incomingId: string;
+  existingId: string;
+  /** The tree has all of the person's names and events, and nothing speaks against the match. */
+  isExact: boolean;
+  /** Absent when the two are copies of each other, relatives included. */
+  match?: Match;
+}
+
+interface Candidate {
+  existing: IndexedPerson;
+  incoming: IndexedPerson;
+  match: Match;
+}
+
+const RELATIVE_TOPICS = new Set(['parents', 'partner', 'children']);
+
+function createCandidate(existing: IndexedPerson, incoming: IndexedPerson): Candidate {
+  return { existing, incoming, match: scoreProfiles(existing.profile, incoming.profile) };
+}
+
+function haveSameFacts({ existing, incoming }: Candidate): boolean {
+  return existing.factKey === incoming.factKey && existing.profile.sex === incoming.profile.sex;
+}
+
+function isExactMatch({ existing, incoming, match }: Candidate): boolean {
+  const outcomes = match.reasons
+    .filter(({ topic }) => RELATIVE_TOPICS.has(topic))
+    .map(({ outcome }) => outcome);
+  if (outcomes.includes('different') || !containsFacts(existing, incoming)) return false;
+  const hasRelatives = RELATIVE_KINDS.some((kind) => incoming.profile[kind].length > 0);
+  return outcomes.includes('same') || match.score >= LIKELY_MATCH_SCORE || !hasRelatives;
+}
+
+/** Pairs the persons of a file with those of a tree, one to one. */
+class PersonMatcher {
+  readonly pairs: (Omit<Candidate, 'match'> & { isCopy: boolean })[] = [];
+  readonly unmatchedExisting: Map<MatchProfile, IndexedPerson>;
+  readonly unmatchedIncoming: Map<MatchProfile, IndexedPerson>;
+  private followedCount = 0;
+
+  constructor(existingPersons: IndexedPerson[], incomingPersons: IndexedPerson[]) {
+    this.unmatchedExisting = new Map(existingPersons.map((person) => [person.profile, person]));
+    this.unmatchedIncoming = new Map(incomingPersons.map((person) => [person.profile, person]));
+  }
+
+  /** Does nothing when either profile is already paired. */
+  addPair(existingProfile: MatchProfile, incomingProfile: MatchProfile, isCopy = false): void {
+    const existing = this.unmatchedExisting.get(existingProfile);
+    const incoming = this.unmatchedIncoming.get(incomingProfile);
+    if (!existing || !incoming) return;
+    this.unmatchedExisting.delete(existingProfile);
+    this.unmatchedIncoming.delete(incomingProfile);
+    // With one id, the two count as the same relative when others are scored.
+    incomingProfile.id = existingProfile.id;
+    this.pairs.push({ existing, incoming, isCopy });
+  }
+
+  /** Pairs the relatives of each new pair, and then theirs. This reaches persons without dates or names. */
+  async followRelatives(job: Job): Promise<void> {
+    for (; this.followedCount < this.pairs.length; this.followedCount++) {
+      const { existing, incoming } = this.pairs[this.followedCount];
+      for (const kind of RELATIVE_KINDS)
+        this.pairRelatives(existing.profile[kind], incoming.profile[kind]);
+      if (job.shouldYield()) await job.reportProgress(1);
+    }
+  }
+
+  private pairRelatives(existingProfiles: MatchProfile[], incomingProfiles: MatchProfile[]): void {
+    const existingPersons = existingProfiles.flatMap(
+      (profile) => this.unmatchedExisting.get(profile) ?? [],
+    );
+    const candidates = incomingProfiles
+      .flatMap((profile) => this.unmatchedIncoming.get(profile) ?? [])
+      .flatMap((incoming) => existingPersons.map((existing) => createCandidate(existing, incoming)))
+      .filter((candidate) => candidate.match.weight >= EVEN_ODDS_WEIGHT || haveSameFacts(candidate))
+      .sort(
+        (a, b) =>
+          Number(haveSameFacts(b)) - Number(haveSameFacts(a)) || b.match.weight - a.match.weight,
+      );
+    for (const { existing, incoming } of candidates)
+      this.addPair(existing.profile, incoming.profile);
+  }
+}
+
+/** Pairs those who kept their id from an earlier import of the file, where at least the name agrees. */
+async function pairByImportedId(matcher: PersonMatcher, job: Job): Promise<void> {
+  const incomingById = new Map(
+    [...matcher.unmatchedIncoming.values()].map((person) => [person.importedId, person]),
+  );
+  await forEachInJob([...matcher.unmatchedExisting.values()], job, (existing) => {
+    const incoming = existing.importedId && incomingById.get(existing.importedId);
+    if (!incoming || !containsFacts(existing, incoming)) return;
+    if (createCandidate(existing, incoming).match.score >= WEAK_MATCH_SCORE)
+      matcher.addPair(existing.profile, incoming.profile);
+  });
+}
+
+async function pairByScore(matcher: PersonMatcher, job: Job): Promise<void> {
+  const { unmatchedExisting, unmatchedIncoming } = matcher;
+  if (unmatchedExisting.size === 0 || unmatchedIncoming.size === 0) return;
+  const pairs = await scanPairs(
+    [...unmatchedExisting.keys(), ...unmatchedIncoming.keys()],
+    job,
+    (a, b) =>
+      (unmatchedExisting.has(a) && unmatchedIncoming.has(b)) ||
+      (unmatchedExisting.has(b) && unmatchedIncoming.has(a)),
+  );
+  for (const { a, b } of pairs) {
+    if (unmatchedExisting.has(a)) matcher.addPair(a, b);
+    else matcher.addPair(b, a);
+  }
+}
+
+/** Finds the persons of `stagingTree` who may be in `tree` already. Others are new. */
+export async function matchImportedPersons(
+  tree: Tree,
+  stagingTree: Tree,
+  job: Job,
+): Promise<ImportMatch[]> {
+  const existingPersons = await indexPersons(tree, job.createSubJob(0, 0.3));
+  const incomingPersons = await indexPersons(stagingTree, job.createSubJob(0.3, 0.6));
+  const matcher = new PersonMatcher(existingPersons, incomingPersons);
+
+  const copyIds = await pairByContent(
+    existingPersons,
+    incomingPersons,
+    job.createSubJob(0.6, 0.62),
+  );
+  const existingById = new Map(existingPersons.map(({ id, profile }) => [id, profile]));
+  await forEachInJob(incomingPersons, job.createSubJob(0.62, 0.63), ({ id, profile }) => {
+    const existingProfile = existingById.get(copyIds.get(id) ?? '');
+    if (existingProfile) matcher.addPair(existingProfile, profile, true);
+  });
+  await pairByImportedId(matcher, job.createSubJob(0.63, 0.64));
+  await matcher.followRelatives(job.createSubJob(0.64, 0.65));
+  await pairByScore(matcher, job.createSubJob(0.65, 0.95));
+  await matcher.followRelatives(job.createSubJob(0.95, 0.96));
+
+  return mapInJob(matcher.pairs, job.createSubJob(0.96, 1), ({ existing, incoming, isCopy }) => {
+    const ids = { existingId: existing.id, incomingId: incoming.id };
+    if (isCopy) return { ...ids, isExact: true };
+    const candidate = createCandidate(existing, incoming);
+    return { ...ids, isExact: isExactMatch(candidate), match: candidate.match };
+  });
+}

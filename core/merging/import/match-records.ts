@@ -1,0 +1,111 @@
+import { getBaseName } from '../../gedcom/media-paths';
+import type { Job } from '../../jobs/job';
+import { mapInJob } from '../../jobs/job-collections';
+import type { Media } from '../../model/media';
+import type { RecordOfKind } from '../../model/record';
+import type { Tree } from '../../store/tree';
+import { readAllRecords } from '../../store/tree-reader';
+import { normalizeText } from '../equal-facts';
+import { pairByContent, type KeyedRecord } from './pair-by-content';
+
+/** The existing record's id for each incoming record that folds into one. */
+export type IdMap = Map<string, string>;
+
+export const CONTENT_KINDS = ['todo', 'unread', 'place', 'source', 'media'] as const;
+
+type ContentRecord = RecordOfKind<(typeof CONTENT_KINDS)[number]>;
+
+/** Lists the fields that make a record the same as another. Its other fields fold. */
+function listIdentityFields(record: ContentRecord, idMap: IdMap): unknown[] {
+  switch (record.kind) {
+    case 'place':
+      return [normalizeText(record.name)?.replace(/ ?, ?/g, ',')];
+    case 'source':
+      return [
+        record.title,
+        record.author,
+        record.publication,
+        record.repository,
+        record.url,
+        record.text,
+      ].map(normalizeText);
+    case 'media':
+      return [record.originalPath, record.caption];
+    case 'todo':
+      return [record.title, idMap.get(record.personId ?? '') ?? record.personId];
+    case 'unread':
+      return [record.tag, record.value, record.unread];
+  }
+}
+
+function createKeyedRecord(record: ContentRecord, idMap: IdMap): KeyedRecord {
+  const fields = listIdentityFields(record, idMap);
+  // A record without any of those fields, such as an untitled source, is known by the rest.
+  if (!fields.some(Boolean))
+    fields.push(record.unread, 'notes' in record && record.notes?.map(({ text }) => text));
+  const contentKey = JSON.stringify(fields, (name, value: unknown) =>
+    name === 'recordId' ? undefined : value,
+  );
+  return { id: record.id, importedId: record.importedId, contentKey };
+}
+
+/** Keys media by name, caption and size, since two cameras can both make an `IMG_0001.jpg`. */
+async function createFileKeys(
+  tree: Tree,
+  allMedia: Media[],
+  otherMedia: Media[],
+  job: Job,
+): Promise<KeyedRecord[]> {
+  const getName = ({ originalPath = '', caption }: Media): string =>
+    `${getBaseName(originalPath)} ${caption}`;
+  const otherNames = new Set(otherMedia.filter(({ fileKey }) => fileKey).map(getName));
+  const keyedRecords: KeyedRecord[] = [];
+  for (const media of allMedia) {
+    const bytes =
+      media.fileKey && otherNames.has(getName(media)) && (await tree.readMediaFile(media.fileKey));
+    if (bytes) keyedRecords.push({ ...media, contentKey: `${bytes.length} ${getName(media)}` });
+    await job.reportProgress(0);
+  }
+  return keyedRecords;
+}
+
+/** Pairs media by their files where both sides have one, and otherwise by path and caption. */
+async function refineMediaPairs(
+  tree: Tree,
+  stagingTree: Tree,
+  pairsByPath: IdMap,
+  job: Job,
+): Promise<IdMap> {
+  const existingMedia = await readAllRecords(tree, 'media');
+  const incomingMedia = await readAllRecords(stagingTree, 'media');
+  const existingKeys = await createFileKeys(tree, existingMedia, incomingMedia, job);
+  const incomingKeys = await createFileKeys(stagingTree, incomingMedia, existingMedia, job);
+  const pairs = await pairByContent(existingKeys, incomingKeys, job);
+  const pairedIds = new Set([...pairs].flat());
+  const idsWithFile = new Set([...existingKeys, ...incomingKeys].map(({ id }) => id));
+  for (const ids of pairsByPath) {
+    if (!ids.some((id) => pairedIds.has(id)) && !ids.every((id) => idsWithFile.has(id)))
+      pairs.set(...ids);
+  }
+  return pairs;
+}
+
+/** Adds to `idMap` the places, sources, media, to-dos and unread records that `tree` already has. */
+export async function matchContentRecords(
+  tree: Tree,
+  stagingTree: Tree,
+  idMap: IdMap,
+  job: Job,
+): Promise<void> {
+  for (const [index, kind] of CONTENT_KINDS.entries()) {
+    if ((await stagingTree.countRecords(kind)) === 0) continue;
+    const kindJob = job.createSubJob(index / CONTENT_KINDS.length, index / CONTENT_KINDS.length);
+    const readKeys = async (reader: Tree): Promise<KeyedRecord[]> =>
+      mapInJob(await readAllRecords(reader, kind), kindJob, (record) =>
+        createKeyedRecord(record, idMap),
+      );
+    let pairs = await pairByContent(await readKeys(tree), await readKeys(stagingTree), kindJob);
+    if (kind === 'media') pairs = await refineMediaPairs(tree, stagingTree, pairs, kindJob);
+    for (const [incomingId, existingId] of pairs) idMap.set(incomingId, existingId);
+  }
+}

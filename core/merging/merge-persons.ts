@@ -1,0 +1,110 @@
+import { findLineOfDescent } from '../editing/ancestry-check';
+import { WorkingSet } from '../editing/working-set';
+import { UserError } from '../i18n/user-error';
+import { getPreferredEvent, type LifeEvent } from '../model/event';
+import { getPartnerIds, type Family } from '../model/family';
+import { getPrimaryName } from '../model/names';
+import type { Person } from '../model/person';
+import type { Tree } from '../store/tree';
+import { isSingularEvent } from './equal-facts';
+import { mapItemPaths } from './fold-entries';
+import { areEqualFamilies, foldFamily } from './fold-family';
+import { foldPerson, preferEvent } from './fold-person';
+import { orderBySurvival, type MergeChanges } from './merge-changes';
+
+/** Throws a `UserError` when merging would make someone their own ancestor or partner. */
+export async function assertMergeable(tree: Tree, leftId: string, rightId: string): Promise<void> {
+  const records = new WorkingSet(tree);
+  const line =
+    (await findLineOfDescent(records, [leftId], rightId)) ??
+    (await findLineOfDescent(records, [rightId], leftId));
+  if (line) throw new UserError('matching:errors.ancestor');
+  const unions = await records.getFamilies([leftId], 'partner');
+  if (unions.some((union) => getPartnerIds(union).includes(rightId)))
+    throw new UserError('matching:errors.partners');
+}
+
+/** Makes the name, sex and events of `left` the preferred ones, except where `rightKeys` chooses those of `right`. */
+function applyPreferences(
+  folded: Person,
+  left: Person,
+  right: Person,
+  rightKeys: ReadonlySet<string>,
+): Person {
+  const [, merged] = orderBySurvival(left, right);
+  const itemPaths = mapItemPaths(merged, folded, merged.id);
+  const getFoldedId = (
+    owner: Person,
+    collection: string,
+    itemId: string | undefined,
+  ): string | undefined =>
+    owner === merged ? itemPaths[`${collection}/${itemId}/`]?.split('/')[1] : itemId;
+  const preferEvents = (person: Person, owner: Person, events: LifeEvent[]): Person =>
+    events
+      .filter(({ type }) => folded.events.filter((event) => event.type === type).length > 1)
+      .reduce(
+        (result, event) =>
+          preferEvent(result, { ...event, id: getFoldedId(owner, 'events', event.id) ?? event.id }),
+        person,
+      );
+  const listPreferredEvents = (owner: Person): LifeEvent[] =>
+    owner.events.filter(
+      (event) => isSingularEvent(event.type) && event === getPreferredEvent(owner, event.type),
+    );
+
+  let result = preferEvents(folded, right, listPreferredEvents(right));
+  result = preferEvents(result, left, listPreferredEvents(left));
+  result = preferEvents(
+    result,
+    right,
+    right.events.filter(({ id }) => rightKeys.has(`event/${id}`)),
+  );
+  const nameOwner =
+    left.names.length === 0 || rightKeys.has(`name/${getPrimaryName(right)?.id}`) ? right : left;
+  return {
+    ...result,
+    primaryNameId:
+      folded.names.length > 1
+        ? getFoldedId(nameOwner, 'names', getPrimaryName(nameOwner)?.id)
+        : folded.primaryNameId,
+    sex: left.sex === 'u' || rightKeys.has('sex') ? right.sex : left.sex,
+    portraitMediaId: left.portraitMediaId ?? right.portraitMediaId,
+  };
+}
+
+/** Folds the families that the merge has made equal. Those that were equal before, such as a remarriage, stay. */
+async function mergeEqualFamilies(changes: MergeChanges, storedFamilies: Family[]): Promise<void> {
+  for (const [index, first] of storedFamilies.entries()) {
+    for (const second of storedFamilies.slice(index + 1)) {
+      const [survivor, merged] = orderBySurvival(
+        changes.getCurrentRecord(first),
+        changes.getCurrentRecord(second),
+      );
+      if (
+        survivor.deleted ||
+        merged.deleted ||
+        !areEqualFamilies(survivor, merged) ||
+        areEqualFamilies(first, second)
+      )
+        continue;
+      await changes.mergeRecords(survivor, merged, foldFamily(survivor, merged));
+    }
+  }
+}
+
+/** Adds the merge of two persons to `changes`. `rightKeys` are the keys of rows of `comparePersons`. */
+export async function mergePersons(
+  tree: Tree,
+  changes: MergeChanges,
+  [left, right]: [Person, Person],
+  rightKeys: ReadonlySet<string>,
+): Promise<void> {
+  await assertMergeable(tree, left.id, right.id);
+  const [survivor, merged] = orderBySurvival(left, right);
+  await changes.mergeRecords(
+    survivor,
+    merged,
+    applyPreferences(foldPerson(survivor, merged), left, right, rightKeys),
+  );
+  await mergeEqualFamilies(changes, await tree.queries.getFamilies([left.id, right.id]));
+}
