@@ -45,7 +45,7 @@ export async function loadPersonEditorValues(
     : null;
 }
 
-async function setHomePerson(records: WorkingSet, homePersonId: string): Promise<void> {
+export async function setHomePerson(records: WorkingSet, homePersonId: string): Promise<void> {
   const settings = await records.requireRecord('settings', TREE_SETTINGS_ID);
   records.updateRecord(settings, { ...settings, homePersonId });
 }

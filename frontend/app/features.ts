@@ -5,6 +5,7 @@ import { chartsFeature } from './charts/routes';
 import { booksFeature } from './books/routes';
 import { checksFeature } from './checks/routes';
 import { historyFeature } from './history/routes';
+import { householdFeature } from './household/routes';
 import { mediaFeature } from './media/routes';
 import { familyFeature } from './family/routes';
 import { peopleFeature } from './people/routes';
@@ -35,6 +36,7 @@ export const FEATURES: Feature[] = [
   mediaFeature,
   todosFeature,
   treeDetailsFeature,
+  householdFeature,
   checksFeature,
   historyFeature,
   sharingFeature,

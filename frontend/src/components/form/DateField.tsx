@@ -5,8 +5,9 @@ import { useField } from 'formik';
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/ui/TextField';
 import { useLocale } from '@/hooks/use-locale';
+import type { FocusProps } from './use-focus-chain';
 
-interface DateFieldProps {
+interface DateFieldProps extends FocusProps {
   /** The Formik field, which holds a `GenDate` or nothing. It changes only when the user types. */
   name: string;
   label: string;
@@ -14,7 +15,12 @@ interface DateFieldProps {
 }
 
 /** A typed genealogical date, with its reading beneath. */
-export function DateField({ name, label, placeholder }: DateFieldProps): ReactElement {
+export function DateField({
+  name,
+  label,
+  placeholder,
+  ...focusProps
+}: DateFieldProps): ReactElement {
   const locale = useLocale();
   const [{ value }, { touched, error }, { setValue, setTouched }] = useField<GenDate | undefined>(
     name,
@@ -23,6 +29,7 @@ export function DateField({ name, label, placeholder }: DateFieldProps): ReactEl
     void setValue(text.trim() ? parseDate(text, getNumericOrder(locale.dateFormat)) : undefined);
   return (
     <TextField
+      {...focusProps}
       label={label}
       placeholder={placeholder ?? locale.t('editing:date.placeholder')}
       autoCapitalize="none"

@@ -7,6 +7,7 @@ import {
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FocusProps } from '@/components/form/use-focus-chain';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -20,7 +21,11 @@ const MIN_SEARCH_LENGTH = 2;
  * Edits the `PlaceValue` in the Formik field `name`, suggesting the tree's places.
  * Suggestions stay after the field loses focus, since a tap on one blurs the field first.
  */
-export function PlaceField({ name, label }: { name: string; label?: string }): ReactElement {
+export function PlaceField({
+  name,
+  label,
+  ...focusProps
+}: FocusProps & { name: string; label?: string }): ReactElement {
   const { t } = useTranslation();
   const [{ value }, , { setValue }] = useField<PlaceValue | undefined>(name);
   const search = value?.name.trim() ?? '';
@@ -36,6 +41,7 @@ export function PlaceField({ name, label }: { name: string; label?: string }): R
   return (
     <Column $gap="xs">
       <TextField
+        {...focusProps}
         label={label ?? t('model:kind.place')}
         placeholder={t('places:namePlaceholder')}
         autoCapitalize="words"

@@ -1,0 +1,24 @@
+import type { Feature } from '@/navigation/routes';
+import { HouseholdScreen } from './household';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    Household: { treeId: string };
+  }
+}
+
+export const householdFeature: Feature = {
+  screens: {
+    Household: { component: HouseholdScreen, path: 'tree/:treeId/household', isEditor: true },
+  },
+  menuItems: [
+    {
+      group: 'tools',
+      titleKey: 'household:title',
+      icon: 'home-outline',
+      color: 'accent',
+      minimumRole: 'editor',
+      openScreen: (navigation, treeId) => navigation.navigate('Household', { treeId }),
+    },
+  ],
+};
