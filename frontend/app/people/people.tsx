@@ -57,6 +57,7 @@ export function PeopleScreen(): ReactElement {
       <PagedList
         // A new key returns the list to its top.
         key={JSON.stringify([sort, isSearching])}
+        testID="people-list"
         query={persons}
         contentContainerStyle={{ paddingTop: 0 }}
         renderItem={({ item }) => <PeopleTableRow person={item} onOpen={openPerson} />}

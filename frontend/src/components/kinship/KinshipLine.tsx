@@ -16,7 +16,7 @@ export function KinshipLine({ personId }: { personId: string }): ReactElement {
   return (
     <View style={{ minHeight: TEXT_STYLES.strong.lineHeight }}>
       {closest ? (
-        <Text variant="strong" color="accent" align="center">
+        <Text testID="kinship" variant="strong" color="accent" align="center">
           {closest}
         </Text>
       ) : null}
