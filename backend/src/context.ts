@@ -1,10 +1,13 @@
 import type { Database, DatabaseConnection } from './database/connection';
 import type { Mailer } from './mail/mailer';
+import type { RecordsSettings } from './research/settings';
 
 /** The server's outside world. Each entry point hands in its own. */
 export interface ServerOptions {
   connection: DatabaseConnection;
   mailer: Mailer;
+  /** Without it, the server has no records search. */
+  records?: RecordsSettings;
   /** The origin at which users reach this server. */
   publicUrl: string;
   /** The origin of the browser app, for links in mail. Defaults to `publicUrl`. */

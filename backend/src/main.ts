@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { ValidationError } from 'yup';
 import { connectPostgres } from './database/postgres';
 import { createSmtpMailer } from './mail/mailer';
+import { readRecordsSettings } from './research/settings';
 import { createServer } from './server';
 import { readSettings } from './settings';
 
@@ -12,6 +13,7 @@ async function startServer(): Promise<void> {
   const server = await createServer({
     connection: connectPostgres(settings.databaseUrl),
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
+    records: readRecordsSettings(process.env),
     publicUrl: settings.publicUrl,
     trustedProxies: settings.trustedProxies,
     webDirectory: WEB_DIRECTORY,

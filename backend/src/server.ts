@@ -12,6 +12,7 @@ import { handleError, serializeError } from './http/errors';
 import { Router } from './http/router';
 import { serveWebApp, WEB_APP_POLICY } from './http/web-app';
 import { registerMediaRoutes } from './media/routes';
+import { registerResearchRoutes } from './research/routes';
 import { registerInviteRoutes } from './sharing/invite-routes';
 import { registerMemberRoutes } from './sharing/member-routes';
 import { registerSyncRoutes } from './sync/routes';
@@ -28,6 +29,7 @@ const ROUTE_GROUPS: ((router: Router, context: ServerContext) => void | Promise<
   registerInviteRoutes,
   registerSyncRoutes,
   registerMediaRoutes,
+  registerResearchRoutes,
 ];
 
 /** Migrates the database and builds the server. Closing the server closes `options.connection`. */

@@ -3,7 +3,13 @@ import type { FastifyInstance } from 'fastify';
 import { getDate, type ServerContext } from '../context';
 
 const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
-const EXPIRING_TABLES = ['signInCodes', 'sessions', 'rateLimits'] as const;
+const EXPIRING_TABLES = [
+  'signInCodes',
+  'sessions',
+  'rateLimits',
+  'recordsAuthorizations',
+  'recordsAccounts',
+] as const;
 
 async function deleteExpiredRows(context: ServerContext): Promise<void> {
   for (const table of EXPIRING_TABLES)

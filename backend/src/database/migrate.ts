@@ -1,10 +1,12 @@
 import { Migrator, type Migration } from 'kysely';
 import type { Database } from './connection';
 import { accountsAndSync } from './migrations/001-accounts-and-sync';
+import { research } from './migrations/003-research';
 
 /** Migrations run in the order of their names. Released ones never change. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts-and-sync': accountsAndSync,
+  '003-research': research,
 };
 
 /** Kysely holds a lock while it migrates, so servers may start at the same time. */

@@ -3,9 +3,10 @@ import type { AccountKeys } from '@kinbough/core/protocol/account';
 import type { SealedRing } from '@kinbough/core/protocol/trees';
 import type { Role } from '@kinbough/core/store/tree-rows';
 import type { Generated } from 'kysely';
+import type { ResearchTables } from '../research/tables';
 
 /** The tables as queries see them. Names are camel case here and snake case in SQL. */
-export interface DatabaseSchema {
+export interface DatabaseSchema extends ResearchTables {
   users: {
     id: Generated<string>;
     /** Verified, lower case and permanent. */

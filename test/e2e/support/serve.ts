@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { connectPostgres } from '@kinbough/backend/database/postgres';
 import { createSmtpMailer } from '@kinbough/backend/mail/mailer';
 import { createServer } from '@kinbough/backend/server';
+import { startRecordsStandIn } from '@kinbough/dev/records/stand-in';
 import { createTemporaryDatabase } from '@kinbough/dev/server/local-postgres';
 import { startSmtpInbox } from '../../server/smtp-inbox';
 
@@ -24,9 +25,11 @@ function proxyToApp({ method, url, headers }, reply) {
 
 const database = await createTemporaryDatabase();
 const inbox = await startSmtpInbox();
+const recordsStandIn = await startRecordsStandIn();
 const server = await createServer({
   connection: connectPostgres(database.url),
   mailer: createSmtpMailer(inbox.url, 'kinbough@example.com'),
+  records: recordsStandIn.settings,
   publicUrl: `http://127.0.0.1:${port}`,
   webDirectory: appUrl ? undefined : WEB_DIRECTORY,
   log: { level: 'error' },
