@@ -1,0 +1,38 @@
+import escape from 'lodash/escape';
+
+/** Markup that `html` produced. A plain string is always text, and is escaped. */
+class Html {
+  constructor(readonly markup: string) {}
+}
+
+export type { Html };
+
+export type Content = Html | string | number | false | undefined | readonly Content[];
+
+const compactTemplates = new WeakMap<TemplateStringsArray, string[]>();
+
+function removeIndentation(template: TemplateStringsArray): string[] {
+  let parts = compactTemplates.get(template);
+  if (!parts) {
+    parts = template.map((part) => part.replace(/\n\s*/g, ' '));
+    compactTemplates.set(template, parts);
+  }
+  return parts;
+}
+
+function serializeContent(content: Content): string {
+  if (content instanceof Html) return content.markup;
+  if (content === undefined || content === false) return '';
+  return typeof content === 'object'
+    ? content.map(serializeContent).join('')
+    : escape(String(content));
+}
+
+/** A template tag that escapes every value. Attribute values must be quoted. */
+export function html(template: TemplateStringsArray, ...values: Content[]): Html {
+  const parts = removeIndentation(template);
+  let markup = parts[0];
+  for (let index = 0; index < values.length; index++)
+    markup += serializeContent(values[index]) + parts[index + 1];
+  return new Html(markup);
+}

@@ -1,0 +1,34 @@
+import { getMemberIds, getPartnerIds } from '../../model/family';
+import type { SiteReader } from '../site-reader';
+import type { SiteFamily, SitePerson } from '../site-records';
+
+/** A person's unions, parents, siblings and grandparents. */
+export interface Relatives {
+  unions: SiteFamily[];
+  parentFamilies: SiteFamily[];
+  /** Every union of the parents, for half-siblings. */
+  parentUnions: SiteFamily[];
+  grandparentFamilies: SiteFamily[];
+  personsById: Map<string, SitePerson>;
+}
+
+export async function loadRelatives(reader: SiteReader, person: SitePerson): Promise<Relatives> {
+  const unions = await reader.getRecords('family', person.unionIds ?? []);
+  const parentFamilies = await reader.getRecords('family', person.parentFamilyIds ?? []);
+  const parents = await reader.getRecords('person', parentFamilies.flatMap(getPartnerIds));
+  const parentUnions = await reader.getRecords(
+    'family',
+    parents.flatMap(({ unionIds = [] }) => unionIds),
+  );
+  const grandparentFamilies = await reader.getRecords(
+    'family',
+    parents.flatMap(({ parentFamilyIds = [] }) => parentFamilyIds),
+  );
+  const personIds = new Set([
+    ...[...unions, ...parentFamilies, ...parentUnions].flatMap(getMemberIds),
+    ...grandparentFamilies.flatMap(getPartnerIds),
+  ]);
+  const persons = await reader.getRecords('person', [...personIds]);
+  const personsById = new Map(persons.map((relative) => [relative.id, relative]));
+  return { unions, parentFamilies, parentUnions, grandparentFamilies, personsById };
+}
