@@ -1,9 +1,13 @@
+import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
+import uniqBy from 'lodash/uniqBy';
 import type { Job } from '../jobs/job';
 import { mapInJob } from '../jobs/job-collections';
 import type { Place } from '../model/place';
 import type { Source } from '../model/source';
 import { getNameKey, getRegionKey, splitPlaceName } from '../places/place-names';
+import { READ_PAGE_SIZE } from '../store/record-pages';
+import type { Tree } from '../store/tree';
 import { readAllRecords, type TreeReader } from '../store/tree-reader';
 import { loadProfiles } from './load-profiles';
 import type { Match } from './match';
@@ -76,4 +80,29 @@ export async function findDuplicates(
   const profilesById = await loadProfiles(reader, job.createSubJob(0, 0.4));
   const pairs = await scanPairs([...profilesById.values()], job.createSubJob(0.4, 1));
   return pairs.map(({ a, b, match }) => ({ ids: [a.id, b.id], match }));
+}
+
+/** Brings the result of an earlier search up to date: merged records give way to their survivors, and deleted ones go. */
+export async function followMerges(
+  tree: Tree,
+  pairs: DuplicatePair[],
+  job: Job,
+): Promise<DuplicatePair[]> {
+  const currentPairs: DuplicatePair[] = [];
+  for (const page of chunk(pairs, READ_PAGE_SIZE / 2)) {
+    const states = await tree.history.getStates(page.flatMap(({ ids }) => ids));
+    const findSurvivorId = async (id: string): Promise<string | undefined> => {
+      const record = (states.get(id) ?? (await tree.history.getStates([id])).get(id))?.record;
+      if (record?.mergedInto && record.mergedInto < id) return findSurvivorId(record.mergedInto);
+      return record?.deleted ? undefined : record?.id;
+    };
+    for (const pair of page) {
+      const leftId = await findSurvivorId(pair.ids[0]);
+      const rightId = await findSurvivorId(pair.ids[1]);
+      if (leftId && rightId && leftId !== rightId)
+        currentPairs.push({ ...pair, ids: [leftId, rightId] });
+    }
+    await job.reportProgress(currentPairs.length / pairs.length);
+  }
+  return uniqBy(currentPairs, ({ ids }) => [...ids].sort().join());
 }

@@ -12,16 +12,21 @@ import { areEqualFamilies, foldFamily } from './fold-family';
 import { foldPerson, preferEvent } from './fold-person';
 import { orderBySurvival, type MergeChanges } from './merge-changes';
 
-/** Throws a `UserError` when merging would make someone their own ancestor or partner. */
-export async function assertMergeable(tree: Tree, leftId: string, rightId: string): Promise<void> {
+/** Returns a text key when merging would make someone their own ancestor or partner. */
+export async function findMergeObstacle(
+  tree: Tree,
+  leftId: string,
+  rightId: string,
+): Promise<string | undefined> {
   const records = new WorkingSet(tree);
   const line =
     (await findLineOfDescent(records, [leftId], rightId)) ??
     (await findLineOfDescent(records, [rightId], leftId));
-  if (line) throw new UserError('matching:errors.ancestor');
+  if (line) return 'matching:errors.ancestor';
   const unions = await records.getFamilies([leftId], 'partner');
-  if (unions.some((union) => getPartnerIds(union).includes(rightId)))
-    throw new UserError('matching:errors.partners');
+  return unions.some((union) => getPartnerIds(union).includes(rightId))
+    ? 'matching:errors.partners'
+    : undefined;
 }
 
 /** Makes the name, sex and events of `left` the preferred ones, except where `rightKeys` chooses those of `right`. */
@@ -99,7 +104,8 @@ export async function mergePersons(
   [left, right]: [Person, Person],
   rightKeys: ReadonlySet<string>,
 ): Promise<void> {
-  await assertMergeable(tree, left.id, right.id);
+  const obstacleKey = await findMergeObstacle(tree, left.id, right.id);
+  if (obstacleKey) throw new UserError(obstacleKey);
   const [survivor, merged] = orderBySurvival(left, right);
   await changes.mergeRecords(
     survivor,

@@ -4,6 +4,7 @@ import { authFeature } from './auth/routes';
 import { chartsFeature } from './charts/routes';
 import { booksFeature } from './books/routes';
 import { checksFeature } from './checks/routes';
+import { duplicatesFeature } from './duplicates/routes';
 import { historyFeature } from './history/routes';
 import { householdFeature } from './household/routes';
 import { mediaFeature } from './media/routes';
@@ -38,6 +39,7 @@ export const FEATURES: Feature[] = [
   treeDetailsFeature,
   householdFeature,
   checksFeature,
+  duplicatesFeature,
   historyFeature,
   sharingFeature,
   transferFeature,

@@ -9,8 +9,7 @@ import { remapIds } from '../remap-ids';
 import { matchContentRecords, type IdMap } from './match-records';
 import type { StagedImport } from './staged-import';
 
-export const IMPORT_DECISIONS = ['merge', 'add', 'skip'] as const;
-export type ImportDecision = (typeof IMPORT_DECISIONS)[number];
+export type ImportDecision = 'merge' | 'add' | 'skip';
 
 /** The user's decisions, by the id of the file's person. Anyone without one is added. */
 export type ImportDecisions = ReadonlyMap<string, ImportDecision>;

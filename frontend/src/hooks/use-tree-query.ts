@@ -48,11 +48,12 @@ export function useTreeQuery<Data>(
 export function useTreeSnapshot<Data>(
   key: unknown[],
   loadData: LoadData<Data>,
+  onProgress?: (fraction: number) => void,
 ): UseQueryResult<Data> {
   const tree = useTree();
   return useQuery({
     queryKey: ['snapshot', useId(), ...key],
-    queryFn: ({ signal }) => loadData(tree, createJob({ signal })),
+    queryFn: ({ signal }) => loadData(tree, createJob({ signal, onProgress })),
     gcTime: 0,
   });
 }

@@ -2,6 +2,7 @@ import { createEditLabel } from '@kinbough/core/editing/edit-labels';
 import { updateRecord } from '@kinbough/core/store/changes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MergeWithRow } from '@/components/duplicates/MergeWithRow';
 import { FieldRow } from '@/components/form/FieldRow';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
@@ -71,6 +72,7 @@ export function MorePersonActions({ profile: { person } }: ProfileProps): ReactE
         title={t('person:history')}
         onPress={() => navigation.push('History', { treeId, recordId: person.id })}
       />
+      {canEdit && <MergeWithRow kind="person" id={person.id} />}
       {canEdit && (
         <ListRow
           isDestructive

@@ -7,6 +7,7 @@ import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-que
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { MergeWithRow } from '@/components/duplicates/MergeWithRow';
 import { MediaStrip } from '@/components/media/MediaStrip';
 import { NoteList } from '@/components/notes/NoteList';
 import { useContentStyle } from '@/components/screen/content-style';
@@ -126,6 +127,7 @@ export function RecordPage<Kind extends SharedRecordKind>({
               <Column $gap="section">
                 {renderDetails(loadedRecord)}
                 <Annotations entry={loadedRecord as CitedEntry} />
+                {canEdit && kind !== 'media' && <MergeWithRow kind={kind} id={id} />}
                 <Section title={t(getTextKey(kind, 'uses'))} />
               </Column>
             }

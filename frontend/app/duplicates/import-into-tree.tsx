@@ -1,0 +1,77 @@
+import type { ImportTotals } from '@kinbough/core/merging/import/commit-import';
+import { stageGedcom } from '@kinbough/core/merging/import/staged-import';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ImportResult } from '@/components/duplicates/ImportResult';
+import { ImportReview } from '@/components/duplicates/ImportReview';
+import { Screen } from '@/components/screen/Screen';
+import { ScrollContent } from '@/components/screen/ScrollContent';
+import { PickGedcomButton } from '@/components/transfer/PickGedcomButton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useCanEdit, useTree } from '@/hooks/use-tree';
+import { useServices } from '@/services/app-services';
+import { showDialog } from '@/state/overlays';
+import { setStagedImport, useStagedImport } from '@/state/staged-import';
+
+function FileChoice(): ReactElement {
+  const { t } = useTranslation();
+  const tree = useTree();
+  const canEdit = useCanEdit();
+  const explainBackup = (): Promise<void> =>
+    showDialog({
+      title: t('duplicates:import.title'),
+      message: t('duplicates:import.isBackup'),
+      actions: [],
+    });
+  return (
+    <ScrollContent>
+      <EmptyState
+        icon="git-merge-outline"
+        title={t('duplicates:import.intro.title')}
+        message={t(canEdit ? 'duplicates:import.intro.message' : 'store:readOnly')}
+      >
+        {canEdit && (
+          <PickGedcomButton
+            label={t('duplicates:import.chooseFile')}
+            readGedcom={async (options) =>
+              setStagedImport(options.store, await stageGedcom(tree, options))
+            }
+            onPickBackup={explainBackup}
+          />
+        )}
+      </EmptyState>
+    </ScrollContent>
+  );
+}
+
+/** Leads from choosing a file through its review to the closing totals. */
+export function ImportIntoTreeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useServices();
+  const tree = useTree();
+  const staged = useStagedImport((state) =>
+    state.staged?.tree === tree ? state.staged : undefined,
+  );
+  const [result, setResult] = useState<{ fileName: string; totals: ImportTotals }>();
+  useEffect(() => () => setStagedImport(store, undefined), [store]);
+
+  const renderStep = (): ReactElement => {
+    if (result) return <ImportResult {...result} />;
+    if (!staged) return <FileChoice />;
+    const showTotals = (totals: ImportTotals): void => {
+      setResult({ fileName: staged.fileName, totals });
+      setStagedImport(store, undefined);
+    };
+    return <ImportReview staged={staged} onImported={showTotals} />;
+  };
+
+  return (
+    <Screen
+      title={t('duplicates:import.title')}
+      subtitle={staged?.fileName}
+      helpKey="duplicates:import.help"
+    >
+      {renderStep()}
+    </Screen>
+  );
+}

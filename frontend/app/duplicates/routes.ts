@@ -1,0 +1,41 @@
+import type { MergeableKind } from '@kinbough/core/matching/find-duplicates';
+import type { Feature } from '@/navigation/routes';
+import { DuplicatesScreen } from './duplicates';
+import { ImportIntoTreeScreen } from './import-into-tree';
+import { MergeScreen } from './merge';
+import { MergeResultScreen } from './merge-result';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    Duplicates: { treeId: string };
+    Merge: { treeId: string; leftId: string; rightId: string; kind?: MergeableKind };
+    MergeResult: { treeId: string; personId: string };
+    ImportIntoTree: { treeId: string };
+  }
+}
+
+export const duplicatesFeature: Feature = {
+  screens: {
+    Duplicates: { component: DuplicatesScreen, path: 'tree/:treeId/duplicates' },
+    Merge: { component: MergeScreen, path: 'tree/:treeId/merge/:leftId/:rightId' },
+    MergeResult: { component: MergeResultScreen, path: 'tree/:treeId/merged/:personId' },
+    ImportIntoTree: { component: ImportIntoTreeScreen, path: 'tree/:treeId/import' },
+  },
+  menuItems: [
+    {
+      group: 'tools',
+      titleKey: 'duplicates:title',
+      icon: 'git-compare-outline',
+      color: 'teal',
+      openScreen: (navigation, treeId) => navigation.navigate('Duplicates', { treeId }),
+    },
+    {
+      group: 'sharing',
+      titleKey: 'duplicates:import.title',
+      icon: 'git-merge-outline',
+      color: 'accent',
+      minimumRole: 'editor',
+      openScreen: (navigation, treeId) => navigation.navigate('ImportIntoTree', { treeId }),
+    },
+  ],
+};

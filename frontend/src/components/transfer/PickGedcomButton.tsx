@@ -1,0 +1,72 @@
+import { isBackupFile } from '@kinbough/core/backup/backup-reader';
+import type { InputFile } from '@kinbough/core/files/byte-streams';
+import { EncodingMismatchError, type GedcomEncoding } from '@kinbough/core/gedcom/encodings';
+import type { ImportOptions } from '@kinbough/core/gedcom/import-gedcom';
+import { previewEncodings, type EncodingPreview } from '@kinbough/core/gedcom/preview-encodings';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ButtonProps } from '@/components/ui/Button';
+import { useServices } from '@/services/app-services';
+import { runJob } from '@/services/run-job';
+import { EncodingSheet } from './EncodingSheet';
+import { PickFilesButton } from './PickFilesButton';
+
+interface PickGedcomButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
+  readGedcom: (options: ImportOptions) => Promise<void>;
+  /** Called instead of `readGedcom` when the picked file is a backup. */
+  onPickBackup: (file: InputFile) => Promise<void>;
+}
+
+interface EncodingRequest {
+  file: InputFile;
+  previews: EncodingPreview[];
+}
+
+/** Picks a file and reads it behind a progress dialog. Asks for the encoding when the declared one does not fit. */
+export function PickGedcomButton({
+  readGedcom,
+  onPickBackup,
+  ...buttonProps
+}: PickGedcomButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useServices();
+  const [encodingRequest, setEncodingRequest] = useState<EncodingRequest>();
+
+  const importFile = (file: InputFile, encoding?: GedcomEncoding): Promise<void> =>
+    runJob(t('transfer:import.progress', { fileName: file.name }), async (job) => {
+      try {
+        await readGedcom({ store, file, job, encoding });
+      } catch (error) {
+        if (!(error instanceof EncodingMismatchError)) throw error;
+        const previews = await previewEncodings(file, job);
+        setEncodingRequest({
+          file,
+          previews: previews.filter((preview) => preview.encoding !== error.encoding),
+        });
+      }
+    });
+
+  const openFile = async (file: InputFile): Promise<void> =>
+    (await isBackupFile(file)) ? onPickBackup(file) : importFile(file);
+
+  const selectEncoding = (encoding: GedcomEncoding): void => {
+    setEncodingRequest(undefined);
+    if (encodingRequest) void importFile(encodingRequest.file, encoding);
+  };
+
+  return (
+    <>
+      <PickFilesButton
+        {...buttonProps}
+        icon="download-outline"
+        onPick={([file]) => openFile(file)}
+      />
+      <EncodingSheet
+        previews={encodingRequest?.previews ?? []}
+        isOpen={encodingRequest !== undefined}
+        onClose={() => setEncodingRequest(undefined)}
+        onSelect={selectEncoding}
+      />
+    </>
+  );
+}
