@@ -35,16 +35,16 @@ const INDEX_PROGRESS_SHARE = 0.08;
 /** How much longer a byte of GEDCOM takes to import than a byte of a picture. */
 const GEDCOM_BYTE_WEIGHT = 10;
 
-function getDefaultTreeName(fileName: string): string {
+export function getDefaultTreeName(fileName: string): string {
   return (
     fileName
-      .replace(/(\.(ged|gedcom|gdz|zip|txt))+$/i, '')
+      .replace(/(\.(ged|gedcom|gdz|zip|txt|csv|tsv))+$/i, '')
       .replace(/[_+\s]+/g, ' ')
       .trim() || fileName
   );
 }
 
-async function countRecords(tree: Tree): Promise<ImportReceipt['counts']> {
+export async function countRecords(tree: Tree): Promise<ImportReceipt['counts']> {
   return {
     persons: await tree.countRecords('person'),
     families: await tree.countRecords('family'),

@@ -1,3 +1,4 @@
+import type { RowProblem } from '../spreadsheet/row-problem';
 import type { Tree } from '../store/tree';
 import type { GedcomEncoding } from './encodings';
 
@@ -32,6 +33,8 @@ export interface MissingMedia {
 export interface ImportReceipt {
   version: 1;
   fileName: string;
+  /** Set when `problems` are those of a spreadsheet's rows. */
+  isSpreadsheet?: boolean;
   /** Epoch milliseconds. */
   importedAt: number;
   encoding: GedcomEncoding;
@@ -43,7 +46,7 @@ export interface ImportReceipt {
   unreadTags: { tag: string; count: number }[];
   problemCount: number;
   /** In line order. It holds at most `MAX_LISTED_PROBLEMS` of the `problemCount` problems. */
-  problems: ImportProblem[];
+  problems: (ImportProblem | RowProblem)[];
   /** The pictures and documents that the file names but did not bring along. */
   missingMedia: MissingMedia[];
 }

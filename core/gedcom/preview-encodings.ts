@@ -59,7 +59,10 @@ export async function previewEncodings(
   file: InputFile,
   job: Job = createJob(),
 ): Promise<EncodingPreview[]> {
-  const samples = await collectSamples(await openGedcomSource(file), job);
+  return previewSamples(await collectSamples(await openGedcomSource(file), job));
+}
+
+export function previewSamples(samples: Uint8Array[]): EncodingPreview[] {
   return GEDCOM_ENCODINGS.filter((encoding) => !encoding.startsWith('utf-16')).flatMap(
     (encoding) => {
       try {

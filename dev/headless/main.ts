@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { importGedcom } from '@kinbough/core/gedcom/import-gedcom';
+import type { NumericOrder } from '@kinbough/core/dates/parse-date-part';
 import { isLanguage, LANGUAGES } from '@kinbough/core/i18n/languages';
 import { createLocale } from '@kinbough/core/i18n/locale';
 import { UserError } from '@kinbough/core/i18n/user-error';
@@ -9,9 +9,10 @@ import { createJob } from '@kinbough/core/jobs/job';
 import { openInputFile } from '../node/node-files';
 import { openNodeStore } from '../node/node-store';
 import type { HeadlessJob } from './headless-job';
+import { importFile } from './import-file';
 
 const USAGE =
-  'Usage: headless FILE JOB [ARGUMENTS] [--out PATH] [--generations N] [--mask-living] [--include-hidden] [--language CODE] [--encoding NAME]';
+  'Usage: headless FILE JOB [ARGUMENTS] [--out PATH] [--generations N] [--mask-living] [--include-hidden] [--language CODE] [--encoding NAME] [--date-order dmy|mdy]';
 
 async function loadJob(jobName: string): Promise<HeadlessJob> {
   const fileNames = await readdir(join(import.meta.dirname, 'jobs'));
@@ -29,6 +30,11 @@ function parseGenerations(text: string | undefined): number | undefined {
   return Number(text);
 }
 
+function parseDateOrder(text: string | undefined): NumericOrder | undefined {
+  if (text === undefined || text === 'dmy' || text === 'mdy') return text;
+  throw new Error(`--date-order must be dmy or mdy, not "${text}".`);
+}
+
 async function runCommand(): Promise<unknown> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -39,6 +45,7 @@ async function runCommand(): Promise<unknown> {
       'include-hidden': { type: 'boolean' },
       language: { type: 'string', default: 'en' },
       encoding: { type: 'string' },
+      'date-order': { type: 'string' },
     },
   });
   const [path, jobName, ...args] = positionals;
@@ -53,17 +60,25 @@ async function runCommand(): Promise<unknown> {
   };
   const runJob = await loadJob(jobName);
   const job = createJob();
-  const { tree } = await importGedcom({
+  const locale = createLocale(values.language);
+  const tree = await importFile({
     store: await openNodeStore(),
     file: await openInputFile(path),
     job,
+    locale,
     encoding: values.encoding,
+    dateOrder: parseDateOrder(values['date-order']),
   });
-  return runJob({ tree, args, options, locale: createLocale(values.language), job });
+  return runJob({ tree, args, options, locale, job });
 }
 
 function describeError(error: unknown): string {
-  if (error instanceof UserError) return createLocale().t(error.textKey, error.params);
+  if (error instanceof UserError) {
+    const message = createLocale().t(error.textKey, error.params);
+    return error.textKey === 'intake:errors.ambiguousDate'
+      ? `${message} Use --date-order dmy|mdy.`
+      : message;
+  }
   return error instanceof Error ? error.message : String(error);
 }
 

@@ -9,7 +9,7 @@ import { BYTE_ORDER_MARK } from './text-sink';
 /** Papa Parse's own pattern misses a formula that has a line break in it. */
 const FORMULA_START = /^[=+\-@\t\r]/;
 
-function formatRow(cells: Cell[]): string {
+export function formatCsvRow(cells: Cell[]): string {
   const values = cells.map((cell) => (typeof cell === 'number' ? cell : toPlainText(cell)));
   return `${Papa.unparse([values], { escapeFormulae: FORMULA_START })}\r\n`;
 }
@@ -33,11 +33,11 @@ function listColumns(blocks: readonly Block[], t: Translate): Column[] {
 export function* formatCsv(document: ReportDocument, t: Translate): Generator<string> {
   const blocks = document.dataTable ? [document.dataTable] : document.blocks;
   const columns = listColumns(blocks, t);
-  yield BYTE_ORDER_MARK + formatRow(columns.map(({ title }) => title));
+  yield BYTE_ORDER_MARK + formatCsvRow(columns.map(({ title }) => title));
 
   let headings: string[] = [];
   const formatValues = (values: Record<string, Cell>): string =>
-    formatRow(
+    formatCsvRow(
       columns.map(({ id }) => (id === 'section' ? headings.join(' / ') : (values[id] ?? ''))),
     );
   for (const block of blocks) {

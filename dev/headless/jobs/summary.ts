@@ -1,3 +1,4 @@
+import { countRecords } from '@kinbough/core/gedcom/import-gedcom';
 import { getImportReceipt } from '@kinbough/core/gedcom/import-receipt';
 import { loadImportedIds } from '../../node/find-person';
 import type { HeadlessJob } from '../headless-job';
@@ -6,7 +7,8 @@ const MAX_PRINTED_PROBLEMS = 1000;
 
 export const runJob: HeadlessJob = async ({ tree }) => {
   const receipt = await getImportReceipt(tree);
-  if (!receipt) throw new Error('The tree has no import receipt.');
+  // A restored backup has no receipt.
+  if (!receipt) return { ...(await countRecords(tree)), errors: 0 };
   const problems = receipt.problems.slice(0, MAX_PRINTED_PROBLEMS);
   const getImportedId = await loadImportedIds(
     tree,

@@ -1,5 +1,6 @@
 import type { ImportProblem, ImportReceipt } from '@kinbough/core/gedcom/import-receipt';
 import { getDisplayName } from '@kinbough/core/model/names';
+import type { RowProblem } from '@kinbough/core/spreadsheet/row-problem';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,29 +12,36 @@ import { useTree } from '@/hooks/use-tree';
 import { useAppNavigation } from '@/navigation/routes';
 import { ExpandableList } from './ExpandableList';
 
+const GEDCOM_TEXTS = { messages: 'gedcom:problems', titles: 'transfer:receipt.problems' };
+const SPREADSHEET_TEXTS = { messages: 'intake:problems', titles: 'household:spreadsheet.problems' };
+
+export function ProblemCard({ title, message }: { title: string; message: string }): ReactElement {
+  return (
+    <Card $gap="none">
+      <Text>{title}</Text>
+      <Text variant="detail" color="muted">
+        {message}
+      </Text>
+    </Card>
+  );
+}
+
 function ProblemRow({
-  problem: { kind, line, text, personId },
+  problem: { kind, line, personId, ...params },
+  texts,
 }: {
-  problem: ImportProblem;
+  problem: ImportProblem | RowProblem;
+  texts: typeof GEDCOM_TEXTS;
 }): ReactElement {
   const { t } = useLocale();
   const tree = useTree();
   const navigation = useAppNavigation();
   const person = useRecord('person', personId).data;
-  const message = t(`gedcom:problems.${kind}`, { text });
-  if (!person) {
-    return (
-      <Card $gap="none">
-        <Text>{t('transfer:receipt.problems.line', { line })}</Text>
-        <Text variant="detail" color="muted">
-          {message}
-        </Text>
-      </Card>
-    );
-  }
+  const message = t(`${texts.messages}.${kind}`, params);
+  if (!person) return <ProblemCard title={t(`${texts.titles}.line`, { line })} message={message} />;
   return (
     <ListRow
-      title={t('transfer:receipt.problems.lineAndPerson', {
+      title={t(`${texts.titles}.lineAndPerson`, {
         line,
         name: getDisplayName(person, t),
       })}
@@ -44,15 +52,19 @@ function ProblemRow({
 }
 
 export function ReceiptProblems({
-  receipt: { problems, problemCount },
+  receipt: { problems, problemCount, isSpreadsheet },
 }: {
   receipt: ImportReceipt;
 }): ReactElement | null {
   const { t } = useLocale();
   if (problemCount === 0) return null;
+  const texts = isSpreadsheet ? SPREADSHEET_TEXTS : GEDCOM_TEXTS;
   return (
     <Section title={t('transfer:receipt.problems.title')}>
-      <ExpandableList items={problems} renderItem={(problem) => <ProblemRow problem={problem} />} />
+      <ExpandableList
+        items={problems}
+        renderItem={(problem) => <ProblemRow problem={problem} texts={texts} />}
+      />
       {problemCount > problems.length && (
         <Text variant="detail" color="muted" align="center">
           {t('transfer:receipt.problems.unlisted', { count: problemCount - problems.length })}

@@ -1,0 +1,90 @@
+import once from 'lodash/once';
+import { formatDate } from '../dates/format-date';
+import { parseDate, readDate } from '../dates/parse-date';
+import type { NumericOrder } from '../dates/parse-date-part';
+import type { Language } from '../i18n/languages';
+import type { Job } from '../jobs/job';
+import { forEachInJob } from '../jobs/job-collections';
+import type { EventType } from '../model/event';
+import type { GenDate } from '../model/gen-date';
+import { getAllLocales } from './headings';
+import type { Spreadsheet } from './read-spreadsheet';
+import type { RowProblemKind } from './row-problem';
+import { listDataRows, type SheetLayout } from './sheet-layout';
+
+export interface CellDate {
+  date: GenDate;
+  /** Why `date` holds only its text. */
+  problem?: RowProblemKind;
+  /** The event that the cell names in place of its column's, as in "bap. 1801". */
+  eventType?: EventType;
+}
+
+export interface DateOrderEvidence {
+  /** The first date whose day and month could be swapped. */
+  ambiguousDate?: { text: string; rowNumber: number };
+  /** The order that the file's other numeric dates prove, when they all agree. */
+  provenOrder?: NumericOrder;
+}
+
+const SUBSTITUTE_TYPES = ['christening', 'cremation', 'baptism', 'burial'] as const;
+/** Spreadsheet programs append a time of day to dates. */
+const TIME_SUFFIX = /[ T]\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[AP]M|Z|UTC|[+-]\d\d:?\d\d)?$/i;
+const COMPACT_DATE = /^(1\d{3}|20\d\d)(0\d|1[0-2])([0-3]\d)$/;
+const NUMERIC_DATE = /(?:^|\D)((\d{1,2})[ ./-] ?(\d{1,2})[ ./-] ?\d{3,4})/g;
+
+const getEventTypesByPrefix = once(
+  (): Map<string, EventType> =>
+    new Map(
+      SUBSTITUTE_TYPES.flatMap((type) =>
+        getAllLocales().map(
+          ({ t }) => [t(`dates:substitute.${type}`, { date: '' }), type] as const,
+        ),
+      ),
+    ),
+);
+
+function findDateProblem({ y, calendar }: GenDate): RowProblemKind | undefined {
+  if (y === undefined) return 'unreadableDate';
+  if (calendar) return undefined;
+  if (y > 0 && y < 100) return 'shortYear';
+  return y > new Date().getFullYear() + 1 ? 'futureDate' : undefined;
+}
+
+export function readCellDate(cell: string, order: NumericOrder | undefined): CellDate {
+  const prefix = cell.slice(0, cell.indexOf(' ') + 1);
+  const eventType = getEventTypesByPrefix().get(prefix);
+  const raw = (eventType ? cell.slice(prefix.length) : cell)
+    .replace(TIME_SUFFIX, '')
+    .replace(COMPACT_DATE, '$1-$2-$3');
+  const date = parseDate(raw, order);
+  const problem = findDateProblem(date);
+  return { date: problem ? { qualifier: 'exact', raw } : date, problem, eventType };
+}
+
+/** Spells out how `text` reads in `order`, with the month's name. */
+export function formatDateReading(text: string, order: NumericOrder, language: Language): string {
+  return formatDate(parseDate(text, order), { language, dateFormat: 'dayMonthName' });
+}
+
+export async function findDateOrder(
+  sheet: Spreadsheet,
+  layout: SheetLayout,
+  job: Job,
+): Promise<DateOrderEvidence> {
+  const columnIndexes = layout.columns.flatMap((field, index) =>
+    field.endsWith('Date') ? index : [],
+  );
+  const provenOrders = new Set<NumericOrder>();
+  let ambiguousDate: DateOrderEvidence['ambiguousDate'];
+  await forEachInJob(listDataRows(sheet, layout), job, ({ cells, rowNumber }) => {
+    const dateCells = columnIndexes.map((index) => cells[index]).join('|');
+    for (const [, text, first, second] of dateCells.matchAll(NUMERIC_DATE)) {
+      const [isFirstDay, isSecondDay] = [Number(first) > 12, Number(second) > 12];
+      if (isFirstDay !== isSecondDay) provenOrders.add(isFirstDay ? 'dmy' : 'mdy');
+      else if (!ambiguousDate && readDate(text).problem === 'ambiguous')
+        ambiguousDate = { text, rowNumber };
+    }
+  });
+  return { ambiguousDate, provenOrder: provenOrders.size === 1 ? [...provenOrders][0] : undefined };
+}

@@ -1,0 +1,25 @@
+export type RowProblemKind =
+  | 'noName'
+  | 'extraCells'
+  | 'unreadableDate'
+  | 'shortYear'
+  | 'futureDate'
+  | 'notADate'
+  | 'unreadableSex'
+  | 'duplicateId'
+  | 'unknownRelative'
+  | 'ambiguousRelative'
+  | 'impossibleRelative'
+  | 'ownAncestor';
+
+/** Its message is the text `intake:problems.<kind>` with the parameters `text` and `rows`. */
+export interface RowProblem {
+  kind: RowProblemKind;
+  /** The row's number. */
+  line: number;
+  /** The cell concerned. */
+  text: string;
+  /** The numbers of the other rows concerned, as a list to show. */
+  rows?: string;
+  personId?: string;
+}
