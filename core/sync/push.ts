@@ -12,7 +12,7 @@ import { pullBatches } from './pull';
 import type { SyncState } from './sync-state';
 
 const EDITS_PER_BATCH = 50;
-const RECORDS_PER_BATCH = 500;
+const RECORDS_PER_BATCH = 250;
 const NO_LIMIT = -1;
 
 /** Returns the edits that await upload, oldest first. */

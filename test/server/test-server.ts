@@ -46,6 +46,9 @@ export async function startTestServer(connection, options = {}) {
 /** Starts the backend on a throw-away database of the local PostgreSQL. */
 export async function startPostgresServer(options) {
   const { url: databaseUrl, dropDatabase } = await createTemporaryDatabase();
-  const server = await startTestServer(connectPostgres(databaseUrl), options);
+  // A throw-away database need not wait for the disk.
+  const connectionUrl = new URL(databaseUrl);
+  connectionUrl.searchParams.set('options', '-c synchronous_commit=off');
+  const server = await startTestServer(connectPostgres(connectionUrl.href), options);
   return { ...server, databaseUrl, close: () => server.close().finally(dropDatabase) };
 }

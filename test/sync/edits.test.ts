@@ -159,7 +159,8 @@ describe('a large tree', () => {
     failAfter(owner, PUSH_BATCH, 3);
     await expect(owner.sync()).rejects.toThrow(ConnectionError);
     owner.restartEngine();
-    failAfter(owner, PUSH_BATCH, 2);
+    // The tree takes eight batches, so starting over would exceed this.
+    failAfter(owner, PUSH_BATCH, 5);
     await owner.sync();
     const tablet = await openSecondDevice(server, owner);
     expect(await tablet.tree.countRecords('person')).toBe(records.length);

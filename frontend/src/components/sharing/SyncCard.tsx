@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeSyncStatus, PHASE_ICONS } from '@/components/sync/sync-appearance';
-import type { DisplayedSyncStatus } from '@/components/sync/use-sync-status';
+import { hasSyncEnded, type DisplayedSyncStatus } from '@/components/sync/use-sync-status';
 import { Banner } from '@/components/ui/Banner';
 import { IconDisc } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,7 +21,7 @@ export function SyncCard({ status }: { status: DisplayedSyncStatus }): ReactElem
         <Column $fill $gap="none">
           <Text variant="heading">{description}</Text>
           <Text variant="detail" color="muted">
-            {t('sharing:encryptedNote')}
+            {t(hasSyncEnded(status) ? 'trees:onDevice' : 'sharing:encryptedNote')}
           </Text>
         </Column>
         <IconButton
