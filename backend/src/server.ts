@@ -18,6 +18,8 @@ import { registerMemberRoutes } from './sharing/member-routes';
 import { registerSyncRoutes } from './sync/routes';
 import { registerStream } from './sync/stream';
 import { registerTreeRoutes } from './trees/routes';
+import { registerWebsiteRoutes } from './website/routes';
+import { registerVisitorRoutes } from './website/visitor-routes';
 
 const ROUTE_GROUPS: ((router: Router, context: ServerContext) => void | Promise<void>)[] = [
   registerStream,
@@ -29,6 +31,8 @@ const ROUTE_GROUPS: ((router: Router, context: ServerContext) => void | Promise<
   registerInviteRoutes,
   registerSyncRoutes,
   registerMediaRoutes,
+  registerWebsiteRoutes,
+  registerVisitorRoutes,
   registerResearchRoutes,
 ];
 

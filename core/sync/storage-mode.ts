@@ -13,7 +13,13 @@ import { commitMemberChanges } from './member-records';
 import { pullBatches } from './pull';
 import { FULL_UPLOAD, START_CURSOR, writeSyncState } from './sync-state';
 
-const WAS_IN_CLOUD_VALUE = 'sync/wasInCloud';
+const NEXT_CLOUD_ID_VALUE = 'sync/nextCloudId';
+
+/** Returns the id under which the server knows the tree. A local tree's website has it too, and keeps it on upload. */
+export async function getServerTreeId(store: Store, tree: Tree): Promise<string> {
+  const cloudId = store.getCloudLink(tree.id)?.cloudId;
+  return cloudId ?? (await tree.localValues.getValue<string>(NEXT_CLOUD_ID_VALUE)) ?? tree.id;
+}
 
 /** Marks a local tree for upload under `accountEmail`. It works offline; sync does the rest. */
 export async function moveTreeToCloud(
@@ -25,9 +31,7 @@ export async function moveTreeToCloud(
   // A restored backup or a former cloud tree still names the members that it once had.
   const formerMembers = await readAllRecords(tree, 'memberKey');
   await commitMemberChanges(store, tree, formerMembers.map(deleteRecord));
-  // The server never reuses an id, and other devices may hold copies under the old one.
-  const wasInCloud = await tree.localValues.getValue<boolean>(WAS_IN_CLOUD_VALUE);
-  const cloudId = wasInCloud ? tree.ids.createUuid() : tree.id;
+  const cloudId = await getServerTreeId(store, tree);
   await store.setCloudLink(tree, { cloudId, accountEmail, role: 'owner' }, async (connection) => {
     await writeSyncState(connection, tree, { ...FULL_UPLOAD, cursor: START_CURSOR });
     // The upload carries the result of all earlier edits, so their history stays on this device.
@@ -42,7 +46,8 @@ export async function moveTreeToCloud(
 export async function detachTree(store: Store, tree: Tree): Promise<void> {
   await store.setCloudLink(tree, undefined, async (connection) => {
     await writeSyncState(connection, tree, undefined);
-    await tree.localValues.writeValue(connection, WAS_IN_CLOUD_VALUE, true);
+    // The server never reuses an id, and other devices may hold copies under the old one.
+    await tree.localValues.writeValue(connection, NEXT_CLOUD_ID_VALUE, tree.ids.createUuid());
   });
   tree.downloadMediaFile = undefined;
 }

@@ -1,6 +1,7 @@
 import { HANDOFF_LIFETIME_MS } from '@kinbough/core/protocol/account';
 import type { FastifyInstance } from 'fastify';
 import { getDate, type ServerContext } from '../context';
+import { discardExpiredDrafts } from '../website/versions';
 
 const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
 const EXPIRING_TABLES = [
@@ -18,6 +19,7 @@ async function deleteExpiredRows(context: ServerContext): Promise<void> {
     .deleteFrom('handoffs')
     .where('savedAt', '<', getDate(context, -HANDOFF_LIFETIME_MS))
     .execute();
+  await discardExpiredDrafts(context);
 }
 
 /** Queries ignore expired rows; this only frees their space. */

@@ -4,9 +4,10 @@ import type { SealedRing } from '@kinbough/core/protocol/trees';
 import type { Role } from '@kinbough/core/store/tree-rows';
 import type { Generated } from 'kysely';
 import type { ResearchTables } from '../research/tables';
+import type { WebsiteTables } from '../website/tables';
 
 /** The tables as queries see them. Names are camel case here and snake case in SQL. */
-export interface DatabaseSchema extends ResearchTables {
+export interface DatabaseSchema extends ResearchTables, WebsiteTables {
   users: {
     id: Generated<string>;
     /** Verified, lower case and permanent. */

@@ -9,6 +9,7 @@ import { getDate, type ServerContext } from '../context';
 import type { Router } from '../http/router';
 import { notifyMembers } from '../sync/events';
 import { requireRole, writeToTree } from '../trees/access';
+import { transferTreeWebsite } from '../website/ownership';
 import { listMembers, removeMember } from './members';
 
 export function registerMemberRoutes(router: Router, context: ServerContext): void {
@@ -63,6 +64,7 @@ export function registerMemberRoutes(router: Router, context: ServerContext): vo
       const update = transaction.updateTable('members');
       await update.set({ role: 'editor' }).where('id', '=', membership.memberId).execute();
       await update.set({ role: 'owner' }).where('id', '=', memberId).execute();
+      await transferTreeWebsite(transaction, caller, treeId, successor.email);
       await notifyMembers(transaction, treeId);
     }),
   );

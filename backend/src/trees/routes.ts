@@ -10,6 +10,7 @@ import type { Database } from '../database/connection';
 import type { Router } from '../http/router';
 import { composeMail, trySendMail } from '../mail/mailer';
 import { notifyMembers } from '../sync/events';
+import { deleteTreeWebsite } from '../website/ownership';
 import { assertCurrentKey, listMemberships, writeToTree } from './access';
 
 async function deleteTreeContents(transaction: Database, treeId: string): Promise<void> {
@@ -58,9 +59,10 @@ export function registerTreeRoutes(router: Router, context: ServerContext): void
   );
 
   router.addRoute(DELETE_TREE, async ({ treeId }, caller, request) => {
-    await writeToTree(database, caller, treeId, 'owner', (transaction) =>
-      deleteTreeContents(transaction, treeId),
-    );
+    await writeToTree(database, caller, treeId, 'owner', async (transaction) => {
+      await deleteTreeContents(transaction, treeId);
+      await deleteTreeWebsite(transaction, caller.userId, treeId);
+    });
     const collaborators = await database
       .selectFrom('members')
       .innerJoin('users', 'users.email', 'members.email')
