@@ -13,6 +13,7 @@ import { peopleFeature } from './people/routes';
 import { personFeature } from './person/routes';
 import { placesFeature } from './places/routes';
 import { reportsFeature } from './reports/routes';
+import { researchFeature } from './research/routes';
 import { settingsFeature } from './settings/routes';
 import { sharingFeature } from './sharing/routes';
 import { sourcesFeature } from './sources/routes';
@@ -32,6 +33,7 @@ export const FEATURES: Feature[] = [
   chartsFeature,
   reportsFeature,
   booksFeature,
+  researchFeature,
   placesFeature,
   sourcesFeature,
   mediaFeature,

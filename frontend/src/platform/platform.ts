@@ -6,6 +6,7 @@ import type { Printing } from '@kinbough/core/paper/printing';
 import type { SqlConnection } from '@kinbough/core/store/database';
 import type { SecretStore } from '@kinbough/core/sync/account';
 import type { ComponentType } from 'react';
+import type { Browser } from './browser';
 import type { Images } from './images';
 import type { MapProps } from './map';
 import type { Network } from './network';
@@ -61,6 +62,7 @@ export interface Platform {
   secrets: SecretStore;
   cipher: Cipher;
   network: Network;
+  browser: Browser;
   /** An online map. Absent in the browser and in builds without a maps key. */
   StreetMap?: ComponentType<MapProps>;
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MergeWithRow } from '@/components/duplicates/MergeWithRow';
 import { FieldRow } from '@/components/form/FieldRow';
+import { openResearchTab } from '@/components/research/open-research-tab';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -62,6 +63,11 @@ export function MorePersonActions({ profile: { person } }: ProfileProps): ReactE
           }
         />
       )}
+      <ListRow
+        icon="search-outline"
+        title={t('records:researchPerson')}
+        onPress={() => openResearchTab(navigation, treeId, person.id)}
+      />
       <ListRow
         icon="document-text-outline"
         title={t('reports:type.person.name')}

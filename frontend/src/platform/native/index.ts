@@ -2,6 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { cipher } from '../cipher';
 import type { Platform } from '../platform';
 import { getRandomBytes } from '../random-bytes';
+import { browser } from './browser';
 import { openDatabase } from './database';
 import { getDeviceId } from './device-id';
 import { files } from './files';
@@ -26,5 +27,6 @@ export const nativePlatform: Platform = {
   secrets,
   cipher,
   network,
+  browser,
   StreetMap: hasGoogleMapsKey() ? GoogleMap : undefined,
 };

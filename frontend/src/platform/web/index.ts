@@ -1,6 +1,7 @@
 import { cipher } from '../cipher';
 import type { Platform } from '../platform';
 import { getRandomBytes } from '../random-bytes';
+import { browser } from './browser';
 import { openDatabase } from './database';
 import { getDeviceId } from './device-id';
 import { files } from './files';
@@ -24,4 +25,5 @@ export const webPlatform: Platform = {
   secrets,
   cipher,
   network,
+  browser,
 };

@@ -1,0 +1,28 @@
+import type { Feature } from '@/navigation/routes';
+import { AncestorDownloadScreen } from './ancestor-download';
+import { RecordReviewScreen } from './record-review';
+import { RecordSearchScreen } from './record-search';
+import { ResearchScreen } from './research';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    RecordSearch: { treeId: string; personId: string };
+    RecordReview: { treeId: string; personId: string; externalId: string };
+    AncestorDownload: { treeId: string; personId: string };
+  }
+}
+
+export const researchFeature: Feature = {
+  screens: {
+    RecordSearch: { component: RecordSearchScreen, path: 'tree/:treeId/research/:personId/search' },
+    RecordReview: {
+      component: RecordReviewScreen,
+      path: 'tree/:treeId/research/:personId/match/:externalId',
+    },
+    AncestorDownload: {
+      component: AncestorDownloadScreen,
+      path: 'tree/:treeId/research/:personId/download',
+    },
+  },
+  tabs: { Research: ResearchScreen },
+};
