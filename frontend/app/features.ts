@@ -17,6 +17,7 @@ import { researchFeature } from './research/routes';
 import { settingsFeature } from './settings/routes';
 import { sharingFeature } from './sharing/routes';
 import { sourcesFeature } from './sources/routes';
+import { spreadsheetFeature } from './spreadsheet/routes';
 import { todosFeature } from './todos/routes';
 import { transferFeature } from './transfer/routes';
 import { treeFeature } from './tree/routes';
@@ -44,6 +45,7 @@ export const FEATURES: Feature[] = [
   duplicatesFeature,
   historyFeature,
   sharingFeature,
+  spreadsheetFeature,
   transferFeature,
   settingsFeature,
   authFeature,

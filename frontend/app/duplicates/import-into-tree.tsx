@@ -9,6 +9,7 @@ import { ScrollContent } from '@/components/screen/ScrollContent';
 import { PickGedcomButton } from '@/components/transfer/PickGedcomButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useCanEdit, useTree } from '@/hooks/use-tree';
+import { useAppNavigation } from '@/navigation/routes';
 import { useServices } from '@/services/app-services';
 import { showDialog } from '@/state/overlays';
 import { setStagedImport, useStagedImport } from '@/state/staged-import';
@@ -17,6 +18,7 @@ function FileChoice(): ReactElement {
   const { t } = useTranslation();
   const tree = useTree();
   const canEdit = useCanEdit();
+  const navigation = useAppNavigation();
   const explainBackup = (): Promise<void> =>
     showDialog({
       title: t('duplicates:import.title'),
@@ -37,6 +39,7 @@ function FileChoice(): ReactElement {
               setStagedImport(options.store, await stageGedcom(tree, options))
             }
             onPickBackup={explainBackup}
+            onPickSpreadsheet={() => navigation.replace('SpreadsheetIntoTree', { treeId: tree.id })}
           />
         )}
       </EmptyState>

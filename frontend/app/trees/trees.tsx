@@ -42,6 +42,12 @@ export function TreesScreen(): ReactElement {
     <Column>
       <Button icon="add" label={t('trees:newTree')} onPress={() => setIsNaming(true)} />
       <ImportButton />
+      <Button
+        variant="link"
+        icon="grid-outline"
+        label={t('household:spreadsheet.title')}
+        onPress={() => navigation.navigate('SpreadsheetImport')}
+      />
       <RestoreButton />
     </Column>
   );

@@ -22,6 +22,7 @@ export function ImportButton(): ReactElement {
       label={t('transfer:import.action')}
       readGedcom={importFile}
       onPickBackup={restoreFile}
+      onPickSpreadsheet={() => navigation.navigate('SpreadsheetImport')}
     />
   );
 }

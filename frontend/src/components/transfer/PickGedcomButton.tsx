@@ -1,5 +1,5 @@
-import { isBackupFile } from '@kinbough/core/backup/backup-reader';
 import type { InputFile } from '@kinbough/core/files/byte-streams';
+import { getImportFormat } from '@kinbough/core/files/import-format';
 import { EncodingMismatchError, type GedcomEncoding } from '@kinbough/core/gedcom/encodings';
 import type { ImportOptions } from '@kinbough/core/gedcom/import-gedcom';
 import { previewEncodings, type EncodingPreview } from '@kinbough/core/gedcom/preview-encodings';
@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { ButtonProps } from '@/components/ui/Button';
 import { useServices } from '@/services/app-services';
 import { runJob } from '@/services/run-job';
+import { setPickedSpreadsheet } from '@/state/picked-spreadsheet';
 import { EncodingSheet } from './EncodingSheet';
 import { PickFilesButton } from './PickFilesButton';
 
@@ -15,6 +16,8 @@ interface PickGedcomButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
   readGedcom: (options: ImportOptions) => Promise<void>;
   /** Called instead of `readGedcom` when the picked file is a backup. */
   onPickBackup: (file: InputFile) => Promise<void>;
+  /** Opens the screen that continues with a picked spreadsheet. */
+  onPickSpreadsheet: () => void;
 }
 
 interface EncodingRequest {
@@ -26,6 +29,7 @@ interface EncodingRequest {
 export function PickGedcomButton({
   readGedcom,
   onPickBackup,
+  onPickSpreadsheet,
   ...buttonProps
 }: PickGedcomButtonProps): ReactElement {
   const { t } = useTranslation();
@@ -46,8 +50,13 @@ export function PickGedcomButton({
       }
     });
 
-  const openFile = async (file: InputFile): Promise<void> =>
-    (await isBackupFile(file)) ? onPickBackup(file) : importFile(file);
+  const openFile = async (file: InputFile): Promise<void> => {
+    const format = await getImportFormat(file);
+    if (format === 'gedcom') return importFile(file);
+    if (format === 'backup') return onPickBackup(file);
+    setPickedSpreadsheet(file);
+    onPickSpreadsheet();
+  };
 
   const selectEncoding = (encoding: GedcomEncoding): void => {
     setEncodingRequest(undefined);

@@ -1,0 +1,29 @@
+import type { Feature } from '@/navigation/routes';
+import { SpreadsheetImportScreen, SpreadsheetIntoTreeScreen } from './spreadsheet-import';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    SpreadsheetImport: undefined;
+    SpreadsheetIntoTree: { treeId: string };
+  }
+}
+
+export const spreadsheetFeature: Feature = {
+  screens: {
+    SpreadsheetImport: { component: SpreadsheetImportScreen, path: 'import-spreadsheet' },
+    SpreadsheetIntoTree: {
+      component: SpreadsheetIntoTreeScreen,
+      path: 'tree/:treeId/import-spreadsheet',
+    },
+  },
+  menuItems: [
+    {
+      group: 'sharing',
+      titleKey: 'household:spreadsheet.title',
+      icon: 'grid-outline',
+      color: 'success',
+      minimumRole: 'editor',
+      openScreen: (navigation, treeId) => navigation.navigate('SpreadsheetIntoTree', { treeId }),
+    },
+  ],
+};
