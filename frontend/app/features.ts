@@ -23,6 +23,7 @@ import { transferFeature } from './transfer/routes';
 import { treeFeature } from './tree/routes';
 import { treeDetailsFeature } from './tree-details/routes';
 import { treesFeature } from './trees/routes';
+import { websiteFeature } from './website/routes';
 
 /** Every subject of the app. The order is that of the rows within each group of the More tab. */
 export const FEATURES: Feature[] = [
@@ -45,6 +46,7 @@ export const FEATURES: Feature[] = [
   duplicatesFeature,
   historyFeature,
   sharingFeature,
+  websiteFeature,
   spreadsheetFeature,
   transferFeature,
   settingsFeature,

@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { WebsiteList } from '@/components/website/WebsiteList';
 import { useAppNavigation } from '@/navigation/routes';
 import { useServices } from '@/services/app-services';
 import { confirmSignOut } from '@/services/cloud/end-account';
@@ -69,6 +70,7 @@ export function AccountScreen(): ReactElement {
             />
           </Section>
           <DeviceList />
+          <WebsiteList />
         </SignInGate>
         {email ? (
           <Column $gap="sm">

@@ -14,6 +14,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useAppNavigation } from '@/navigation/routes';
 import { useServices } from '@/services/app-services';
 import { showError } from '@/services/errors';
+import { deleteLocalTree } from '@/services/website';
 import { confirmAction } from '@/state/overlays';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/theme';
 import { TreeNameSheet } from './TreeNameSheet';
@@ -25,7 +26,8 @@ const styles = StyleSheet.create({
 
 export function TreeRow({ summary }: { summary: TreeSummary }): ReactElement {
   const { t } = useTranslation();
-  const { store } = useServices();
+  const services = useServices();
+  const { store } = services;
   const navigation = useAppNavigation();
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename'>();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -54,7 +56,7 @@ export function TreeRow({ summary }: { summary: TreeSummary }): ReactElement {
       confirmLabel: t('trees:delete.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await store.deleteTree(summary.id).catch(showError);
+    if (isConfirmed) await deleteLocalTree(services, summary.id).catch(showError);
   };
 
   return (

@@ -1,0 +1,24 @@
+import type { Feature } from '@/navigation/routes';
+import { WebsiteScreen } from './website';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    Website: { treeId: string };
+  }
+}
+
+export const websiteFeature: Feature = {
+  screens: {
+    Website: { component: WebsiteScreen, path: 'tree/:treeId/website' },
+  },
+  menuItems: [
+    {
+      group: 'sharing',
+      titleKey: 'publisher:title',
+      icon: 'globe-outline',
+      color: 'teal',
+      minimumRole: 'owner',
+      openScreen: (navigation, treeId) => navigation.navigate('Website', { treeId }),
+    },
+  ],
+};
