@@ -32,6 +32,8 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/frontend/src/$1',
+      // It exports only an `import` condition, which jest's CommonJS resolver skips.
+      '^cologne-phonetic$': '<rootDir>/node_modules/cologne-phonetic/build/src/index.js',
       '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
     },
     transform: {

@@ -8,7 +8,12 @@ import { FullScreenMessage } from '@/components/screen/FullScreenMessage';
 import { LoadingState } from '@/components/screen/QueryContent';
 import { Button } from '@/components/ui/Button';
 import type { Platform } from '@/platform/platform';
-import { ServicesContext, startServices, type AppServices } from '@/services/app-services';
+import {
+  ServicesContext,
+  startServices,
+  stopServices,
+  type AppServices,
+} from '@/services/app-services';
 import { describeError } from '@/services/errors';
 import { useSettings } from '@/state/settings';
 import { AppThemeProvider } from '@/theme/AppThemeProvider';
@@ -23,12 +28,15 @@ type StartupState =
 function useStartup(platform: Platform): StartupState {
   const [state, setState] = useState<StartupState>({ status: 'starting' });
   useEffect(() => {
+    let services: AppServices | undefined;
     const startApp = async (): Promise<void> => {
       await useSettings.persist.rehydrate();
-      const services = await startServices(platform, () => setState({ status: 'suspended' }));
+      services = await startServices(platform, () => setState({ status: 'suspended' }));
       setState({ status: 'ready', services });
     };
     startApp().catch((error: unknown) => setState({ status: 'failed', error }));
+    // Android unmounts the root when it destroys the activity, but can keep the JavaScript running.
+    return () => services && stopServices(services);
   }, [platform]);
   return state;
 }

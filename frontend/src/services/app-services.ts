@@ -49,6 +49,11 @@ export async function startServices(
   return { platform, store, queryClient, cloud };
 }
 
+export function stopServices({ cloud, queryClient }: AppServices): void {
+  cloud.stop();
+  queryClient.clear();
+}
+
 export const ServicesContext = createContext<AppServices | undefined>(undefined);
 
 export function useServices(): AppServices {
