@@ -1,10 +1,22 @@
 import type { Locale } from '../i18n/locale';
 import type { ChartDoc } from '../model/chart-doc';
 import { formatName, getBirthName, getPrimaryName } from '../model/names';
+import type { PersonName } from '../model/person';
 import { getRecord, getTreeSettings, type TreeReader } from '../store/tree-reader';
 import { findChartDefinition } from './catalogue';
-import { normalizeName } from './data/person-label';
+import { getGivenWordings, normalizeName } from './data/person-label';
 import { getChartSettings, hasOption } from './settings';
+
+const MAX_NAME_LENGTH = 48;
+
+/** Shortens the given names of a very long name, so that the title keeps room for the surname. */
+function formatTitleName(name: PersonName | undefined): string {
+  if (!name) return '';
+  const wordings = getGivenWordings(normalizeName(name.given)).map((given) =>
+    normalizeName(formatName({ ...name, given })),
+  );
+  return wordings.find(({ length }) => length <= MAX_NAME_LENGTH) ?? wordings[wordings.length - 1];
+}
 
 /** Returns the user's title, or one that names the chart's persons or its tree. */
 export async function getChartTitle(
@@ -23,7 +35,7 @@ export async function getChartTitle(
     const person = await getRecord(reader, 'person', personId);
     return (
       person &&
-      (normalizeName(formatName(usesBirthNames ? getBirthName(person) : getPrimaryName(person))) ||
+      (formatTitleName(usesBirthNames ? getBirthName(person) : getPrimaryName(person)) ||
         t('model:unnamed'))
     );
   };

@@ -27,7 +27,7 @@ const BUTTONS: (Partial<Adjustment> & { name: string; icon: IconName })[] = [
 export function MoveButtons({ step, isResizable, onAdjust }: MoveButtonsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row $gap="none" $wrap>
+    <Row $gap="none" style={{ justifyContent: 'space-around' }}>
       {BUTTONS.filter(({ factor }) => isResizable || !factor).map(
         ({ name, icon, dx = 0, dy = 0, factor = 1 }) => (
           <IconButton

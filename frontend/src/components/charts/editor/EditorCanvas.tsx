@@ -27,6 +27,7 @@ interface EditorCanvasProps {
 
 /** Below this scale no box can be told from the next, so a tap zooms in. */
 const MIN_SELECTION_SCALE = 0.12;
+const FOCUS_SCALE = 2;
 
 export function EditorCanvas({
   chart,
@@ -72,6 +73,7 @@ export function EditorCanvas({
         ref={canvasRef}
         label={chart.title}
         bounds={chart.bounds}
+        focusScale={FOCUS_SCALE}
         onTap={handleTap}
         onLongPress={openPersonAt}
         renderContent={(viewport) => (

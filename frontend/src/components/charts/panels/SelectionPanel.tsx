@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { TextField } from '@/components/ui/TextField';
 import { useRecord } from '@/hooks/use-record';
 import { useTree } from '@/hooks/use-tree';
@@ -64,32 +64,32 @@ export function SelectionPanel({
           }
         />
       )}
-      <Row $gap="none">
-        <Column $fill>
-          {isMovable(target) && (
-            <MoveButtons
-              step={width * MOVE_STEP}
-              isResizable={item !== undefined}
-              onAdjust={onAdjust}
-            />
-          )}
-        </Column>
+      {isMovable(target) && (
+        <MoveButtons
+          step={width * MOVE_STEP}
+          isResizable={item !== undefined}
+          onAdjust={onAdjust}
+        />
+      )}
+      <Row $gap="sm" $wrap style={{ justifyContent: 'flex-end' }}>
+        {boxKey !== undefined && boxKey in settings.nudges && (
+          <Button
+            isPill
+            variant="secondary"
+            label={t('chartEditor:resetNudge')}
+            onPress={() => changeDoc((current) => resetNudge(current, boxKey))}
+          />
+        )}
+        {item && (
+          <Button
+            isPill
+            variant="danger"
+            label={t('chartEditor:insert.remove')}
+            onPress={() => changeDoc((current) => removeItem(current, item.id))}
+          />
+        )}
         <Button isPill variant="neutral" label={t('common:done')} onPress={onClose} />
       </Row>
-      {boxKey !== undefined && boxKey in settings.nudges && (
-        <Button
-          variant="secondary"
-          label={t('chartEditor:resetNudge')}
-          onPress={() => changeDoc((current) => resetNudge(current, boxKey))}
-        />
-      )}
-      {item && (
-        <Button
-          variant="danger"
-          label={t('chartEditor:insert.remove')}
-          onPress={() => changeDoc((current) => removeItem(current, item.id))}
-        />
-      )}
     </>
   );
 }
