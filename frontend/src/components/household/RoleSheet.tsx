@@ -1,6 +1,7 @@
 import { RECORD_ROLES, type RecordType, type Role } from '@kinbough/core/household/roles';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Sheet, type SheetControl } from '@/components/overlays/Sheet';
 import { ChoiceTiles } from '@/components/ui/ChoiceTiles';
 
@@ -10,6 +11,7 @@ interface RoleSheetProps extends SheetControl {
   onChange: (role: Role) => void;
 }
 
+/** Calls `onChange` once the sheet is gone, because a closing sheet takes the focus from a new row. */
 export function RoleSheet({
   recordType,
   value,
@@ -18,8 +20,14 @@ export function RoleSheet({
 }: RoleSheetProps): ReactElement {
   const { t } = useTranslation();
   const title = t('household:row.role', { context: recordType });
+  const pendingRole = useRef<Role>(undefined);
+  const reportPendingRole = (): void => {
+    const role = pendingRole.current;
+    pendingRole.current = undefined;
+    if (role) onChange(role);
+  };
   return (
-    <Sheet title={title} {...control}>
+    <Sheet title={title} {...control} onDismiss={reportPendingRole}>
       <ChoiceTiles<Role>
         isLabelHidden
         label={title}
@@ -31,7 +39,9 @@ export function RoleSheet({
         value={value}
         onChange={(role) => {
           control.onClose();
-          onChange(role);
+          pendingRole.current = role;
+          // Android has no dismissal event.
+          if (Platform.OS === 'android') reportPendingRole();
         }}
       />
     </Sheet>

@@ -1,6 +1,7 @@
 import { useNetworkState } from 'expo-network';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HouseholdShortcut } from '@/components/household/HouseholdShortcut';
 import { PersonField } from '@/components/people/PersonField';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { ScrollContent } from '@/components/screen/ScrollContent';
@@ -36,6 +37,7 @@ export function ResearchHome({ personId, onChangePerson }: ResearchHomeProps): R
           message={t('account:needsConnection')}
         />
       )}
+      <HouseholdShortcut />
       <Column $gap="sm">
         <PersonField
           label={t('records:tab.person')}
