@@ -17,19 +17,30 @@ export function reverseKinship(graph: TreeGraph, { steps }: Kinship): Kinship {
 }
 
 /**
- * Returns what `toId` is to `fromId`: their own partnership, then the birth routes, then the other
- * routes, each group closest first. Without any of these it returns the shortest chain through
+ * Returns the partnership of the two persons, then the birth routes, then the other routes through a
+ * shared ancestor, each group closest first. `graph` needs only their unions and their ancestors.
+ */
+export function findDirectKinships(graph: TreeGraph, fromId: string, toId: string): Kinship[] {
+  if (!graph.persons.has(fromId) || !graph.persons.has(toId)) return [];
+  // Searching from the smaller id makes both directions break ties alike.
+  if (fromId > toId)
+    return findDirectKinships(graph, toId, fromId).map((kinship) => reverseKinship(graph, kinship));
+  const partnership = findPartnership(graph, fromId, toId);
+  const steps = [...(partnership ? [partnership] : []), ...findLineages(graph, fromId, toId)];
+  return steps.map((step) => ({ steps: [step] }));
+}
+
+/**
+ * Returns what `toId` is to `fromId`: the direct kinships or, without any, the shortest chain through
  * partners. The result is empty for unconnected persons.
  */
 export function findKinships(graph: TreeGraph, fromId: string, toId: string): Kinship[] {
   if (!graph.persons.has(fromId) || !graph.persons.has(toId)) return [];
   if (fromId === toId) return [{ steps: [] }];
-  // Searching from the smaller id makes both directions break ties alike.
   if (fromId > toId)
     return findKinships(graph, toId, fromId).map((kinship) => reverseKinship(graph, kinship));
-  const partnership = findPartnership(graph, fromId, toId);
-  const steps = [...(partnership ? [partnership] : []), ...findLineages(graph, fromId, toId)];
-  if (steps.length > 0) return steps.map((step) => ({ steps: [step] }));
+  const directKinships = findDirectKinships(graph, fromId, toId);
+  if (directKinships.length > 0) return directKinships;
   const chain = findChain(graph, fromId, toId);
   return chain ? [{ steps: chain }] : [];
 }

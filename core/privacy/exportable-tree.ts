@@ -2,6 +2,7 @@ import { convertTimeToDay } from '../dates/day-range';
 import type { TreeGraph } from '../graph/tree-graph';
 import { createJob, type Job } from '../jobs/job';
 import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
+import type { RecordIds } from '../store/record-pages';
 import type { Tree } from '../store/tree';
 import type { TreeReader } from '../store/tree-reader';
 import { Exclusions } from './exclusions';
@@ -71,11 +72,21 @@ class ExportableTree implements TreeReader {
     }
   }
 
+  /** Yields the id and the imported id of each person that `readPages` yields. It reads no record. */
+  async *readPersonIdPages(): AsyncIterable<RecordIds[]> {
+    for await (const page of this.tree.readPersonIdPages()) {
+      yield page
+        .filter(({ id }) => !this.exclusions.isRemoved(id))
+        .map((ids) => (this.isMasked(ids.id) ? { id: ids.id } : ids));
+    }
+  }
+
   async countRecords(kind: RecordKind): Promise<number> {
     if (kind === 'person' || kind === 'family') {
       if (!this.exclusions.isRestricted) return this.tree.countRecords(kind);
-      const graph = await this.getGraph();
-      return kind === 'person' ? graph.persons.size : graph.families.size;
+      const { persons, families } = await this.tree.getGraph();
+      const storedIds = Array.from((kind === 'person' ? persons : families).keys());
+      return storedIds.filter((id) => !this.exclusions.isRemoved(id)).length;
     }
     let recordCount = 0;
     for await (const page of this.readPages(kind)) recordCount += page.length;
@@ -95,7 +106,7 @@ class ExportableTree implements TreeReader {
   /** Returns undefined unless an exported media record has `fileKey`. */
   async readMediaFile(fileKey: string): Promise<Uint8Array | undefined> {
     if (!this.exportedFileKeys.has(fileKey)) {
-      const owners = await this.tree.queries.findReferrers(fileKey);
+      const owners = await this.tree.queries.findMediaByFileKey(fileKey);
       await this.getRecords(
         'media',
         owners.map(({ id }) => id),

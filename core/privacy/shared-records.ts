@@ -99,7 +99,7 @@ export class SharedRecordUsage {
   private async canHaveOrphans(): Promise<boolean> {
     if (this.context.exclusions.isRestricted) return true;
     if (this.context.includeHidden) return false;
-    for await (const page of this.tree.readPagesWithText(['dna', 'recordId'])) {
+    for await (const page of this.tree.readPagesWithPrivatePointers()) {
       for (const record of page) {
         const referenceCount = collectReferences(record, new Set()).size;
         const keptRecord = filterRecord(record, this.context) ?? {};

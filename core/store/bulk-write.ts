@@ -2,14 +2,20 @@ import chunk from 'lodash/chunk';
 import type { TreeRecord } from '../model/record';
 import type { EditLabel } from './changes';
 import type { Stamp } from './clock';
+import type { WriteBatch } from './database';
 import type { RecordState } from './record-state';
 import type { StoreContext } from './store-context';
 import type { Tree } from './tree';
+import { writeEdits } from './write-edits';
 
 const RECORDS_PER_STEP = 2000;
+const RECORDS_PER_COMMIT = 10_000;
 
-/** Fills a new tree in small transactions whose ChangeLog rows hold ids only. */
+/** Fills a new tree in small steps whose ChangeLog rows hold ids only. It notifies no subscriber. */
 export class BulkWriter {
+  private readonly batch: WriteBatch = {};
+  private uncommittedCount = 0;
+
   constructor(
     private readonly context: StoreContext,
     readonly tree: Tree,
@@ -33,15 +39,23 @@ export class BulkWriter {
       await this.writeStep(stamp, stepStates);
   }
 
-  /** Logs the one History row that stands for all the steps. */
-  writeHistoryRow(label: EditLabel): Promise<void> {
-    return this.writeStep(this.context.clock.createStamp(), [], label);
+  /** Logs the one History row that stands for all the steps, and commits. */
+  async finishWriting(label: EditLabel): Promise<void> {
+    await this.writeStep(this.context.clock.createStamp(), [], label);
+    await this.context.database.commitBatch(this.batch);
   }
 
   private async writeStep(stamp: Stamp, states: RecordState[], label?: EditLabel): Promise<void> {
-    const id = this.context.ids.createUuid();
-    await this.tree.applyEdits(async () => [
-      { id, label, stamp, states, clientTime: this.context.getTime(), status: 'pending' },
-    ]);
+    const { database, ids, getTime } = this.context;
+    if (this.uncommittedCount >= RECORDS_PER_COMMIT) {
+      await database.commitBatch(this.batch);
+      this.uncommittedCount = 0;
+    }
+    await database.runInBatch(this.batch, (connection) =>
+      writeEdits(this.context, connection, this.tree.key, [
+        { id: ids.createUuid(), label, stamp, states, clientTime: getTime(), status: 'pending' },
+      ]),
+    );
+    this.uncommittedCount += states.length;
   }
 }

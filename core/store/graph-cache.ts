@@ -31,6 +31,10 @@ export class GraphCache {
     private readonly countNodes: () => Promise<number>,
   ) {}
 
+  getLoadedGraph(): TreeGraph | undefined {
+    return this.graph;
+  }
+
   async getGraph(job: Job): Promise<TreeGraph> {
     if (this.graph) return this.graph;
     if (!this.pendingLoad) {

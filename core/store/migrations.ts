@@ -32,15 +32,20 @@ const MIGRATIONS: string[] = [
     kind TEXT NOT NULL,
     is_visible INTEGER NOT NULL,
     trashed_at INTEGER,
+    imported_id TEXT,
+    pointer_keys TEXT NOT NULL,
     stamp TEXT NOT NULL,
     stamps TEXT,
     fields TEXT,
     record TEXT
   );
   CREATE UNIQUE INDEX records_by_id ON records (tree_key, id);
-  CREATE INDEX records_by_kind ON records (tree_key, kind, id) WHERE is_visible;
+  CREATE INDEX records_by_kind ON records (tree_key, kind, id, imported_id, pointer_keys)
+    WHERE is_visible;
   CREATE INDEX records_with_hidden_entries ON records (tree_key, id)
-    WHERE instr(record, '"hiddenFromExport":true');
+    WHERE record GLOB '*FromExport":true*';
+  CREATE INDEX records_with_private_pointers ON records (tree_key, id)
+    WHERE record LIKE '%dna%' OR record GLOB '*recordId*';
   CREATE INDEX records_in_trash ON records (tree_key, trashed_at) WHERE trashed_at IS NOT NULL;
 
   CREATE TABLE record_index (

@@ -1,3 +1,4 @@
+import type { Entry } from '../model/entry';
 import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
 import { selectJson, type SqlReader, type SqlValue } from './database';
 import { STATE_JSON } from './record-rows';
@@ -5,25 +6,32 @@ import type { RecordState } from './record-state';
 
 export const READ_PAGE_SIZE = 1000;
 
-/** Pages through `sql`, a query on `records` that ends in a WHERE clause, in id order. */
+/** Small enough that a phone parses and handles a page within one time slice. */
+const SCAN_PAGE_SIZE = 400;
+
+export type RecordIds = Pick<Entry, 'id' | 'importedId'>;
+
+/**
+ * Pages through `sql`, a query on `records` that ends in a WHERE clause, in id order. SQLite's own
+ * thread reads the next page while the caller handles the current one.
+ */
 async function* selectPages<Value extends { id: string }>(
   reader: SqlReader,
   sql: string,
   params: SqlValue[],
+  pageSize = SCAN_PAGE_SIZE,
 ): AsyncGenerator<Value[]> {
-  let lastId = '';
-  for (;;) {
-    const page = await selectJson<Value>(reader, `${sql} AND id > ? ORDER BY id LIMIT ?`, [
-      ...params,
-      lastId,
-      READ_PAGE_SIZE,
-    ]);
-    if (page.length === 0) return;
-    const isLastPage = page.length < READ_PAGE_SIZE;
-    lastId = page[page.length - 1].id;
+  const selectPageAfter = (lastId: string): Promise<Value[]> =>
+    selectJson(reader, `${sql} AND id > ? ORDER BY id LIMIT ${pageSize}`, [...params, lastId]);
+  let page = await selectPageAfter('');
+  while (page.length === pageSize) {
+    const nextPage = selectPageAfter(page[pageSize - 1].id);
+    // A caller that stops early never awaits it.
+    nextPage.catch(() => undefined);
     yield page;
-    if (isLastPage) return;
+    page = await nextPage;
   }
+  if (page.length > 0) yield page;
 }
 
 export function readRecordPages<Kind extends RecordKind>(
@@ -45,8 +53,30 @@ export function readPagesWithHiddenEntries(
   return selectPages<TreeRecord>(
     reader,
     `SELECT record AS json FROM records INDEXED BY records_with_hidden_entries
-     WHERE tree_key = ? AND is_visible AND instr(record, '"hiddenFromExport":true')`,
+     WHERE tree_key = ? AND is_visible AND record GLOB '*FromExport":true*'`,
     [treeKey],
+  );
+}
+
+export function readPagesWithPrivatePointers(
+  reader: SqlReader,
+  treeKey: number,
+): AsyncIterable<TreeRecord[]> {
+  return selectPages<TreeRecord>(
+    reader,
+    `SELECT record AS json FROM records INDEXED BY records_with_private_pointers
+     WHERE tree_key = ? AND is_visible AND (record LIKE '%dna%' OR record GLOB '*recordId*')`,
+    [treeKey],
+  );
+}
+
+export function readPersonIdPages(reader: SqlReader, treeKey: number): AsyncIterable<RecordIds[]> {
+  return selectPages<RecordIds>(
+    reader,
+    `SELECT '{"id":' || json_quote(id) || iif(imported_id IS NULL, '', ',"importedId":' || json_quote(imported_id)) || '}' AS json
+     FROM records WHERE tree_key = ? AND kind = 'person' AND is_visible`,
+    [treeKey],
+    READ_PAGE_SIZE,
   );
 }
 
@@ -73,6 +103,7 @@ export function readNodePages<Node extends { id: string }>(
     `SELECT (SELECT node FROM record_index WHERE row_id = records.row_id) AS json
      FROM records WHERE tree_key = ? AND kind = ? AND is_visible`,
     [treeKey, kind],
+    READ_PAGE_SIZE,
   );
 }
 

@@ -1,7 +1,9 @@
 import type { Family } from '../model/family';
+import type { Media } from '../model/media';
 import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
 import { foldText } from '../text/fold';
 import { selectJson, type SqlReader } from './database';
+import { getPointerKeys } from './pointer-keys';
 import type { PersonLinkRole } from './record-index';
 
 export const LIST_PAGE_SIZE = 100;
@@ -115,16 +117,29 @@ export class RecordQueries {
     return false;
   }
 
-  /** Returns the records that hold the id `recordId` in any field. It scans the tree inside SQLite. */
+  /** Returns the media records whose content is `fileKey`. */
+  findMediaByFileKey(fileKey: string): Promise<Media[]> {
+    return selectJson(
+      this.reader,
+      `SELECT record AS json FROM records
+       WHERE tree_key = ? AND kind = 'media' AND is_visible AND record->>'fileKey' = ?`,
+      [this.treeKey, fileKey],
+    );
+  }
+
+  /** Returns the records that hold `recordId` in a field whose name ends in "Id", ordered by id. */
   findReferrers(
     recordId: string,
     { offset = 0, limit = -1 }: PageRange = {},
   ): Promise<TreeRecord[]> {
+    const pointerKey = getPointerKeys(JSON.stringify({ recordId }));
     return selectJson(
       this.reader,
-      `SELECT record AS json FROM records
-       WHERE tree_key = ? AND is_visible AND id != ? AND instr(record, ?) ORDER BY id LIMIT ? OFFSET ?`,
-      [this.treeKey, recordId, JSON.stringify(recordId), limit, offset],
+      `SELECT (SELECT record FROM records WHERE row_id = page.row_id) AS json FROM (
+         SELECT row_id FROM records INDEXED BY records_by_kind
+         WHERE tree_key = ? AND is_visible AND instr(pointer_keys, ?) AND id != ? AND instr(record, ?)
+         ORDER BY id LIMIT ? OFFSET ?) AS page`,
+      [this.treeKey, pointerKey, recordId, JSON.stringify(recordId), limit, offset],
     );
   }
 }

@@ -1,8 +1,14 @@
+import chunk from 'lodash/chunk';
+import { createJob } from '../jobs/job';
 import type { RecordKind, TreeRecord } from '../model/record';
 import { getStampTime } from './clock';
 import { selectJson, type SqlConnection, type SqlReader } from './database';
+import { getPointerKeys } from './pointer-keys';
 import { createIndexEntry, getPersonLinks } from './record-index';
 import { getLatestStamp, getVisibleRecord, type RecordState } from './record-state';
+
+/** Larger reads and writes yield to the screen between steps. */
+const ROWS_PER_STEP = 500;
 
 export interface RecordRow {
   rowId: number;
@@ -18,8 +24,8 @@ export const STATE_JSON = `
 /** Each statement takes the tree key and its rows as JSON, and they run in this order. */
 const WRITE_STATEMENTS = {
   records: `
-    INSERT OR REPLACE INTO records (row_id, tree_key, id, kind, is_visible, trashed_at, stamp, stamps, fields, record)
-    SELECT key->>0, ?1, key->>1, key->>2, key->>3, key->>4, key->>5, key->>6, key->>7, value
+    INSERT OR REPLACE INTO records (row_id, tree_key, id, kind, is_visible, trashed_at, imported_id, pointer_keys, stamp, stamps, fields, record)
+    SELECT key->>0, ?1, key->>1, key->>2, key->>3, key->>4, key->>5, key->>6, key->>7, key->>8, key->>9, value
     FROM json_each(?2)`,
   staleIndexRows: `DELETE FROM record_index WHERE +tree_key = ?1 AND row_id IN (SELECT value FROM json_each(?2))`,
   indexRows: `
@@ -39,19 +45,15 @@ const WRITE_STATEMENTS = {
 
 type StatementName = keyof typeof WRITE_STATEMENTS;
 
-/** These statements read the form that `serializeWideRows` gives. */
+/** These statements read the members that `serializeWideRow` gives, as one object. */
 const WIDE_STATEMENT_NAMES = new Set(['records', 'indexRows']);
 
 /**
- * Serialises rows as one object, with the last column of each as a value and the other columns as its
- * key. From an array of rows, SQLite would render the large last column again for every column it reads.
+ * Serialises a row as an object member, with its large last column as the value and `columns` as the
+ * key. From an array of rows, SQLite would render the last column again for every column it reads.
  */
-function serializeWideRows(rows: unknown[][]): string {
-  const members = rows.map(
-    (row) =>
-      `${JSON.stringify(JSON.stringify(row.slice(0, -1)))}:${JSON.stringify(row[row.length - 1] ?? null)}`,
-  );
-  return `{${members.join(',')}}`;
+function serializeWideRow(columns: unknown[], lastColumnJson: string): string {
+  return `${JSON.stringify(JSON.stringify(columns))}:${lastColumnJson}`;
 }
 
 export async function readRows(
@@ -59,40 +61,55 @@ export async function readRows(
   treeKey: number,
   ids: readonly string[],
 ): Promise<Map<string, RecordRow>> {
-  const rows = await selectJson<RecordRow>(
-    reader,
-    `SELECT '{"rowId":' || row_id || ',"state":' || ${STATE_JSON} || '}' AS json
-     FROM records WHERE tree_key = ? AND id IN (SELECT value FROM json_each(?))`,
-    [treeKey, JSON.stringify(ids)],
-  );
-  return new Map(rows.map((row) => [row.state.id, row]));
+  const job = createJob();
+  const rowsById = new Map<string, RecordRow>();
+  for (const stepIds of chunk(ids, ROWS_PER_STEP)) {
+    await job.reportProgress(0);
+    const rows = await selectJson<RecordRow>(
+      reader,
+      `SELECT '{"rowId":' || row_id || ',"state":' || ${STATE_JSON} || '}' AS json
+       FROM records WHERE tree_key = ? AND id IN (SELECT value FROM json_each(?))`,
+      [treeKey, JSON.stringify(stepIds)],
+    );
+    for (const row of rows) rowsById.set(row.state.id, row);
+  }
+  return rowsById;
 }
 
-function createRecordTuple(rowId: number, state: RecordState): unknown[] {
+function serializeRecordRow(rowId: number, state: RecordState): string {
   const isVisible = getVisibleRecord(state) !== undefined;
   const isInTrash = state.record?.deleted && !state.record.mergedInto;
   const trashedAt = isInTrash ? getStampTime(getLatestStamp(state)) : null;
-  return [
-    rowId,
-    state.id,
-    state.kind,
-    isVisible,
-    trashedAt,
-    state.stamp,
-    state.stamps,
-    state.fields,
-    state.record,
-  ];
+  const importedId = state.record && 'importedId' in state.record ? state.record.importedId : null;
+  const json = JSON.stringify(state.record ?? null);
+  const { id, kind, stamp, stamps, fields } = state;
+  return serializeWideRow(
+    [
+      rowId,
+      id,
+      kind,
+      isVisible,
+      trashedAt,
+      importedId,
+      getPointerKeys(json),
+      stamp,
+      stamps,
+      fields,
+    ],
+    json,
+  );
 }
 
-function createIndexTuple(rowId: number, record: TreeRecord): unknown[] {
+function serializeIndexRow(rowId: number, record: TreeRecord): string {
   const { sortName, searchText, birthDay, deathDay, node } = createIndexEntry(record);
   const isHidden = 'hiddenFromExport' in record && record.hiddenFromExport === true;
-  return [rowId, record.kind, sortName, searchText, birthDay, deathDay, isHidden, node];
+  return serializeWideRow(
+    [rowId, record.kind, sortName, searchText, birthDay, deathDay, isHidden],
+    JSON.stringify(node ?? null),
+  );
 }
 
-/** Writes merged `states`, one per record, over `previousRows` and updates everything derived from them. */
-export async function writeRows(
+async function writeStep(
   connection: SqlConnection,
   treeKey: number,
   states: Iterable<RecordState>,
@@ -117,14 +134,14 @@ export async function writeRows(
     const rowId = previousRow?.rowId ?? ++lastRowId;
     const before = getVisibleRecord(previousRow?.state);
     const after = getVisibleRecord(state);
-    rows.records.push(createRecordTuple(rowId, state));
+    rows.records.push(serializeRecordRow(rowId, state));
     if (before) {
       rows.staleIndexRows.push(rowId);
       for (const { personId, role } of getPersonLinks(before))
         rows.staleLinks.push([personId, role, rowId]);
     }
     if (after) {
-      rows.indexRows.push(createIndexTuple(rowId, after));
+      rows.indexRows.push(serializeIndexRow(rowId, after));
       for (const { personId, role } of getPersonLinks(after))
         rows.links.push([personId, role, rowId]);
     }
@@ -136,8 +153,22 @@ export async function writeRows(
     const statementRows = rows[name as StatementName];
     if (statementRows.length === 0) continue;
     const json = WIDE_STATEMENT_NAMES.has(name)
-      ? serializeWideRows(statementRows as unknown[][])
+      ? `{${statementRows.join(',')}}`
       : JSON.stringify(statementRows);
     await connection.executeStatement(sql, [treeKey, json]);
+  }
+}
+
+/** Writes merged `states`, one per record, over `previousRows` and updates everything derived from them. */
+export async function writeRows(
+  connection: SqlConnection,
+  treeKey: number,
+  states: Iterable<RecordState>,
+  previousRows: ReadonlyMap<string, RecordRow>,
+): Promise<void> {
+  const job = createJob();
+  for (const stepStates of chunk(Array.from(states), ROWS_PER_STEP)) {
+    await job.reportProgress(0);
+    await writeStep(connection, treeKey, stepStates, previousRows);
   }
 }

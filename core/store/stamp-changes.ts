@@ -1,5 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
+import { createJob } from '../jobs/job';
+import { mapInJob } from '../jobs/job-collections';
 import type { RecordChange } from './changes';
 import type { Stamp } from './clock';
 import type { SqlReader } from './database';
@@ -24,7 +26,7 @@ export async function stampChanges(
     });
   }
   const rows = await readRows(reader, treeKey, [...changesById.keys()]);
-  const states = Array.from(changesById.values(), ({ kind, id, fields }) => {
+  const states = await mapInJob([...changesById.values()], createJob(), ({ kind, id, fields }) => {
     const row = rows.get(id);
     const currentFields = row ? getStateFields(row.state) : {};
     const changedFields = Object.entries(fields).filter(

@@ -34,8 +34,20 @@ it('removes an unfinished tree at the next start', async () => {
       await new Promise(() => undefined);
     });
   });
+  // Any other write commits the steps that the unfinished tree has written.
+  await store.createTree({ name: 'Other' });
   await openNodeStore({ connection });
-  expect(await selectRecordIds(connection)).toEqual([]);
+  expect(await selectRecordIds(connection)).toEqual([{ id: 'settings' }]);
+});
+
+it('deletes a tree that takes several steps, and no other tree', async () => {
+  const connection = openSqliteConnection(':memory:');
+  const store = await openNodeStore({ connection });
+  const persons = Array.from({ length: 5001 }, (_, index) => ({ ...person, id: `p${index}` }));
+  const tree = await store.buildTree(label, (writer) => writer.writeRecords(persons));
+  await store.createTree({ name: 'Other' });
+  await store.deleteTree(tree.id);
+  expect(await selectRecordIds(connection)).toEqual([{ id: 'settings' }]);
 });
 
 it('refuses a database written by a newer version', async () => {

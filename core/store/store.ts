@@ -7,13 +7,13 @@ import { pruneEdits } from './change-log';
 import type { EditLabel } from './changes';
 import { HybridClock } from './clock';
 import { Database, type SqlConnection } from './database';
+import { deleteTreeRows } from './delete-tree-rows';
 import { Emitter } from './emitter';
 import { migrateDatabase } from './migrations';
 import { deleteUnusedCopies } from './staging-files';
 import { restoreClock, type StoreContext } from './store-context';
 import { Tree } from './tree';
 import {
-  deleteTreeRows,
   insertTreeRow,
   selectTreeKeys,
   selectTreeSummaries,
@@ -113,7 +113,7 @@ export class Store {
   ): Promise<Tree> {
     const tree = await this.buildStagingTree(async (writer) => {
       await populate(writer);
-      await writer.writeHistoryRow(label);
+      await writer.finishWriting(label);
       await this.context.database.runTransaction((connection) =>
         setTreeComplete(connection, writer.tree.key, true),
       );
@@ -212,8 +212,6 @@ export class Store {
   async purgeTree(tree: Tree): Promise<void> {
     await deleteUnusedCopies(tree, this.treesById, this.context.mediaFiles);
     await this.context.mediaFiles.deleteTreeFiles(tree.id);
-    await this.context.database.runTransaction((connection) =>
-      deleteTreeRows(connection, tree.key),
-    );
+    await deleteTreeRows(this.context.database, tree.key);
   }
 }

@@ -30,16 +30,6 @@ export interface TreeSummary {
   version: number;
 }
 
-const TREE_TABLES = [
-  'records',
-  'record_index',
-  'person_links',
-  'record_counts',
-  'change_log',
-  'tree_values',
-  'trees',
-];
-
 /** Lists the complete trees, most recently changed first. */
 export function selectTreeSummaries(reader: SqlReader): Promise<TreeSummary[]> {
   return reader.selectRows(
@@ -106,10 +96,4 @@ export function writeCloudLink(
     'UPDATE trees SET storage_mode = ?, role = ?, cloud_link = ? WHERE tree_key = ?',
     link ? ['cloud', link.role, JSON.stringify(link), treeKey] : ['local', 'owner', null, treeKey],
   );
-}
-
-export async function deleteTreeRows(connection: SqlConnection, treeKey: number): Promise<void> {
-  for (const table of TREE_TABLES) {
-    await connection.executeStatement(`DELETE FROM ${table} WHERE tree_key = ?`, [treeKey]);
-  }
 }

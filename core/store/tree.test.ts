@@ -150,3 +150,42 @@ describe('listTrash', () => {
     expect(await tree.history.listTrash()).toHaveLength(expectedCount);
   });
 });
+
+describe('findReferrers', () => {
+  const citeSource = (person, sourceId) => ({ ...person, citations: [{ id: '1', sourceId }] });
+
+  it('tells apart ids that end alike', async () => {
+    const tree = await createTreeWith([citeSource(ana, 'a-000001'), citeSource(ben, 'b-000001')]);
+    expect(getIds(await tree.queries.findReferrers('b-000001'))).toEqual(['ben']);
+  });
+
+  it('finds an id that is shorter than a pointer key', async () => {
+    const tree = await createTreeWith([citeSource(ana, 's'), ben]);
+    expect(getIds(await tree.queries.findReferrers('s'))).toEqual(['ana']);
+  });
+
+  it('finds a pointer that an edit added', async () => {
+    const tree = await createTreeWith([ana]);
+    await tree.commitEdit({ label, changes: [updateRecord(ana, citeSource(ana, 'register'))] });
+    expect(getIds(await tree.queries.findReferrers('register'))).toEqual(['ana']);
+  });
+});
+
+describe('getAncestryGraph', () => {
+  it('holds a person and the ancestors only', async () => {
+    const tree = await createTreeWith([ana, ben, cy, family]);
+    const graph = await tree.getAncestryGraph(['ana']);
+    expect([...graph.persons.keys()].sort()).toEqual(['ana', 'ben']);
+  });
+
+  it('ends on a person who is their own ancestor', async () => {
+    const loop = {
+      ...family,
+      id: 'f2',
+      partner1Id: 'ana',
+      children: [{ id: 'ben', childId: 'ben' }],
+    };
+    const tree = await createTreeWith([ana, ben, family, loop]);
+    expect((await tree.getAncestryGraph(['ana'])).families.size).toBe(2);
+  });
+});

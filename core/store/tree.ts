@@ -3,6 +3,7 @@ import type { TreeGraph } from '../graph/tree-graph';
 import { createJob, type Job } from '../jobs/job';
 import type { IdGenerator } from '../model/ids';
 import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
+import { loadAncestryGraph } from './ancestry-graph';
 import type { Edit } from './changes';
 import { assertCanEdit, writeSteps, type SteppedEdit } from './commit-steps';
 import { selectJson, type SqlConnection } from './database';
@@ -14,9 +15,12 @@ import { NameQueries } from './name-queries';
 import {
   READ_PAGE_SIZE,
   readPagesWithHiddenEntries,
+  readPagesWithPrivatePointers,
   readPagesWithText,
+  readPersonIdPages,
   readRecordPages,
   readStatePages,
+  type RecordIds,
 } from './record-pages';
 import { RecordQueries } from './record-queries';
 import type { RecordState } from './record-state';
@@ -81,6 +85,16 @@ export class Tree implements TreeReader {
     return readPagesWithHiddenEntries(this.context.database, this.key);
   }
 
+  /** Yields the records that may hold DNA or an unread structure with a pointer. An index finds them. */
+  readPagesWithPrivatePointers(): AsyncIterable<TreeRecord[]> {
+    return readPagesWithPrivatePointers(this.context.database, this.key);
+  }
+
+  /** Yields the id and the imported id of every person, ordered by id. It reads no record. */
+  readPersonIdPages(): AsyncIterable<RecordIds[]> {
+    return readPersonIdPages(this.context.database, this.key);
+  }
+
   /** Yields the records whose JSON contains one of `texts`, ignoring case. It scans the tree inside SQLite. */
   readPagesWithText(texts: readonly string[]): AsyncIterable<TreeRecord[]> {
     return readPagesWithText(this.context.database, this.key, texts);
@@ -101,6 +115,14 @@ export class Tree implements TreeReader {
 
   getGraph(job: Job = createJob()): Promise<TreeGraph> {
     return this.graphCache.getGraph(job);
+  }
+
+  /** Returns a graph with at least `personIds`, their unions and their ancestors, without loading the whole one. */
+  async getAncestryGraph(personIds: readonly string[]): Promise<TreeGraph> {
+    return (
+      this.graphCache.getLoadedGraph() ??
+      loadAncestryGraph(this.context.database, this.key, personIds)
+    );
   }
 
   /** Frees the graph's memory. The next `getGraph` loads it again. */

@@ -1,4 +1,5 @@
 import isEmpty from 'lodash/isEmpty';
+import { createJob, type Job } from '../jobs/job';
 import type { TreeRecord } from '../model/record';
 import { appendEdits, type EditHeader, type LoggedEdit } from './change-log';
 import type { RecordRef } from './changes';
@@ -18,10 +19,11 @@ export interface RecordTransition extends RecordRef {
   after?: TreeRecord;
 }
 
-function mergeEdit(
+async function mergeEdit(
   { states, ...header }: StampedEdit,
   statesById: Map<string, RecordState>,
-): LoggedEdit {
+  job: Job,
+): Promise<LoggedEdit> {
   const loggedEdit: LoggedEdit = { ...header, entries: [] };
   for (const incoming of states) {
     const current = statesById.get(incoming.id);
@@ -30,6 +32,7 @@ function mergeEdit(
       (loggedEdit.recordIds ??= []).push(incoming.id);
       continue;
     }
+    if (job.shouldYield()) await job.reportProgress(0);
     const { state, applied, replaced, superseded } = mergeStates(current, incoming);
     statesById.set(state.id, state);
     if (isEmpty(applied) && isEmpty(superseded)) continue;
@@ -59,7 +62,9 @@ export async function writeEdits(
     incomingStates.map(({ id }) => id),
   );
   const statesById = new Map(Array.from(previousRows, ([id, row]) => [id, row.state]));
-  const loggedEdits = edits.map((edit) => mergeEdit(edit, statesById));
+  const job = createJob();
+  const loggedEdits: LoggedEdit[] = [];
+  for (const edit of edits) loggedEdits.push(await mergeEdit(edit, statesById, job));
   for (const stamp of new Set(incomingStates.map(getLatestStamp)))
     context.clock.observeStamp(stamp);
 

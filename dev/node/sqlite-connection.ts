@@ -1,4 +1,4 @@
-import type { SqlConnection, SqlValue } from '@kinbough/core/store/database';
+import { PAGE_SIZE_PRAGMA, type SqlConnection, type SqlValue } from '@kinbough/core/store/database';
 import Sqlite from 'better-sqlite3';
 
 export interface NodeSqlConnection extends SqlConnection {
@@ -14,7 +14,7 @@ function createBindings(sql: string, params: SqlValue[]): unknown[] {
 /** Opens SQLite under Node with the journal settings that phones use. `path` may be `:memory:`. */
 export function openSqliteConnection(path: string): NodeSqlConnection {
   const database = new Sqlite(path);
-  database.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  database.exec(`${PAGE_SIZE_PRAGMA}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL`);
   return {
     async executeScript(sql) {
       database.exec(sql);

@@ -10,8 +10,8 @@ import { importPersons, WRITES } from './writes';
 
 const SCRIPT_PATH = fileURLToPath(new URL('interrupted-write.ts', import.meta.url));
 const TABLES = ['trees', 'records', 'record_index', 'person_links', 'record_counts', 'change_log'];
-/** Enough for the first step of the import, so that it fails with steps already committed. */
-const FREE_PAGE_COUNT = 500;
+/** Enough for the first step of the import, so that it fails with steps already written. */
+const FREE_PAGE_COUNT = 125;
 
 let directory;
 let databasePath;

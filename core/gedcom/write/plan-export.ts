@@ -14,15 +14,11 @@ import { getChildText } from '../syntax/gedcom-node';
 import type { ExportContext } from './export-context';
 import { getSharedNoteKey } from './write-notes';
 
-/** A larger tree's persons are read a second time, to bound memory. */
-const MAX_CACHED_PERSONS = 20_000;
-
-/** The records to write, apart from the places and media that the context holds. */
+/** The records to write, apart from the persons, which are streamed, and the context's places and media. */
 export interface ExportPlan {
   /** The home person, written before the others, since programs open a file at its first person. */
   firstPerson?: Person;
   personCount: number;
-  personPages: Iterable<Person[]> | AsyncIterable<Person[]>;
   families: Family[];
   sources: Source[];
   /** The to-dos that are not written inside a person. */
@@ -56,21 +52,18 @@ async function planPersons(
   context: ExportContext,
   tree: ExportableTree,
   job: Job,
-): Promise<Pick<ExportPlan, 'firstPerson' | 'personCount' | 'personPages'>> {
+): Promise<Pick<ExportPlan, 'firstPerson' | 'personCount'>> {
   const { homePersonId, gedcomHints } = context.settings;
-  const personCount = await tree.countRecords('person');
-  const cachedPages: Person[][] | undefined = personCount <= MAX_CACHED_PERSONS ? [] : undefined;
   const firstPerson = gedcomHints?.homePersonTag
     ? undefined
     : await getRecord(tree, 'person', homePersonId);
-  let readCount = 0;
-  for await (const page of tree.readPages('person')) {
-    for (const person of page) context.xrefs.addRecord(person, 'I');
-    cachedPages?.push(page);
-    readCount += page.length;
-    await job.reportProgress(readCount / personCount);
+  let personCount = 0;
+  for await (const page of tree.readPersonIdPages()) {
+    for (const ids of page) context.xrefs.addRecord(ids, 'I');
+    personCount += page.length;
+    await job.reportProgress(0);
   }
-  return { firstPerson, personCount, personPages: cachedPages ?? tree.readPages('person') };
+  return { firstPerson, personCount };
 }
 
 async function planFamilies(

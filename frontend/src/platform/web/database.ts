@@ -41,5 +41,8 @@ export async function openDatabase(onLost: () => void): Promise<SqlConnection> {
   await acquireDatabaseLock();
   // Not awaited: some browsers ask the user, and the app works with either answer.
   void navigator.storage.persist();
-  return openSqliteConnection();
+  const connection = await openSqliteConnection();
+  // No other tab has the files, so SQLite need not check them or recreate its journal for each transaction.
+  await connection.executeScript('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
+  return connection;
 }
