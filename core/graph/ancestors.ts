@@ -1,5 +1,3 @@
-import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
 import { getOtherPartnerId, type ChildRelation } from '../model/family';
 import type { FamilyNode, PersonNode } from './nodes';
 import { getLineParents, type ParentLine } from './parent-line';
@@ -58,17 +56,21 @@ const RELATION_PRIORITY: Record<ChildRelation, number> = {
   other: 4,
 };
 
+function compareNumbers(a: Ancestor, b: Ancestor): number {
+  return a.number - b.number;
+}
+
 function createParents(graph: TreeGraph, child: Ancestor, line: ParentLine): Ancestor[] {
-  const edges = sortBy(
-    getLineParents(graph, child.person.id, line),
-    ({ relation }) => RELATION_PRIORITY[relation],
+  const edges = getLineParents(graph, child.person.id, line).sort(
+    (a, b) => RELATION_PRIORITY[a.relation] - RELATION_PRIORITY[b.relation],
   );
-  const firstParents: Ancestor[] = [];
+  const parents: Ancestor[] = [];
   const additionalParents: Ancestor[] = [];
-  for (const edge of uniqBy(edges, 'parent')) {
+  edges.forEach((edge, index) => {
+    if (edges.findIndex(({ parent }) => parent === edge.parent) < index) return;
     const number = 2 * child.number + getParentSlot(graph, edge);
-    const isSlotTaken = firstParents.some((parent) => parent.number === number);
-    (isSlotTaken ? additionalParents : firstParents).push({
+    const isSlotTaken = parents.some((parent) => parent.number === number);
+    (isSlotTaken ? additionalParents : parents).push({
       person: edge.parent,
       number,
       generation: child.generation + 1,
@@ -78,8 +80,8 @@ function createParents(graph: TreeGraph, child: Ancestor, line: ParentLine): Anc
       parents: [],
       isAdditional: isSlotTaken || child.isAdditional,
     });
-  }
-  return [...sortBy(firstParents, 'number'), ...sortBy(additionalParents, 'number')];
+  });
+  return parents.sort(compareNumbers).concat(additionalParents.sort(compareNumbers));
 }
 
 function expandRoots(

@@ -1,5 +1,5 @@
 import partition from 'lodash/partition';
-import sortBy from 'lodash/sortBy';
+
 import type { Ancestor } from '../../graph/ancestors';
 import type { Rect } from '../../paper/scene';
 import type { ChartContext, ChartElement } from '../chart';
@@ -130,7 +130,8 @@ export class PedigreeColumns {
       )
         children.push({ number, breadth, children: [], start: 0 });
     }
-    return { ...node, children: sortBy(children, 'number') };
+    node.children = children.sort((a, b) => a.number - b.number);
+    return node;
   }
 
   private getMarker(
@@ -168,12 +169,13 @@ export class PedigreeColumns {
     for (const parent of node.children) {
       const goesLeft =
         options.direction === 'both' ? parent.number === 2 : options.direction === 'left';
+      const sideOptions: PedigreeOptions =
+        options.direction === 'both'
+          ? { ...options, direction: goesLeft ? 'left' : 'right' }
+          : options;
       const parentX = goesLeft ? x - pitch : x + pitch;
       const parentBox = parent.ancestor
-        ? this.addAncestor(parent, parent.ancestor, parentX, {
-            ...options,
-            direction: goesLeft ? 'left' : 'right',
-          })
+        ? this.addAncestor(parent, parent.ancestor, parentX, sideOptions)
         : this.addEmptySlot(ancestor, parent.number, { x: parentX, y: parent.start });
       this.addLink(box, parentBox, parent.ancestor);
     }

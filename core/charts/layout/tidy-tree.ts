@@ -48,17 +48,21 @@ function mirrorContour(contour: Contour): Contour {
   return contour.map(({ low, high }) => ({ low: -high, high: -low }));
 }
 
+/** Averages the packings from both ends, which centres small subtrees between large ones. */
+function spreadContours(contours: Contour[], gaps: TidyGaps): number[] {
+  const fromStart = packContours(contours, gaps);
+  if (contours.length <= 2) return fromStart;
+  const fromEnd = packContours(contours.map(mirrorContour).reverse(), gaps).reverse();
+  return fromStart.map((offset, index) => (offset - fromEnd[index]) / 2);
+}
+
 /** Sets the `start` of each child relative to `node`, and returns the contour of the subtree. */
 function layOutSubtree(node: TidyNode, gaps: TidyGaps): Contour {
   const { children, breadth, exit = breadth / 2 } = node;
   const levels: Contour = [];
   if (children.length > 0) {
     const contours = children.map((child) => layOutSubtree(child, gaps));
-    // Averaging the packings from both ends centres small subtrees between large ones.
-    const fromEnd = packContours(contours.map(mirrorContour).reverse(), gaps).reverse();
-    const offsets = packContours(contours, gaps).map(
-      (offset, index) => (offset - fromEnd[index]) / 2,
-    );
+    const offsets = spreadContours(contours, gaps);
     const entries = children.map(
       (child, index) => offsets[index] + (child.entry ?? child.breadth / 2),
     );
