@@ -29,6 +29,7 @@ const backend = await startDevBackend({
 
 if (backend) {
   console.log(`\nBackend: ${backendUrl} (mail is printed here)`);
+  console.log('Records search uses a stand-in: try Arthur Alder of the sample family');
   console.log(`Test logins: ${TEST_EMAILS.join(', ')} with the password ${TEST_PASSWORD}\n`);
 }
 

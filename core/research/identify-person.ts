@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import { findMatches } from '../matching/find-matches';
-import { LIKELY_MATCH_SCORE, WEAK_MATCH_SCORE, type Match } from '../matching/match';
+import { LIKELY_MATCH_SCORE, POSSIBLE_MATCH_SCORE, type Match } from '../matching/match';
 import type { MatchSubject } from '../matching/match-subject';
 import { scoreMatch } from '../matching/score-match';
 import type { Person } from '../model/person';
@@ -13,21 +13,21 @@ export type Relatives = Pick<MatchSubject, 'parents' | 'partners' | 'children'>;
 
 /** Holding the same position in a family is evidence in itself, so only a contradiction rules a candidate out. */
 function isCompatible({ score, reasons }: Match): boolean {
-  return score >= WEAK_MATCH_SCORE || reasons.every(({ weight }) => weight >= 0);
+  return score >= POSSIBLE_MATCH_SCORE || reasons.every(({ weight }) => weight >= 0);
 }
 
-/** Returns the one of `candidates` who is `remote`. All of them have `sharedRelatives` in common with it. */
+/** Returns the one of `candidates` who is `remote`, whose id is an external id. All have `sharedRelatives`. */
 export function identifyRelative(
   provider: RecordsProvider,
-  remote: RemotePerson,
+  remote: MatchSubject,
   candidates: MatchSubject[],
   sharedRelatives: Relatives,
 ): Person | undefined {
   const linkedCandidate = candidates.find(
-    ({ person }) => getExternalLink(person, provider)?.externalId === remote.externalId,
+    ({ person }) => getExternalLink(person, provider)?.externalId === remote.person.id,
   );
   if (linkedCandidate) return linkedCandidate.person;
-  const remoteSubject = { ...createRemoteSubject(remote), ...sharedRelatives };
+  const remoteSubject = { ...remote, ...sharedRelatives };
   const matches = candidates.map((candidate) => ({
     ...scoreMatch({ ...candidate, ...sharedRelatives }, remoteSubject),
     person: candidate.person,

@@ -16,7 +16,7 @@ import type {
   RemoteParentLink,
   RemotePerson,
 } from './remote-records';
-import { convertToPerson } from './remote-subject';
+import { convertParents, convertToPerson } from './remote-subject';
 
 /** A downloaded parent who contradicts the tree, and was skipped with their ancestors. */
 export interface ParentConflict {
@@ -141,8 +141,6 @@ class AncestryImporter {
     child: Person,
     remoteParents: RemoteParent[],
   ): Promise<Person | undefined> {
-    const convertParents = (parents: RemoteParent[]): Person[] =>
-      parents.map(({ person }) => convertToPerson(person));
     const stored = await findStoredPerson(this.importer, remote, {
       children: [child],
       partners: convertParents(remoteParents.filter(({ person }) => person !== remote)),

@@ -4,6 +4,7 @@ import type { Person } from '../model/person';
 import { identifyRelative } from './identify-person';
 import type { RecordsImporter } from './records-importer';
 import type { RemoteParent } from './remote-records';
+import { convertParents, createRemoteSubject } from './remote-subject';
 
 export interface PairedParent extends RemoteParent {
   /** The child's parent in the tree who is this person. */
@@ -37,7 +38,11 @@ async function pairWithFamily(
       placeNames: {},
       partners: partners.filter((partner) => partner !== person),
     }));
-    const stored = identifyRelative(importer.provider, parent.person, candidates, {
+    const remote = {
+      ...createRemoteSubject(parent.person),
+      partners: convertParents(remoteParents.filter((other) => other !== parent)),
+    };
+    const stored = identifyRelative(importer.provider, remote, candidates, {
       children: [child],
     });
     unpaired = unpaired.filter((person) => person !== stored);

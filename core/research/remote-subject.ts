@@ -1,6 +1,6 @@
 import type { MatchSubject } from '../matching/match-subject';
 import type { Person } from '../model/person';
-import type { RemoteMatch, RemotePerson } from './remote-records';
+import type { RemoteMatch, RemoteParent, RemotePerson } from './remote-records';
 
 /** Returns an unstored person for display and matching. Its place ids are the places' names. */
 export function convertToPerson({ externalId, sex, names, events }: RemotePerson): Person {
@@ -11,6 +11,10 @@ export function convertToPerson({ externalId, sex, names, events }: RemotePerson
     names,
     events: events.map(({ placeName, ...event }) => ({ ...event, placeId: placeName })),
   };
+}
+
+export function convertParents(parents: RemoteParent[]): Person[] {
+  return parents.map(({ person }) => convertToPerson(person));
 }
 
 export function createRemoteSubject(remote: RemotePerson): MatchSubject {
@@ -24,7 +28,7 @@ export function createRemoteSubject(remote: RemotePerson): MatchSubject {
 export function createMatchSubject({ person, parents, unions }: RemoteMatch): MatchSubject {
   return {
     ...createRemoteSubject(person),
-    parents: parents.map((parent) => convertToPerson(parent.person)),
+    parents: convertParents(parents),
     partners: unions.map(({ partner }) => convertToPerson(partner)),
   };
 }

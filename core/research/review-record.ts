@@ -14,7 +14,7 @@ import type { Person } from '../model/person';
 import type { Tree } from '../store/tree';
 import { identifyRelative } from './identify-person';
 import type { RecordsProvider, RemoteEvent, RemoteRecord, RemoteUnion } from './remote-records';
-import { convertToPerson, createMatchSubject } from './remote-subject';
+import { convertToPerson, createMatchSubject, createRemoteSubject } from './remote-subject';
 
 export interface ReviewedUnion extends RemoteUnion {
   rowKey: string;
@@ -92,7 +92,7 @@ async function compareUnions(
   let unpairedUnions = await loadUnions(tree, subject);
   return record.unions.map((union, index) => {
     const candidates = unpairedUnions.map(({ partner }) => ({ person: partner, placeNames: {} }));
-    const partner = identifyRelative(provider, union.partner, candidates, {
+    const partner = identifyRelative(provider, createRemoteSubject(union.partner), candidates, {
       partners: [subject.person],
     });
     const stored = unpairedUnions.find((candidate) => candidate.partner === partner);

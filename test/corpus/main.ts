@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { EncodingMismatchError } from '@kinbough/core/gedcom/encodings';
@@ -7,6 +8,7 @@ import { exportText, importContent } from '@kinbough/dev/node/gedcom-text';
 import { countKeptStatements, type KeptStatements } from './kept-statements';
 import { readManifest, type CorpusFile } from './manifest';
 import { convertWithGramps, validateGrammar } from './outside-readers';
+import { checkRecordsSamples } from './records-samples';
 
 const MIN_KEPT_OVERALL = 0.999;
 const MIN_KEPT_PER_FILE = 0.98;
@@ -114,4 +116,7 @@ const [directory] = process.argv.slice(2);
 if (directory) {
   await checkCorpus(resolve(directory));
   await checkEnteredTree();
+  const samplesDirectory = resolve(directory, '../records-samples');
+  if (existsSync(samplesDirectory)) await checkRecordsSamples(samplesDirectory, reportFailure);
+  else console.log(`No recorded replies at ${samplesDirectory}`);
 } else reportFailure('usage', 'npm run test:corpus -- DIRECTORY');
