@@ -1,4 +1,5 @@
 import { createLocale } from '@kinbough/core/i18n/locale';
+import { createJob, type Job } from '@kinbough/core/jobs/job';
 import type { SiteSink } from '@kinbough/core/site/build/site-sink';
 import { cacheTranslations } from '@kinbough/core/site/cache-translations';
 import { SITE_ASSETS } from '@kinbough/core/site/pages/assets';
@@ -43,7 +44,7 @@ export class MemorySite implements SiteSink, SiteReader {
   }
 
   /** Writes the pages and their assets, and returns the number of pages. */
-  async writePages(): Promise<number> {
+  async writePages(job: Job = createJob()): Promise<number> {
     const [home] = await this.getRecords('home', [SINGLETON_ID]);
     const { t } = cacheTranslations(createLocale(home.language));
     const context: PageContext = { reader: this, home, t, allowsIndexing: false };
@@ -62,6 +63,7 @@ export class MemorySite implements SiteSink, SiteReader {
       if (page === undefined) continue;
       this.writeFile(`${pageName}.html`, page);
       pageCount++;
+      if (job.shouldYield()) await job.reportProgress(pageCount / pageNames.size);
     }
     for (const [fileName, { content }] of SITE_ASSETS) this.writeFile(fileName, content);
     return pageCount;

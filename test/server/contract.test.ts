@@ -1,10 +1,12 @@
 import { afterAll, afterEach, beforeAll, describe } from 'vitest';
 import { describeAccountContract } from './contract/account';
 import { describeAuthContract } from './contract/auth';
+import { describePublishingContract } from './contract/publishing';
 import { describeRoleContract } from './contract/roles';
 import { describeSharingContract } from './contract/sharing';
 import { describeSwitchContract } from './contract/switches';
 import { describeSyncContract } from './contract/sync';
+import { describeVisitingContract } from './contract/visiting';
 import { startMemoryServer } from './memory-server';
 import { startPostgresServer } from './test-server';
 
@@ -26,6 +28,8 @@ describe.each([
   describeAccountContract(server);
   describeSyncContract(server);
   describeSharingContract(server);
+  describePublishingContract(server);
+  describeVisitingContract(server);
   describeRoleContract(server);
   describeSwitchContract(server);
 });

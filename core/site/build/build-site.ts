@@ -141,17 +141,18 @@ export async function buildSite(
     sources: context.sources.size,
     statistics: statisticsRecord.charts.length,
   };
+  const sections = options.sections.filter((section) => itemCounts[section] !== 0);
   const records = [
     ...(await index.createRecords(job.createSubJob(0.9, 0.94))),
     ...pictures.picturesById.values(),
   ];
-  if (context.sections.has('statistics')) records.push(statisticsRecord);
+  if (sections.includes('statistics')) records.push(statisticsRecord);
   records.push({
     kind: 'home',
     id: SINGLETON_ID,
     title: await tree.blankNames(options.title),
     language: context.locale.language,
-    sections: options.sections.filter((section) => itemCounts[section] !== 0),
+    sections,
     authorName,
     authorNote,
     crestFile: pictures.getPicture(crestMediaId)?.fileName,

@@ -39,7 +39,8 @@ export class SitePictures {
     const newIds = mediaIds.filter((id) => !this.picturesByMediaId.has(id));
     const mediaRecords = [...(await this.tree.getRecords('media', newIds)).values()];
     for (const [index, media] of mediaRecords.entries()) {
-      if (!isPicture(media) || this.privateFileKeys.has(media.fileKey)) continue;
+      if (!isPicture(media)) continue;
+      if (media.mediaKind !== 'crest' && this.privateFileKeys.has(media.fileKey)) continue;
       this.picturesByMediaId.set(media.id, await this.addPicture(media));
       await job.reportProgress((index + 1) / mediaRecords.length);
     }

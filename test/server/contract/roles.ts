@@ -2,6 +2,7 @@ import * as accountProtocol from '@kinbough/core/protocol/account';
 import * as sharingProtocol from '@kinbough/core/protocol/sharing';
 import * as syncProtocol from '@kinbough/core/protocol/sync';
 import * as treeProtocol from '@kinbough/core/protocol/trees';
+import * as websiteProtocol from '@kinbough/core/protocol/website';
 import { describe, expect, it } from 'vitest';
 import {
   addMember,
@@ -12,6 +13,7 @@ import {
   getOutcome,
   inviteClient,
 } from '../api-client';
+import { createSite, encodeChunk } from '../site-client';
 
 const ENDPOINTS = Object.fromEntries(
   Object.entries({
@@ -19,6 +21,7 @@ const ENDPOINTS = Object.fromEntries(
     ...sharingProtocol,
     ...syncProtocol,
     ...treeProtocol,
+    ...websiteProtocol,
   }).filter(([, value]) => value.method),
 );
 
@@ -39,6 +42,12 @@ const ALLOWED_CALLERS = {
   PUT_TREE_KEYS: ['owner'],
   REMOVE_MEMBER: ['owner'],
   TRANSFER_OWNERSHIP: ['owner'],
+  GET_WEBSITE: ['owner'],
+  PUBLISH_WEBSITE: ['owner'],
+  UNPUBLISH_WEBSITE: ['owner'],
+  LIST_SITE_PICTURES: ['owner'],
+  UPLOAD_SITE_PICTURE: ['owner'],
+  UPLOAD_SITE_RECORDS: ['owner'],
   ACCEPT_INVITE: ['invited'],
   DECLINE_INVITE: ['invited'],
   CREATE_TREE: [],
@@ -47,6 +56,8 @@ const ALLOWED_CALLERS = {
 const CALL_OPTIONS = {
   PUT_MEDIA: { bytes: Uint8Array.of(1) },
   GET_MEDIA: { isBinaryResponse: true },
+  UPLOAD_SITE_PICTURE: { bytes: Uint8Array.of(0xff, 0xd8, 0xff) },
+  UPLOAD_SITE_RECORDS: { bytes: encodeChunk([]) },
 };
 
 function getExpectedOutcome(endpointName, callerName) {
@@ -67,7 +78,11 @@ async function createScenario(server) {
     editor: await addMember(server, tree, 'editor'),
     owner: tree.owner,
   };
+  const site = await createSite(server, tree);
   const input = {
+    ...(await site.openDraft()),
+    status: 'publishing',
+    fileName: `${'a'.repeat(16)}.jpg`,
     ...createBatch(tree),
     ...createInvite(tree, { email: 'new@example.com' }),
     memberId: (await addMember(server, tree, 'viewer')).memberId,
