@@ -99,7 +99,18 @@ export class HouseholdLinker {
       (relation === 'adopted' ||
         relation === 'foster' ||
         partnerIds.some((id) => persons.get(id)?.sex === persons.get(parentId)?.sex));
-    const familyId = family && !needsOwnFamily ? family.id : NEW_FAMILY;
+    let familyId = family && !needsOwnFamily ? family.id : NEW_FAMILY;
+    // Joining the known parent's family would also link the siblings, whom the record may not name.
+    if (
+      family &&
+      !needsOwnFamily &&
+      partnerIds.length === 1 &&
+      partnerIds[0] !== parentId &&
+      family.children.length > 1
+    )
+      familyId = (
+        await linkPartners(this.records, { personId: parentId, partnerId: partnerIds[0] })
+      ).id;
     return linkParentAndChild(this.records, { parentId, childId, familyId, relation });
   }
 

@@ -31,6 +31,8 @@ const SUBSTITUTE_TYPES = ['christening', 'cremation', 'baptism', 'burial'] as co
 /** Spreadsheet programs append a time of day to dates. */
 const TIME_SUFFIX = /[ T]\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[AP]M|Z|UTC|[+-]\d\d:?\d\d)?$/i;
 const COMPACT_DATE = /^(1\d{3}|20\d\d)(0\d|1[0-2])([0-3]\d)$/;
+const SERIAL_NUMBER = /^\d{5}$/;
+const SHORT_NUMERIC_DATE = /^\d{1,2}[./-]\d{1,2}[./-]\d\d$/;
 const NUMERIC_DATE = /(?:^|\D)((\d{1,2})[ ./-] ?(\d{1,2})[ ./-] ?\d{3,4})/g;
 
 const getEventTypesByPrefix = once(
@@ -44,7 +46,9 @@ const getEventTypesByPrefix = once(
     ),
 );
 
-function findDateProblem({ y, calendar }: GenDate): RowProblemKind | undefined {
+function findDateProblem({ y, calendar, raw }: GenDate): RowProblemKind | undefined {
+  if (SHORT_NUMERIC_DATE.test(raw)) return 'shortYear';
+  if (SERIAL_NUMBER.test(raw)) return 'futureDate';
   if (y === undefined) return 'unreadableDate';
   if (calendar) return undefined;
   if (y > 0 && y < 100) return 'shortYear';

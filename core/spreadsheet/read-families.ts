@@ -106,7 +106,11 @@ export async function readFamilies(
         context.getText(row, `${field}Id`) || context.getText(row, field),
       ),
     );
-    parentages.set(row.person.id, { row, father, mother });
+    if (father?.person && father.person === mother?.person) {
+      context.reportProblem(row, 'sameParents', father.text);
+      context.keepAsNote(row, 'father', father.text);
+      context.keepAsNote(row, 'mother', mother.text);
+    } else parentages.set(row.person.id, { row, father, mother });
   });
   await removeLoops(parentages, context, job.createSubJob(0.4, 0.5));
 

@@ -32,8 +32,13 @@ function readMainName(row: SheetRow, context: SheetContext): NewName {
 function readNames(row: SheetRow, context: SheetContext): PersonName[] {
   const mainName = { ...readMainName(row, context), nickname: context.getText(row, 'nickname') };
   const { given, surname, nickname } = mainName;
-  const birthSurname = context.getText(row, 'birthSurname');
-  const marriedSurname = context.getText(row, 'marriedSurname');
+  // A column headed "Birth name" or "Married name" may repeat the given names.
+  const [birthSurname, marriedSurname] = (['birthSurname', 'marriedSurname'] as const).map(
+    (field) => {
+      const text = context.getText(row, field);
+      return given && text.startsWith(`${given} `) ? text.slice(given.length + 1) : text;
+    },
+  );
   const names: PersonName[] = [];
   const addName = (name: NewName): number =>
     names.push(compactItem({ id: getNextItemId(names), ...name }));

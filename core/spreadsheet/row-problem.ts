@@ -10,6 +10,7 @@ export type RowProblemKind =
   | 'unknownRelative'
   | 'ambiguousRelative'
   | 'impossibleRelative'
+  | 'sameParents'
   | 'ownAncestor';
 
 /** Its message is the text `intake:problems.<kind>` with the parameters `text` and `rows`. */

@@ -6,6 +6,7 @@ import type { EventType, LifeEvent } from '../model/event';
 import type { Person } from '../model/person';
 import type { Place } from '../model/place';
 import type { Source } from '../model/source';
+import { isPlaceholderName } from '../text/placeholder-name';
 import { readCellDate, type CellDate } from './cell-dates';
 import { isEmptyCell } from './cell-values';
 import type { ColumnField } from './headings';
@@ -38,6 +39,9 @@ export class SheetContext {
   readonly places = new Map<string | undefined, Place>();
   readonly sources = new Map<string | undefined, Source>();
   private readonly indexesByField = new Map<ColumnField, number[]>();
+  private readonly isPlaceholder = memoize(
+    (text: string): boolean => !/[1-9]/.test(text) && isPlaceholderName(text),
+  );
   private readonly getTextKey = memoize(normalizeText);
   private readonly readDate = memoize((cell: string): CellDate =>
     readCellDate(cell, this.options.dateOrder),
@@ -131,7 +135,7 @@ export class SheetContext {
         event.date = date;
       }
     }
-    if (placeName) event.placeId = this.getPlaceId(placeName);
+    if (placeName && !this.isPlaceholder(placeName)) event.placeId = this.getPlaceId(placeName);
     return (event.date ?? event.placeId) ? event : undefined;
   }
 

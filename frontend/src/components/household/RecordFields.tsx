@@ -111,7 +111,11 @@ export function RecordFields({ chainField, nextName }: RecordFieldsProps): React
         label={t('household:record.page')}
         autoCorrect={false}
       />
-      <DateField {...chainField('date', 'place')} label={t('household:record.date')} />
+      <DateField
+        {...chainField('date', 'place')}
+        label={t('household:record.date')}
+        placeholder={t('household:record.dateExample')}
+      />
       <PlaceField {...chainField('place', nextName)} />
     </Section>
   );
