@@ -9,6 +9,7 @@ import { createLocale } from '../i18n/locale';
 import { createJob, JobCancelledError } from '../jobs/job';
 import { createExportableTree } from '../privacy/exportable-tree';
 import { exportReport } from '../reports/export-report';
+import { importSpreadsheet } from './import-spreadsheet';
 
 const CSV = [
   'Given names,Surname,Born,Birthplace,Baptised,Died,Buried,Father',
