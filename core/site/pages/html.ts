@@ -23,9 +23,11 @@ function removeIndentation(template: TemplateStringsArray): string[] {
 function serializeContent(content: Content): string {
   if (content instanceof Html) return content.markup;
   if (content === undefined || content === false) return '';
-  return typeof content === 'object'
-    ? content.map(serializeContent).join('')
-    : escape(String(content));
+  if (typeof content !== 'object') return escape(String(content));
+  // Unlike `join`, concatenation does not copy nested markup once for each level.
+  let markup = '';
+  for (const item of content) markup += serializeContent(item);
+  return markup;
 }
 
 /** A template tag that escapes every value. Attribute values must be quoted. */
