@@ -6,7 +6,7 @@ import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
 import { loadAncestryGraph } from './ancestry-graph';
 import type { Edit } from './changes';
 import { assertCanEdit, writeSteps, type SteppedEdit } from './commit-steps';
-import { selectJson, type SqlConnection } from './database';
+import { selectJson, type SqlConnection, type WriteBatch } from './database';
 import { Emitter } from './emitter';
 import { GraphCache } from './graph-cache';
 import { TreeHistory } from './history';
@@ -184,11 +184,15 @@ export class Tree implements TreeReader {
     });
   }
 
-  /** Runs `write` in a transaction, then tells subscribers of the transitions that it returned. */
+  /** Runs `write` in a transaction or in `batch`, then tells subscribers of the transitions that it returned. */
   async runWrite(
     write: (connection: SqlConnection) => Promise<RecordTransition[]>,
+    batch?: WriteBatch,
   ): Promise<RecordTransition[]> {
-    const transitions = await this.context.database.runTransaction(write);
+    const { database } = this.context;
+    const transitions = await (batch
+      ? database.runInBatch(batch, write)
+      : database.runTransaction(write));
     if (transitions.length > 0) {
       this.graphCache.applyTransitions(transitions);
       this.changes.emit(transitions);

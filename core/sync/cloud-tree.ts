@@ -6,7 +6,7 @@ import { UserError } from '../i18n/user-error';
 import { JobCancelledError, type Job } from '../jobs/job';
 import type { RandomBytes } from '../model/ids';
 import type { BackendClient } from '../protocol/backend-client';
-import type { SqlConnection } from '../store/database';
+import type { SqlConnection, WriteBatch } from '../store/database';
 import type { Store } from '../store/store';
 import type { Tree } from '../store/tree';
 import type { CloudLink } from '../store/tree-rows';
@@ -58,6 +58,7 @@ export class CloudTree {
   mediaQueue?: string[];
   readonly failedFileKeys = new Set<string>();
   private readonly mutex = new Mutex();
+  private writeBatch?: WriteBatch;
 
   constructor(
     readonly context: SyncContext,
@@ -99,8 +100,26 @@ export class CloudTree {
       this.getLink();
       await writeSyncState(connection, this.tree, state);
       return (await write?.(connection)) ?? [];
-    });
+    }, this.writeBatch);
     this.state = state;
+  }
+
+  /**
+   * Lets the commits of `work` share transactions. A failure can roll several of them back after
+   * subscribers were told, so the tree must not be visible. `state` then matches the database again.
+   */
+  async runWithSharedCommits(work: () => Promise<void>): Promise<void> {
+    const writeBatch: WriteBatch = {};
+    this.writeBatch = writeBatch;
+    try {
+      await work().finally(() => this.context.store.context.database.commitBatch(writeBatch));
+    } catch (error) {
+      this.ring = undefined;
+      this.state = await readSyncState(this.tree);
+      throw error;
+    } finally {
+      this.writeBatch = undefined;
+    }
   }
 
   writeEdits(connection: SqlConnection, edits: StampedEdit[]): Promise<RecordTransition[]> {

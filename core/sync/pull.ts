@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import { PULL_BATCHES, type Cursor, type StoredBatch } from '../protocol/sync';
 import type { Membership } from '../protocol/trees';
 import { setEditStatus } from '../store/change-log';
@@ -9,6 +10,9 @@ import { getRingWithKey } from './tree-keys';
 
 /** Stands in History for a member whose account was deleted. */
 const UNKNOWN_AUTHOR = '—';
+
+/** A first download commits once for this many batches. */
+const BATCHES_PER_COMMIT = 40;
 
 function getCursor({ sequence, batchId }: StoredBatch): Cursor {
   return { since: sequence, sinceBatchId: batchId };
@@ -74,12 +78,22 @@ export async function pullBatches(
       treeId: cloudTree.cloudId,
       ...cloudTree.state.cursor,
     });
-    for (const batch of batches) {
-      const edits = await readBatch(cloudTree, membership, batch);
-      const isApplied = edits && (await tryCommit(applyBatch(cloudTree, batch, edits)));
-      if (!isApplied) await skipBatch(cloudTree, batch);
-      if (batch.sequence < membership.lastSequence)
-        onProgress?.((batch.sequence - startSequence) / (membership.lastSequence - startSequence));
+    const applyNewBatches = async (group: StoredBatch[]): Promise<void> => {
+      for (const batch of group.filter(({ sequence }) => sequence > cloudTree.state.cursor.since)) {
+        const edits = await readBatch(cloudTree, membership, batch);
+        const isApplied = edits && (await tryCommit(applyBatch(cloudTree, batch, edits)));
+        if (!isApplied) await skipBatch(cloudTree, batch);
+        if (batch.sequence < membership.lastSequence)
+          onProgress?.(
+            (batch.sequence - startSequence) / (membership.lastSequence - startSequence),
+          );
+      }
+    };
+    for (const group of chunk(batches, BATCHES_PER_COMMIT)) {
+      // A malformed batch rolls a shared commit back, and the second call then commits one by one.
+      if (cloudTree.getLink().isJoining)
+        await tryCommit(cloudTree.runWithSharedCommits(() => applyNewBatches(group)));
+      await applyNewBatches(group);
     }
     const isComplete = cloudTree.state.cursor.since >= membership.lastSequence;
     if (isComplete || batches.length === 0) return membership;
