@@ -30,6 +30,9 @@ export interface DateOrderEvidence {
 const SUBSTITUTE_TYPES = ['christening', 'cremation', 'baptism', 'burial'] as const;
 /** Spreadsheet programs append a time of day to dates. */
 const TIME_SUFFIX = /[ T]\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[AP]M|Z|UTC|[+-]\d\d:?\d\d)?$/i;
+/** A year that a spreadsheet formatted as a number: "1.820" is not January 820. */
+const FORMATTED_YEAR = /^([12])[.,' ]?(\d{3})(?:[.,]00?)?$/;
+const FULLWIDTH_DIGITS = /[０-９]+/g;
 const COMPACT_DATE = /^(1\d{3}|20\d\d)(0\d|1[0-2])([0-3]\d)$/;
 const SERIAL_NUMBER = /^\d{5}$/;
 const SHORT_NUMERIC_DATE = /^\d{1,2}[./-]\d{1,2}[./-]\d\d$/;
@@ -59,6 +62,8 @@ export function readCellDate(cell: string, order: NumericOrder | undefined): Cel
   const prefix = cell.slice(0, cell.indexOf(' ') + 1);
   const eventType = getEventTypesByPrefix().get(prefix);
   const raw = (eventType ? cell.slice(prefix.length) : cell)
+    .replace(FULLWIDTH_DIGITS, (digits) => digits.normalize('NFKC'))
+    .replace(FORMATTED_YEAR, '$1$2')
     .replace(TIME_SUFFIX, '')
     .replace(COMPACT_DATE, '$1-$2-$3');
   const date = parseDate(raw, order);

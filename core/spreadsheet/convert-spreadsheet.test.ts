@@ -50,6 +50,10 @@ describe('cells', () => {
     ]);
   });
 
+  it('makes no person of a closing total', async () => {
+    expect((await convertCsv('Name,Age\nTom,40\nTotal,40')).persons).toHaveLength(1);
+  });
+
   it('reads M beside H as female', async () => {
     expect((await convertPerson('Nombre,Sexo\nAna,M\nJuan,H')).sex).toBe('f');
   });
@@ -90,6 +94,10 @@ describe('dates', () => {
       });
     },
   );
+
+  it.each(['1.820', '1,820', '1 820', '1820.0', '１８２０'])('reads %s as a year', async (text) => {
+    expect((await convertPerson(`Name;Born\nTom;${text}`)).events[0].date.y).toBe(1820);
+  });
 
   it('takes the order that the other dates prove', async () => {
     expect(
@@ -170,6 +178,7 @@ describe('relatives', () => {
 
   it.each([
     [['1,Ann,,9'], ['unknownRelative']],
+    [['1,Ann,,#REF!'], ['unknownRelative']],
     [['1,Ann,1800,John Hart', '2,John Hart,1850'], ['impossibleRelative']],
     [
       ['1,Tom,,2', '2,John,,1'],
@@ -182,6 +191,10 @@ describe('relatives', () => {
   ])('links nobody in %j', async (rows, expectedKinds) => {
     const { families, problems } = await convertRows(rows);
     expect([families, problems.map(({ kind }) => kind)]).toEqual([[], expectedKinds]);
+  });
+
+  it('finds a name that has another kind of apostrophe', async () => {
+    expect((await convertRows(["1,Tom O'Hara", '2,Ann,,Tom O’Hara'])).persons).toHaveLength(2);
   });
 
   it('makes one marriage of what both spouses state', async () => {

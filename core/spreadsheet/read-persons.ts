@@ -10,6 +10,7 @@ import { getNextItemId, type PersonRow, type SheetContext } from './sheet-contex
 
 type NewName = Omit<PersonName, 'id'>;
 
+const TOTAL_LABEL = /^(total|totale|summe|gesamt):?$/i;
 const EVENT_COLUMNS = [
   ['birth', 'birthDate', 'birthPlace'],
   ['baptism', 'baptismDate', 'baptismPlace'],
@@ -105,7 +106,8 @@ export async function readPersons(
   const personRows: PersonRow[] = [];
   await forEachInJob(rows, job, (sheetRow) => {
     const { rowNumber, cells } = sheetRow;
-    const names = readNames(sheetRow, context);
+    const isTotalRow = sheetRow === rows.at(-1) && TOTAL_LABEL.test(cells[0]);
+    const names = isTotalRow ? [] : readNames(sheetRow, context);
     const hasExtraCells = cells.slice(columns.length).some(Boolean);
     if (hasExtraCells || names.length === 0) {
       context.reportProblem(

@@ -120,7 +120,7 @@ export async function readSpreadsheet(
   if (!encoding) throw new EncodingMismatchError(declaredName);
   const text = createChunkDecoder(encoding)(bytes, true)
     .replace(/\r*\n|\r/g, '\n')
-    .replace(/[\ufeff\u200b]/g, '')
+    .replace(/[\0\ufeff\u200b]/g, '')
     .replace(/[\u00a0\u202f]/g, ' ');
   const rows = await parseRows(text, job);
   if (rows.length === 0) throw new UserError('intake:errors.emptySpreadsheet');

@@ -29,6 +29,8 @@ interface Lifetime {
 
 /** A name, and optionally a year of birth in brackets: "John Smith (1820)" or "John Smith (b. 1820)". */
 const NAME_AND_YEAR = /^([^(]+?) ?\((?:b\.? ?|\* ?)?(\d{3,4})(?: ?[-–][^)]*)?\)$/;
+/** No name has a digit, or starts as a spreadsheet's "#REF!" does. */
+const ID_OR_ERROR = /[1-9１-９]|^#/;
 const MIN_PARENT_DAYS = 12 * DAYS_PER_YEAR;
 const MAX_LIFE_DAYS = 110 * DAYS_PER_YEAR;
 
@@ -40,7 +42,7 @@ export function splitNameAndYear(text: string): { name: string; year?: string } 
 /** Ignores case, accents, punctuation and word order, so that "SMITH, John" finds John Smith. */
 function getNameKey(name: string): string {
   return foldText(name)
-    .split(/[\s,./]+/)
+    .split(/[\s,./'’‘`–-]+/)
     .filter(Boolean)
     .sort()
     .join(' ');
@@ -48,7 +50,10 @@ function getNameKey(name: string): string {
 
 /** A program that reads a column with gaps as numbers writes the ID 7 as "7.0". */
 function getIdKey(id: string): string {
-  return id.toLowerCase().replace(/^(\d+)[.,]0+$/, '$1');
+  return id
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/^(\d+)[.,]0+$/, '$1');
 }
 
 function getLifetime(person: Person): Lifetime {
@@ -107,7 +112,7 @@ export class RelativeFinder {
       );
 
     const { name, year } = splitNameAndYear(text);
-    if (/[1-9]/.test(name)) return this.selectRow(row, field, text, [], []);
+    if (ID_OR_ERROR.test(name)) return this.selectRow(row, field, text, [], []);
     if (isPlaceholderName(name)) return undefined;
     const namesakes = (this.rowsByName.get(getNameKey(name)) ?? []).filter(
       (other) => other !== row,

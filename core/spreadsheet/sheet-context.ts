@@ -63,12 +63,12 @@ export class SheetContext {
     );
   }
 
-  /** Joins the columns of `field`, such as first and middle names. */
+  /** Joins the columns of `field`, such as first and middle names, into one line. */
   getText({ cells }: SheetRow, field: ColumnField): string {
     let text = '';
     for (const index of this.getColumnIndexes(field))
       if (!isEmptyCell(cells[index])) text = text ? `${text} ${cells[index]}` : cells[index];
-    return text;
+    return text && text.replace(/\s+/g, ' ');
   }
 
   /** Returns the values of `field`, which may be in several columns or separated by semicolons. */

@@ -8,6 +8,9 @@ import { useFormRecord } from '@/components/form/use-new-records';
 import { PictureViewer } from '@/components/media/PictureViewer';
 import { useMediaUri } from '@/components/media/use-media-uri';
 
+/** An open keyboard can make the window of an upright phone wider than it is tall. */
+const MIN_LANDSCAPE_WIDTH = 600;
+
 const PicturePane = styled.View`
   flex: 1;
   overflow: hidden;
@@ -23,7 +26,7 @@ export function RecordPicture({ children }: PropsWithChildren): ReactElement {
   const { mediaId } = useFormikContext<HouseholdForm>().values;
   const { record } = useFormRecord('media', mediaId);
   const uri = useMediaUri(record?.fileKey, 'original').data;
-  const isLandscape = width > height;
+  const isLandscape = width > height && width >= MIN_LANDSCAPE_WIDTH;
   return (
     <View style={{ flex: 1, flexDirection: isLandscape ? 'row' : 'column' }}>
       {record && uri ? (
