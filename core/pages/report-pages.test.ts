@@ -1,6 +1,7 @@
 import { createAwkwardTree } from '@kinbough/test/support/awkward-families';
 import { buildTestReport } from '@kinbough/test/support/reports';
 import { expect, it } from 'vitest';
+import { getContrast } from '../charts/style/colors';
 import { createJob } from '../jobs/job';
 import { measureText } from '../paper/measure-text';
 import { REPORT_TYPE_IDS } from '../reports/catalogue';
@@ -78,4 +79,9 @@ it('flows text beside a portrait', async () => {
   expect(
     Math.max(...linesBeside.map(({ x, text, font }) => x + measureText(text, font))),
   ).toBeLessThan(portrait.x);
+});
+
+it('darkens a text colour that would not show on paper', () => {
+  const { colors } = createTypography(resolveStyle({ styleOverrides: { textColor: '#FFFFFF' } }));
+  expect(getContrast(colors.text, '#FFFFFF')).toBeGreaterThanOrEqual(4.5);
 });

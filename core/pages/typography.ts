@@ -1,4 +1,4 @@
-import { mixColors } from '../charts/style/colors';
+import { getContrast, mixColors } from '../charts/style/colors';
 import { getPageSize, POINTS_PER_MM, type PageSize } from '../paper/page-sizes';
 import type { Font } from '../paper/scene';
 import type { Paragraph } from '../reports/document';
@@ -9,6 +9,7 @@ export const PAPER_COLOR = '#FFFFFF';
 /** The header and footer need this much above and below the text, whatever the margin. */
 const MIN_VERTICAL_MARGIN = 56;
 const MAX_TITLE_SIZE = 30;
+const MIN_INK_CONTRAST = 4.5;
 
 type FontRole =
   | Paragraph['role']
@@ -63,11 +64,19 @@ function createFonts({
   };
 }
 
+function darkenUntilReadable(color: string): string {
+  return getContrast(color, PAPER_COLOR) >= MIN_INK_CONTRAST
+    ? color
+    : darkenUntilReadable(mixColors(color, '#000000', 0.1));
+}
+
 export function createTypography(style: ReportStyle, gutterMm = 0): Typography {
   const page = getPageSize(style);
   const margin = style.marginMm * POINTS_PER_MM;
   const gutter = gutterMm * POINTS_PER_MM;
   const top = Math.max(margin, MIN_VERTICAL_MARGIN);
+  const textColor = darkenUntilReadable(style.textColor);
+  const accentColor = darkenUntilReadable(style.accentColor);
   return {
     style,
     page,
@@ -79,11 +88,11 @@ export function createTypography(style: ReportStyle, gutterMm = 0): Typography {
     em: style.fontSize,
     fonts: createFonts(style),
     colors: {
-      text: style.textColor,
-      accent: style.accentColor,
-      muted: mixColors(style.textColor, PAPER_COLOR, 0.3),
-      rule: mixColors(style.textColor, PAPER_COLOR, 0.78),
-      tint: mixColors(style.accentColor, PAPER_COLOR, 0.94),
+      text: textColor,
+      accent: accentColor,
+      muted: mixColors(textColor, PAPER_COLOR, 0.3),
+      rule: mixColors(textColor, PAPER_COLOR, 0.78),
+      tint: mixColors(accentColor, PAPER_COLOR, 0.94),
     },
   };
 }

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import lowerFirst from 'lodash/lowerFirst';
 import uniq from 'lodash/uniq';
 import { formatDate } from '../../dates/format-date';
-import type { EventType, LifeEvent } from '../../model/event';
+import { PERSON_EVENT_TYPES, type EventType, type LifeEvent } from '../../model/event';
 import type { Person } from '../../model/person';
 import { buildTimeline } from '../../profile/timeline';
 import type { Inline } from '../document';
@@ -26,25 +26,9 @@ const OMITTED_TYPES = new Set<EventType>([
 ]);
 
 /** Each has a template `event.<type>`. */
-const NARRATED_TYPES = new Set<EventType>([
-  'adoption',
-  'census',
-  'emigration',
-  'immigration',
-  'naturalization',
-  'graduation',
-  'retirement',
-  'militaryService',
-  'will',
-  'probate',
-  'confirmation',
-  'firstCommunion',
-  'adultChristening',
-  'barMitzvah',
-  'basMitzvah',
-  'blessing',
-  'ordination',
-]);
+const NARRATED_TYPES = new Set<EventType>(
+  PERSON_EVENT_TYPES.filter((type) => !OMITTED_TYPES.has(type) && type !== 'residence'),
+);
 
 /** Tells "Farmer" from "Retired", "Farming" and "Mayor of York", which cannot follow "worked as a". */
 function isTradeName(text: string): boolean {
