@@ -17,7 +17,7 @@ import { omitReplacedRepositories, writeNewRepositories, writeSource } from './w
 import { writeToDo } from './write/write-todo';
 import { writeRemainder } from './write/write-unread';
 
-const CHUNK_LENGTH = 128 * 1024;
+const CHUNK_LENGTH = 64 * 1024;
 const PLAN_PROGRESS = 0.15;
 const PERSONS_PROGRESS = 0.9;
 
@@ -83,7 +83,7 @@ export async function exportGedcom(
 
   writeHeader(context);
   if (plan.firstPerson) writePerson(context, plan.firstPerson);
-  for await (const page of tree.readPages('person')) {
+  for await (const page of plan.personPages) {
     for (const person of page) {
       // A person that arrived by sync after the plan was made has no xref.
       if (person.id !== plan.firstPerson?.id && context.xrefs.getXref(person.id))

@@ -30,7 +30,7 @@ export interface ImportResult {
   receipt: ImportReceipt;
 }
 
-const RECORDS_PER_WRITE = 1000;
+const RECORDS_PER_WRITE = 500;
 const INDEX_PROGRESS_SHARE = 0.08;
 /** How much longer a byte of GEDCOM takes to import than a byte of a picture. */
 const GEDCOM_BYTE_WEIGHT = 10;

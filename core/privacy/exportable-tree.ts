@@ -49,6 +49,11 @@ class ExportableTree implements TreeReader {
     this.usage = new SharedRecordUsage(tree, usageContext, !options.scope, this.scanJob);
   }
 
+  /** Whether anything is hidden, masked or out of scope. */
+  get isRestricted(): boolean {
+    return this.exclusions.isRestricted;
+  }
+
   async getRecords<Kind extends RecordKind>(
     kind: Kind,
     ids: Iterable<string>,

@@ -20,9 +20,13 @@ interface Word {
   end: number;
 }
 
+/** An encoded space in an address separates words. The replacement keeps the offsets. */
+function decodeSpaces(text: string): string {
+  return text.replace(/%20/g, '   ');
+}
+
 function splitWords(text: string): Word[] {
-  // An encoded space in an address separates words. The replacement keeps the offsets.
-  const spacedText = text.replace(/%20/g, '   ');
+  const spacedText = decodeSpaces(text);
   let end = 0;
   return (spacedText.match(WORD) ?? []).map((word) => {
     const start = spacedText.indexOf(word, end);
@@ -66,12 +70,16 @@ export class NameMatcher {
   /** Maps "annaberg", as in a file name or an e-mail address, to the key "anna berg". */
   private readonly keysByJoinedForm = new Map<string, string>();
 
+  /** The words with which a match can start: first words and joined forms. */
+  private readonly firstWords = new Set<string>();
+
   addName(name: PersonName): void {
     for (const key of [...getFullNameKeys(name), ...getShortNameKeys(name)]) {
       if (this.keys.has(key)) continue;
       this.keys.add(key);
       const words = key.split(' ');
       this.keysByJoinedForm.set(words.join(''), key);
+      this.firstWords.add(words[0]).add(words.join(''));
       words.forEach((_, index) => this.keyPrefixes.add(words.slice(0, index + 1).join(' ')));
     }
   }
@@ -79,7 +87,7 @@ export class NameMatcher {
   /** Returns every occurrence, ordered by `start`. Occurrences can overlap. */
   findMatches(text: string): NameMatch[] {
     const matches: NameMatch[] = [];
-    if (this.keys.size === 0) return matches;
+    if (this.keys.size === 0 || !this.hasFirstWord(text)) return matches;
     const words = splitWords(text);
     words.forEach(({ folded, start, end }, firstIndex) => {
       const joinedKey = this.keysByJoinedForm.get(folded);
@@ -95,5 +103,12 @@ export class NameMatcher {
       }
     });
     return matches;
+  }
+
+  /** Rules out most texts without locating their words. */
+  private hasFirstWord(text: string): boolean {
+    return (decodeSpaces(text).match(WORD) ?? []).some((word) =>
+      this.firstWords.has(foldText(word)),
+    );
   }
 }

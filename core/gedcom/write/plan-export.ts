@@ -14,11 +14,15 @@ import { getChildText } from '../syntax/gedcom-node';
 import type { ExportContext } from './export-context';
 import { getSharedNoteKey } from './write-notes';
 
-/** The records to write, apart from the persons, which are streamed, and the context's places and media. */
+/** A larger tree's persons are read a second time, to bound memory. */
+const MAX_CACHED_PERSONS = 20_000;
+
+/** The records to write, apart from the places and media that the context holds. */
 export interface ExportPlan {
   /** The home person, written before the others, since programs open a file at its first person. */
   firstPerson?: Person;
   personCount: number;
+  personPages: Iterable<Person[]> | AsyncIterable<Person[]>;
   families: Family[];
   sources: Source[];
   /** The to-dos that are not written inside a person. */
@@ -52,7 +56,7 @@ async function planPersons(
   context: ExportContext,
   tree: ExportableTree,
   job: Job,
-): Promise<Pick<ExportPlan, 'firstPerson' | 'personCount'>> {
+): Promise<Pick<ExportPlan, 'firstPerson' | 'personCount' | 'personPages'>> {
   const { homePersonId, gedcomHints } = context.settings;
   const firstPerson = gedcomHints?.homePersonTag
     ? undefined
@@ -63,7 +67,12 @@ async function planPersons(
     personCount += page.length;
     await job.reportProgress(0);
   }
-  return { firstPerson, personCount };
+  // A restricted tree has to read every person before it can list its sources and places.
+  const isCached = tree.isRestricted && personCount <= MAX_CACHED_PERSONS;
+  const personPages = isCached
+    ? [await loadRecords(tree, 'person', job)]
+    : tree.readPages('person');
+  return { firstPerson, personCount, personPages };
 }
 
 async function planFamilies(
