@@ -1,5 +1,5 @@
 import { getDisplayName } from '@kinbough/core/model/names';
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { PersonWarnings } from '@/components/checks/PersonWarnings';
 import { Participations } from '@/components/events/Participations';
 import { Timeline } from '@/components/events/Timeline';
@@ -8,7 +8,7 @@ import { FamilySections } from '@/components/person/FamilySections';
 import { MainPersonActions, MorePersonActions } from '@/components/person/PersonActions';
 import { FactTiles, PersonHeader } from '@/components/person/PersonHeader';
 import { AnnotationSections, NamesSection } from '@/components/person/RecordSections';
-import { usePersonProfile } from '@/components/person/use-person-profile';
+import { usePersonProfile, type ProfileProps } from '@/components/person/use-person-profile';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
@@ -19,11 +19,30 @@ import { useLocale } from '@/hooks/use-locale';
 import { useCanEdit } from '@/hooks/use-tree';
 import type { ScreenProps } from '@/navigation/routes';
 
+const PersonSections = memo(function PersonSections({ profile }: ProfileProps): ReactElement {
+  const personId = profile.person.id;
+  return (
+    <>
+      <PersonWarnings personId={personId} />
+      <NamesSection profile={profile} />
+      <Timeline profile={profile} />
+      <FamilySections profile={profile} />
+      <Participations profile={profile} />
+      <AnnotationSections profile={profile} />
+      <DnaSection profile={profile} />
+      <PersonTodos personId={personId} />
+      <MorePersonActions profile={profile} />
+    </>
+  );
+});
+
 export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): ReactElement {
   const { treeId, personId } = route.params;
   const { t } = useLocale();
   const canEdit = useCanEdit();
   const query = usePersonProfile(personId);
+  // The top of the page shows first, and the long sections render without holding the screen.
+  const deferredProfile = useDeferredValue(query.data, null);
   const editButton = canEdit && query.data && (
     <Button
       isPill
@@ -45,15 +64,9 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
               <FactTiles profile={profile} />
               <MainPersonActions profile={profile} />
             </Column>
-            <PersonWarnings personId={personId} />
-            <NamesSection profile={profile} />
-            <Timeline profile={profile} />
-            <FamilySections profile={profile} />
-            <Participations profile={profile} />
-            <AnnotationSections profile={profile} />
-            <DnaSection profile={profile} />
-            <PersonTodos personId={personId} />
-            <MorePersonActions profile={profile} />
+            {deferredProfile?.person.id === personId && (
+              <PersonSections profile={deferredProfile} />
+            )}
           </ScrollContent>
         )}
       </QueryContent>
