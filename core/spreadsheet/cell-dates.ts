@@ -27,7 +27,7 @@ export interface DateOrderEvidence {
   provenOrder?: NumericOrder;
 }
 
-const SUBSTITUTE_TYPES = ['christening', 'cremation', 'baptism', 'burial'] as const;
+const SUBSTITUTE_TYPES = ['baptism', 'burial', 'christening', 'cremation'] as const;
 /** Spreadsheet programs append a time of day to dates. */
 const TIME_SUFFIX = /[ T]\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[AP]M|Z|UTC|[+-]\d\d:?\d\d)?$/i;
 /** A year that a spreadsheet formatted as a number: "1.820" is not January 820. */
@@ -38,15 +38,13 @@ const SERIAL_NUMBER = /^\d{5}$/;
 const SHORT_NUMERIC_DATE = /^\d{1,2}[./-]\d{1,2}[./-]\d\d$/;
 const NUMERIC_DATE = /(?:^|\D)((\d{1,2})[ ./-] ?(\d{1,2})[ ./-] ?\d{3,4})/g;
 
-const getEventTypesByPrefix = once(
-  (): Map<string, EventType> =>
-    new Map(
-      SUBSTITUTE_TYPES.flatMap((type) =>
-        getAllLocales().map(
-          ({ t }) => [t(`dates:substitute.${type}`, { date: '' }), type] as const,
-        ),
-      ),
-    ),
+const listEventPrefixes = once((): { prefix: string; eventType: EventType }[] =>
+  SUBSTITUTE_TYPES.flatMap((eventType) =>
+    getAllLocales().map(({ t }) => ({
+      prefix: t(`dates:substitute.${eventType}`, { date: '' }),
+      eventType,
+    })),
+  ).filter(({ prefix }) => prefix.trim()),
 );
 
 function findDateProblem({ y, calendar, raw }: GenDate): RowProblemKind | undefined {
@@ -59,9 +57,10 @@ function findDateProblem({ y, calendar, raw }: GenDate): RowProblemKind | undefi
 }
 
 export function readCellDate(cell: string, order: NumericOrder | undefined): CellDate {
-  const prefix = cell.slice(0, cell.indexOf(' ') + 1);
-  const eventType = getEventTypesByPrefix().get(prefix);
-  const raw = (eventType ? cell.slice(prefix.length) : cell)
+  const { prefix = '', eventType } =
+    listEventPrefixes().find((entry) => cell.startsWith(entry.prefix)) ?? {};
+  const raw = cell
+    .slice(prefix.length)
     .replace(FULLWIDTH_DIGITS, (digits) => digits.normalize('NFKC'))
     .replace(FORMATTED_YEAR, '$1$2')
     .replace(TIME_SUFFIX, '')

@@ -68,6 +68,7 @@ export const COLUMN_FIELDS = Object.keys(HEADINGS) as ColumnField[];
 
 /** The columns of our own Persons list, by the key of their title. */
 const PERSONS_LIST_FIELDS: Record<string, ColumnField> = {
+  name: 'name',
   otherNames: 'otherNames',
   sex: 'sex',
   birthDate: 'birthDate',

@@ -1,10 +1,12 @@
 import { getHomePerson, getRecord } from '@kinbough/core/store/tree-reader';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HouseholdShortcut } from '@/components/household/HouseholdShortcut';
 import { NoPeopleState } from '@/components/people/NoPeopleState';
 import { ResearchHome } from '@/components/research/ResearchHome';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { Screen } from '@/components/screen/Screen';
+import { ScrollContent } from '@/components/screen/ScrollContent';
 import { useTreeQuery } from '@/hooks/use-tree-query';
 import type { TabProps } from '@/navigation/routes';
 
@@ -25,7 +27,10 @@ export function ResearchScreen({ route, navigation }: TabProps<'Research'>): Rea
       helpKey="records:tab.help"
     >
       {personQuery.data === null ? (
-        <NoPeopleState />
+        <ScrollContent>
+          <HouseholdShortcut />
+          <NoPeopleState />
+        </ScrollContent>
       ) : (
         <QueryContent query={personQuery}>
           {({ id }) => (
