@@ -15,9 +15,12 @@ import { getEventLabel } from '../model/event-label';
 import { formatName, getDisplayName, getPrimaryName } from '../model/names';
 import type { Person, PersonName } from '../model/person';
 import { createFactRow, type FactCell, type FactRow } from './fact-row';
+import { RELATIVE_KINDS } from './match-profile';
 import type { MatchSubject } from './match-subject';
 
 type ItemPair<Item> = [left: Item | undefined, right: Item | undefined];
+
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Pairs the items by each of `tests` in turn. Every item occurs once. */
 function pairItems<Item>(
@@ -122,7 +125,7 @@ function describeRelatives(relatives: Person[] | undefined, locale: Locale): Fac
   const lines = (relatives ?? []).map((relative) => {
     const name = getDisplayName(relative, locale.t);
     const years = formatLifeYears(relative, locale);
-    return years ? `${name} (${years})` : name;
+    return years ? `${name} (${years.replace(/ /g, NO_BREAK_SPACE)})` : name;
   });
   return lines.length > 0 ? { text: lines.join('\n') } : undefined;
 }
@@ -141,7 +144,7 @@ export function comparePersons(left: MatchSubject, right: MatchSubject, locale: 
       describeSex(right.person),
     ),
     ...compareEvents(left, right, locale),
-    ...(['parents', 'partners', 'children'] as const).map((kind) => ({
+    ...RELATIVE_KINDS.map((kind) => ({
       ...createFactRow(
         kind,
         t(`matching:facts.${kind}`),

@@ -33,7 +33,9 @@ interface NamedRecord {
 
 function describePlace({ id, name }: Place): NamedRecord {
   const [nameKey = '', ...regions] = splitPlaceName(name).map(getNameKey);
-  return { id, nameKey, qualifiers: regions.map(getRegionKey) };
+  // The repetitions tell the town in "New York, New York" from the state that it is named after.
+  const repeatedNames = regions.filter((region) => region === nameKey);
+  return { id, nameKey: [nameKey, ...repeatedNames].join(), qualifiers: regions.map(getRegionKey) };
 }
 
 function describeSource({ id, title = '', author, publication, url }: Source): NamedRecord {

@@ -13,6 +13,8 @@ export interface NameToken {
   /** One bit for each letter that occurs. It rules most pairs out before any edit distance. */
   letterMask: number;
   baseName?: string;
+  /** The edit distances measured so far. A tree compares the same few spellings over and over. */
+  editCounts: Map<string, number>;
 }
 
 export type TokenSimilarity = 'same' | 'similar' | 'different';
@@ -21,6 +23,7 @@ const WORD_SEPARATORS = /[\s!-&(-/:-@[-`{-~]+/;
 const LATIN_WORD = /^[a-z]+$/;
 const DIGIT = /\d/;
 const LONG_NAME_LENGTH = 10;
+const SHORT_NAME_LENGTH = 3;
 const MAX_DIFFERING_LETTERS = 4;
 
 /** Splits `text` into folded words. An apostrophe does not end a word. */
@@ -39,6 +42,7 @@ export function createNameToken(text: string): NameToken {
     germanSound: (isLatin && colognePhonetic(text)) || text,
     letterMask,
     baseName: getBaseName(text),
+    editCounts: new Map(),
   };
 }
 
@@ -51,17 +55,35 @@ function countBits(mask: number): number {
 /** Returns how many edits may separate two spellings of one name. Names that sound alike get more. */
 function getAllowedEditCount(a: NameToken, b: NameToken): number {
   const length = Math.max(a.text.length, b.text.length);
+  if (length < SHORT_NAME_LENGTH) return 0;
   if (a.sound === b.sound || a.germanSound === b.germanSound)
     return Math.min(3, Math.floor(length / 2.5));
-  if (countBits(a.letterMask ^ b.letterMask) > MAX_DIFFERING_LETTERS || length < 4) return 0;
+  if (length === SHORT_NAME_LENGTH)
+    return a.letterMask === b.letterMask || a.text[0] === b.text[0] ? 1 : 0;
   return length >= LONG_NAME_LENGTH ? 2 : 1;
 }
 
+/** Words with differing numbers, such as "child1" and "child2", are never close. */
+function getEditCount(a: NameToken, b: NameToken): number {
+  let editCount = a.editCounts.get(b.text);
+  if (editCount === undefined) {
+    editCount =
+      DIGIT.test(a.text) && DIGIT.test(b.text)
+        ? Infinity
+        : measureEditDistance(a.text, b.text).steps;
+    a.editCounts.set(b.text, editCount);
+  }
+  return editCount;
+}
+
 export function compareTokens(a: NameToken, b: NameToken): TokenSimilarity {
-  if (a.text === b.text) return 'same';
+  const differingLetterCount = countBits(a.letterMask ^ b.letterMask);
+  if (differingLetterCount > MAX_DIFFERING_LETTERS) return 'different';
+  if (differingLetterCount === 0 && a.text === b.text) return 'same';
   const allowedEditCount = getAllowedEditCount(a, b);
-  if (allowedEditCount === 0 || Math.abs(a.text.length - b.text.length) > allowedEditCount)
-    return 'different';
-  if (DIGIT.test(a.text) && DIGIT.test(b.text)) return 'different';
-  return measureEditDistance(a.text, b.text).steps <= allowedEditCount ? 'similar' : 'different';
+  // One edit changes the length by at most one, and the set of letters by at most two.
+  const minEditCount = Math.max(Math.abs(a.text.length - b.text.length), differingLetterCount / 2);
+  return minEditCount <= allowedEditCount && getEditCount(a, b) <= allowedEditCount
+    ? 'similar'
+    : 'different';
 }

@@ -2,12 +2,12 @@ import { DAYS_PER_YEAR } from '../dates/day-range';
 import type { Job } from '../jobs/job';
 import { forEachInJob, mapInJob, sortInJob } from '../jobs/job-collections';
 import { findVeto } from './find-veto';
-import { EVEN_ODDS_WEIGHT, type Match } from './match';
+import { EVEN_ODDS_WEIGHT, type Match, type MatchReason } from './match';
 import { RELATIVE_KINDS, type MatchProfile, type VitalFact } from './match-profile';
 import { scoreProfiles } from './score-match';
 import { weighGivenNames, weighSurnames } from './weigh-names';
 import { haveOppositeSexes } from './weigh-relatives';
-import { getKnownBounds } from './weigh-vitals';
+import { getKnownBounds, weighDates } from './weigh-vitals';
 
 export interface ProfilePair {
   a: MatchProfile;
@@ -22,11 +22,13 @@ interface BlockEntry {
 }
 
 const UNDATED = Infinity;
-const BIRTH_WINDOW_DAYS = 3 * DAYS_PER_YEAR;
+/** Persons are compared when born this close together; namesakes within a wider window. */
+const BIRTH_WINDOW_DAYS = 2.5 * DAYS_PER_YEAR;
+const NAMESAKE_WINDOW_DAYS = 11 * DAYS_PER_YEAR;
 /** Bounds the work where thousands share a key, such as a placeholder date. */
 const MAX_COMPARISONS_PER_BLOCK = 400;
 /** The further evidence that a pair needs each time that the bearers of its name double. */
-const WEIGHT_PER_NAMESAKE_DOUBLING = 0.8;
+const WEIGHT_PER_NAMESAKE_DOUBLING = 0.6;
 
 function getExactDay(fact: VitalFact | undefined): number | undefined {
   return fact?.days && fact.days[0] === fact.days[1] ? fact.days[0] : undefined;
@@ -36,17 +38,31 @@ function getNamesakeKey({ surnames, givenNames }: MatchProfile): string {
   return `name ${surnames[0]?.sound} ${givenNames[0]?.[0].sound}`;
 }
 
-/** One misspelt part of a name leaves the sound of the other intact. */
-function listSoundKeys({ surnames, givenNames }: MatchProfile): Set<string> {
+/** A misspelt part of a name leaves the other part's sound intact, and two leave the birthplace. */
+function listWindowKeys({ surnames, givenNames, birth }: MatchProfile): Set<string> {
   return new Set([
     ...surnames.map(({ sound }) => `surname ${sound}`),
     ...givenNames.map(([{ sound }]) => `given ${sound}`),
+    ...(birth?.place ? [`place ${birth.place[0].text}`] : []),
   ]);
 }
 
 function haveFittingNames(a: MatchProfile, b: MatchProfile): boolean {
   return (
     weighSurnames(a, b)?.outcome !== 'different' && weighGivenNames(a, b)?.outcome !== 'different'
+  );
+}
+
+/** A cheap test before scoring: a pair with two contradictions among its names and dates is never listed. */
+function canReachThreshold(a: MatchProfile, b: MatchProfile): boolean {
+  let conflictCount = 0;
+  const isSecondConflict = (reason: MatchReason | undefined): boolean =>
+    reason?.outcome === 'different' && ++conflictCount > 1;
+  return !(
+    isSecondConflict(weighDates('birth', a.birth, b.birth)) ||
+    isSecondConflict(weighDates('death', a.death, b.death)) ||
+    isSecondConflict(weighGivenNames(a, b)) ||
+    isSecondConflict(weighSurnames(a, b))
   );
 }
 
@@ -67,10 +83,10 @@ class PairScanner {
     this.addToBlock(
       getNamesakeKey(profile),
       entry,
-      sortKey === UNDATED ? -Infinity : sortKey - 4 * BIRTH_WINDOW_DAYS,
+      sortKey === UNDATED ? -Infinity : sortKey - NAMESAKE_WINDOW_DAYS,
       scoreNamesake,
     );
-    for (const key of sortKey === UNDATED ? [] : listSoundKeys(profile))
+    for (const key of sortKey === UNDATED ? [] : listWindowKeys(profile))
       this.addToBlock(key, entry, sortKey - BIRTH_WINDOW_DAYS, scoreNamesake);
     for (const topic of ['birth', 'death'] as const) {
       const day = getExactDay(profile[topic]);
@@ -122,7 +138,8 @@ class PairScanner {
   }
 
   private scorePair(first: MatchProfile, second: MatchProfile): void {
-    if (!this.isEligible(first, second) || findVeto(first, second)) return;
+    if (haveOppositeSexes(first, second) || !this.isEligible(first, second)) return;
+    if (!canReachThreshold(first, second) || findVeto(first, second)) return;
     const [a, b] = first.id < second.id ? [first, second] : [second, first];
     const match = scoreProfiles(a, b);
     if (match.weight >= EVEN_ODDS_WEIGHT) this.pairsByKey.set(`${a.id} ${b.id}`, { a, b, match });

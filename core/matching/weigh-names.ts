@@ -2,8 +2,16 @@ import type { MatchReason } from './match';
 import type { MatchProfile } from './match-profile';
 import { compareTokens, type NameToken } from './name-token';
 
-const GIVEN_WEIGHTS = { same: 4, misspelt: 3, variant: 2, initial: 1, mixed: -6, different: -9 };
-const SURNAME_WEIGHTS = { same: 5, similar: 4, married: 3, different: -7 };
+const GIVEN_WEIGHTS = {
+  same: 4,
+  misspelt: 3.5,
+  respelt: 3,
+  variant: 2,
+  initial: 1,
+  mixed: -6,
+  different: -9,
+};
+const SURNAME_WEIGHTS = { same: 5, similar: 4.5, married: 3, different: -7 };
 const FURTHER_GIVEN_NAME_WEIGHT = 2;
 const OMITTED_GIVEN_NAME_WEIGHT = -1;
 const OMITTED_FIRST_NAME_WEIGHT = -2.5;
@@ -11,7 +19,10 @@ const OMITTED_FIRST_NAME_WEIGHT = -2.5;
 /** Returns 0 when the two words are different names. */
 export function weighGivenWords(a: NameToken, b: NameToken): number {
   if (a.text === b.text) return GIVEN_WEIGHTS.same;
-  if (a.baseName && b.baseName) return a.baseName === b.baseName ? GIVEN_WEIGHTS.variant : 0;
+  if (a.baseName && b.baseName) {
+    if (a.baseName !== b.baseName) return 0;
+    return compareTokens(a, b) === 'similar' ? GIVEN_WEIGHTS.respelt : GIVEN_WEIGHTS.variant;
+  }
   if (a.text.length === 1 || b.text.length === 1)
     return a.text[0] === b.text[0] ? GIVEN_WEIGHTS.initial : 0;
   return compareTokens(a, b) === 'similar' ? GIVEN_WEIGHTS.misspelt : 0;
@@ -28,7 +39,11 @@ function weighGivenLists(a: NameToken[], b: NameToken[]): number {
     if (bestWeight > 0) matchCount++;
     weightSum += bestWeight;
   }
-  if (matchCount === 0) return GIVEN_WEIGHTS.different;
+  if (matchCount === 0) {
+    // "Annamaria" is "Anna Maria".
+    const isRunTogether = longer.length > 1 && shorter[0].text === longer[0].text + longer[1].text;
+    return isRunTogether ? GIVEN_WEIGHTS.misspelt : GIVEN_WEIGHTS.different;
+  }
   if (matchCount < shorter.length) return GIVEN_WEIGHTS.mixed;
   const weight = weightSum / matchCount + (matchCount > 1 ? FURTHER_GIVEN_NAME_WEIGHT : 0);
   if (weighGivenWords(a[0], b[0]) === 0) return Math.max(0, weight + OMITTED_FIRST_NAME_WEIGHT);

@@ -6,6 +6,7 @@ import { getMergedItemId } from '../model/merged-item-id';
 import type { DnaTest, ExternalLink } from '../model/person';
 import type { PlaceAltName } from '../model/place';
 import { areEqualEvents, areEqualNames, isEitherSubset, normalizeText } from './equal-facts';
+import { foldUnread } from './fold-unread';
 
 type AreEqual<Item> = (a: Item, b: Item) => boolean;
 type Fields = Record<string, unknown>;
@@ -85,13 +86,6 @@ function foldItems(
         : [...result, { ...incoming, id: createItemId(incoming, result, incomingRecordId) }];
   }
   return result;
-}
-
-function foldUnread(nodes: UnreadNode[], incomingNodes: UnreadNode[]): UnreadNode[] {
-  const newNodes = incomingNodes.filter(
-    (incoming) => !nodes.some((node) => isEqual(node, incoming)),
-  );
-  return newNodes.length > 0 ? [...nodes, ...newNodes] : nodes;
 }
 
 function foldValue(
@@ -190,4 +184,13 @@ export function mapItemPaths(
     }
   }
   return paths;
+}
+
+/** Looks up an item of a record's own `collection` in the result of `mapItemPaths`. */
+export function getMappedItemId(
+  itemPaths: Record<string, string>,
+  collection: string,
+  itemId: string,
+): string {
+  return itemPaths[`${collection}/${itemId}/`]?.split('/')[1] ?? itemId;
 }

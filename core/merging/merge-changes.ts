@@ -6,7 +6,7 @@ import { readReferrers } from '../records/record-uses';
 import { updateRecord, type RecordChange } from '../store/changes';
 import type { Tree } from '../store/tree';
 import { readAllRecords } from '../store/tree-reader';
-import { foldRepointedItems, mapItemPaths } from './fold-entries';
+import { foldRepointedItems, getMappedItemId, mapItemPaths } from './fold-entries';
 import { remapIds } from './remap-ids';
 
 /** Returns the two records as survivor and merged record. Every device picks the same survivor. */
@@ -24,6 +24,20 @@ function remapBoxKeys(record: TreeRecord, mergedId: string, survivorId: string):
     boxKey.replace(mergedId, survivorId),
   );
   return { ...record, layout: { ...record.layout, nudges } };
+}
+
+/** Moves the pointers of `record`, folds the items that this makes equal, and keeps its preferred events. */
+function repointRecord(record: TreeRecord, mergedId: string, survivorId: string): TreeRecord {
+  const remapped = remapIds(record, (id) => (id === mergedId ? survivorId : undefined));
+  const folded = foldRepointedItems(record, remapped, mergedId);
+  if (!('preferredEvents' in folded)) return remapBoxKeys(folded, mergedId, survivorId);
+  const itemPaths = mapItemPaths(remapped, folded, mergedId);
+  const preferredEvents = folded.preferredEvents?.map((preference) =>
+    folded.events.some(({ id }) => id === preference.eventId)
+      ? preference
+      : { ...preference, eventId: getMappedItemId(itemPaths, 'events', preference.eventId) },
+  );
+  return { ...folded, preferredEvents };
 }
 
 /** Collects the changes of a merge and of the merges that follow from it, for one edit. */
@@ -60,12 +74,7 @@ export class MergeChanges {
     ];
     await forEachInJob(referrers, this.job.createSubJob(0, 0.5), (referrer) => {
       const record = this.getCurrentRecord(referrer);
-      if (record.deleted) return;
-      const remapped = remapIds(record, (id) => (id === merged.id ? survivor.id : undefined));
-      this.setRecord(
-        record,
-        remapBoxKeys(foldRepointedItems(record, remapped, merged.id), merged.id, survivor.id),
-      );
+      if (!record.deleted) this.setRecord(record, repointRecord(record, merged.id, survivor.id));
     });
   }
 

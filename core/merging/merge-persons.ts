@@ -7,7 +7,7 @@ import { getPrimaryName } from '../model/names';
 import type { Person } from '../model/person';
 import type { Tree } from '../store/tree';
 import { isSingularEvent } from './equal-facts';
-import { mapItemPaths } from './fold-entries';
+import { getMappedItemId, mapItemPaths } from './fold-entries';
 import { areEqualFamilies, foldFamily } from './fold-family';
 import { foldPerson, preferEvent } from './fold-person';
 import { orderBySurvival, type MergeChanges } from './merge-changes';
@@ -43,7 +43,7 @@ function applyPreferences(
     collection: string,
     itemId: string | undefined,
   ): string | undefined =>
-    owner === merged ? itemPaths[`${collection}/${itemId}/`]?.split('/')[1] : itemId;
+    owner === merged && itemId ? getMappedItemId(itemPaths, collection, itemId) : itemId;
   const preferEvents = (person: Person, owner: Person, events: LifeEvent[]): Person =>
     events
       .filter(({ type }) => folded.events.filter((event) => event.type === type).length > 1)

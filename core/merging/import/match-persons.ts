@@ -1,17 +1,14 @@
+import partition from 'lodash/partition';
 import type { Job } from '../../jobs/job';
 import { forEachInJob, mapInJob } from '../../jobs/job-collections';
-import {
-  EVEN_ODDS_WEIGHT,
-  LIKELY_MATCH_SCORE,
-  WEAK_MATCH_SCORE,
-  type Match,
-} from '../../matching/match';
+import { EVEN_ODDS_WEIGHT, WEAK_MATCH_SCORE, type Match } from '../../matching/match';
 import { RELATIVE_KINDS, type MatchProfile } from '../../matching/match-profile';
 import { scanPairs } from '../../matching/scan-pairs';
 import { scoreProfiles } from '../../matching/score-match';
 import type { Tree } from '../../store/tree';
+import { findExactPairs, type ScoredPair } from './exact-matches';
 import { pairByContent } from './pair-by-content';
-import { containsFacts, indexPersons, type IndexedPerson } from './person-index';
+import { getKnownFactShare, indexPersons, type IndexedPerson } from './person-index';
 
 /** A person of an imported file who may already be in the tree. */
 export interface ImportMatch {
@@ -23,34 +20,17 @@ export interface ImportMatch {
   match?: Match;
 }
 
-interface Candidate {
-  existing: IndexedPerson;
-  incoming: IndexedPerson;
-  match: Match;
-}
-
-const RELATIVE_TOPICS = new Set(['parents', 'partner', 'children']);
-
-function createCandidate(existing: IndexedPerson, incoming: IndexedPerson): Candidate {
+function scorePair(existing: IndexedPerson, incoming: IndexedPerson): ScoredPair {
   return { existing, incoming, match: scoreProfiles(existing.profile, incoming.profile) };
 }
 
-function haveSameFacts({ existing, incoming }: Candidate): boolean {
+function haveSameFacts({ existing, incoming }: ScoredPair): boolean {
   return existing.factKey === incoming.factKey && existing.profile.sex === incoming.profile.sex;
-}
-
-function isExactMatch({ existing, incoming, match }: Candidate): boolean {
-  const outcomes = match.reasons
-    .filter(({ topic }) => RELATIVE_TOPICS.has(topic))
-    .map(({ outcome }) => outcome);
-  if (outcomes.includes('different') || !containsFacts(existing, incoming)) return false;
-  const hasRelatives = RELATIVE_KINDS.some((kind) => incoming.profile[kind].length > 0);
-  return outcomes.includes('same') || match.score >= LIKELY_MATCH_SCORE || !hasRelatives;
 }
 
 /** Pairs the persons of a file with those of a tree, one to one. */
 class PersonMatcher {
-  readonly pairs: (Omit<Candidate, 'match'> & { isCopy: boolean })[] = [];
+  readonly pairs: (Omit<ScoredPair, 'match'> & { isCopy: boolean })[] = [];
   readonly unmatchedExisting: Map<MatchProfile, IndexedPerson>;
   readonly unmatchedIncoming: Map<MatchProfile, IndexedPerson>;
   private followedCount = 0;
@@ -88,7 +68,7 @@ class PersonMatcher {
     );
     const candidates = incomingProfiles
       .flatMap((profile) => this.unmatchedIncoming.get(profile) ?? [])
-      .flatMap((incoming) => existingPersons.map((existing) => createCandidate(existing, incoming)))
+      .flatMap((incoming) => existingPersons.map((existing) => scorePair(existing, incoming)))
       .filter((candidate) => candidate.match.weight >= EVEN_ODDS_WEIGHT || haveSameFacts(candidate))
       .sort(
         (a, b) =>
@@ -99,17 +79,32 @@ class PersonMatcher {
   }
 }
 
-/** Pairs those who kept their id from an earlier import of the file, where at least the name agrees. */
-async function pairByImportedId(matcher: PersonMatcher, job: Job): Promise<void> {
+/** Pairs those who kept their id from an earlier import or export, where `isSamePerson` agrees. */
+async function pairByImportedId(
+  matcher: PersonMatcher,
+  job: Job,
+  isSamePerson: (existing: IndexedPerson, incoming: IndexedPerson) => boolean,
+): Promise<void> {
   const incomingById = new Map(
     [...matcher.unmatchedIncoming.values()].map((person) => [person.importedId, person]),
   );
   await forEachInJob([...matcher.unmatchedExisting.values()], job, (existing) => {
     const incoming = existing.importedId && incomingById.get(existing.importedId);
-    if (!incoming || !containsFacts(existing, incoming)) return;
-    if (createCandidate(existing, incoming).match.score >= WEAK_MATCH_SCORE)
+    if (incoming && isSamePerson(existing, incoming))
       matcher.addPair(existing.profile, incoming.profile);
   });
+}
+
+function isExtendedCopy(existing: IndexedPerson, incoming: IndexedPerson): boolean {
+  return (
+    getKnownFactShare(existing, incoming) === 1 &&
+    scorePair(existing, incoming).match.score >= WEAK_MATCH_SCORE
+  );
+}
+
+/** Either side may have corrected a fact so much that the score no longer finds the pair. */
+function isEditedCopy(existing: IndexedPerson, incoming: IndexedPerson): boolean {
+  return incoming.factKey !== '' && getKnownFactShare(existing, incoming) >= 0.5;
 }
 
 async function pairByScore(matcher: PersonMatcher, job: Job): Promise<void> {
@@ -148,15 +143,30 @@ export async function matchImportedPersons(
     const existingProfile = existingById.get(copyIds.get(id) ?? '');
     if (existingProfile) matcher.addPair(existingProfile, profile, true);
   });
-  await pairByImportedId(matcher, job.createSubJob(0.63, 0.64));
+  await pairByImportedId(matcher, job.createSubJob(0.63, 0.64), isExtendedCopy);
   await matcher.followRelatives(job.createSubJob(0.64, 0.65));
   await pairByScore(matcher, job.createSubJob(0.65, 0.95));
+  await pairByImportedId(matcher, job.createSubJob(0.95, 0.95), isEditedCopy);
   await matcher.followRelatives(job.createSubJob(0.95, 0.96));
 
-  return mapInJob(matcher.pairs, job.createSubJob(0.96, 1), ({ existing, incoming, isCopy }) => {
-    const ids = { existingId: existing.id, incomingId: incoming.id };
-    if (isCopy) return { ...ids, isExact: true };
-    const candidate = createCandidate(existing, incoming);
-    return { ...ids, isExact: isExactMatch(candidate), match: candidate.match };
-  });
+  const [copies, otherPairs] = partition(matcher.pairs, 'isCopy');
+  const scoredPairs = await mapInJob(
+    otherPairs,
+    job.createSubJob(0.96, 1),
+    ({ existing, incoming }) => scorePair(existing, incoming),
+  );
+  const exactPairs = findExactPairs(scoredPairs, new Set(copyIds.values()));
+  return [
+    ...scoredPairs.map((pair) => ({
+      existingId: pair.existing.id,
+      incomingId: pair.incoming.id,
+      isExact: exactPairs.has(pair),
+      match: pair.match,
+    })),
+    ...copies.map((pair) => ({
+      existingId: pair.existing.id,
+      incomingId: pair.incoming.id,
+      isExact: true,
+    })),
+  ];
 }

@@ -29,12 +29,13 @@ function getFactKey({ person, placeNames }: MatchSubject): string {
     .join(' ');
 }
 
-/** Tells whether `existing` already has every name and event of `incoming`. */
-export function containsFacts(existing: IndexedPerson, incoming: IndexedPerson): boolean {
-  const checksums = existing.factKey.split(' ');
+/** Returns the share, from 0 to 1, of the names and events of `incoming` that `existing` already has. */
+export function getKnownFactShare(existing: IndexedPerson, incoming: IndexedPerson): number {
+  if (incoming.factKey === '') return 1;
+  const knownChecksums = existing.factKey.split(' ');
+  const checksums = incoming.factKey.split(' ');
   return (
-    incoming.factKey === '' ||
-    incoming.factKey.split(' ').every((checksum) => checksums.includes(checksum))
+    checksums.filter((checksum) => knownChecksums.includes(checksum)).length / checksums.length
   );
 }
 

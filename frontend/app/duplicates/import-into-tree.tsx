@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useCanEdit, useTree } from '@/hooks/use-tree';
 import { useAppNavigation } from '@/navigation/routes';
 import { useServices } from '@/services/app-services';
-import { showDialog } from '@/state/overlays';
+import { showDialog, useOverlays } from '@/state/overlays';
 import { setStagedImport, useStagedImport } from '@/state/staged-import';
 
 function FileChoice(): ReactElement {
@@ -56,7 +56,14 @@ export function ImportIntoTreeScreen(): ReactElement {
     state.staged?.tree === tree ? state.staged : undefined,
   );
   const [result, setResult] = useState<{ fileName: string; totals: ImportTotals }>();
-  useEffect(() => () => setStagedImport(store, undefined), [store]);
+  useEffect(
+    () => () => {
+      // The browser's back button can close the screen while the import still reads the staged file.
+      useOverlays.getState().progress?.cancel();
+      setStagedImport(store, undefined);
+    },
+    [store],
+  );
 
   const renderStep = (): ReactElement => {
     if (result) return <ImportResult {...result} />;

@@ -77,7 +77,7 @@ export function Comparison({
                   <Text variant="strongLabel" color="secondary" style={{ flex: 1 }}>
                     {row.label}
                   </Text>
-                  {row.status !== 'leftOnly' && (
+                  {row.isSelectable && row.status !== 'leftOnly' && (
                     <Badge
                       label={t(`duplicates:compare.status.${row.status}`)}
                       color={STATUS_COLORS[row.status]}
