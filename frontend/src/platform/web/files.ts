@@ -4,6 +4,8 @@ import { sanitizeFileName } from '../file-name';
 import type { Files, PickedFile } from '../platform';
 
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
+/** Creating a blob waits for the browser's main process, so small writes are joined first. */
+const MIN_BLOB_BYTES = 4 * 2 ** 20;
 
 export function openPickedFile(file: File): PickedFile {
   return {
@@ -33,12 +35,19 @@ export const files: Files = {
     const name = sanitizeFileName(requestedName);
     // The browser can page blobs to disk, which it cannot do with arrays.
     const parts: Blob[] = [];
+    let pendingChunks: BlobPart[] = [];
+    let pendingByteCount = 0;
     await write({
       async writeBytes(bytes) {
-        parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+        pendingChunks.push(bytes.slice());
+        pendingByteCount += bytes.length;
+        if (pendingByteCount < MIN_BLOB_BYTES) return;
+        parts.push(new Blob(pendingChunks));
+        pendingChunks = [];
+        pendingByteCount = 0;
       },
     });
-    const blob = new Blob(parts, { type: mimeType });
+    const blob = new Blob([...parts, ...pendingChunks], { type: mimeType });
     return { name, size: blob.size, shareFile: () => downloadBlob(blob, name) };
   },
 
