@@ -7,7 +7,7 @@ import {
   EMBLEM_SIZE,
   EMBLEM_STROKE_WIDTH,
   LEAF_PATH,
-} from '../frontend/src/components/welcome/emblem-geometry';
+} from '@kinbough/core/brand/emblem-geometry';
 import { DARK_THEME } from '../frontend/src/theme/theme';
 import { getChromiumLaunchOptions } from './node/chromium';
 

@@ -14,8 +14,11 @@ import {
 
 const MAX_RECORDS_PER_CHUNK = 5000;
 
+/** Bounds the lookups for one page. No real person or family comes near it. */
+const MAX_REFERENCES = 5000;
+
 const ID = z.string().regex(/^[a-z0-9_]{1,32}$/);
-const IDS = z.array(ID);
+const IDS = z.array(ID).max(MAX_REFERENCES);
 const TEXT = z.string();
 const COUNT = z.int().nonnegative();
 const PICTURE_FILE = z.string().regex(PICTURE_FILE_PATTERN);
@@ -72,7 +75,7 @@ const PERSON = z.object({
   unionIds: IDS.optional(),
   events: z.array(EVENT).optional(),
   notes: z.array(TEXT).optional(),
-  citations: z.array(CITATION).optional(),
+  citations: z.array(CITATION).max(MAX_REFERENCES).optional(),
   pictureIds: IDS.optional(),
 });
 
@@ -83,7 +86,9 @@ const FAMILY = z.object({
   id: ID,
   partner1Id: ID.optional(),
   partner2Id: ID.optional(),
-  children: z.array(z.object({ childId: ID, relToP1: RELATION, relToP2: RELATION })),
+  children: z
+    .array(z.object({ childId: ID, relToP1: RELATION, relToP2: RELATION }))
+    .max(MAX_REFERENCES),
 });
 
 const SURNAME = z.object({ kind: z.literal('surname'), id: ID, name: TEXT, personCount: COUNT });

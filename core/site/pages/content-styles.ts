@@ -49,7 +49,7 @@ span.avatar:empty {
 .timeline li::before, .timeline li:not(:last-child)::after { content: ""; position: absolute; }
 .timeline li::before { top: 8px; left: 0; width: 12px; height: 12px; border-radius: 50%; background: var(--gold); }
 .timeline li::after { top: 24px; bottom: -4px; left: 5px; border-left: 2px solid var(--border); }
-.timeline p a { display: inline-block; padding: 2px 0; }
+.timeline p a { display: inline-flex; align-items: center; min-height: 44px; margin-block: -4px; }
 .references { display: flex; flex-wrap: wrap; gap: 0 16px; font-size: 0.95rem; }
 .references a { color: var(--muted); }
 .citations { padding-left: 52px; }
@@ -97,5 +97,6 @@ span.avatar:empty {
   .chart > .parents::before, .parents .avatar { display: none; }
   .chart > .parents > li:first-child::after { top: 0; }
   .parents .person { padding: 8px 10px; }
+  .parents .person:only-child { grid-column: 1 / -1; }
 }
 `;

@@ -6,7 +6,7 @@ import type { SiteFamily, SitePerson } from '../site-records';
 export interface Relatives {
   unions: SiteFamily[];
   parentFamilies: SiteFamily[];
-  /** Every union of the parents, for half-siblings. */
+  /** The parents' other unions, for half-siblings. */
   parentUnions: SiteFamily[];
   grandparentFamilies: SiteFamily[];
   personsById: Map<string, SitePerson>;
@@ -18,7 +18,9 @@ export async function loadRelatives(reader: SiteReader, person: SitePerson): Pro
   const parents = await reader.getRecords('person', parentFamilies.flatMap(getPartnerIds));
   const parentUnions = await reader.getRecords(
     'family',
-    parents.flatMap(({ unionIds = [] }) => unionIds),
+    parents
+      .flatMap(({ unionIds = [] }) => unionIds)
+      .filter((id) => !person.parentFamilyIds?.includes(id)),
   );
   const grandparentFamilies = await reader.getRecords(
     'family',

@@ -7,7 +7,7 @@ import {
   EMBLEM_SIZE,
   EMBLEM_STROKE_WIDTH,
   LEAF_PATH,
-} from './emblem-geometry';
+} from '@kinbough/core/brand/emblem-geometry';
 
 export function Emblem({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();

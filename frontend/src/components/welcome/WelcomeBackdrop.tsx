@@ -12,7 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { LEAF_PATH } from './emblem-geometry';
+import { LEAF_PATH } from '@kinbough/core/brand/emblem-geometry';
 
 const LEAF_COUNT = 12;
 
