@@ -67,9 +67,11 @@ export function checkPerson(person: PersonFacts, index: FactIndex): Finding[] {
   collectForPerson(findings, subject, person, index.today);
   if (person.sex !== 'f') return findings;
   const unions = index.getUnions(person.id);
-  const personIds = unions.flatMap(
-    ({ partners }) => partners.find(({ id }) => id === person.id)?.birthChildIds ?? [],
-  );
+  const personIds: string[] = [];
+  for (const { partners } of unions) {
+    for (const partner of partners)
+      if (partner.id === person.id) personIds.push(...partner.birthChildIds);
+  }
   const familyIds = unions.map(({ id }) => id);
   collectSiblingFindings(findings, { ownerId: person.id, personIds, familyIds }, index);
   return findings;

@@ -118,7 +118,7 @@ export class FactIndex {
     };
     this.families.set(family.id, facts);
     for (const { id } of facts.partners)
-      this.unionsByPartner.set(id, this.getUnions(id).concat(facts));
+      this.unionsByPartner.set(id, [...this.getUnions(id), facts]);
   }
 
   getPartnerIds(): Iterable<string> {

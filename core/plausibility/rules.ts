@@ -1,6 +1,7 @@
 import { countCompletedYears } from '../dates/age';
-import { DAYS_PER_YEAR } from '../dates/day-range';
 import { addMonthsToDay, checkAge, checkOrder, type Rule } from './rule';
+
+const MAX_DAYS_PER_MONTH = 31;
 
 export const THRESHOLDS = {
   maxAge: 110,
@@ -75,7 +76,9 @@ export const RULES: Rule[] = [
     id: 'siblingsTooClose',
     checkSiblingBirths(earlier, later) {
       const canBeTwins = later.range[0] - earlier.range[1] <= THRESHOLDS.maxTwinGapDays;
-      if (canBeTwins || later.range[1] - earlier.range[0] > DAYS_PER_YEAR) return undefined;
+      const isFarApart =
+        later.range[1] - earlier.range[0] > THRESHOLDS.minSiblingGapMonths * MAX_DAYS_PER_MONTH;
+      if (canBeTwins || isFarApart) return undefined;
       const firstPlausibleDay = addMonthsToDay(earlier.range[0], THRESHOLDS.minSiblingGapMonths);
       return later.range[1] < firstPlausibleDay ? [earlier, later] : undefined;
     },

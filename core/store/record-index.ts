@@ -46,7 +46,8 @@ function indexTexts(texts: (string | undefined)[]): IndexEntry {
 
 function indexPerson(person: Person): IndexEntry {
   const primaryName = getPrimaryName(person);
-  const nameTexts = person.names.flatMap((name) => [name.prefix, formatName(name), name.nickname]);
+  const nameTexts = [];
+  for (const name of person.names) nameTexts.push(name.prefix, formatName(name), name.nickname);
   return {
     // Two spaces sort "Berg, Anna" before "Berg Olsen, Anna".
     sortName: createSortName(`${primaryName?.surname ?? ''}  ${primaryName?.given ?? ''}`),
