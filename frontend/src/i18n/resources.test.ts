@@ -1,0 +1,81 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { LANGUAGES } from '@kinbough/core/i18n/languages';
+import difference from 'lodash/difference';
+import { describe, expect, it } from 'vitest';
+import { APP_RESOURCES } from './resources';
+
+const SOURCE_DIRECTORIES = ['core', 'backend/src', 'frontend/app', 'frontend/src'];
+
+/** Each language builds kinship terms from its own parts; core/kinship tests them. */
+const LANGUAGE_SPECIFIC_KEY = /^kinship:/;
+
+function listTexts(value, key) {
+  if (typeof value === 'string') return [[key, value]];
+  const separator = key.includes(':') ? '.' : ':';
+  return Object.entries(value).flatMap(([name, child]) =>
+    listTexts(child, key ? key + separator + name : name),
+  );
+}
+
+/** Returns the texts by key, with all plural and context variants of a key joined. */
+function getTextsByKey(language) {
+  const textsByKey = new Map();
+  for (const [variantKey, text] of listTexts(APP_RESOURCES[language], '')) {
+    const key = variantKey.replace(/_[^.]*$/, '');
+    textsByKey.set(key, `${textsByKey.get(key) ?? ''} ${text}`);
+  }
+  return textsByKey;
+}
+
+const listParameters = (text = '') =>
+  Array.from(text.matchAll(/{{\s*(\w+)/g), ([, name]) => name).filter((name) => name !== 'count');
+
+const englishTexts = getTextsByKey('en');
+const sharedKeys = [...englishTexts.keys()].filter((key) => !LANGUAGE_SPECIFIC_KEY.test(key));
+
+describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s', (language) => {
+  const texts = getTextsByKey(language);
+
+  it('has every English key', () => {
+    expect(sharedKeys.filter((key) => !texts.has(key))).toEqual([]);
+  });
+
+  it('keeps the parameters of every text', () => {
+    const losesParameter = (key) =>
+      difference(listParameters(englishTexts.get(key)), listParameters(texts.get(key))).length > 0;
+    // Narratives leave out pronouns where the language does.
+    const checkedKeys = sharedKeys.filter((key) => texts.has(key) && !key.startsWith('narrative:'));
+    expect(checkedKeys.filter(losesParameter)).toEqual([]);
+  });
+
+  it('has every plural form that the language needs', () => {
+    const keys = listTexts(APP_RESOURCES[language], '').map(([key]) => key);
+    const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+    const expectedKeys = keys
+      .filter((key) => /(?<!_ordinal)_other$/.test(key))
+      .flatMap((key) => pluralCategories.map((category) => key.replace(/other$/, category)));
+    expect(difference(expectedKeys, keys)).toEqual([]);
+  });
+});
+
+it('has an English text for every key that the source names', () => {
+  const keyPattern = new RegExp(
+    `['"]((?:${Object.keys(APP_RESOURCES.en).join('|')}):[\\w.]+)['"]`,
+    'g',
+  );
+  const definedKeys = [...englishTexts.keys()];
+  const usedKeys = SOURCE_DIRECTORIES.flatMap((directory) =>
+    readdirSync(directory, { recursive: true })
+      .filter((path) => /(?<!\.test)\.tsx?$/.test(path) && !path.includes('node_modules'))
+      .flatMap((path) =>
+        Array.from(
+          readFileSync(join(directory, path), 'utf8').matchAll(keyPattern),
+          ([, key]) => key,
+        ),
+      ),
+  );
+  const isDefined = (key) =>
+    englishTexts.has(key) || definedKeys.some((definedKey) => definedKey.startsWith(`${key}.`));
+  expect(usedKeys.filter((key) => !isDefined(key))).toEqual([]);
+});
