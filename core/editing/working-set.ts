@@ -1,7 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import { UserError } from '../i18n/user-error';
 import type { IdGenerator } from '../model/ids';
-import { getChildIds, getPartnerIds, type Family } from '../model/family';
+import { getChildIds, getMemberIds, getPartnerIds, type Family } from '../model/family';
 import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
 import { createRecord, deleteRecord, updateRecord, type RecordChange } from '../store/changes';
 import type { Tree } from '../store/tree';
@@ -21,6 +21,8 @@ interface PendingRecord {
 export class WorkingSet {
   readonly ids: IdGenerator;
   private readonly pendingRecords = new Map<string, PendingRecord>();
+  /** The pending families that each person has been in. A large edit would otherwise scan them all for each link. */
+  private readonly familyIdsByMemberId = new Map<string, Set<string>>();
 
   constructor(readonly tree: Tree) {
     this.ids = tree.ids;
@@ -54,7 +56,9 @@ export class WorkingSet {
   async getFamilies(personIds: readonly string[], role: FamilyRole): Promise<Family[]> {
     const storedFamilies = await this.tree.queries.getFamilies(personIds, [role]);
     const families = storedFamilies.filter(({ id }) => !this.pendingRecords.has(id));
-    for (const { after } of this.pendingRecords.values()) {
+    const pendingIds = personIds.flatMap((id) => [...(this.familyIdsByMemberId.get(id) ?? [])]);
+    for (const familyId of new Set(pendingIds)) {
+      const after = this.pendingRecords.get(familyId)?.after;
       if (after?.kind !== 'family') continue;
       const memberIds = role === 'partner' ? getPartnerIds(after) : getChildIds(after);
       if (memberIds.some((id) => personIds.includes(id))) families.push(after);
@@ -64,12 +68,14 @@ export class WorkingSet {
 
   createRecord<Value extends TreeRecord>(record: Value): Value {
     this.pendingRecords.set(record.id, { after: record });
+    this.indexMembers(record);
     return record;
   }
 
   /** Only the fields in which the last `after` differs from the first `before` are written. */
   updateRecord<Value extends TreeRecord>(before: Value, after: Value): Value {
     this.pendingRecords.set(after.id, { ...this.getPendingRecord(before), after });
+    this.indexMembers(after);
     return after;
   }
 
@@ -86,6 +92,14 @@ export class WorkingSet {
       else if (before) changes.push(deleteRecord(before));
     }
     return changes.filter(({ fields }) => !isEmpty(fields));
+  }
+
+  private indexMembers(record: TreeRecord): void {
+    if (record.kind !== 'family') return;
+    for (const memberId of getMemberIds(record)) {
+      const familyIds = this.familyIdsByMemberId.get(memberId) ?? new Set();
+      this.familyIdsByMemberId.set(memberId, familyIds.add(record.id));
+    }
   }
 
   private getPendingRecord(record: TreeRecord): PendingRecord {
