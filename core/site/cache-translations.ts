@@ -6,7 +6,8 @@ export function cacheTranslations(locale: Locale): Locale {
   return {
     ...locale,
     t(key, params) {
-      const cacheKey = params ? key + JSON.stringify(params) : key;
+      let cacheKey = key;
+      for (const name in params) cacheKey += `\0${name}\0${params[name]}`;
       let text = textsByKey.get(cacheKey);
       if (text === undefined) {
         text = locale.t(key, params);

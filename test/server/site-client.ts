@@ -33,8 +33,8 @@ export async function createSite(server, cloudTree) {
     owner,
     treeId,
     settings,
-    async publish({ newPassword, callEndpoint = owner.call, ...overrides } = {}) {
-      const exportableTree = await createExportableTree(await getTree(), {
+    async publish({ tree, newPassword, callEndpoint = owner.call, ...overrides } = {}) {
+      const exportableTree = await createExportableTree(tree ?? (await getTree()), {
         locale: createLocale(),
         maskLiving: true,
       });

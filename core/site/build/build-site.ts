@@ -5,7 +5,6 @@ import type { Job } from '../../jobs/job';
 import { forEachInJob } from '../../jobs/job-collections';
 import type { EncodePicture } from '../../media/pictures';
 import type { ExportableTree } from '../../privacy/exportable-tree';
-import { READ_PAGE_SIZE } from '../../store/record-pages';
 import { getHomePerson, getTreeSettings } from '../../store/tree-reader';
 import { cacheTranslations } from '../cache-translations';
 import { SINGLETON_ID, type SiteSection } from '../site-format';
@@ -18,6 +17,8 @@ import { SitePictures } from './site-pictures';
 import type { SiteSink } from './site-sink';
 import { SiteStatistics } from './site-statistics';
 
+/** Small enough that reading and filtering one batch fits in a time slice. */
+const BATCH_SIZE = 200;
 const TOP_SURNAME_COUNT = 12;
 const MAX_FEATURED_ANCESTORS = 8;
 
@@ -68,7 +69,7 @@ async function writeInPages<Item>(
   sink: SiteSink,
   job: Job,
 ): Promise<void> {
-  const pages = chunk(items, READ_PAGE_SIZE);
+  const pages = chunk(items, BATCH_SIZE);
   for (const [index, page] of pages.entries()) {
     await sink.writeRecords(page.map(createRecord));
     await job.reportProgress((index + 1) / pages.length);
@@ -82,7 +83,7 @@ async function writePersons(
 ): Promise<{ index: SiteIndex; statistics: SiteStatistics }> {
   const index = new SiteIndex(context);
   const statistics = new SiteStatistics();
-  const idPages = chunk([...context.graph.persons.keys()], READ_PAGE_SIZE);
+  const idPages = chunk([...context.graph.persons.keys()], BATCH_SIZE);
   for (const [pageIndex, personIds] of idPages.entries()) {
     const pageJob = job.createSubJob(pageIndex / idPages.length, (pageIndex + 1) / idPages.length);
     const persons = [...(await context.tree.getRecords('person', personIds)).values()];

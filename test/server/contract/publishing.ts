@@ -12,6 +12,7 @@ import {
   UPLOAD_SITE_RECORDS,
 } from '@kinbough/core/protocol/website';
 import { describe, expect, it, vi } from 'vitest';
+import { buildPerson, createTreeOf } from '../../support/awkward-families';
 import { addMember, createClient, createOwnedTree, getOutcome } from '../api-client';
 import { createLiveSite, createSite, encodeChunk } from '../site-client';
 
@@ -45,6 +46,31 @@ function describeVersions(server) {
     expect(await getOutcome(site.publish({ ...changes, callEndpoint }))).toBe('needsConnection');
     expect(await getWebsite(site)).toMatchObject({ status: 'failed', isOnline: true });
     expect((await site.fetchFile()).text).toBe(expectedPage);
+  });
+
+  it('fails when a chunk is lost', async () => {
+    const site = await createSite(server);
+    const callEndpoint = (endpoint, input, options) =>
+      endpoint === UPLOAD_SITE_RECORDS
+        ? Promise.reject(new ConnectionError())
+        : site.owner.call(endpoint, input, options);
+    expect(await getOutcome(site.publish({ callEndpoint }))).toBe('needsConnection');
+    expect(await getWebsite(site)).toMatchObject({ status: 'failed', isOnline: false });
+  });
+
+  it('uploads a large site in several chunks', async () => {
+    const notes = [{ id: '1', text: 'A long story. '.repeat(20_000) }];
+    const persons = [...'abcde'].map((id) => ({
+      ...buildPerson(id, 'Ann/Smith', 'f', { death: '1900' }),
+      notes,
+    }));
+    const site = await createSite(server);
+    const callEndpoint = vi.fn(site.owner.call);
+    await site.publish({ callEndpoint, tree: await createTreeOf(persons) });
+    expect(
+      callEndpoint.mock.calls.filter(([endpoint]) => endpoint === UPLOAD_SITE_RECORDS),
+    ).toHaveLength(3);
+    expect((await site.fetchFile('search.html?q=ann')).text).toContain('5 people');
   });
 
   it('fails when the device stops uploading', async () => {
