@@ -7,9 +7,6 @@ import { APP_RESOURCES } from './resources';
 
 const SOURCE_DIRECTORIES = ['core', 'backend/src', 'frontend/app', 'frontend/src'];
 
-/** Each language builds kinship terms from its own parts; core/kinship tests them. */
-const LANGUAGE_SPECIFIC_KEY = /^kinship:/;
-
 function listTexts(value, key) {
   if (typeof value === 'string') return [[key, value]];
   const separator = key.includes(':') ? '.' : ':';
@@ -32,20 +29,22 @@ const listParameters = (text = '') =>
   Array.from(text.matchAll(/{{\s*(\w+)/g), ([, name]) => name).filter((name) => name !== 'count');
 
 const englishTexts = getTextsByKey('en');
-const sharedKeys = [...englishTexts.keys()].filter((key) => !LANGUAGE_SPECIFIC_KEY.test(key));
+const englishKeys = [...englishTexts.keys()];
 
 describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s', (language) => {
   const texts = getTextsByKey(language);
 
   it('has every English key', () => {
-    expect(sharedKeys.filter((key) => !texts.has(key))).toEqual([]);
+    expect(englishKeys.filter((key) => !texts.has(key))).toEqual([]);
   });
 
   it('keeps the parameters of every text', () => {
     const losesParameter = (key) =>
       difference(listParameters(englishTexts.get(key)), listParameters(texts.get(key))).length > 0;
     // Narratives leave out pronouns where the language does.
-    const checkedKeys = sharedKeys.filter((key) => texts.has(key) && !key.startsWith('narrative:'));
+    const checkedKeys = englishKeys.filter(
+      (key) => texts.has(key) && !key.startsWith('narrative:'),
+    );
     expect(checkedKeys.filter(losesParameter)).toEqual([]);
   });
 
@@ -61,10 +60,9 @@ describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s', (language
 
 it('has an English text for every key that the source names', () => {
   const keyPattern = new RegExp(
-    `['"]((?:${Object.keys(APP_RESOURCES.en).join('|')}):[\\w.]+)['"]`,
+    `['"]((?:${Object.keys(APP_RESOURCES.en).join('|')}):[\\w.]*\\w)['"]`,
     'g',
   );
-  const definedKeys = [...englishTexts.keys()];
   const usedKeys = SOURCE_DIRECTORIES.flatMap((directory) =>
     readdirSync(directory, { recursive: true })
       .filter((path) => /(?<!\.test)\.tsx?$/.test(path) && !path.includes('node_modules'))
@@ -76,6 +74,6 @@ it('has an English text for every key that the source names', () => {
       ),
   );
   const isDefined = (key) =>
-    englishTexts.has(key) || definedKeys.some((definedKey) => definedKey.startsWith(`${key}.`));
+    englishTexts.has(key) || englishKeys.some((definedKey) => definedKey.startsWith(`${key}.`));
   expect(usedKeys.filter((key) => !isDefined(key))).toEqual([]);
 });
