@@ -3,7 +3,7 @@ import type { Locale } from '../i18n/locale';
 import type { Job } from '../jobs/job';
 import type { Tree } from '../store/tree';
 import { getHomePerson } from '../store/tree-reader';
-import { findDirectKinships, findKinships } from './find-kinships';
+import { findChainKinships, findDirectKinships } from './find-kinships';
 import { formatKinshipToUser } from './format-kinship';
 
 /** A longer chain of possessives cannot be taken in at a glance. */
@@ -22,7 +22,7 @@ export async function describeHomeKinship(
   const ancestryGraph = await tree.getAncestryGraph([homePerson.id, personId]);
   let kinships = findDirectKinships(ancestryGraph, homePerson.id, personId);
   if (kinships.length === 0)
-    kinships = findKinships(await tree.getGraph(job), homePerson.id, personId);
+    kinships = findChainKinships(await tree.getGraph(job), homePerson.id, personId);
   if (kinships.length === 0) return [t('kinship:unrelated')];
   if (kinships[0].steps.length > MAX_NAMED_STEPS) return [t('kinship:throughPartners')];
   const [closest, second] = new Set(

@@ -30,17 +30,18 @@ export function findDirectKinships(graph: TreeGraph, fromId: string, toId: strin
   return steps.map((step) => ({ steps: [step] }));
 }
 
-/**
- * Returns what `toId` is to `fromId`: the direct kinships or, without any, the shortest chain through
- * partners. The result is empty for unconnected persons.
- */
-export function findKinships(graph: TreeGraph, fromId: string, toId: string): Kinship[] {
+/** Returns the shortest chain through partners, or nothing for unconnected persons. */
+export function findChainKinships(graph: TreeGraph, fromId: string, toId: string): Kinship[] {
   if (!graph.persons.has(fromId) || !graph.persons.has(toId)) return [];
-  if (fromId === toId) return [{ steps: [] }];
   if (fromId > toId)
-    return findKinships(graph, toId, fromId).map((kinship) => reverseKinship(graph, kinship));
-  const directKinships = findDirectKinships(graph, fromId, toId);
-  if (directKinships.length > 0) return directKinships;
+    return findChainKinships(graph, toId, fromId).map((kinship) => reverseKinship(graph, kinship));
   const chain = findChain(graph, fromId, toId);
   return chain ? [{ steps: chain }] : [];
+}
+
+/** Returns what `toId` is to `fromId`: the direct kinships or, without any, the shortest chain. */
+export function findKinships(graph: TreeGraph, fromId: string, toId: string): Kinship[] {
+  if (fromId === toId && graph.persons.has(fromId)) return [{ steps: [] }];
+  const directKinships = findDirectKinships(graph, fromId, toId);
+  return directKinships.length > 0 ? directKinships : findChainKinships(graph, fromId, toId);
 }

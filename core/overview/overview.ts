@@ -80,7 +80,7 @@ async function recheckLoops(
     .filter(({ rule }) => rule === 'ownAncestor')
     .flatMap(({ personIds }) => personIds)
     .concat(changedPersonIds);
-  const graph = await tree.getGraph(job);
+  const graph = await tree.getAncestryGraph(startIds);
   return findAncestorLoops(startIds, (id) => getAncestralParentIds(graph, id), job);
 }
 
