@@ -27,6 +27,10 @@ export function PeopleScreen(): ReactElement {
   const persons = useTreePages(['people', search, sort], (tree, offset) =>
     tree.queries.listRecords('person', { search, offset, ...sort }),
   );
+  // A new key returns the list to its top and renders only its first rows. It waits for the new rows.
+  const queryKey = JSON.stringify([search, sort]);
+  const [listKey, setListKey] = useState(queryKey);
+  if (listKey !== queryKey && !persons.isPlaceholderData) setListKey(queryKey);
   const matchCount = useTreeQuery(
     ['peopleCount', search],
     (tree) => tree.queries.countMatches('person', search),
@@ -55,8 +59,7 @@ export function PeopleScreen(): ReactElement {
         </View>
       )}
       <PagedList
-        // A new key returns the list to its top.
-        key={JSON.stringify([sort, isSearching])}
+        key={listKey}
         testID="people-list"
         query={persons}
         contentContainerStyle={{ paddingTop: 0 }}

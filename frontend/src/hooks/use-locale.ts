@@ -1,16 +1,27 @@
 import { isLanguage } from '@kinbough/core/i18n/languages';
 import type { Locale } from '@kinbough/core/i18n/locale';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useSyncExternalStore } from 'react';
+import { i18n } from '@/i18n';
 import { useSettings } from '@/state/settings';
 
-/** Returns the user's language, date format and translator, in the form that `core` takes. */
+function subscribeToLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+function getLanguage(): Locale['language'] {
+  return isLanguage(i18n.language) ? i18n.language : 'en';
+}
+
+/**
+ * Returns the user's language, date format and translator, in the form that `core` takes. Every list
+ * row calls it, so it avoids `useTranslation`, which copies the i18next instance for each component.
+ */
 export function useLocale(): Locale {
-  const { t, i18n } = useTranslation();
+  const language = useSyncExternalStore(subscribeToLanguage, getLanguage);
   const dateFormat = useSettings((settings) => settings.dateFormat);
-  const language = isLanguage(i18n.language) ? i18n.language : 'en';
   return useMemo(
-    () => ({ language, dateFormat, t: (key, params) => t(key, params ?? {}) }),
-    [language, dateFormat, t],
+    () => ({ language, dateFormat, t: (key, params) => i18n.t(key, params ?? {}) }),
+    [language, dateFormat],
   );
 }

@@ -3,6 +3,7 @@ import type { Tree } from '@kinbough/core/store/tree';
 import { FormikProvider, useFormik, type FormikValues } from 'formik';
 import isEqual from 'lodash/isEqual';
 import {
+  useCallback,
   useEffect,
   useEffectEvent,
   useMemo,
@@ -61,7 +62,10 @@ export function EditorForm<Values extends FormikValues>({
   const [restoredDraft, setRestoredDraft] = useState(draft);
   const [isSaved, setIsSaved] = useState(false);
   const initialValues = restoredDraft?.initialValues ?? storedValues;
-  const commitAndClose = async (edit: Edit): Promise<void> => setIsSaved(await commitEdit(edit));
+  const commitAndClose = useCallback(
+    async (edit: Edit) => setIsSaved(await commitEdit(edit)),
+    [commitEdit],
+  );
 
   const formik = useFormik<Values>({
     initialValues: draft?.values ?? storedValues,
@@ -97,6 +101,15 @@ export function EditorForm<Values extends FormikValues>({
   // The previous edit's toast would cover the first fields.
   useEffect(hideToast, []);
 
+  // Formik changes its state several times during a save, and each change would render every field.
+  const [formikBeforeSave, setFormikBeforeSave] = useState(formik);
+  const isSaving = formik.isSubmitting || isSaved;
+  const shownFormik = isSaving && formikBeforeSave.values === values ? formikBeforeSave : formik;
+  const saveForm = (): Promise<void> => {
+    setFormikBeforeSave(formik);
+    return formik.submitForm();
+  };
+
   const discardDraft = (): void => {
     setRestoredDraft(undefined);
     formik.resetForm({ values: storedValues });
@@ -107,14 +120,7 @@ export function EditorForm<Values extends FormikValues>({
       variant="editor"
       title={title}
       helpKey={helpKey}
-      actions={
-        <Button
-          isPill
-          label={t('common:save')}
-          disabled={formik.isSubmitting || isSaved}
-          onPress={formik.submitForm}
-        />
-      }
+      actions={<Button isPill label={t('common:save')} disabled={isSaving} onPress={saveForm} />}
     >
       {restoredDraft && (
         <Banner
@@ -140,7 +146,7 @@ export function EditorForm<Values extends FormikValues>({
         />
       )}
       <CommitAndCloseContext value={commitAndClose}>
-        <FormikProvider value={formik}>{children}</FormikProvider>
+        <FormikProvider value={shownFormik}>{children}</FormikProvider>
       </CommitAndCloseContext>
     </Screen>
   );

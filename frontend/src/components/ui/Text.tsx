@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { TEXT_STYLES, type ColorName } from '@/theme/theme';
 
@@ -8,6 +8,8 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
 }
+
+const variantStyles = StyleSheet.create(TEXT_STYLES);
 
 export function Text({
   variant = 'body',
@@ -21,7 +23,7 @@ export function Text({
     <NativeText
       {...props}
       style={[
-        TEXT_STYLES[variant],
+        variantStyles[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },
         style,
       ]}

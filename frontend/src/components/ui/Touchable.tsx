@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, PRESSED_OPACITY, RADII, SPACING } from '@/theme/theme';
 
@@ -7,11 +13,19 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-const BASE_STYLE: ViewStyle = {
-  minHeight: MIN_TOUCH_SIZE,
-  minWidth: MIN_TOUCH_SIZE,
-  justifyContent: 'center',
-};
+const styles = StyleSheet.create({
+  base: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
+  card: {
+    borderWidth: 1,
+    borderRadius: RADII.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+});
 
 /** The base of every tappable control: a role, a thumb-sized target and pressed feedback. */
 export function Touchable({ style, disabled, ...props }: TouchableProps): ReactElement {
@@ -21,7 +35,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
       disabled={disabled}
       {...props}
       style={({ pressed }) => [
-        BASE_STYLE,
+        styles.base,
         style,
         pressed && { opacity: PRESSED_OPACITY },
         disabled && { opacity: DISABLED_OPACITY },
@@ -32,13 +46,6 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
 
 export function TouchableCard({ style, ...props }: TouchableProps): ReactElement {
   const { colors } = useTheme();
-  const cardStyle: ViewStyle = {
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderWidth: 1,
-    borderRadius: RADII.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  };
-  return <Touchable {...props} style={[cardStyle, style]} />;
+  const colorStyle = { backgroundColor: colors.card, borderColor: colors.border };
+  return <Touchable {...props} style={[styles.card, colorStyle, style]} />;
 }
