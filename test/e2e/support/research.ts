@@ -23,6 +23,15 @@ export async function researchPerson(page, name) {
   await getButton(page, 'Research this person').click();
 }
 
+/** Connects the stand-in's account from the Research tab of a signed-in user. */
+export async function connectRecordsAccount(page) {
+  const tab = await openNewTab(page, getButton(page, 'Connect my account'));
+  await getField(tab, 'Username').fill(RECORDS_LOGIN.username);
+  await getField(tab, 'Password').fill(RECORDS_LOGIN.password);
+  await Promise.all([tab.waitForEvent('close'), getButton(tab, 'Allow Kinbough').click()]);
+  await getButton(page, 'Search Sample Records').waitFor();
+}
+
 /** Opens the sample family, signs in and connects the stand-in's account. Ends on the Research tab. */
 export async function startConnected(page) {
   const { email } = await createAccount(page);
@@ -30,11 +39,7 @@ export async function startConnected(page) {
   await openTab(page, 'Research');
   await getButton(page, 'Sign in').click();
   await submitSignIn(page, email);
-  const tab = await openNewTab(page, getButton(page, 'Connect my account'));
-  await getField(tab, 'Username').fill(RECORDS_LOGIN.username);
-  await getField(tab, 'Password').fill(RECORDS_LOGIN.password);
-  await Promise.all([tab.waitForEvent('close'), getButton(tab, 'Allow Kinbough').click()]);
-  await getButton(page, 'Search Sample Records').waitFor();
+  await connectRecordsAccount(page);
 }
 
 export async function openArthursMatch(page) {
