@@ -13,7 +13,7 @@ import {
 import type { Person } from '../model/person';
 import { assertNoNewCycle } from './ancestry-check';
 import { appendChildLink } from './reorder-children';
-import { type WorkingSet } from './working-set';
+import type { FamilyRole, WorkingSet } from './working-set';
 
 export type PartnerSlot = keyof Partners;
 
@@ -79,6 +79,23 @@ export function removeMember<Value extends Family>(family: Value, personId: stri
     if (remainder[slot] === personId) remainder[slot] = undefined;
   }
   return remainder;
+}
+
+/** Returns `family` with the slot of each deleted partner free. Concurrent edits can leave such a partner. */
+export async function removeDeletedPartners(records: WorkingSet, family: Family): Promise<Family> {
+  const partnerIds = getPartnerIds(family);
+  const partners = await records.getRecords('person', partnerIds);
+  return partnerIds.filter((id) => !partners.has(id)).reduce(removeMember, family);
+}
+
+/** Returns the families in which `personId` has `role`, without their deleted partners. */
+export async function getLinkableFamilies(
+  records: WorkingSet,
+  personId: string,
+  role: FamilyRole,
+): Promise<Family[]> {
+  const families = await records.getFamilies([personId], role);
+  return Promise.all(families.map((family) => removeDeletedPartners(records, family)));
 }
 
 /** Returns `married` for a union of unknown type that gains its first marriage, and otherwise its own type. */

@@ -13,8 +13,10 @@ import {
   addChild,
   addPartner,
   buildEmptyFamily,
+  getLinkableFamilies,
   hasFreeSlot,
   inferFamilyType,
+  removeDeletedPartners,
   saveFamily,
   setRelation,
   unlinkPerson,
@@ -58,13 +60,16 @@ export interface SiblingLink extends LinkOptions {
   relation?: ChildRelation;
 }
 
+/** Returns the family that gets a link, after removing its deleted partners in `records`. */
 async function resolveFamily(
   records: WorkingSet,
   familyId: string | undefined,
   findDefault: () => Promise<Family | undefined>,
 ): Promise<Family | undefined> {
-  if (familyId === undefined) return findDefault();
-  return familyId === NEW_FAMILY ? undefined : records.requireRecord('family', familyId);
+  const id = familyId ?? (await findDefault())?.id ?? NEW_FAMILY;
+  if (id === NEW_FAMILY) return undefined;
+  const family = await records.requireRecord('family', id);
+  return records.updateRecord(family, await removeDeletedPartners(records, family));
 }
 
 function assertDifferentPersons(personId: string, relativeId: string): void {
@@ -86,8 +91,8 @@ export async function findParentChildFamily(
   parentId: string,
   childId: string,
 ): Promise<Family | undefined> {
-  const unions = await records.getFamilies([parentId], 'partner');
-  const parentFamilies = await records.getFamilies([childId], 'child');
+  const unions = await getLinkableFamilies(records, parentId, 'partner');
+  const parentFamilies = await getLinkableFamilies(records, childId, 'child');
   return (
     unions.find((union) => getChildIds(union).includes(childId)) ??
     unions.find((union) =>
@@ -115,7 +120,7 @@ export async function linkParentAndChild(
 
   const otherParentId = getOtherPartnerId(family, parentId);
   const previousFamily = findSingleParentFamily(
-    await records.getFamilies([childId], 'child'),
+    await getLinkableFamilies(records, childId, 'child'),
     otherParentId,
   );
   const previousLink = previousFamily?.children.find((child) => child.childId === childId);

@@ -11,7 +11,7 @@ import {
 import type { IdGenerator } from '../model/ids';
 import type { Sex } from '../model/person';
 import { buildEventOwner, createPinnedEventValues, type EventOwnerValues } from './event-form';
-import { buildEmptyFamily, hasFreeSlot } from './family-members';
+import { buildEmptyFamily, getLinkableFamilies, hasFreeSlot } from './family-members';
 import {
   findParentChildFamily,
   linkParentAndChild,
@@ -86,8 +86,8 @@ async function getParentChildChoices(
   childId: string,
   prefersUnion: boolean,
 ): Promise<FamilyChoices> {
-  const unions = await records.getFamilies([parentId], 'partner');
-  const parentFamilies = await records.getFamilies([childId], 'child');
+  const unions = await getLinkableFamilies(records, parentId, 'partner');
+  const parentFamilies = await getLinkableFamilies(records, childId, 'child');
   // Joining a family whose parent is already a partner would record that couple twice.
   const partnerIds = unions.flatMap(getPartnerIds);
   const joinableFamilies = parentFamilies.filter(
@@ -112,8 +112,8 @@ async function getFamilyChoices(
   if (kind === 'parent') return getParentChildChoices(records, relativeId, personId, false);
   if (kind === 'child') return getParentChildChoices(records, personId, relativeId, true);
   const role = kind === 'partner' ? 'partner' : 'child';
-  const ownFamilies = await records.getFamilies([personId], role);
-  const relativeFamilies = await records.getFamilies([relativeId], role);
+  const ownFamilies = await getLinkableFamilies(records, personId, role);
+  const relativeFamilies = await getLinkableFamilies(records, relativeId, role);
   const families = uniqBy([...ownFamilies, ...relativeFamilies], 'id');
   const isLinked = families.length < ownFamilies.length + relativeFamilies.length;
   if (kind === 'partner') return { candidates: families.filter(hasFreeSlot), isLinked };

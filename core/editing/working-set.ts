@@ -6,7 +6,7 @@ import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
 import { createRecord, deleteRecord, updateRecord, type RecordChange } from '../store/changes';
 import type { Tree } from '../store/tree';
 
-type FamilyRole = 'partner' | 'child';
+export type FamilyRole = 'partner' | 'child';
 
 /** `before` is absent for a new record, `after` for a deleted one. */
 interface PendingRecord {
