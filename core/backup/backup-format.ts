@@ -5,6 +5,8 @@ export const BACKUP_VERSION = 1;
 export const BACKUP_EXTENSION = '.kinbough';
 
 export const MANIFEST_PATH = 'kinbough-backup.json';
+/** A JSON array of `Deletion`, from which the trash restores the links of its records. */
+export const DELETIONS_PATH = 'deletions.json';
 
 /** The fields that every version of the manifest has. */
 export const manifestHeaderSchema = object({
@@ -19,6 +21,22 @@ export const manifestSchema = manifestHeaderSchema.shape({
   pageCount: number().integer().min(1).required(),
   fileKeys: array(string().required()).required(),
 });
+
+export const deletionsSchema = array(
+  object({
+    id: string().required(),
+    stamp: string().required(),
+    clientTime: number().required(),
+    entries: array(
+      object({
+        entity: string().required(),
+        entityId: string().required(),
+        payload: object().required(),
+        replaced: object().required(),
+      }).required(),
+    ).required(),
+  }).required(),
+).required();
 
 export type BackupManifest = InferType<typeof manifestSchema>;
 

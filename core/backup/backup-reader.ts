@@ -4,9 +4,12 @@ import { isSafeFileKey } from '../files/media-files';
 import { isZipFile, listZipEntries, readZipEntry, type ZipEntry } from '../files/zip-reader';
 import { UserError } from '../i18n/user-error';
 import type { Job } from '../jobs/job';
+import type { Deletion } from '../store/history';
 import { isRecordState, type RecordState } from '../store/record-state';
 import {
   BACKUP_VERSION,
+  DELETIONS_PATH,
+  deletionsSchema,
   getMediaPath,
   getPagePath,
   MANIFEST_PATH,
@@ -70,6 +73,13 @@ export class BackupReader {
     const page = await readJson(getEntry(this.entries, getPagePath(pageIndex)), job);
     if (!Array.isArray(page) || !page.every(isRecordState)) throw new UserError('backup:damaged');
     return page;
+  }
+
+  async readDeletions(): Promise<Deletion[]> {
+    const deletions = await readJson(getEntry(this.entries, DELETIONS_PATH));
+    if (!deletionsSchema.isValidSync(deletions, { strict: true }))
+      throw new UserError('backup:damaged');
+    return deletions as Deletion[];
   }
 
   readMediaFile(fileKey: string, job: Job): Promise<Uint8Array> {

@@ -1,16 +1,20 @@
 import { generateGedcom } from '@kinbough/dev/bench/make-tree/generate-gedcom';
 import { openNodeStore } from '@kinbough/dev/node/node-store';
+import { AWKWARD_FAMILIES, createTreeOf } from '@kinbough/test/support/awkward-families';
+import { commitWorkingSet } from '@kinbough/test/support/edited-trees';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { beforeAll, expect, test } from 'vitest';
+import { deletePerson } from '../editing/delete-person';
 import { collectBytes, createMemoryFile } from '../files/byte-streams';
 import { importGedcom } from '../gedcom/import-gedcom';
+import { createRestoreEdit } from '../history/trash';
 import { createLocale } from '../i18n/locale';
 import { UserError } from '../i18n/user-error';
 import { createJob, JobCancelledError } from '../jobs/job';
 import { createRecord, deleteRecord, updateRecord } from '../store/changes';
 import { getTreeSettings, readAllRecords } from '../store/tree-reader';
-import { getPagePath, MANIFEST_PATH } from './backup-format';
+import { DELETIONS_PATH, getPagePath, MANIFEST_PATH } from './backup-format';
 import { getLastBackupTime } from './last-backup';
 import { restoreBackup } from './restore-backup';
 import { writeBackup } from './write-backup';
@@ -81,6 +85,16 @@ test('restores the trash', async () => {
   expect(await restoredTree.history.listTrash()).toMatchObject([{ record: { id: 'trashed' } }]);
 });
 
+test('a person taken out of the restored trash gets their family links back', async () => {
+  const tree = await createTreeOf(AWKWARD_FAMILIES['half-siblings']);
+  const expectedFamilies = await readAllRecords(tree, 'family');
+  const personId = expectedFamilies[0].partner1Id;
+  await commitWorkingSet(tree, (records) => deletePerson(records, personId));
+  const copy = await restoreBytes(await openNodeStore(), await createBackup(tree));
+  await copy.commitEdit(await createRestoreEdit(copy, personId, ''));
+  expect(await readAllRecords(copy, 'family')).toEqual(expectedFamilies);
+});
+
 test.each(['photo.jpg', 'trashed.jpg'])('restores the media file %s', async (fileKey) => {
   expect(await restoredTree.readMediaFile(fileKey)).toEqual(PHOTO_BYTES);
 });
@@ -118,6 +132,7 @@ test.each([
     'gedcom:zip.damaged',
   ],
   ['a missing page', () => replaceEntry(getPagePath(1)), 'backup:damaged'],
+  ['deletions of other JSON', () => replaceEntry(DELETIONS_PATH, () => '[1]'), 'backup:damaged'],
   ['a missing picture', () => replaceEntry('media/photo.jpg'), 'backup:damaged'],
   [
     'a page of other JSON',

@@ -32,6 +32,7 @@ async function copyEntries(backup: BackupReader, writer: BulkWriter, job: Job): 
       await writer.writeStates(states);
     }
   }
+  await writer.writeDeletions(await backup.readDeletions());
   for (const [index, fileKey] of fileKeys.entries()) {
     const bytes = await backup.readMediaFile(fileKey, createEntryJob(pageCount + index));
     await writer.tree.writeMediaFile(fileKey, bytes);

@@ -6,6 +6,7 @@ import type { Tree } from '../store/tree';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
+  DELETIONS_PATH,
   getMediaPath,
   getPagePath,
   MANIFEST_PATH,
@@ -79,6 +80,12 @@ export async function writeBackup(
     pageCount,
     fileKeys,
   };
+  await addJsonEntry(
+    zip,
+    DELETIONS_PATH,
+    await tree.history.listDeletions(),
+    job.createSubJob(1, 1),
+  );
   await addJsonEntry(zip, MANIFEST_PATH, manifest, job.createSubJob(1, 1));
   await zip.finish();
   return {

@@ -57,7 +57,7 @@ async function isDeletedWithMember(tree: Tree, record: TreeRecord): Promise<bool
 async function getLinkChanges(tree: Tree, record: TreeRecord): Promise<RecordChange[]> {
   const entries = (await tree.history.findDeletion(record.id))?.entries;
   if (!entries) {
-    // A tree restored from a backup has no ChangeLog, but its deleted families keep their links.
+    // A downloaded tree lacks the edits made before its upload, but deleted families keep their links.
     const families = await tree.history.listFamiliesDeletedWith(record.id);
     return families.filter((family) => isDependentRecord(family, record)).map(restoreRecord);
   }

@@ -1,8 +1,10 @@
 import chunk from 'lodash/chunk';
 import type { TreeRecord } from '../model/record';
+import { appendEdits } from './change-log';
 import type { EditLabel } from './changes';
 import type { Stamp } from './clock';
 import type { WriteBatch } from './database';
+import type { Deletion } from './history';
 import type { RecordState } from './record-state';
 import type { StoreContext } from './store-context';
 import type { Tree } from './tree';
@@ -37,6 +39,14 @@ export class BulkWriter {
     const stamp = this.context.clock.createStamp();
     for (const stepStates of chunk(states, RECORDS_PER_STEP))
       await this.writeStep(stamp, stepStates);
+  }
+
+  /** Logs `deletions` for the trash. The states already hold their effect, so they are neither applied nor uploaded. */
+  async writeDeletions(deletions: readonly Deletion[]): Promise<void> {
+    const edits = deletions.map((deletion) => ({ ...deletion, status: 'synced' as const }));
+    await this.context.database.runInBatch(this.batch, (connection) =>
+      appendEdits(connection, this.tree.key, edits),
+    );
   }
 
   /** Logs the one History row that stands for all the steps, and commits. */

@@ -23,6 +23,9 @@ export interface TrashItem {
   trashedAt: number;
 }
 
+/** An edit that moved a record to the trash. Its entries hold the links that it removed. */
+export type Deletion = Pick<LoggedEdit, 'id' | 'stamp' | 'clientTime' | 'entries'>;
+
 /** An edit without its entries, which can be megabytes long. */
 export interface EditSummary extends Omit<EditHeader, 'stamp'> {
   label: EditLabel;
@@ -145,6 +148,21 @@ export class TreeHistory {
       [`"entityId":${JSON.stringify(recordId)},"op":"delete"`],
     );
     return edit;
+  }
+
+  /** Lists the edits that deleted a record that is still in the trash, oldest first. */
+  async listDeletions(): Promise<Deletion[]> {
+    const edits = await selectEdits(
+      this.context.database,
+      this.treeKey,
+      `status != 'refused' AND instr(entries, '"op":"delete"') AND EXISTS (
+         SELECT 1 FROM json_each(entries) AS entry CROSS JOIN records
+         WHERE entry.value->>'op' = 'delete' AND records.tree_key = change_log.tree_key
+           AND records.id = entry.value->>'entityId' AND +records.trashed_at >= ?)
+       ORDER BY sequence`,
+      [this.context.getTime() - RETENTION_MS],
+    );
+    return edits.map(({ id, stamp, clientTime, entries }) => ({ id, stamp, clientTime, entries }));
   }
 
   /** Returns the families in the trash that one edit deleted together with `personId`. */
