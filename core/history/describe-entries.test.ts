@@ -59,6 +59,11 @@ it.each([
       due: '2030-03-03',
     }),
   ],
+  [
+    ['Type: Person report', 'Options: New settings'],
+    createRecord({ kind: 'report', id: 'report', type: 'person', params: {} }),
+  ],
+  [['Style: Large Print'], createRecord({ kind: 'book', id: 'book', styleId: 'largePrint' })],
   [['Other detail: Empty → 7'], updateAna({ fieldOfLaterVersion: 7 })],
 ])('words %j', async (expected, change) => {
   const tree = await createTreeOf([ana, ben, family]);

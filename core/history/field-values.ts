@@ -14,6 +14,7 @@ import { getRecordTitle } from './record-titles';
 type FormatValue = (value: unknown, context: FieldContext) => string;
 
 const POINTER_FIELDS = new Set([
+  'bookId',
   'childId',
   'crestMediaId',
   'docId',
@@ -43,6 +44,9 @@ const ENUM_TEXT_KEYS: Partial<Record<string, string>> = {
   'todo.status': 'changes:status',
   'media.mediaKind': 'changes:mediaKind',
   'chart.type': 'charts:type',
+  'chart.templateId': 'chartEditor:templates',
+  'report.styleId': 'reportViewer:choice.template',
+  'book.styleId': 'reportViewer:choice.template',
   'chapters.kind': 'changes:chapterKind',
 };
 
@@ -112,6 +116,8 @@ export function formatFieldValue(
   if (formatValue) return formatValue(value, context) || t('changes:value.missing');
   if (typeof value === 'object') return undefined;
   if (typeof value === 'boolean') return t(value ? 'changes:value.yes' : 'changes:value.no');
+  if (collection === 'report' && name === 'type')
+    return t(`reports:type.${value}.name`, { defaultValue: startCase(String(value)) });
   const enumTextKey = ENUM_TEXT_KEYS[`${collection}.${name}`];
   return enumTextKey
     ? t(`${enumTextKey}.${value}`, { defaultValue: startCase(String(value)) })
