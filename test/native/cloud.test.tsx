@@ -1,4 +1,4 @@
-import { afterEach, expect, it, jest } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { moveTreeToCloud } from '@kinbough/core/sync/storage-mode';
 import { openNodeStore } from '@kinbough/dev/node/node-store';
 import { screen } from '@testing-library/react-native';
@@ -14,11 +14,6 @@ jest.mock('@kinbough/core/protocol/http-transport', () => {
   return { createHttpTransport: () => () => Promise.reject(new ConnectionError()) };
 });
 
-let releaseDatabase;
-
-// Losing the database stops sync, whose retry timer would otherwise outlive the test.
-afterEach(() => releaseDatabase?.());
-
 /** Returns a phone without a connection whose keychain holds a session, and whose tree is in the cloud. */
 async function createSignedInDevice() {
   const { platform, tree } = await createSampleDevice();
@@ -30,12 +25,13 @@ async function createSignedInDevice() {
     privateKey: `${'B'.repeat(42)}A=`,
   });
   const secrets = { readSecret: async () => storedAccount, writeSecret: jest.fn() };
-  const network = { ...platform.network, backendUrl: 'https://kinbough.invalid' };
-  const openDatabase = (onLost) => {
-    releaseDatabase = onLost;
-    return platform.openDatabase();
+  const network = {
+    ...platform.network,
+    backendUrl: 'https://kinbough.invalid',
+    // jest-expo's mock of expo-network returns no subscription to remove.
+    subscribeToConnectivity: () => jest.fn(),
   };
-  return { platform: { ...platform, secrets, network, openDatabase }, tree };
+  return { platform: { ...platform, secrets, network }, tree };
 }
 
 it('shows the offline banner, and that inviting needs a connection', async () => {
