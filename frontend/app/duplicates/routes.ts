@@ -30,7 +30,7 @@ export const duplicatesFeature: Feature = {
       openScreen: (navigation, treeId) => navigation.navigate('Duplicates', { treeId }),
     },
     {
-      group: 'sharing',
+      group: 'adding',
       titleKey: 'duplicates:import.title',
       icon: 'git-merge-outline',
       color: 'accent',

@@ -13,7 +13,7 @@ export const householdFeature: Feature = {
   },
   menuItems: [
     {
-      group: 'tools',
+      group: 'adding',
       titleKey: 'household:title',
       icon: 'home-outline',
       color: 'accent',

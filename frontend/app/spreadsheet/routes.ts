@@ -18,7 +18,7 @@ export const spreadsheetFeature: Feature = {
   },
   menuItems: [
     {
-      group: 'sharing',
+      group: 'adding',
       titleKey: 'household:spreadsheet.title',
       icon: 'grid-outline',
       color: 'success',

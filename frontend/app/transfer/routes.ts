@@ -33,7 +33,7 @@ export const transferFeature: Feature = {
       openScreen: (navigation, treeId) => navigation.navigate('Backup', { treeId }),
     },
     {
-      group: 'tools',
+      group: 'adding',
       titleKey: 'transfer:receipt.title',
       icon: 'receipt-outline',
       color: 'muted',

@@ -43,7 +43,7 @@ export interface ScreenDefinition<Name extends RouteName> {
   isEditor?: boolean;
 }
 
-export const MENU_GROUPS = ['records', 'tools', 'sharing', 'app'] as const;
+export const MENU_GROUPS = ['records', 'tools', 'sharing', 'adding', 'app'] as const;
 
 /** A row of the More tab. */
 export interface MenuItem {
