@@ -1,9 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
+import { CrashMessage } from '@/components/screen/CrashMessage';
 import { FullScreenMessage } from '@/components/screen/FullScreenMessage';
 import { LoadingState } from '@/components/screen/QueryContent';
 import { Button } from '@/components/ui/Button';
@@ -71,9 +73,12 @@ function AppContent({ platform }: { platform: Platform }): ReactElement {
       return (
         <ServicesContext value={state.services}>
           <QueryClientProvider client={state.services.queryClient}>
-            <OverlayHost>
-              <RootNavigator />
-            </OverlayHost>
+            {/* Catches crashes in dialogs and navigation, which lie outside every screen's boundary. */}
+            <ErrorBoundary FallbackComponent={CrashMessage} onReset={() => platform.restartApp()}>
+              <OverlayHost>
+                <RootNavigator />
+              </OverlayHost>
+            </ErrorBoundary>
           </QueryClientProvider>
         </ServicesContext>
       );

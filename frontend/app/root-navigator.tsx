@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 import { ScreenBoundary } from '@/components/screen/ScreenBoundary';
 import { TreeScope } from '@/components/screen/TreeScope';
@@ -37,6 +38,8 @@ export function RootNavigator(): ReactElement {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const [linking] = useState(createLinkingOptions);
   const navigationRef = useNavigationContainerRef<StackParamList>();
+  const isMotionReduced = useReducedMotion();
+  const editorAnimation = isMotionReduced ? 'fade' : 'slide_from_bottom';
   useSignInRedirect(navigationRef);
   return (
     <NavigationContainer
@@ -47,7 +50,7 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator
         initialRouteName="Trees"
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         screenLayout={({ route, children }) => (
           <TreeScope params={route.params}>
             <ScreenBoundary>{children}</ScreenBoundary>
@@ -61,9 +64,7 @@ export function RootNavigator(): ReactElement {
             key={name}
             name={name}
             component={component}
-            options={
-              isEditor ? { animation: 'slide_from_bottom', gestureEnabled: false } : undefined
-            }
+            options={isEditor ? { animation: editorAnimation, gestureEnabled: false } : undefined}
           />
         ))}
       </Stack.Navigator>

@@ -19,6 +19,11 @@
       #root {
         display: flex;
       }
+      /* The colour keeps a contrast of 3:1 on the pages and cards of both themes. */
+      :focus-visible {
+        outline: 3px solid #3b82d0;
+        outline-offset: -1px;
+      }
     </style>
   </head>
   <body>

@@ -3,28 +3,23 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useGoBack } from '@/navigation/use-go-back';
-import { FullScreenMessage } from './FullScreenMessage';
+import { CrashMessage } from './CrashMessage';
 import { LoadingState } from './QueryContent';
 
-function CrashMessage({ resetErrorBoundary }: FallbackProps): ReactElement {
+function ScreenCrashMessage(props: FallbackProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
-    <FullScreenMessage
-      icon="bandage-outline"
-      title={t('common:crash.title')}
-      message={t('common:crash.message')}
-    >
-      <Button label={t('common:retry')} onPress={() => resetErrorBoundary()} />
+    <CrashMessage {...props}>
       <Button variant="secondary" label={t('common:back')} onPress={goBack} />
-    </FullScreenMessage>
+    </CrashMessage>
   );
 }
 
 /** Confines a crash to one screen, and shows a spinner while a lazily loaded screen arrives. */
 export function ScreenBoundary({ children }: PropsWithChildren): ReactElement {
   return (
-    <ErrorBoundary FallbackComponent={CrashMessage}>
+    <ErrorBoundary FallbackComponent={ScreenCrashMessage}>
       <Suspense fallback={<LoadingState />}>{children}</Suspense>
     </ErrorBoundary>
   );

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, PRESSED_OPACITY, RADII, SPACING } from '@/theme/theme';
+import { KEY_ACTIVATION_PROPS } from './key-activation';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -33,6 +34,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
     <Pressable
       role="button"
       disabled={disabled}
+      {...KEY_ACTIVATION_PROPS}
       {...props}
       style={({ pressed }) => [
         styles.base,
