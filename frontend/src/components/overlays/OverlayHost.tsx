@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useOverlays } from '@/state/overlays';
 import { Dialog } from './Dialog';
 import { ProgressDialog } from './ProgressDialog';
-import { Toast } from './Toast';
+import { Toast, useToastTimeout } from './Toast';
 
 /** Draws the toast and dialogs over `children`. The app and each sheet have a host; the topmost is active. */
 export function OverlayHost({
@@ -11,6 +11,7 @@ export function OverlayHost({
   children,
 }: PropsWithChildren<{ sheetId?: string }>): ReactElement {
   const { toast, dialogs, progress, sheetIds } = useOverlays();
+  useToastTimeout(sheetId === undefined ? toast : undefined);
   const isActive = sheetIds.at(-1) === sheetId;
   const dialog = dialogs.at(0);
   const isCovered = isActive && Boolean(dialog ?? progress);

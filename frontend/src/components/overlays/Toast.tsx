@@ -42,16 +42,20 @@ const styles = StyleSheet.create({
   },
 });
 
-export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
-  const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
-  const { message, action } = toast;
-
+/** Announces `toast` and hides it after its duration. `Toast` cannot, as it remounts in each sheet that opens. */
+export function useToastTimeout(toast: ToastRequest | undefined): void {
   useEffect(() => {
+    if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
+}
+
+export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { message, action } = toast;
 
   return (
     <View role="status" style={[styles.layer, { top: top + HEADER_CLEARANCE }]}>
