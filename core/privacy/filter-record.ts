@@ -3,7 +3,7 @@ import { getPreferredEvent } from '../model/event';
 import type { Family } from '../model/family';
 import type { Person } from '../model/person';
 import type { Place } from '../model/place';
-import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
+import type { RecordKind, RecordOfKind, TreeRecord, UnreadRecord } from '../model/record';
 import type { TreeSettings } from '../model/tree-settings';
 import type { FilterContext } from './filter-context';
 import { blankFields, filterAnnotations, filterEvents, filterItems } from './filter-entries';
@@ -117,6 +117,18 @@ function filterSettings(settings: TreeSettings, context: FilterContext): void {
   if (exclusions.isRemoved(settings.crestMediaId)) settings.crestMediaId = undefined;
 }
 
+function isPrivateUnreadRecord(
+  { tag, importedId, unread = [] }: UnreadRecord,
+  context: FilterContext,
+): boolean {
+  if (isPrivateNode({ tag, children: unread }, context)) return true;
+  // A record without an xref, such as GenoPro's PEDIGREELINK, only describes what it points to.
+  return (
+    importedId === undefined &&
+    unread.some(({ recordId }) => context.exclusions.isWithheld(recordId))
+  );
+}
+
 /**
  * Returns what may leave the device of `record`, or undefined when nothing may. It modifies
  * `record`, which must be a fresh copy from the store.
@@ -150,11 +162,7 @@ export function filterRecord(record: TreeRecord, context: FilterContext): TreeRe
       blankFields(record, ['title'], context);
       break;
     case 'unread':
-      if (
-        !context.includeUnread ||
-        isPrivateNode({ tag: record.tag, children: record.unread }, context)
-      )
-        return undefined;
+      if (!context.includeUnread || isPrivateUnreadRecord(record, context)) return undefined;
       blankFields(record, ['value'], context);
       break;
   }

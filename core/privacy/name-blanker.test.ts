@@ -26,6 +26,11 @@ test.each([
   ["Zoë van Berg's house", "[private]'s house"],
   ['Zoë van Bergs Haus', '[private] Haus'],
   ['Zozo van Berg', '[private]'],
+  ['Zoë M. van Berg', '[private]'],
+  ['Zoë "Zozo" van Berg', '[private]'],
+  ['van_Berg_Zoe_1950.jpg', '[private]_1950.jpg'],
+  ['<p>Zoë&nbsp;<b>van Berg</b></p>', '<p>[private]</b></p>'],
+  ['https://example.org/?given=Zoe&surname=van+Berg', 'https://example.org/?given=[private]'],
   ['C:\\photos\\zoe_van_berg2.jpg', 'C:\\photos\\[private]2.jpg'],
   ['https://example.org/Zoe%20van%20Berg', 'https://example.org/[private]'],
   ['ZoeVanBerg@example.org', '[private]@example.org'],
@@ -40,6 +45,9 @@ test.each([
   [{ given: 'Иван', surname: 'Петров' }, 'сын: Иван Петров.', 'сын: [private].'],
   [{ given: '太郎', surname: '山田' }, '父は山田太郎です', '父は[private]です'],
   [{ given: 'Ann (.*)', surname: "O'Neil" }, 'Ann O’Neil wrote', '[private] wrote'],
+  [{ given: 'Jürgen', surname: 'Größ' }, 'with Juergen Groess', 'with [private]'],
+  [{ given: 'John "Jack"', surname: 'Smith' }, 'with Jack Smith', 'with [private]'],
+  [{ given: 'Ana', surname: 'García López' }, 'con Ana García', 'con [private]'],
 ])('blanks %o', async (name, text, expected) => {
   expect(await blankNames(text, [buildHiddenPerson(name)])).toBe(expected);
 });

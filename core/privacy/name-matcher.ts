@@ -5,6 +5,18 @@ import { foldText } from '../text/fold';
 const WORD =
   /[A-Za-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u02af\u02c0-\u1fff]+|\d+|[\u3040-\ud7af\uf900-\ufaff]/g;
 
+/** An escaped space, comma or quote, the name of a query parameter, or an HTML tag without attributes. */
+const ENCODED_SEPARATOR =
+  /%2[02C]|&(?:nbsp|quot|#160|#39);|&(?:amp;)?[\w.]+=|<\/?(?:[biup]|br|em|strong|span)\/?>/gi;
+
+/** A nickname inside the given names, as in `John "Jack"` or `John (Jack)`. */
+const INLINE_NICKNAME = /["“„«(]([^"“”»)]+)["“”»)]/;
+
+const UMLAUT = /[äöü]/gi;
+
+/** The first of several surnames, unless it is as short as a particle such as "Van". */
+const FIRST_SURNAME = /^[^\s-]{4,}(?=[\s-])/;
+
 /** Shorter one-word names are initials or placeholders such as "NN". */
 const MIN_KEY_LENGTH = 3;
 
@@ -20,9 +32,9 @@ interface Word {
   end: number;
 }
 
-/** An encoded space in an address separates words. The replacement keeps the offsets. */
+/** Replaces each separator of a URL or of HTML with as many spaces, which keeps the offsets. */
 function decodeSpaces(text: string): string {
-  return text.replace(/%20/g, '   ');
+  return text.replace(ENCODED_SEPARATOR, (separator) => ' '.repeat(separator.length));
 }
 
 function splitWords(text: string): Word[] {
@@ -39,9 +51,16 @@ function isLowerCase(character: string): boolean {
   return character !== character.toUpperCase();
 }
 
+/** Returns `text` and, if it has umlauts, its spelling with "ae", "oe" and "ue". */
+function listTransliterations(text: string): string[] {
+  const transliteration = text.replace(UMLAUT, '$&e');
+  return transliteration === text ? [text] : [text, transliteration];
+}
+
 function createKeys(spellings: (string | undefined)[][]): string[] {
-  return spellings
-    .map((parts) => foldText((parts.join(' ').match(WORD) ?? []).join(' ')))
+  return [...new Set(spellings.map((parts) => parts.filter(Boolean).join(' ')))]
+    .flatMap(listTransliterations)
+    .map((text) => foldText((text.match(WORD) ?? []).join(' ')))
     .filter((key) => key.length >= MIN_KEY_LENGTH);
 }
 
@@ -55,11 +74,30 @@ export function getFullNameKeys({ given, surnamePrefix, surname, suffix }: Perso
   ]);
 }
 
-/** Returns the keys of everyday forms: the surname with the first given name or the nickname. */
-function getShortNameKeys({ given, nickname, surnamePrefix, surname }: PersonName): string[] {
+/** Returns the keys of everyday forms, which shorten the given names or the surnames or add the nickname. */
+function getShortNameKeys(name: PersonName): string[] {
+  const { surnamePrefix, surname } = name;
   if (!surname) return [];
-  const shortNames = [given?.split(' ')[0], nickname].filter(Boolean);
-  return createKeys(shortNames.map((shortName) => [shortName, surnamePrefix, surname]));
+  const nickname = name.nickname ?? name.given?.match(INLINE_NICKNAME)?.[1];
+  const given = name.given?.replace(INLINE_NICKNAME, '').trim() ?? '';
+  const [firstName, ...middleNames] = given.split(/\s+/);
+  const initials = middleNames.map((middleName) => middleName[0]).join(' ');
+  const firstSurname = FIRST_SURNAME.exec(surname)?.[0] ?? surname;
+  const spellings = [firstName, nickname].filter(Boolean).flatMap((shortName) => [
+    [shortName, surnamePrefix, surname],
+    [shortName, surnamePrefix, firstSurname],
+    [surnamePrefix, surname, shortName],
+  ]);
+  if (given) {
+    spellings.push(
+      [given, surnamePrefix, surname],
+      [given, surnamePrefix, firstSurname],
+      [given, nickname, surnamePrefix, surname],
+      [firstName, nickname, surnamePrefix, surname],
+      [firstName, initials, surnamePrefix, surname],
+    );
+  }
+  return createKeys(spellings);
 }
 
 /** Finds names in free text, ignoring case, accents and the punctuation between words. */

@@ -1,3 +1,4 @@
+import { getDefinedPlaceName } from '../gedcom/mapping/place-definitions';
 import type { Job } from '../jobs/job';
 import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
 import type { Tree } from '../store/tree';
@@ -117,20 +118,31 @@ export class SharedRecordUsage {
       while (!(await pages.next()).done) await this.job.reportProgress(0);
     }
     const sharedReferences: ReferenceMap = new Map();
+    const placeNamesById = new Map<string, string>();
+    const placeNamesByDefinitionId = new Map<string, string>();
     for (const kind of SHARED_KINDS) {
       for await (const storedPage of this.tree.readPages(kind)) {
         collectReferences(storedPage, this.referencedIds);
-        for (const record of await filterRecords(this.tree, kind, storedPage, this.context))
+        for (const record of await filterRecords(this.tree, kind, storedPage, this.context)) {
           sharedReferences.set(record.id, collectReferences(record, new Set()));
+          if (record.kind === 'place') placeNamesById.set(record.id, record.name);
+          const definedName = record.kind === 'unread' ? getDefinedPlaceName(record) : undefined;
+          if (definedName !== undefined) placeNamesByDefinitionId.set(record.id, definedName);
+        }
         await this.job.reportProgress(1);
       }
     }
     const sharedIds = [...sharedReferences.keys()];
+    const isUnused = (id: string): boolean =>
+      !this.referencedIds.has(id) && !placeNamesByDefinitionId.has(id);
     const keptIds = new Set(
-      sharedIds.filter(
-        (id) => this.usedIds.has(id) || (this.keepsUnused && !this.referencedIds.has(id)),
-      ),
+      sharedIds.filter((id) => this.usedIds.has(id) || (this.keepsUnused && isUnused(id))),
     );
+    // Nothing points to a place definition, so it stays or goes with the place of its name.
+    const keptPlaceNames = new Set([...keptIds].map((id) => placeNamesById.get(id)));
+    for (const [id, name] of placeNamesByDefinitionId) {
+      if (keptPlaceNames.has(name)) keptIds.add(id);
+    }
     addReachableIds(keptIds, sharedReferences);
     return new Set(sharedIds.filter((id) => !keptIds.has(id)));
   }
