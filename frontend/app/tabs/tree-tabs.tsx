@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { ScreenBoundary } from '@/components/screen/ScreenBoundary';
@@ -14,6 +15,9 @@ import { TAB_DEFINITIONS } from './tab-definitions';
 type TabName = keyof TabParamList;
 
 const TAB_BAR_HEIGHT = 56;
+
+/** A browser's back button retraces every step, while Android's returns to the first tab. */
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -36,6 +40,7 @@ export function TreeTabs(): ReactElement {
 
   return (
     <Tab.Navigator
+      backBehavior={BACK_BEHAVIOR}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       screenOptions={({ route }) => ({
         headerShown: false,
