@@ -49,6 +49,11 @@ export async function startPostgresServer(options) {
   // A throw-away database need not wait for the disk.
   const connectionUrl = new URL(databaseUrl);
   connectionUrl.searchParams.set('options', '-c synchronous_commit=off');
-  const server = await startTestServer(connectPostgres(connectionUrl.href), options);
-  return { ...server, databaseUrl, close: () => server.close().finally(dropDatabase) };
+  try {
+    const server = await startTestServer(connectPostgres(connectionUrl.href), options);
+    return { ...server, databaseUrl, close: () => server.close().finally(dropDatabase) };
+  } catch (error) {
+    await dropDatabase();
+    throw error;
+  }
 }

@@ -6,6 +6,7 @@ import { createSmtpMailer } from '@kinbough/backend/mail/mailer';
 import { createServer } from '@kinbough/backend/server';
 import { startRecordsStandIn } from '@kinbough/dev/records/stand-in';
 import { createTemporaryDatabase } from '@kinbough/dev/server/local-postgres';
+import once from 'lodash/once';
 import { startSmtpInbox } from '../../server/smtp-inbox';
 
 const WEB_DIRECTORY = fileURLToPath(new URL('../../../frontend/dist/web', import.meta.url));
@@ -23,7 +24,20 @@ function proxyToApp({ method, url, headers }, reply) {
     .end();
 }
 
-const database = await createTemporaryDatabase();
+const pendingDatabase = createTemporaryDatabase();
+
+// An interrupted run delivers several of these events, possibly while the server is still starting.
+const stopServer = once(async (exitCode) => {
+  await (await pendingDatabase).dropDatabase();
+  process.exit(exitCode);
+});
+for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, () => stopServer(0));
+process.once('uncaughtException', (error) => {
+  console.error(error);
+  void stopServer(1);
+});
+
+const database = await pendingDatabase;
 const inbox = await startSmtpInbox();
 const recordsStandIn = await startRecordsStandIn();
 const server = await createServer({
@@ -36,12 +50,6 @@ const server = await createServer({
 });
 server.get('/test/mails', async ({ query }) => inbox.mails.filter(({ to }) => to === query.to));
 if (appUrl) server.setNotFoundHandler(proxyToApp);
-
-async function stopServer() {
-  await database.dropDatabase();
-  process.exit(0);
-}
-for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.once(event, stopServer);
 
 await server.listen({ host: '127.0.0.1', port });
 process.send?.('listening');
