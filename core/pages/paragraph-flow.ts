@@ -1,4 +1,5 @@
 import { measureText } from '../paper/measure-text';
+import { embedRightToLeft, startsRightToLeft } from '../paper/right-to-left';
 import type { Block, Paragraph } from '../reports/document';
 import type { PageCanvas, Slice } from './slices';
 import { breakLines, drawLine, getBaselineOffset, getJustifiedSpacing } from './text-lines';
@@ -74,6 +75,8 @@ export class ParagraphFlow {
       left -
       (lineIndex * height < portraitHeight ? (PORTRAIT.width + PORTRAIT.gap) * em : 0);
     const lines = breakLines(text, font, getMaxWidth);
+    // A generated sentence has spans, and runs left to right even when it starts with a Hebrew name.
+    const isRightToLeft = typeof text === 'string' && startsRightToLeft(text);
     this.portraitRemainder = Math.max(0, portraitHeight - lines.length * height);
 
     const slices = lines.map((line, index): Slice => {
@@ -97,6 +100,18 @@ export class ParagraphFlow {
               anchor: 'end',
             });
           if (index === 0 && portraitFileKey) this.drawPortrait(canvas, portraitFileKey, y);
+          if (isRightToLeft) {
+            canvas.shapes.push({
+              type: 'text',
+              x: left + getMaxWidth(index),
+              y: baseline,
+              text: embedRightToLeft(line[0].text.trim()),
+              font,
+              fill: color,
+              anchor: 'end',
+            });
+            return;
+          }
           const isJustified = style.isJustified && role === 'prose' && !isLast;
           drawLine(
             canvas,

@@ -9,6 +9,7 @@ import { createHeading, createParagraph } from '../reports/document';
 import { resolveStyle, STYLE_IDS } from '../reports/styles';
 import { flowBlocks } from './flow-blocks';
 import { drawFlowedPage } from './slices';
+import { breakLines } from './text-lines';
 import { createTypography } from './typography';
 
 const CLASSIC = createTypography(resolveStyle({}));
@@ -84,4 +85,21 @@ it('flows text beside a portrait', async () => {
 it('darkens a text colour that would not show on paper', () => {
   const { colors } = createTypography(resolveStyle({ styleOverrides: { textColor: '#FFFFFF' } }));
   expect(getContrast(colors.text, '#FFFFFF')).toBeGreaterThanOrEqual(4.5);
+});
+
+it('breaks a title before a name and not inside it', async () => {
+  const title = 'The known descendants of Anna Maria Theresa Fitzgerald Kennedy';
+  const [page] = await flowBlocks({ title }, [], CLASSIC, createJob());
+  expect(drawFlowedPage(page).shapes[1].text).toBe('Anna Maria Theresa Fitzgerald Kennedy');
+});
+
+it('keeps a dual year on one line', () => {
+  const font = CLASSIC.fonts.cell;
+  const lines = breakLines('9 Feb 1657/58', font, () => measureText('9 Feb 1657/5', font));
+  expect(lines.map(([run]) => run.text)).toEqual(['9 Feb ', '1657/58']);
+});
+
+it('sets a Hebrew note from the right margin', async () => {
+  const [texts] = await layOutTexts([createParagraph('נולד בשנת 1886.')]);
+  expect(texts.at(-1)).toMatchObject({ anchor: 'end', x: CLASSIC.width });
 });

@@ -8,8 +8,8 @@ const NOTE_MARK_SCALE = 0.66;
 const NOTE_MARK_RISE = 0.5;
 /** A line whose spaces would have to grow by more than this share of the font size stays ragged. */
 const MAX_WORD_SPACING = 0.45;
-/** A word with the spaces, hyphens or slashes after which a line can break. */
-const WORD = /[^ /-]*[ /-]+|[^ /-]+/g;
+/** A word with the spaces, hyphens or slashes after which a line can break. "1657/58" is one word. */
+const WORD = /(?:\d\/(?=\d)|[^ /-])+[ /-]*|[ /-]+/g;
 const BREAK_AFTER = ' /-';
 /** Absorbs rounding when a column is exactly as wide as its text. */
 const WIDTH_TOLERANCE = 0.01;

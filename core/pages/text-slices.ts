@@ -1,3 +1,4 @@
+import { measureText } from '../paper/measure-text';
 import type { Font, Shape } from '../paper/scene';
 import type { Heading, RichText } from '../reports/document';
 import { toInlines, toPlainText, toSpan } from '../reports/rich-text';
@@ -15,10 +16,31 @@ export interface DisplayText {
   spaceBefore?: number;
 }
 
-/** Breaks `text` into the fewest lines, and makes them as even as possible. */
-function breakBalancedLines(text: RichText, font: Font, width: number): Line[] {
+function isCapitalized(word = ''): boolean {
+  return word.charAt(0) !== word.charAt(0).toLowerCase();
+}
+
+/** Joins consecutive capitalised words with non-breaking spaces, unless `title` then needs more lines. */
+function keepNamesTogether(title: string, font: Font, width: number): string {
+  const words = title.split(' ');
+  const joinedTitle = words.reduce((text, word, index) => {
+    const isInName = isCapitalized(words[index - 1]) && isCapitalized(word);
+    return text + (isInName ? '\u00a0' : ' ') + word;
+  });
+  const countLines = (text: string): number => breakLines(text, font, () => width).length;
+  const fitsWidth = joinedTitle.split(' ').every((name) => measureText(name, font) <= width);
+  return fitsWidth && countLines(joinedTitle) === countLines(title) ? joinedTitle : title;
+}
+
+/** Breaks `title` into the fewest lines, and makes them as even as its names allow. */
+function breakBalancedLines(title: RichText, font: Font, width: number): Line[] {
+  const text = typeof title === 'string' ? keepNamesTogether(title, font, width) : title;
+  const wordWidths = toPlainText(text)
+    .split(' ')
+    .map((word) => measureText(word, font));
+  const minShare = Math.max(0.5 * width, ...wordWidths) / width;
   let lines = breakLines(text, font, () => width);
-  for (let share = 0.95; lines.length > 1 && share > 0.5; share -= 0.05) {
+  for (let share = 0.95; lines.length > 1 && share > minShare; share -= 0.05) {
     const narrowerLines = breakLines(text, font, () => share * width);
     if (narrowerLines.length > lines.length) break;
     lines = narrowerLines;

@@ -4,12 +4,17 @@ import type { Font } from './scene';
 
 const ELLIPSIS = '…';
 const CAP_HEIGHTS = { sans: 0.727, serif: 0.65 };
+/** Hebrew points, Arabic vowel signs and format controls. */
+const ZERO_WIDTH_CHARACTER =
+  /[\u0591-\u05bd\u05c1\u05c2\u064b-\u065f]|[\u200b-\u200f\u202a-\u202e]/;
+/** Hebrew vav, zayin, yod and nun, and Arabic alef and lam. */
+const NARROW_LETTER = /[\u05d5\u05d6\u05d9\u05df\u05e0\u0622\u0623\u0625\u0627\u0644]/;
 
 /** Returns an upper estimate of the advance that a system font gives to `codeUnit`. */
 function getFallbackAdvance(codeUnit: number): number {
-  const isHebrewPoint = codeUnit >= 0x591 && codeUnit <= 0x5bd;
-  const isFormatControl = codeUnit >= 0x200b && codeUnit <= 0x200f;
-  if (isHebrewPoint || isFormatControl) return 0;
+  const character = String.fromCharCode(codeUnit);
+  if (ZERO_WIDTH_CHARACTER.test(character)) return 0;
+  if (NARROW_LETTER.test(character)) return 340;
   const isSurrogate = codeUnit >= 0xd800 && codeUnit <= 0xdfff;
   const isNarrowScript = codeUnit < 0x900;
   return isSurrogate || isNarrowScript ? 650 : 1000;

@@ -67,6 +67,7 @@ export interface ImageShape extends Rect {
   type: 'image';
   /** The `fileKey` of a media record. */
   fileKey: string;
+  /** `cover` crops a tall picture at the bottom only, so that a portrait keeps its head. */
   fit: 'cover' | 'contain';
   radius?: number;
 }

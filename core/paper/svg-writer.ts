@@ -131,7 +131,7 @@ export class SvgWriter {
   private writeImage(shape: ImageShape): string {
     const image = this.images.get(shape.fileKey);
     if (!image) return '';
-    const aspect = shape.fit === 'cover' ? 'xMidYMid slice' : 'xMidYMid meet';
+    const aspect = shape.fit === 'cover' ? 'xMidYMin slice' : 'xMidYMid meet';
     const source = `data:${image.mimeType};base64,${toBase64(image.bytes)}`;
     const element = `<image ${formatRect(shape)} preserveAspectRatio="${aspect}" xlink:href="${source}"/>`;
     return this.clipElement(element, shape, shape.radius);

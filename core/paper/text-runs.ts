@@ -1,5 +1,6 @@
 import { getFontFaceId } from './font-faces';
 import { getFontMetrics, MISSING_GLYPH } from './font-metrics';
+import { RIGHT_TO_LEFT_PHRASE } from './right-to-left';
 import type { Font } from './scene';
 
 /** Every bundled face covers printable ASCII and the letters of Latin-1. */
@@ -23,9 +24,7 @@ export interface TextRun {
   needsSystemFont: boolean;
 }
 
-/** Splits `text` where it enters or leaves a script that `font` lacks. A phrase in such a script stays one run. */
-export function splitByCoverage(text: string, font: Font): TextRun[] {
-  if (!BEYOND_LATIN_1.test(text)) return [{ text, needsSystemFont: false }];
+function splitLeftToRightText(text: string, font: Font): TextRun[] {
   const { advances } = getFontMetrics(getFontFaceId(font));
   const isMissing = (index: number): boolean => advances[text.charCodeAt(index)] === MISSING_GLYPH;
 
@@ -39,4 +38,15 @@ export function splitByCoverage(text: string, font: Font): TextRun[] {
     runs.push({ text: text.slice(start, end), needsSystemFont });
   }
   return runs;
+}
+
+/** Splits `text` where it enters or leaves a script that `font` lacks. A phrase in such a script stays one run. */
+export function splitByCoverage(text: string, font: Font): TextRun[] {
+  if (!BEYOND_LATIN_1.test(text)) return [{ text, needsSystemFont: false }];
+  // `split` returns the captured phrases at the odd indices.
+  return text
+    .split(RIGHT_TO_LEFT_PHRASE)
+    .flatMap((part, index) =>
+      index % 2 === 1 ? { text: part, needsSystemFont: true } : splitLeftToRightText(part, font),
+    );
 }

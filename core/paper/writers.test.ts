@@ -5,6 +5,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { createJob } from '../jobs/job';
 import { printPdf } from './pdf/print-pdf';
 import { writeSvg } from './svg';
+import { splitByCoverage } from './text-runs';
 
 const OPTIONS = {
   title: 'Test',
@@ -40,7 +41,7 @@ function createPrintEngine(extraPageCount = 0) {
 }
 
 describe('writePdf', () => {
-  it.each(['Officer Łukasz Достоевский', 'Sarah 王秀英', 'שרה כהן'])(
+  it.each(['Officer Łukasz Достоевский', 'Sarah 王秀英', 'שרה כהן', 'רחוב הרצל 12 חיפה'])(
     'keeps "%s" selectable',
     async (text) => {
       expect(
@@ -63,6 +64,13 @@ describe('writePdf', () => {
     expect(await readTexts(await nodePrinting.writePdf([page], OPTIONS, createJob()))).toEqual([
       'Ana',
     ]);
+  });
+});
+
+describe('splitByCoverage', () => {
+  it.each(['רחוב הרצל 12, חיפה', 'שרה (שרהלה)'])('keeps the phrase "%s" in one run', (phrase) => {
+    const runs = splitByCoverage(`in ${phrase} and York`, { family: 'serif', size: 12 });
+    expect(runs.map(({ text }) => text)).toEqual(['in ', phrase, ' and York']);
   });
 });
 

@@ -53,7 +53,7 @@ function drawImage(shape: ImageShape, resources: PdfResources): string {
   const width = chooseWidth(shape.width, shape.height * image.aspectRatio);
   const height = width / image.aspectRatio;
   const left = shape.x + (shape.width - width) / 2;
-  const bottom = shape.y + (shape.height + height) / 2;
+  const bottom = shape.y + (shape.fit === 'cover' ? height : (shape.height + height) / 2);
   const matrix = [width, 0, 0, -height, left, bottom].map(roundLength).join(' ');
   return `q ${traceRect(shape, shape.radius)} W n ${matrix} cm/${image.name} Do Q`;
 }

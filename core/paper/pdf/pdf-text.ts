@@ -1,5 +1,6 @@
 import { getFontFaceId } from '../font-faces';
 import { measureText } from '../measure-text';
+import { toVisualOrder } from '../right-to-left';
 import type { TextShape } from '../scene';
 import { roundLength } from '../scene-resources';
 import type { TextRun } from '../text-runs';
@@ -7,7 +8,6 @@ import { MISSING_GLYPH_ADVANCE } from './pdf-font';
 import type { EmbeddedText, PdfResources } from './pdf-resources';
 
 const ANCHOR_SHARES = { start: 0, middle: 0.5, end: 1 };
-const RIGHT_TO_LEFT_PHRASE = /[\u0590-\u08ff].*[\u0590-\u08ff]/;
 
 function measureRun(text: string, { font, wordSpacing = 0, letterSpacing = 0 }: TextShape): number {
   const spaceCount = wordSpacing ? text.split(' ').length - 1 : 0;
@@ -66,10 +66,7 @@ function drawRasterRun(
 ): string {
   const { name, width, ascent, descent } = raster;
   const matrix = [width, 0, 0, -(ascent + descent), x, descent].map(roundLength).join(' ');
-  // PDF stores text in visual order.
-  const characters = Array.from(
-    text.replace(RIGHT_TO_LEFT_PHRASE, (phrase) => Array.from(phrase).reverse().join('')),
-  );
+  const characters = Array.from(toVisualOrder(text));
   const unscaledWidth = (characters.length * MISSING_GLYPH_ADVANCE * shape.font.size) / 1000;
   const invisibleText = showText(
     characters.join(''),

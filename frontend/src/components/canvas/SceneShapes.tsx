@@ -69,7 +69,7 @@ export function UriImage({
         width={width}
         height={height}
         href={{ uri }}
-        preserveAspectRatio={fit === 'cover' ? 'xMidYMid slice' : 'xMidYMid meet'}
+        preserveAspectRatio={fit === 'cover' ? 'xMidYMin slice' : 'xMidYMid meet'}
         onLoad={onLoad}
       />
     </Clip>
