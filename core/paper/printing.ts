@@ -19,6 +19,9 @@ export interface RasterText {
 /** Draws text in a script that the bundled fonts lack, with the fonts of the system. */
 export type RasterizeText = (text: string, font: Font, fill: string) => Promise<RasterText>;
 
+/** Returns a PNG with one pixel for each unit of `scene`. */
+export type RasterizeScene = (scene: Scene) => Promise<Uint8Array>;
+
 /** An array of pages, or an object that builds each page when it is reached. Writers iterate once. */
 export interface PageSequence extends Iterable<Scene> {
   length: number;

@@ -121,6 +121,19 @@ it('starts a CSV file with the byte order mark that Excel needs', async () => {
   expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
 });
 
+describe('an RTF file', () => {
+  it('holds the map as a picture', async () => {
+    const tree = await createAwkwardTree('adoption');
+    const bytes = await exportTestReport(tree, createTestDoc('map'), 'rtf');
+    expect(new TextDecoder().decode(bytes)).toMatch(/pngblip\S+ 89504e47/);
+  });
+
+  it('holds the bars of the person analysis', async () => {
+    const tree = await createAwkwardTree('adoption');
+    expect(await exportText(tree, createTestDoc('person-analysis'), 'rtf')).toContain('███');
+  });
+});
+
 it('refuses a report about a hidden person', async () => {
   const doc = createTestDoc('person', { personId: HIDDEN_PERSON.id });
   await expect(exportTestReport(await createAwkwardTree('adoption'), doc, 'txt')).rejects.toThrow(

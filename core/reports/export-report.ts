@@ -4,13 +4,14 @@ import type { Job } from '../jobs/job';
 import type { JsonObject } from '../model/json';
 import type { ReportDoc } from '../model/report-doc';
 import { layOutReport } from '../pages/report-pages';
-import type { PaperImage, Printing, ReadImage } from '../paper/printing';
+import type { Printing, RasterizeScene, ReadImage } from '../paper/printing';
 import type { ExportableTree } from '../privacy/exportable-tree';
 import { buildReport, type ReportEnvironment } from './build-report';
 import { countItems, type ReportDocument } from './document';
 import { formatCsv } from './formats/csv';
 import { formatIcs } from './formats/ics';
-import { formatRtf, listPictureKeys } from './formats/rtf';
+import { formatRtf } from './formats/rtf';
+import { loadRtfImages } from './formats/rtf-images';
 import { writeTextChunks } from './formats/text-sink';
 import { formatTxt } from './formats/txt';
 import { resolveStyle, type ReportStyle, type StyleChoice } from './styles';
@@ -30,7 +31,9 @@ export interface ExportEnvironment extends ReportEnvironment {
   readImage: ReadImage;
 }
 
-const RTF_IMAGE_SIZE = 800;
+export interface ReportExportEnvironment extends ExportEnvironment {
+  rasterizeScene: RasterizeScene;
+}
 
 export function listReportFormats({ type }: ReportDoc): ReportFormat[] {
   return type === 'anniversaries'
@@ -81,7 +84,7 @@ async function formatAsText(
   document: ReportDocument,
   format: Exclude<ReportFormat, 'pdf'>,
   style: ReportStyle,
-  { locale, readImage }: ExportEnvironment,
+  { locale, readImage, rasterizeScene }: ReportExportEnvironment,
   job: Job,
 ): Promise<Iterable<string>> {
   switch (format) {
@@ -93,12 +96,7 @@ async function formatAsText(
       if (!document.listCalendarEvents) throw new UserError('reports:errors.noCalendar');
       return formatIcs(document.title, document.listCalendarEvents(), new Date());
     case 'rtf': {
-      const fileKeys = new Set(listPictureKeys(document.blocks));
-      const images = new Map<string, PaperImage | undefined>();
-      for (const fileKey of fileKeys) {
-        images.set(fileKey, await readImage(fileKey, RTF_IMAGE_SIZE));
-        await job.reportProgress(images.size / fileKeys.size);
-      }
+      const images = await loadRtfImages(document.blocks, readImage, rasterizeScene, job);
       return formatRtf(document, style, images);
     }
   }
@@ -108,7 +106,7 @@ export async function exportReport(
   tree: ExportableTree,
   doc: ReportDoc,
   format: ReportFormat,
-  environment: ExportEnvironment,
+  environment: ReportExportEnvironment,
   sink: ByteSink,
   job: Job,
 ): Promise<void> {

@@ -1,15 +1,16 @@
 import type { Locale } from '@kinbough/core/i18n/locale';
-import type { ExportEnvironment } from '@kinbough/core/reports/export-report';
+import type { ReportExportEnvironment } from '@kinbough/core/reports/export-report';
 import type { Tree } from '@kinbough/core/store/tree';
 import { nodeGeoData } from './node-geo-data';
-import { createNodeImageReader, nodePrinting } from './node-printing';
+import { createNodeImageReader, nodePrinting, rasterizeNodeScene } from './node-printing';
 
 /** Returns what writing a report or a book needs under Node. */
-export function createExportEnvironment(tree: Tree, locale: Locale): ExportEnvironment {
+export function createExportEnvironment(tree: Tree, locale: Locale): ReportExportEnvironment {
   return {
     locale,
     geoData: nodeGeoData,
     printing: nodePrinting,
     readImage: createNodeImageReader(tree),
+    rasterizeScene: rasterizeNodeScene,
   };
 }

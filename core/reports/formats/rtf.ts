@@ -3,16 +3,21 @@ import { layOutColumns, type PlacedColumn } from '../../pages/table-columns';
 import { createTypography, type Typography } from '../../pages/typography';
 import type { PaperImage } from '../../paper/printing';
 import type { Font } from '../../paper/scene';
-import type { Block, Cell, Paragraph, ReportDocument, Table } from '../document';
+import type { Cell, Paragraph, ReportDocument, Table } from '../document';
 import { makeBold, toInlines, toSpan } from '../rich-text';
 import type { ReportStyle } from '../styles';
 import { createColumnSizer } from '../table-columns';
+import type { RtfImages } from './rtf-images';
 
 const PORTRAIT_SIZE = 90;
 const PICTURE_SIZE = 220;
 const INDENT_STEP = 14;
 const MAX_INDENT_LEVEL = 12;
 const LABEL_WIDTH = 36;
+/** A bar is a row of block characters in Arial. Both lengths are in points. */
+const BAR_BLOCK = { character: '█', fontSize: 5, width: 3.6 };
+/** The share of its column that the longest bar fills. */
+const MAX_BAR_SHARE = 0.85;
 
 function toTwips(points: number): number {
   return Math.round(points * 20);
@@ -54,6 +59,12 @@ function formatPicture(image: PaperImage | undefined, maxSize: number): string {
   const scale = maxSize / Math.max(width, height);
   const size = `\\picw${width}\\pich${height}\\picwgoal${toTwips(width * scale)}\\pichgoal${toTwips(height * scale)}`;
   return `\\pard\\keepn\\sb160{\\*\\shppict{\\pict\\${mimeType === 'image/png' ? 'png' : 'jpeg'}blip${size} ${bytesToHex(bytes)}}}\\par\n`;
+}
+
+function formatBar(share: number, columnWidth: number): string {
+  const blockCount = Math.ceil((share * MAX_BAR_SHARE * columnWidth) / BAR_BLOCK.width);
+  const font = formatFont({ family: 'sans', size: BAR_BLOCK.fontSize }, 'accent');
+  return `{${font} ${escapeText(BAR_BLOCK.character.repeat(blockCount))}}`;
 }
 
 function formatPreamble(
@@ -105,8 +116,8 @@ function* formatTable(
   const font = formatFont(fonts.cell);
   const formatRow = (cells: Cell[], rowFormat = ''): string => {
     const content = columns.map(
-      ({ index, kind }, position) =>
-        `${cellFormats[position]}${kind === 'bar' ? '' : formatText(cells[index])}\\cell`,
+      ({ index, kind, width }, position) =>
+        `${cellFormats[position]}${kind === 'bar' ? formatBar(Number(cells[index]), width) : formatText(cells[index])}\\cell`,
     );
     return `\\trowd\\trgaph60${rowFormat}${edges}${font}${content.join('')}\\row\n`;
   };
@@ -119,18 +130,10 @@ function* formatTable(
   yield '\\pard\\par\n';
 }
 
-/** Lists the pictures that `formatRtf` can embed. */
-export function listPictureKeys(blocks: readonly Block[]): string[] {
-  return blocks.flatMap((block) => {
-    if (block.type === 'gallery') return block.pictures.map(({ fileKey }) => fileKey);
-    return block.type === 'paragraph' ? (block.portraitFileKey ?? []) : [];
-  });
-}
-
 export function* formatRtf(
   document: ReportDocument,
   style: ReportStyle,
-  images: ReadonlyMap<string | undefined, PaperImage | undefined>,
+  images: RtfImages,
 ): Generator<string> {
   const typography = createTypography(style);
   const { fonts } = typography;
@@ -150,6 +153,8 @@ export function* formatRtf(
       );
     } else if (block.type === 'table') {
       yield* formatTable(block, getColumns(block), typography);
+    } else if (block.type === 'figure') {
+      yield formatPicture(images.get(block.scene), Math.min(typography.width, typography.height));
     } else if (block.type === 'gallery') {
       for (const { fileKey, caption } of block.pictures)
         yield `${formatPicture(images.get(fileKey), PICTURE_SIZE)}\\pard${formatFont(fonts.remark)} ${escapeText(caption)}\\par\n`;

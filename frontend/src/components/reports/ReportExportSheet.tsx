@@ -12,6 +12,7 @@ import { useExportPrivacy } from '@/components/transfer/use-export-privacy';
 import { Button } from '@/components/ui/Button';
 import { ChoiceTiles } from '@/components/ui/ChoiceTiles';
 import { useLocale } from '@/hooks/use-locale';
+import { useRasterizer } from '@/hooks/use-rasterizer';
 import { useExportFile } from './use-export-file';
 
 export function ReportExportSheet({
@@ -23,6 +24,7 @@ export function ReportExportSheet({
   const { t } = locale;
   const privacy = useExportPrivacy();
   const exportFile = useExportFile();
+  const { rasterizeScene, rasterSurface } = useRasterizer();
   const [format, setFormat] = useState<ReportFormat>('pdf');
 
   const startExport = async (): Promise<void> => {
@@ -31,7 +33,7 @@ export function ReportExportSheet({
       options: privacy.options,
       getName: async (tree) => tree.blankNames(await getReportName(tree, doc, locale)),
       writeFile: (tree, environment, sink, job) =>
-        exportReport(tree, doc, format, environment, sink, job),
+        exportReport(tree, doc, format, { ...environment, rasterizeScene }, sink, job),
     });
     if (isDone) onClose();
   };
@@ -49,6 +51,7 @@ export function ReportExportSheet({
         />
       }
     >
+      {rasterSurface}
       <ChoiceTiles
         isLabelHidden
         label={t('reportViewer:format')}

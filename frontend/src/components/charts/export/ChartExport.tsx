@@ -9,7 +9,6 @@ import { useExportPrivacy } from '@/components/transfer/use-export-privacy';
 import { Button } from '@/components/ui/Button';
 import { ChoiceTiles } from '@/components/ui/ChoiceTiles';
 import { useGoBack } from '@/navigation/use-go-back';
-import { useServices } from '@/services/app-services';
 import { CanvasLayout } from '../CanvasLayout';
 import { ChartLayer } from '../ChartLayer';
 import { ChartQueryContent } from '../ChartQueryContent';
@@ -24,11 +23,10 @@ const RESOLUTIONS = [96, 150, 300, 600];
 export function ChartExport({ doc }: { doc: ChartDoc }): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { Surface } = useServices().platform.rasterizer;
   const privacy = useExportPrivacy('file');
   const [format, setFormat] = useState<ChartFormat>('pdf');
   const [dpi, setDpi] = useState(300);
-  const { rasterRequest, exportChart } = useChartExport(format, dpi);
+  const { rasterSurface, exportChart } = useChartExport(format, dpi);
   const chartQuery = useChartQuery([privacy.maskLiving], async (tree, options) =>
     buildExportableChart(
       await createExportableTree(tree, privacy.options, options.job.createSubJob(0, 0)),
@@ -79,7 +77,7 @@ export function ChartExport({ doc }: { doc: ChartDoc }): ReactElement {
         />
       }
     >
-      {rasterRequest && <Surface request={rasterRequest} />}
+      {rasterSurface}
       <ChartQueryContent {...chartQuery} onCancel={goBack}>
         {(preview) => (
           <ZoomableCanvas

@@ -6,10 +6,10 @@ import {
   writeChartSvg,
 } from '@kinbough/core/charts/export/write-chart';
 import type { Job } from '@kinbough/core/jobs/job';
-import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { useImageReader } from '@/hooks/use-image-reader';
 import { useLocale } from '@/hooks/use-locale';
-import type { RasterRequest } from '@/platform/rasterizer';
+import { useRasterizer } from '@/hooks/use-rasterizer';
 import { useServices } from '@/services/app-services';
 import { showError } from '@/services/errors';
 import { runJob } from '@/services/run-job';
@@ -19,8 +19,8 @@ const CHART_MIME_TYPES = { pdf: 'application/pdf', png: 'image/png', svg: 'image
 export type ChartFormat = keyof typeof CHART_MIME_TYPES;
 
 interface ChartExporter {
-  /** While it is set, the caller renders the platform's raster surface for it. */
-  rasterRequest?: RasterRequest;
+  /** The caller must render it. */
+  rasterSurface: ReactNode;
   exportChart: (chart: ExportableChart) => Promise<void>;
 }
 
@@ -29,7 +29,7 @@ export function useChartExport(format: ChartFormat, dpi: number): ChartExporter 
   const { printing, rasterizer, files } = useServices().platform;
   const locale = useLocale();
   const readImage = useImageReader();
-  const [rasterRequest, setRasterRequest] = useState<RasterRequest>();
+  const { rasterizeScene, rasterSurface } = useRasterizer();
 
   const writeBytes = async (chart: ExportableChart, job: Job): Promise<Uint8Array> => {
     const options = { printing, readImage, locale, job };
@@ -40,9 +40,7 @@ export function useChartExport(format: ChartFormat, dpi: number): ChartExporter 
       getRasterSize(chart, dpi, rasterizer.limits),
       job.createSubJob(0, 0.5),
     );
-    return new Promise<Uint8Array>((onDone, onError) =>
-      setRasterRequest({ scene, readImage, onDone, onError }),
-    ).finally(() => setRasterRequest(undefined));
+    return rasterizeScene(scene);
   };
 
   const exportChart = async (chart: ExportableChart): Promise<void> => {
@@ -56,5 +54,5 @@ export function useChartExport(format: ChartFormat, dpi: number): ChartExporter 
     await file?.shareFile().catch(showError);
   };
 
-  return { rasterRequest, exportChart };
+  return { rasterSurface, exportChart };
 }
