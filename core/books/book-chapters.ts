@@ -72,7 +72,7 @@ async function layOutChart(
   const titleSlices = createTitleSlices({ title }, typography);
   const height = Math.max(typography.height / 2, typography.height - measureSlices(titleSlices));
   const size = { width: Math.floor(typography.width), height: Math.floor(height) };
-  const scenes = await buildChartPages(
+  const chartPages = await buildChartPages(
     tree,
     changeSettings(doc, { showsTitle: false, showsCrest: false, showsFrame: false }),
     {
@@ -82,9 +82,12 @@ async function layOutChart(
       job,
     },
   );
-  const chartSlices = scenes.map((scene): Slice => ({
+  const chartSlices = chartPages.map(({ scene, personIds }): Slice => ({
     height: scene.height,
-    draw: (canvas, y) => canvas.shapes.push(embedScene(scene, 0, y)),
+    draw(canvas, y) {
+      canvas.shapes.push(embedScene(scene, 0, y));
+      for (const personId of personIds) canvas.personIds.add(personId);
+    },
   }));
   return {
     title,

@@ -8,6 +8,7 @@ import { readPdfPages } from '@kinbough/test/support/read-pdf';
 import { createTestDoc, createTestEnvironment } from '@kinbough/test/support/reports';
 import range from 'lodash/range';
 import { expect, it } from 'vitest';
+import { createChartDoc } from '../charts/catalogue';
 import { collectBytes } from '../files/byte-streams';
 import { createLocale } from '../i18n/locale';
 import { createJob } from '../jobs/job';
@@ -98,6 +99,12 @@ it('indexes exactly the pages that name a place', async () => {
   const pages = await readFamilyBook('adoption');
   const [, indexedPages] = pages.pop().match(/^Boston, Massachusetts, USA, (.*)$/m);
   expect(indexedPages).toBe(formatPageRanges(findPageNumbers(pages, 'Boston')));
+});
+
+it('indexes the names in a chart chapter', async () => {
+  const doc = createChartDoc('ahnentafel', { id: 'chart', rootPersonId: ROOT_ID });
+  const pages = await readBookOf([{ id: '1', kind: 'chart', docId: doc.id }], {}, [doc]);
+  expect(pages.at(-1)).toMatch(/^Frank \(.*\), 3$/m);
 });
 
 it('joins consecutive pages into ranges', () => {

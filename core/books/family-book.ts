@@ -37,6 +37,7 @@ export async function createFamilyBook(
     events.some(({ placeId }) => placeId),
   );
   const hasAncestors = ancestors.length > 1;
+  const hasGrandparents = ancestors.some(({ generation }) => generation > 2);
   const hasDescendants = descendants.length > 1;
 
   const name = getDisplayName(person, t);
@@ -69,7 +70,7 @@ export async function createFamilyBook(
       'person',
       hasAncestors || hasDescendants ? { parts: without(REPORT_TYPES.person.parts, 'notes') } : {},
     ),
-    hasAncestors && fanChart,
+    hasGrandparents && fanChart,
     hasAncestors && createReport('narrative', { narrativeScope: 'ancestors', generations }),
     hasDescendants && createReport('narrative', { narrativeScope: 'descendants', generations }),
     hasPlaces && createReport('map', { title: t('reports:book.mapTitle'), generations }),

@@ -67,6 +67,15 @@ function* createEntrySlices(
   }
 }
 
+/** Spreads the only column of a last page over both columns. */
+function splitColumn(column: FlowedPage, job: Job): Promise<FlowedPage[]> {
+  const slices = column.map(({ slice }) => slice);
+  // The added lines make the left column the longer one.
+  const leftHeight = measureSlices(slices) / 2 + measureSlices(slices.slice(0, 2));
+  const getHeight = (columnIndex: number): number => (columnIndex === 0 ? leftHeight : Infinity);
+  return paginateSlices(slices, getHeight, slices.length, job);
+}
+
 /** Sets `entries` in two columns under `title`. */
 export async function layOutIndex(
   context: BookContext,
@@ -84,6 +93,8 @@ export async function layOutIndex(
     entries.length,
     job,
   );
+  if (columns.length % COLUMN_COUNT === 1)
+    columns.push(...(await splitColumn(columns.pop() ?? [], job.createSubJob(1, 1))));
 
   const joinColumns = (pageColumns: FlowedPage[], pageIndex: number): Slice => ({
     height: em,

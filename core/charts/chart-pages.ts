@@ -11,12 +11,18 @@ import { changeSettings } from './settings';
 const MIN_DETAIL_SCALE = 0.1;
 const PRINTED_PIXELS_PER_POINT = 4;
 
+export interface ChartPage {
+  scene: Scene;
+  /** The persons whose names the page prints. */
+  personIds: string[];
+}
+
 /** Returns `doc` as book pages of `size`: one page, or several for an ahnentafel that continues. */
 export async function buildChartPages(
   tree: ExportableTree,
   doc: ChartDoc,
   { size, ...options }: ExportBuildOptions & { size: PageSize },
-): Promise<Scene[]> {
+): Promise<ChartPage[]> {
   const bookDoc = changeSettings(doc, {
     pageSize: 'custom',
     customWidthMm: size.width / POINTS_PER_MM,
@@ -25,10 +31,13 @@ export async function buildChartPages(
   });
   const { sheets, background, paper } = await buildExportableChart(tree, bookDoc, options);
   return sheets.map(({ elements, bounds }) => {
-    const shapes =
-      paper.scale >= MIN_DETAIL_SCALE
-        ? elements.flatMap(drawElement)
-        : drawOverview(elements, bounds, paper.scale * PRINTED_PIXELS_PER_POINT);
-    return createScene(shapes, bounds, size, background);
+    const showsNames = paper.scale >= MIN_DETAIL_SCALE;
+    const shapes = showsNames
+      ? elements.flatMap(drawElement)
+      : drawOverview(elements, bounds, paper.scale * PRINTED_PIXELS_PER_POINT);
+    const personIds = showsNames
+      ? elements.flatMap(({ target }) => (target?.kind === 'person' ? target.personId : []))
+      : [];
+    return { scene: createScene(shapes, bounds, size, background), personIds };
   });
 }

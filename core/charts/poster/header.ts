@@ -8,6 +8,7 @@ import { CREST_HEIGHT, POSTER_MARGIN, type PosterPlan } from './plan-poster';
 
 /** The space between capitals, as a fraction of their size. */
 const TRACKING = 0.09;
+const CREST_SIZE = 60;
 
 function drawTitle(
   title: string,
@@ -64,7 +65,7 @@ export function createHeader(
   if (crestKey) {
     const crest = createCenteredRect(
       { x, y: top - (CREST_HEIGHT / 2 + 5) * unit },
-      CREST_HEIGHT * unit,
+      CREST_SIZE * unit,
     );
     elements.push({
       ...crest,

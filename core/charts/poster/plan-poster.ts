@@ -7,7 +7,8 @@ import { choosePaper } from './choose-paper';
 
 /** The lengths of frame, header and footer are multiples of the plan's `unit`. */
 export const POSTER_MARGIN = 50;
-export const CREST_HEIGHT = 64;
+/** Includes the gap above the title. */
+export const CREST_HEIGHT = 72;
 export const FOOTER_LINE_HEIGHT = 17;
 
 /** Panels all reserve this many footer lines, so that their size is known before their legend. */

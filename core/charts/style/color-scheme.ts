@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { SEXES } from '../../model/person';
 import { getCountryName } from '../../places/countries';
 import type { ChartContext, LegendEntry } from '../chart';
-import { getShortName, type PersonLabel } from '../data/person-label';
+import { getNameWordings, getShortName, type PersonLabel } from '../data/person-label';
 import { createSwatchEntry } from '../draw/legend-entries';
 import { mixColors } from './colors';
 
@@ -22,6 +22,15 @@ export interface Lineage {
 }
 
 const MAX_LEGEND_ENTRY_COUNT = 12;
+const MAX_LEGEND_NAME_LENGTH = 30;
+
+/** Keeps middle names and a suffix where they fit, since they tell namesakes apart. */
+function getLegendName(label: PersonLabel): string {
+  return (
+    getNameWordings(label).find((name) => name.length <= MAX_LEGEND_NAME_LENGTH) ??
+    getShortName(label)
+  );
+}
 
 /** Colours persons by the chart's colour mode, and lists the colours that it handed out. */
 export class ColorScheme {
@@ -97,7 +106,7 @@ export class ColorScheme {
     const head = this.labels.get(headId);
     if (!head) return color;
     return this.recordColor(index, color, () =>
-      this.context.locale.t('charts:legend.line', { name: getShortName(head) }),
+      this.context.locale.t('charts:legend.line', { name: getLegendName(head) }),
     );
   }
 
