@@ -232,3 +232,11 @@ it('shows the clashing values in the plausibility report', async () => {
     'Ana Test | Birth: 1950; Death: 1940',
   ]);
 });
+
+it('lists people with a placeholder for a surname last', async () => {
+  const tree = await createTreeOf([
+    buildPerson('a', 'Ana/_____', 'f'),
+    buildPerson('b', 'Ben/Young', 'm'),
+  ]);
+  expect((await readReportLines(tree, 'persons')).join()).toMatch(/Ben.*Ana/);
+});

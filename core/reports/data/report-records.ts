@@ -13,6 +13,7 @@ import { getPlaceNameInYear, type Place } from '../../model/place';
 import { splitPlaceName } from '../../places/place-names';
 import { readRecordsInPages, type TreeReader } from '../../store/tree-reader';
 import { foldText } from '../../text/fold';
+import { isPlaceholderName } from '../../text/placeholder-name';
 import type { Inline, RichText, Span } from '../document';
 import { appendParenthesis, joinRichText } from '../rich-text';
 
@@ -21,7 +22,8 @@ const LAST_CHARACTER = '\uffff';
 
 export function getNameSortKey(person: Person): string {
   const name = getBirthName(person);
-  return foldText(`${name?.surname ?? LAST_CHARACTER}  ${name?.given ?? ''}`);
+  const surname = name?.surname ?? '';
+  return foldText(`${isPlaceholderName(surname) ? LAST_CHARACTER : surname}  ${name?.given ?? ''}`);
 }
 
 /** Formats "Surname, Given names". The result is empty for an unnamed person. */

@@ -58,7 +58,7 @@ export class SourceNotes {
         const text = joinRichText(
           [
             details?.author,
-            appendParenthesis(title, details?.publication),
+            appendParenthesis(title, details?.publication?.replace(/;$/, '')),
             page,
             details?.repository,
             details?.url,

@@ -13,6 +13,8 @@ export interface Grammar {
   placePrepositions: [RegExp, string][];
   /** The same for the name of a country. Names stay as the user wrote them, so English spellings count too. */
   countryPrepositions: [RegExp, string][];
+  /** The same for a state, a province or a former country. */
+  regionPrepositions: [RegExp, string][];
   /** How the first day of a month is written. */
   firstDay: string;
   /** Rewrites the template's opening "{{subject}} verb" so that the sentence starts with its date. */
@@ -48,6 +50,13 @@ export const GRAMMARS: Record<Language, Grammar> = {
       ],
       [ANY, 'in'],
     ],
+    regionPrepositions: [
+      [
+        /^(district of|palatinate|rhineland|transvaal|republic|u\.k|gdr)|(empire|states?|colony|indies)$/,
+        'in the',
+      ],
+      [ANY, 'in'],
+    ],
     firstDay: '1',
     dateFirst: '{{leadingDate}} {{subject}} $1',
   },
@@ -63,6 +72,15 @@ export const GRAMMARS: Record<Language, Grammar> = {
       [/(e|a|y|land|spain)$/, 'en'],
       [ANY, 'au'],
     ],
+    regionPrepositions: [
+      [/^(hawaii|ceylon)/, 'à'],
+      [
+        /^(maine|delaware|tennessee|kentucky|maryland|queensland|minnesota|montana|nebraska|nevada|manitoba|rhode|nouveau|new (?!england))|(dakota|canada|shire|of columbia)$/,
+        'au',
+      ],
+      [/^[aeiou]|^caroline|(e|a|y|en|ern|land|britain)$/, 'en'],
+      [ANY, 'au'],
+    ],
     firstDay: '1er',
     dateFirst: '{{leadingDate}}, {{subject}} $1',
   },
@@ -75,6 +93,7 @@ export const GRAMMARS: Record<Language, Grammar> = {
       [/^reino/, 'en el'],
       [ANY, 'en'],
     ],
+    regionPrepositions: [[ANY, 'en']],
     firstDay: '1',
     dateFirst: '{{leadingDate}} {{subject}} $1',
   },
@@ -98,6 +117,14 @@ export const GRAMMARS: Record<Language, Grammar> = {
       [MASCULINE_COUNTRY, 'no'],
       [ANY, 'na'],
     ],
+    regionPrepositions: [
+      [
+        /^(maine|delaware|tennessee|kentucky|minnesota|nebraska|alaska|arizona|algarve|piemonte)|(canada|shire)$/,
+        'no',
+      ],
+      [/(a|e|y|en|ern|land|britain)$/, 'na'],
+      [ANY, 'no'],
+    ],
     firstDay: '1',
     dateFirst: '{{leadingDate}}, {{subject}} $1',
   },
@@ -109,6 +136,14 @@ export const GRAMMARS: Record<Language, Grammar> = {
       [PLURAL_COUNTRY, 'in den'],
       [/^(schweiz|turkei|ukraine|slowakei|tschechoslowakei|sowjetunion|ddr)/, 'in der'],
       [/^(iran|irak|libanon|sudan|jemen)/, 'im'],
+      [ANY, 'in'],
+    ],
+    regionPrepositions: [
+      [
+        /^(pfalz|normandie|bretagne|provence|champagne|auvergne|picardie|tos[ck]ana|lombardei|steiermark|ddr|brd)/,
+        'in der',
+      ],
+      [/^(elsass|rheinland|saarland|burgenland)$/, 'im'],
       [ANY, 'in'],
     ],
     firstDay: '1',
@@ -130,6 +165,11 @@ export const GRAMMARS: Record<Language, Grammar> = {
       [PLURAL_COUNTRY, 'negli'],
       [CITY_STATE, 'a'],
       [/^(regno|united kingdom)/, 'nel'],
+      [ANY, 'in'],
+    ],
+    regionPrepositions: [
+      [/^marche/, 'nelle'],
+      [/^(lazio|kent$|devon|norfolk|suffolk|surrey|sussex)/, 'nel'],
       [ANY, 'in'],
     ],
     firstDay: '1º',

@@ -55,6 +55,13 @@ describe('places', () => {
     ['fr', 'Le Havre, France', 'au Havre (France)'],
     ['fr', 'France', 'en France'],
     ['fr', 'Canada', 'au Canada'],
+    ['fr', 'Texas, USA', 'au Texas (USA)'],
+    ['fr', 'Bourgogne, France', 'en Bourgogne (France)'],
+    ['fr', 'New York', 'à New York'],
+    ['fr', 'Indiana, Pennsylvania', 'à Indiana (Pennsylvania)'],
+    ['pt', 'Texas, USA', 'no Texas (USA)'],
+    ['de', 'Pfalz, Deutschland', 'in der Pfalz (Deutschland)'],
+    ['it', 'Toscana, Italia', 'in Toscana (Italia)'],
     ['pt', 'Brasil', 'no Brasil'],
     ['pt', 'Porto, Portugal', 'no Porto (Portugal)'],
     ['de', 'Niederlande', 'in den Niederlanden'],
@@ -122,6 +129,15 @@ it('uses the present tense for the living', async () => {
     buildFamily([ROOT_ID], ['son']),
   ]);
   expect(await narrateRoot(tree)).toBe('Ana Test works as an engineer. She has a son: Ben Test.');
+});
+
+it('leaves census fields out of the prose', async () => {
+  const description = 'Age: 41; Marital Status: Married';
+  const events = [
+    { id: '1', type: 'residence', date: parseDate('1880'), placeId: 'york', description },
+  ];
+  const tree = await createTreeOf([{ ...buildPerson(ROOT_ID, 'Ana/Test', 'f'), events }]);
+  expect(await narrateRoot(tree)).toBe('Ana Test lived in York, Yorkshire, England in 1880.');
 });
 
 it('tells birth parents from adoptive ones', async () => {

@@ -13,11 +13,13 @@ import { finishSentence, SentenceWriter, type TemplateValues } from './sentence-
 
 /** Longer descriptions become a sentence of their own instead of a parenthesis. */
 const MAX_PARENTHESIS_LENGTH = 60;
+/** Census fields that some programs store as a description: "Age: 41; Marital Status: Married". */
+const FIELD_LIST = /^[^:;.]{1,40}: [^:]*; [^:;.]{1,40}: /;
 
 export interface SentenceExtras {
   /** The entries whose citations follow the sentence. */
   cited?: (CitedEntry | undefined)[];
-  /** The user's own words about the event. */
+  /** The user's own words about the event. A list of fields is not prose, and is left out. */
   details?: string;
 }
 
@@ -129,9 +131,9 @@ export class Narrator {
     );
   }
 
-  addSentence(text: RichText, { cited = [], details }: SentenceExtras = {}): void {
+  addSentence(text: RichText, { cited = [], details = '' }: SentenceExtras = {}): void {
     this.flushPendingName();
-    const description = details?.replace(/\s+/g, ' ').trim();
+    const description = FIELD_LIST.test(details) ? '' : details.replace(/\s+/g, ' ').trim();
     const isParenthesis =
       description && description.length <= MAX_PARENTHESIS_LENGTH && !/[.!?]$/.test(description);
     if (this.paragraph.length > 0) this.paragraph.push(' ');

@@ -1,10 +1,10 @@
 import lowerFirst from 'lodash/lowerFirst';
 import uniq from 'lodash/uniq';
-import { findCountryCodes } from '../../places/countries';
-import { getNameKey, splitPlaceName } from '../../places/place-names';
+import { splitPlaceName } from '../../places/place-names';
 import { foldText } from '../../text/fold';
 import type { Span } from '../document';
 import { PLACE_INFLECTIONS } from './grammar';
+import { getPlaceKind } from './place-kind';
 import type { SentenceWriter } from './sentence-writer';
 
 export interface PlaceWords {
@@ -31,21 +31,22 @@ export class PlaceWriter {
     this.fullNamesByShortName.set(shortName, fullName);
 
     const cacheKey = `${shownName}\n${fullName}`;
-    const words =
-      this.wordsByName.get(cacheKey) ?? this.writeWords(shownName, shortName === fullName);
+    const words = this.wordsByName.get(cacheKey) ?? this.writeWords(shownName, fullName);
     this.wordsByName.set(cacheKey, words);
     return { place: { text: words.phrase, placeId }, placeName: { text: words.name, placeId } };
   }
 
-  private writeWords(shownName: string, hasOnePart: boolean): { phrase: string; name: string } {
+  private writeWords(shownName: string, fullName: string): { phrase: string; name: string } {
     const { writer } = this;
-    const [town, ...regions] = uniq(splitPlaceName(shownName));
+    const [town = '', ...regions] = uniq(splitPlaceName(shownName));
     const name = writer.fillPlainTemplate('placeName', { town, regions: regions.join(', ') });
-    const isCountry = hasOnePart && findCountryCodes(getNameKey(town)).length > 0;
-    const prepositions = isCountry
-      ? writer.grammar.countryPrepositions
-      : writer.grammar.placePrepositions;
-    const foldedName = foldText(shownName);
+    const { placePrepositions, regionPrepositions, countryPrepositions } = writer.grammar;
+    const prepositions = {
+      town: placePrepositions,
+      region: regionPrepositions,
+      country: countryPrepositions,
+    }[getPlaceKind(fullName)];
+    const foldedName = foldText(town);
     const preposition = prepositions.find(([pattern]) => pattern.test(foldedName))?.[1];
 
     let phrase = preposition
