@@ -1,6 +1,7 @@
 import { getPartnerIds, getRelationToParent, type ChildRelation } from '../model/family';
 import { sortChildren } from './child-order';
 import type { ChildEdge, FamilyNode, PersonNode } from './nodes';
+import { sortUnions } from './union-order';
 
 export interface ParentEdge {
   parent: PersonNode;
@@ -82,7 +83,9 @@ export class TreeGraph {
 
   /** Returns the person's unions, earliest first. */
   getPartnerFamilies(personId: string): readonly FamilyNode[] {
-    return this.familiesByPartner.get(personId) ?? NO_FAMILIES;
+    const families = this.familiesByPartner.get(personId) ?? NO_FAMILIES;
+    if (families.length < 2 || families.every(({ marriage }) => marriage)) return families;
+    return sortUnions(families, (childId) => this.persons.get(childId)?.birth);
   }
 
   /** Returns the family's existing children in birth order. */
