@@ -55,18 +55,26 @@ export function resetNudge(doc: ChartDoc, boxKey: string): ChartDoc {
   return changeSettings(doc, { nudges: omit(doc.layout.nudges, [boxKey]) });
 }
 
+/**
+ * Moves an item from where it is drawn, which is inside the poster even when `center` is nearer to
+ * the edge. All values are fractions of the poster's side.
+ */
+function moveCenter(center: number, size: number, offset: number): number {
+  return clamp(clamp(center, size / 2, 1 - size / 2) + offset, 0, 1);
+}
+
 /** Moves and resizes the item, or nudges the box, that has `selectionKey`. */
 export function adjustSelection(
   doc: ChartDoc,
   selectionKey: string,
   { dx, dy, factor }: Adjustment,
   poster: Rect,
+  selectionSize: Pick<Rect, 'width' | 'height'>,
 ): ChartDoc {
   const item = doc.items?.find(({ id }) => id === selectionKey);
   if (item) {
-    const [x, y] = [item.x + dx / poster.width, item.y + dy / poster.height].map((fraction) =>
-      clamp(fraction, 0, 1),
-    );
+    const x = moveCenter(item.x, selectionSize.width / poster.width, dx / poster.width);
+    const y = moveCenter(item.y, selectionSize.height / poster.height, dy / poster.height);
     return changeItem(doc, item.id, { x, y, width: Math.min(1, item.width * factor) });
   }
   const { nudges = {} } = doc.layout;

@@ -59,8 +59,10 @@ export function ChartEditor({ openedChart }: { openedChart: OpenChart }): ReactE
   );
 
   const adjustSelected = (adjustment: Adjustment): void => {
-    if (chart && selectionKey)
-      changeDoc((current) => adjustSelection(current, selectionKey, adjustment, chart.bounds));
+    if (chart && selectionKey && selection)
+      changeDoc((current) =>
+        adjustSelection(current, selectionKey, adjustment, chart.bounds, selection),
+      );
   };
   const showPerson = (personId: string): void => {
     const element = chart?.elements.find(({ target }) => getSelectionKey(target) === personId);
