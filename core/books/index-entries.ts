@@ -6,6 +6,7 @@ import { drawFlowedPage, type FlowedPage } from '../pages/slices';
 import { splitPlaceName } from '../places/place-names';
 import { readRecordsInPages } from '../store/tree-reader';
 import { foldText } from '../text/fold';
+import { normalizeName } from '../text/normalize-name';
 import type { BookContext } from './book-chapters';
 
 export interface IndexEntry {
@@ -60,9 +61,9 @@ export async function listNameEntries(
     for (const person of persons) {
       const name = getBirthName(person);
       if (!name || !formatName(name) || tree.isMasked(person.id)) continue;
-      const group = formatSurname(name) || locale.t('reports:book.noSurname');
+      const group = normalizeName(formatSurname(name)) || locale.t('reports:book.noSurname');
       const years = formatLifeYears(person, locale);
-      const text = [name.given ?? '—', name.suffix, years && `(${years})`]
+      const text = [normalizeName(name.given) || '—', name.suffix, years && `(${years})`]
         .filter(Boolean)
         .join(' ');
       const sortKey = `${name.surname ? `0${foldText(name.surname)}` : 1}  ${group}  ${foldText(text)}`;

@@ -4,7 +4,8 @@ import { formatName, getBirthName, getPrimaryName } from '../model/names';
 import type { PersonName } from '../model/person';
 import { getRecord, getTreeSettings, type TreeReader } from '../store/tree-reader';
 import { findChartDefinition } from './catalogue';
-import { getGivenWordings, normalizeName } from './data/person-label';
+import { normalizeName } from '../text/normalize-name';
+import { getGivenWordings } from './data/person-label';
 import { getChartSettings, hasOption } from './settings';
 
 const MAX_NAME_LENGTH = 48;

@@ -240,3 +240,8 @@ it('lists people with a placeholder for a surname last', async () => {
   ]);
   expect((await readReportLines(tree, 'persons')).join()).toMatch(/Ben.*Ana/);
 });
+
+it('prints the underscores that join the words of a name as spaces', async () => {
+  const tree = await createTreeOf([buildPerson(ROOT_ID, 'Edward_VII/Wettin', 'm')]);
+  expect(await readReportLines(tree, 'descendancy')).toContain('1 Edward VII Wettin');
+});

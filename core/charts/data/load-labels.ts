@@ -17,8 +17,9 @@ import type { Person } from '../../model/person';
 import { getPlaceNameInYear, type Place } from '../../model/place';
 import { getPlaceCountryCode } from '../../places/countries';
 import { splitPlaceName } from '../../places/place-names';
+import { normalizeName } from '../../text/normalize-name';
 import type { ChartContext } from '../chart';
-import { normalizeName, type PersonLabel, type Wordings } from './person-label';
+import type { PersonLabel, Wordings } from './person-label';
 
 export interface ChartLabels {
   persons: Map<string, PersonLabel>;

@@ -26,14 +26,6 @@ function getInitial(word: string): string {
   return `${Array.from(word.replace(/^["'(]+(?=.)/, ''))[0]}.`;
 }
 
-/** Collapses white space, and the underscores with which some programs join the words of one name. */
-export function normalizeName(name = ''): string {
-  return name
-    .replace(/([^\s_])_(?=[^\s_])/g, '$1 ')
-    .replace(/\s+/g, ' ')
-    .trim();
-}
-
 /** Shortens given names in steps: middle names become initials, then go. A regnal number stays. */
 export function getGivenWordings(given: string): Wordings {
   const [firstName, ...laterWords] = given.split(' ');

@@ -26,10 +26,8 @@ const MAX_LEGEND_NAME_LENGTH = 30;
 
 /** Keeps middle names and a suffix where they fit, since they tell namesakes apart. */
 function getLegendName(label: PersonLabel): string {
-  return (
-    getNameWordings(label).find((name) => name.length <= MAX_LEGEND_NAME_LENGTH) ??
-    getShortName(label)
-  );
+  const [fullName] = getNameWordings(label);
+  return fullName.length <= MAX_LEGEND_NAME_LENGTH ? fullName : getShortName(label);
 }
 
 /** Colours persons by the chart's colour mode, and lists the colours that it handed out. */

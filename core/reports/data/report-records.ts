@@ -13,6 +13,7 @@ import { getPlaceNameInYear, type Place } from '../../model/place';
 import { splitPlaceName } from '../../places/place-names';
 import { readRecordsInPages, type TreeReader } from '../../store/tree-reader';
 import { foldText } from '../../text/fold';
+import { normalizeName } from '../../text/normalize-name';
 import { isPlaceholderName } from '../../text/placeholder-name';
 import type { Inline, RichText, Span } from '../document';
 import { appendParenthesis, joinRichText } from '../rich-text';
@@ -30,7 +31,7 @@ export function getNameSortKey(person: Person): string {
 export function formatSurnameFirst(person: Person): string {
   const name = getBirthName(person);
   const givenNames = [name?.given, name?.suffix].filter(Boolean).join(' ');
-  return [formatSurname(name), givenNames].filter(Boolean).join(', ');
+  return normalizeName([formatSurname(name), givenNames].filter(Boolean).join(', '));
 }
 
 /** The records that one report has read, and their wording. Reports name persons by birth name. */
@@ -88,7 +89,7 @@ export class ReportRecords {
 
   /** Keeps only the name of `person`, for lists that cannot hold every record. */
   addName(person: Person): void {
-    const text = formatName(getBirthName(person)) || this.getLabel('model:unnamed');
+    const text = normalizeName(formatName(getBirthName(person))) || this.getLabel('model:unnamed');
     this.names.set(person.id, { text, personId: person.id });
   }
 
