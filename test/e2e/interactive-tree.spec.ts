@@ -1,4 +1,5 @@
 import { getButton, getField, openSampleTree } from './support/app';
+import { fillFields, saveForm } from './support/editors';
 import { expect, test } from './support/fixtures';
 
 const getCanvas = (page, name) => page.getByRole('img', { name: `family tree around ${name}` });
@@ -16,6 +17,20 @@ async function dragCanvas(page, distance) {
   await page.mouse.down();
   await page.mouse.move(20 + distance, 600, { steps: 8 });
   await page.mouse.up();
+}
+
+/** Spreads two fingers to both sides of the point `{ x, y }`. */
+async function pinchOut(page, { x, y }) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouches = (type, offsets) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: x + offset, y })),
+    });
+  await sendTouches('touchStart', [-30, 30]);
+  for (let offset = 40; offset <= 120; offset += 10)
+    await sendTouches('touchMove', [-offset, offset]);
+  await sendTouches('touchEnd', []);
 }
 
 test.beforeEach(({ page }) => openSampleTree(page));
@@ -48,6 +63,23 @@ test('the wheel zooms the tree', async ({ page }) => {
   await expect
     .poll(async () => (await getCardCenter(page, 'Clara')).width)
     .toBeGreaterThan(before.width * 1.5);
+});
+
+test('a pinch zooms around the fingers', async ({ page }) => {
+  const before = await getCardCenter(page, 'Clara');
+  await pinchOut(page, before);
+  await expect
+    .poll(async () => (await getCardCenter(page, 'Clara')).width)
+    .toBeGreaterThan(before.width * 1.5);
+  expect((await getCardCenter(page, 'Clara')).y).toBeCloseTo(before.y, -1);
+});
+
+test('the plus on the focus card adds a relative', async ({ page }) => {
+  const canvas = getCanvas(page, 'Clara Alder');
+  await canvas.locator('circle').last().click({ force: true });
+  await fillFields(page, { 'Given names': 'Nora' });
+  await saveForm(page);
+  await expect(canvas).toContainText('Nora');
 });
 
 test('finding a person centres the tree on them', async ({ page }) => {

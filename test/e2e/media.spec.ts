@@ -47,6 +47,20 @@ test('a linked photo is the person’s portrait after a restart', async ({ page 
   await expect(page.getByRole('button', { name: 'Arthur Alder' }).locator('img')).toBeVisible();
 });
 
+test('the viewer enlarges a photo beyond the screen', async ({ page }) => {
+  await addToGallery(page, await createPhoto(page, 'Pier.jpg'));
+  await getButton(page, 'Pier.jpg').click();
+  await getButton(page, 'Enlarge').click();
+  await page.getByRole('img', { name: 'Pier.jpg' }).hover();
+  const picture = page.locator('img').filter({ visible: true });
+  const getWidth = async () => (await picture.boundingBox()).width;
+  await expect.poll(getWidth).toBeLessThan(page.viewportSize().width);
+
+  await page.mouse.wheel(0, -300);
+
+  await expect.poll(getWidth).toBeGreaterThan(page.viewportSize().width);
+});
+
 test('a document is handed back unchanged', async ({ page }) => {
   const buffer = Buffer.from('%PDF-1.4 will');
   await addToGallery(page, { name: 'Will.pdf', mimeType: 'application/pdf', buffer });

@@ -12,7 +12,7 @@ import {
   type Camera,
   type Size,
 } from './camera';
-import { createCanvasGesture, type CanvasHandlers } from './canvas-gesture';
+import { useCanvasGesture, type CanvasHandlers } from './canvas-gesture';
 import { MeasuredView } from './MeasuredView';
 import { OVERSCAN, useCamera } from './use-camera';
 import { useKeepFitted } from './use-keep-fitted';
@@ -74,6 +74,7 @@ function SizedCanvas({
     centerOn,
     getVisibleRect: () => getVisibleRect(camera.get(), view, 0),
   }));
+  const gesture = useCanvasGesture(camera, minScale, handlers);
   useKeepFitted(camera, fitCamera, focus === undefined);
   useWheelZoom(surfaceRef, (factor, anchor) =>
     camera.set(zoomCamera(camera.get(), anchor, factor, minScale)),
@@ -100,7 +101,7 @@ function SizedCanvas({
 
   return (
     <>
-      <GestureDetector gesture={createCanvasGesture(camera, minScale, handlers)}>
+      <GestureDetector gesture={gesture}>
         <View
           ref={surfaceRef}
           accessible

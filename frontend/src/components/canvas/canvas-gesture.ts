@@ -1,5 +1,6 @@
+import { Platform } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import type { SharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { convertToContent, zoomCamera, type Camera, type Point } from './camera';
 
 /** Both handlers receive content coordinates. */
@@ -10,7 +11,7 @@ export interface CanvasHandlers {
 
 const LONG_PRESS_MS = 450;
 
-export function createCanvasGesture(
+export function useCanvasGesture(
   camera: SharedValue<Camera>,
   minScale: number,
   { onTap, onLongPress }: CanvasHandlers,
@@ -21,9 +22,18 @@ export function createCanvasGesture(
       const { x, y, scale } = camera.get();
       camera.set({ x: x + changeX, y: y + changeY, scale });
     });
+  // Phones report the focal point relative to the view, browsers relative to the page.
+  const focalOrigin = useSharedValue<Point>({ x: 0, y: 0 });
   const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
-    camera.set(zoomCamera(camera.get(), { x: focalX, y: focalY }, scaleChange, minScale));
+    const { x, y } = focalOrigin.get();
+    camera.set(zoomCamera(camera.get(), { x: focalX - x, y: focalY - y }, scaleChange, minScale));
   });
+  if (Platform.OS === 'web') {
+    pinch.onTouchesDown(({ allTouches: [{ absoluteX, absoluteY, x, y }] }) => {
+      'worklet';
+      focalOrigin.set({ x: absoluteX - x, y: absoluteY - y });
+    });
+  }
   const longPress = Gesture.LongPress()
     .enabled(onLongPress !== undefined)
     .minDuration(LONG_PRESS_MS)
