@@ -1,5 +1,7 @@
 import groupBy from 'lodash/groupBy';
+import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import type { TreeCard } from './card-block';
 import { getChildConnectorKind, type ConnectorKind } from './connectors';
@@ -32,6 +34,17 @@ function getRingRadius(row: TreeCard[]): number {
   return row[0].generation === 0 ? Math.max(MIN_FOCUS_RADIUS, radius) : radius;
 }
 
+/** Each gap between two layers depends on those two rings alone. */
+function getLayerY(generation: number, radiiByGeneration: Map<number, number>): number {
+  const step = Math.sign(generation);
+  const getRadius = (index: number): number => radiiByGeneration.get(index) ?? 0;
+  const distance = sumBy(range(0, generation), (index) => {
+    const meanRadius = (getRadius(index) + getRadius(index + step)) / 2;
+    return Math.max(MIN_LAYER_PITCH, meanRadius * PITCH_PER_RADIUS);
+  });
+  return step * distance;
+}
+
 function getMidpoint([first, second = first]: Point3d[]): Point3d {
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, z: (first.z + second.z) / 2 };
 }
@@ -47,12 +60,9 @@ export function layoutLayers(neighborhood: Neighborhood): LayeredTree {
   const relatives = uniqBy(cards, 'personId').filter(({ personId }) => personId !== focus.personId);
 
   const rows = Object.values(groupBy(relatives, 'generation'));
-  const layerPitch = Math.max(
-    MIN_LAYER_PITCH,
-    ...rows.map((row) => getRingRadius(row) * PITCH_PER_RADIUS),
-  );
+  const radiiByGeneration = new Map(rows.map((row) => [row[0].generation, getRingRadius(row)]));
   for (const row of rows) {
-    const y = row[0].generation * layerPitch;
+    const y = getLayerY(row[0].generation, radiiByGeneration);
     const radius = getRingRadius(row);
     result.layers.push({ y, radius });
     sortBy(row, 'x').forEach(({ personId }, index) => {

@@ -7,6 +7,7 @@ import {
 } from '@kinbough/test/support/awkward-families';
 import * as fc from 'fast-check';
 import sortBy from 'lodash/sortBy';
+import times from 'lodash/times';
 import { expect, it } from 'vitest';
 import { intersectsRect } from '../paper/geometry';
 import { buildConnectors } from './connectors';
@@ -110,4 +111,28 @@ it('shows a shared ancestor once in the 3D tree', async () => {
   expect(
     layoutLayers(neighborhood).nodes.filter(({ personId }) => personId === 'ancestor'),
   ).toHaveLength(1);
+});
+
+it.each([
+  [20, 20],
+  [21, 0],
+])('of %i grandchildren, draws %i', async (grandchildCount, expectedCount) => {
+  const grandchildIds = times(grandchildCount, (index) => `grandchild${index}`);
+  const neighborhood = await loadFamily(
+    ['focus', 'child', ...grandchildIds],
+    [buildFamily(['focus'], ['child']), buildFamily(['child'], grandchildIds)],
+  );
+  expect(getRow(layoutTree(neighborhood), 2)).toHaveLength(expectedCount);
+});
+
+it('keeps the parents’ layer in position when the children’s ring grows', async () => {
+  async function getParentY(childCount) {
+    const childIds = times(childCount, (index) => `child${index}`);
+    const neighborhood = await loadFamily(
+      ['focus', 'parent', ...childIds],
+      [buildFamily(['parent'], ['focus']), buildFamily(['focus'], childIds)],
+    );
+    return layoutLayers(neighborhood).nodes.find(({ personId }) => personId === 'parent').y;
+  }
+  expect(await getParentY(40)).toBe(await getParentY(1));
 });

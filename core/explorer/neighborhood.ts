@@ -8,8 +8,8 @@ export const ANCESTOR_GENERATIONS = 4;
 
 const MAX_DESCENDANT_GENERATIONS = 3;
 
-/** Grandchildren and later generations are left out when there are more than this in one. */
-const MAX_GENERATION_SIZE = 60;
+/** A larger generation below the children is left out, as its width would spread them beyond the view. */
+const MAX_GENERATION_SIZE = 20;
 
 /** The close relatives of one person, read without loading the tree's graph. */
 export interface Neighborhood {
