@@ -2,7 +2,7 @@ import { buildFamily, buildPerson } from '@kinbough/test/support/awkward-familie
 import { commitWorkingSet, createTreeWith } from '@kinbough/test/support/edited-trees';
 import { describe, expect, it } from 'vitest';
 import { readAllRecords } from '../store/tree-reader';
-import { applyRelative, createRelativeValues } from './relative-form';
+import { applyRelative, createRelativeValues, getDefaultRelativeKind } from './relative-form';
 
 describe('a family that points to a deleted partner', () => {
   const family = {
@@ -40,4 +40,13 @@ describe('a family that points to a deleted partner', () => {
     const [{ children }] = await getFamiliesAfterLinking('ana', 'parent');
     expect(children[0].relToP1).toBeUndefined();
   });
+});
+
+it.each([
+  ['parent', ['father']],
+  ['child', ['father', 'mother']],
+])('suggests adding a %s to a child of %j', async (expectedKind, parentIds) => {
+  const persons = ['ana', ...parentIds].map((id) => buildPerson(id, `${id}/Root`, 'u'));
+  const tree = await createTreeWith([...persons, buildFamily(parentIds, ['ana'])]);
+  expect(await getDefaultRelativeKind(tree, 'ana')).toBe(expectedKind);
 });

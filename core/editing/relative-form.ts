@@ -10,6 +10,7 @@ import {
 } from '../model/family';
 import type { IdGenerator } from '../model/ids';
 import type { Sex } from '../model/person';
+import type { Tree } from '../store/tree';
 import { buildEventOwner, createPinnedEventValues, type EventOwnerValues } from './event-form';
 import { buildEmptyFamily, getLinkableFamilies, hasFreeSlot } from './family-members';
 import {
@@ -21,7 +22,7 @@ import {
   type RelativeKind,
 } from './link-relatives';
 import { buildPerson, createPersonValues, type PersonValues } from './person-form';
-import { type WorkingSet } from './working-set';
+import { WorkingSet } from './working-set';
 
 /** A link from a person to a new or existing relative, as a form holds it. */
 export interface RelativeValues {
@@ -67,6 +68,12 @@ export function createRelativeValues(
     newPerson: createPersonValues(ids, sex),
     union: { events: [createPinnedEventValues(ids, 'marriage')] },
   };
+}
+
+/** Suggests a parent until the person has two, so that the default never adds a second set of parents. */
+export async function getDefaultRelativeKind(tree: Tree, personId: string): Promise<RelativeKind> {
+  const families = await getLinkableFamilies(new WorkingSet(tree), personId, 'child');
+  return families.every(hasFreeSlot) ? 'parent' : 'child';
 }
 
 /** Returns undefined while no existing person has been chosen. */

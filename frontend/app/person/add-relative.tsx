@@ -5,7 +5,7 @@ import {
   personEditorSchema,
   type PersonEditorValues,
 } from '@kinbough/core/editing/person-edit';
-import { createRelativeValues } from '@kinbough/core/editing/relative-form';
+import { createRelativeValues, getDefaultRelativeKind } from '@kinbough/core/editing/relative-form';
 import type { Tree } from '@kinbough/core/store/tree';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
@@ -35,14 +35,15 @@ function AddRelativeFields(): ReactElement {
 
 /** The Person editor's form, reduced to one new family link. */
 export function AddRelativeScreen({ route }: ScreenProps<'AddRelative'>): ReactElement {
-  const { personId, relation = 'parent', sex, familyId } = route.params;
+  const { personId, relation, sex, familyId } = route.params;
   const { t } = useTranslation();
   const loadValues = async (tree: Tree): Promise<PersonEditorValues | null> => {
     const values = await loadPersonEditorValues(tree, personId);
+    const kind = relation ?? (await getDefaultRelativeKind(tree, personId));
     return (
       values && {
         ...values,
-        relatives: [{ ...createRelativeValues(tree.ids, relation, sex), familyId }],
+        relatives: [{ ...createRelativeValues(tree.ids, kind, sex), familyId }],
       }
     );
   };
