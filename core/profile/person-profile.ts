@@ -116,8 +116,8 @@ export function joinNames(profile: PersonProfile, personIds: string[], t: Transl
     .join(' & ');
 }
 
-/** Returns the name that the event's place had at the time. */
+/** Returns the name that the event's place had at the time, with a space after each comma so that it wraps there. */
 export function getEventPlaceName(profile: PersonProfile, event: LifeEvent): string | undefined {
   const place = event.placeId === undefined ? undefined : profile.places.get(event.placeId);
-  return place && getPlaceNameInYear(place, getYear(event.date));
+  return place && getPlaceNameInYear(place, getYear(event.date)).replace(/,(?=\S)/g, ', ');
 }
