@@ -40,6 +40,7 @@ const INTERNAL_RECORD_FIELDS = new Set([
   'kind',
   'deleted',
   'mergedItemPaths',
+  'mergedReferrerPaths',
   'topic',
   'fingerprint',
   'userId',

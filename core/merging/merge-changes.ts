@@ -1,6 +1,9 @@
+import isEmpty from 'lodash/isEmpty';
 import mapKeys from 'lodash/mapKeys';
+import pickBy from 'lodash/pickBy';
 import type { Job } from '../jobs/job';
 import { forEachInJob, mapInJob } from '../jobs/job-collections';
+import type { ItemPaths } from '../model/entry';
 import type { TreeRecord } from '../model/record';
 import { readReferrers } from '../records/record-uses';
 import { updateRecord, type RecordChange } from '../store/changes';
@@ -26,18 +29,31 @@ function remapBoxKeys(record: TreeRecord, mergedId: string, survivorId: string):
   return { ...record, layout: { ...record.layout, nudges } };
 }
 
-/** Moves the pointers of `record`, folds the items that this makes equal, and keeps its preferred events. */
-function repointRecord(record: TreeRecord, mergedId: string, survivorId: string): TreeRecord {
-  const remapped = remapIds(record, (id) => (id === mergedId ? survivorId : undefined));
-  const folded = foldRepointedItems(record, remapped, mergedId);
-  if (!('preferredEvents' in folded)) return remapBoxKeys(folded, mergedId, survivorId);
-  const itemPaths = mapItemPaths(remapped, folded, mergedId);
-  const preferredEvents = folded.preferredEvents?.map((preference) =>
-    folded.events.some(({ id }) => id === preference.eventId)
+/** Points each preference whose event was folded away to the event that absorbed it. */
+function remapPreferredEvents(record: TreeRecord, itemPaths: ItemPaths): TreeRecord {
+  if (!('preferredEvents' in record)) return record;
+  const preferredEvents = record.preferredEvents?.map((preference) =>
+    record.events.some(({ id }) => id === preference.eventId)
       ? preference
       : { ...preference, eventId: getMappedItemId(itemPaths, 'events', preference.eventId) },
   );
-  return { ...folded, preferredEvents };
+  return { ...record, preferredEvents };
+}
+
+/** Moves the pointers of `record`, and folds the items that this makes equal. */
+function repointRecord(
+  record: TreeRecord,
+  mergedId: string,
+  survivorId: string,
+): { repointed: TreeRecord; movedPaths: ItemPaths } {
+  const remapped = remapIds(record, (id) => (id === mergedId ? survivorId : undefined));
+  const folded = foldRepointedItems(record, remapped, mergedId);
+  const movedPaths = pickBy(
+    mapItemPaths(remapped, folded, mergedId),
+    (targetPath, path) => targetPath !== path,
+  );
+  const repointed = remapBoxKeys(remapPreferredEvents(folded, movedPaths), mergedId, survivorId);
+  return { repointed, movedPaths };
 }
 
 /** Collects the changes of a merge and of the merges that follow from it, for one edit. */
@@ -61,20 +77,25 @@ export class MergeChanges {
     folded: Value,
   ): Promise<void> {
     this.setRecord(survivor, folded);
-    this.setRecord(merged, {
-      ...merged,
-      deleted: true,
-      mergedInto: survivor.id,
-      mergedItemPaths: { [survivor.id]: mapItemPaths(merged, folded, merged.id) },
-    });
     const referrers = [
       survivor,
       ...(await readReferrers(this.tree, merged.id, this.job)),
       ...(await readAllRecords(this.tree, 'chart')),
     ];
+    const referrerPaths: Record<string, ItemPaths> = {};
     await forEachInJob(referrers, this.job.createSubJob(0, 0.5), (referrer) => {
       const record = this.getCurrentRecord(referrer);
-      if (!record.deleted) this.setRecord(record, repointRecord(record, merged.id, survivor.id));
+      if (record.deleted || record.id === merged.id) return;
+      const { repointed, movedPaths } = repointRecord(record, merged.id, survivor.id);
+      this.setRecord(record, repointed);
+      if (!isEmpty(movedPaths)) referrerPaths[record.id] = movedPaths;
+    });
+    this.setRecord(merged, {
+      ...merged,
+      deleted: true,
+      mergedInto: survivor.id,
+      mergedItemPaths: { [survivor.id]: mapItemPaths(merged, folded, merged.id) },
+      mergedReferrerPaths: isEmpty(referrerPaths) ? undefined : referrerPaths,
     });
   }
 

@@ -58,6 +58,9 @@ export interface CitedEntry extends AnnotatedEntry {
   citations?: Citation[];
 }
 
+/** The new path of each item by its old one, such as `events/1/`. */
+export type ItemPaths = Record<string, string>;
+
 /** What only records have. Readers never return a deleted record. */
 export interface RecordBase<Kind extends string> {
   kind: Kind;
@@ -65,6 +68,8 @@ export interface RecordBase<Kind extends string> {
   deleted?: boolean;
   /** The surviving record after a merge. A merged record is also deleted. */
   mergedInto?: string;
-  /** Under the survivor's id: the path on the survivor of each item of this record, such as `events/1/`. */
-  mergedItemPaths?: Record<string, Record<string, string>>;
+  /** Under the survivor's id: the path on the survivor of each item of this record. */
+  mergedItemPaths?: Record<string, ItemPaths>;
+  /** Under the id of each record that pointed to this one: its items that the merge made equal and folded. */
+  mergedReferrerPaths?: Record<string, ItemPaths>;
 }

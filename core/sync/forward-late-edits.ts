@@ -1,3 +1,5 @@
+import mapValues from 'lodash/mapValues';
+import type { RecordBase } from '../model/entry';
 import { selectEdits, type ChangeLogEntry } from '../store/change-log';
 import type { RecordChange } from '../store/changes';
 import type { SqlConnection, SqlValue } from '../store/database';
@@ -7,7 +9,7 @@ import { getStateFields } from '../store/record-state';
 import { stampChanges } from '../store/stamp-changes';
 import type { RecordTransition } from '../store/write-edits';
 import type { CloudTree } from './cloud-tree';
-import { forwardFields, repointFields } from './merged-changes';
+import { forwardFields, forwardFoldedFields, repointFields } from './merged-changes';
 
 type EditSelection = [condition: string, ...params: SqlValue[]];
 type ReadFields = (recordId: string) => Promise<FieldMap>;
@@ -35,6 +37,29 @@ async function createForwardedChanges(
     } else {
       const fields = repointFields(payload, currentFields, mergedId, survivorId);
       changes.push({ kind, id: entityId, fields });
+    }
+  }
+  return changes;
+}
+
+/** Forwards late edits to the items that the merge folded in other records, such as births in two merged places. */
+async function createFoldedItemChanges(
+  mergedId: string,
+  selectLateEntries: (recordId: string) => Promise<ChangeLogEntry[]>,
+  readFields: ReadFields,
+): Promise<RecordChange[]> {
+  const survivorId = await findSurvivorId(mergedId, readFields);
+  const { mergedReferrerPaths } = (await readFields(mergedId)) as Partial<RecordBase<string>>;
+  const changes: RecordChange[] = [];
+  for (const [id, itemPaths] of Object.entries(mergedReferrerPaths ?? {})) {
+    for (const { entity: kind, entityId, payload, superseded } of await selectLateEntries(id)) {
+      if (entityId !== id) continue;
+      // A merge with a later stamp supersedes the edit, because it clears the folded item.
+      const fields = mapValues(
+        forwardFoldedFields({ ...superseded, ...payload }, itemPaths, await readFields(id)),
+        (value) => (value === mergedId ? survivorId : value),
+      );
+      changes.push({ kind, id, fields });
     }
   }
   return changes;
@@ -79,9 +104,14 @@ export async function forwardLateEdits(
     [pending, received],
     [received, pending],
   ]) {
+    const selectLateEntries = (recordId: string): Promise<ChangeLogEntry[]> =>
+      selectEntries(editSelection, recordId);
     for (const { entityId } of await selectEntries(mergeSelection, '"mergedInto":"')) {
-      const lateEntries = await selectEntries(editSelection, entityId);
-      changes.push(...(await createForwardedChanges(entityId, lateEntries, readFields)));
+      const lateEntries = await selectLateEntries(entityId);
+      changes.push(
+        ...(await createForwardedChanges(entityId, lateEntries, readFields)),
+        ...(await createFoldedItemChanges(entityId, selectLateEntries, readFields)),
+      );
     }
   }
   if (changes.length === 0) return [];

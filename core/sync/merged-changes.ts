@@ -1,9 +1,14 @@
 import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import { remapIds } from '../merging/remap-ids';
-import type { RecordBase } from '../model/entry';
+import type { ItemPaths, RecordBase } from '../model/entry';
 import { getMergedItemId } from '../model/merged-item-id';
 import type { FieldMap } from '../store/fields';
+
+interface ItemMove {
+  sourcePrefix: string;
+  targetPrefix: string;
+}
 
 /** These describe the merged record itself, or point to its items, so they do not apply to the survivor. */
 const UNFORWARDED_FIELD_PATTERN = /^(id|kind|deleted|merged\w+|primaryNameId|preferred\w+)$/;
@@ -13,23 +18,30 @@ function listStandingPaths(payload: FieldMap, currentFields: FieldMap): string[]
   return Object.keys(payload).filter((path) => isEqual(payload[path], currentFields[path] ?? null));
 }
 
+/** Returns the move of the nearest item above `path`, if its target exists in `targetFields`. */
+function findItemMove(
+  path: string,
+  itemPaths: ItemPaths,
+  targetFields: FieldMap,
+): ItemMove | undefined {
+  const [sourcePrefix, targetPrefix] =
+    maxBy(
+      Object.entries(itemPaths).filter(([prefix]) => path.startsWith(prefix)),
+      ([prefix]) => prefix.length,
+    ) ?? [];
+  return sourcePrefix && targetPrefix && targetFields[`${targetPrefix}id`]
+    ? { sourcePrefix, targetPrefix }
+    : undefined;
+}
+
 /** Returns the path on the survivor of the nearest item above `path` that the merge moved or folded there. */
 function findItemTarget(
   path: string,
   mergedFields: FieldMap,
   survivorFields: FieldMap,
-): { sourcePrefix: string; targetPrefix: string } | undefined {
+): ItemMove | undefined {
   const pathsBySurvivor = mergedFields.mergedItemPaths as RecordBase<string>['mergedItemPaths'];
-  const [sourcePrefix, targetPrefix] =
-    maxBy(
-      Object.entries(pathsBySurvivor?.[String(survivorFields.id)] ?? {}).filter(([prefix]) =>
-        path.startsWith(prefix),
-      ),
-      ([prefix]) => prefix.length,
-    ) ?? [];
-  return sourcePrefix && targetPrefix && survivorFields[`${targetPrefix}id`]
-    ? { sourcePrefix, targetPrefix }
-    : undefined;
+  return findItemMove(path, pathsBySurvivor?.[String(survivorFields.id)] ?? {}, survivorFields);
 }
 
 /** Tells whether `path` is in a removed item that was folded into one of the survivor's own, which must stay. */
@@ -80,6 +92,27 @@ export function forwardFields(
       const value = mergedFields[sourcePath];
       fields[targetPrefix + itemPath] = itemPath === 'id' && value !== null ? targetId : value;
     }
+  }
+  return fields;
+}
+
+/**
+ * Translates `payload`, a late edit to items that a merge folded within one record, into fields of the
+ * items that absorbed them. Removals do not carry over, since those items state the fact too.
+ */
+export function forwardFoldedFields(
+  payload: FieldMap,
+  itemPaths: ItemPaths,
+  currentFields: FieldMap,
+): FieldMap {
+  const fields: FieldMap = {};
+  // The merge cleared the folded items' fields, so their current values say nothing about `payload`.
+  for (const [path, value] of Object.entries(payload)) {
+    const move = findItemMove(path, itemPaths, currentFields);
+    if (!move) continue;
+    const idPath = `${move.sourcePrefix}id`;
+    if (currentFields[idPath] || idPath in payload) continue;
+    fields[move.targetPrefix + path.slice(move.sourcePrefix.length)] = value;
   }
   return fields;
 }
