@@ -30,6 +30,8 @@ describe('unedited data', () => {
     '1 CHR | 2 DATE 26. Oktober 1825 | 3 TIME 10:00 | 2 AGNC Parish',
     '1 _MILT Navy | 2 _SHAN Old Tom | 3 ROLE Captain',
     '1 SOUR Family Bible | 2 PAGE 3',
+    '1 NATI Danish | 2 DATE 1900',
+    '1 EVEN Danish | 2 TYPE Nationality',
     '1 NOTE @N7@ | 1 _UID 12 | 1 ASSO @I1@ | 2 RELA Twin | 0 @N7@ NOTE Shared | 1 RIN 4',
     '1 OBJE | 2 FILE a.jpg | 2 FORM jpeg | 2 _PRIM Y',
   ])('returns as it was: %s', async (lines) => {
@@ -59,6 +61,7 @@ describe('unedited data', () => {
     ['1 SEX X', '1 SEX U | 1 _SEX X'],
     ['1 BIRT | 2 DATE JULIAN 15 MAR 44 BCE', '2 DATE @#DJULIAN@ 15 MAR 44 B.C.'],
     ['1 BIRT | 2 DATE | 3 PHRASE In spring', '2 DATE (In spring)'],
+    ['1 BAPM Y | 1 DEAT Y', '1 BAPM | 1 DEAT Y'],
     ['1 NO MARR', '1 _NO MARR'],
     ['1 NOTE @@a and b@c', '1 NOTE @@a and b@@c'],
     ['1 SNOTE @N1@ | 0 @N1@ SNOTE Shared', '1 NOTE @N1@ | 0 @N1@ NOTE Shared'],
@@ -70,6 +73,42 @@ describe('unedited data', () => {
 });
 
 describe('edited data', () => {
+  it('leaves a hidden married name out of the line that held both surnames', async () => {
+    const lines = await exportAfterEdit(
+      '0 @I1@ INDI | 1 NAME Anna /Nowak (Berg)/ | 2 SURN Berg',
+      'person',
+      (person) => (person.names[1].hiddenFromExport = true),
+    );
+    expect(lines).toContain('INDI | 1 NAME Anna /Berg/ | 2 SURN Berg | 0 TRLR');
+  });
+
+  it('writes a nationality that has gained a date as EVEN', async () => {
+    const lines = await exportAfterEdit(
+      '0 @I1@ INDI | 1 NATI Danish',
+      'person',
+      (person) => (person.events[0].date = parseDate('1900')),
+    );
+    expect(lines).toContain(
+      '1 EVEN | 2 TYPE Nationality | 2 DATE 1900 | 2 NOTE Description: Danish',
+    );
+  });
+
+  it('brings back a place that no event uses', async () => {
+    const tree = await importTree('0 @I1@ INDI');
+    const details = {
+      name: 'Ur',
+      coordinates: { lat: -15.5, lng: -7 },
+      countryCode: 'IQ',
+      altNames: [{ id: '1', name: 'Urim', lang: 'sux' }],
+      notes: [{ id: '1', text: 'Two\nlines' }],
+    };
+    await commitChange(tree, createRecord({ kind: 'place', id: 'place', ...details }));
+    const { tree: importedTree } = await importContent(await exportText(tree));
+    expect(await readAllRecords(importedTree, 'place')).toMatchObject([
+      { ...details, altNames: [{ name: 'Urim', lang: 'sux' }], notes: [{ text: 'Two\nlines' }] },
+    ]);
+  });
+
   it('replaces every spelling of a renamed person', async () => {
     const lines = await exportAfterEdit(
       '0 @I1@ INDI | 1 NAME Anna /Berg/ | 2 GIVN Anna | 2 SURN BERG | 2 DISPLAY A. Berg',

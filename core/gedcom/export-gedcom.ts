@@ -12,7 +12,7 @@ import { writeFamily } from './write/write-family';
 import { writeHeader } from './write/write-header';
 import { writeNoteRecord } from './write/write-notes';
 import { writePerson } from './write/write-person';
-import { needsPlaceRecord, writePlaceRecord } from './write/write-places';
+import { writeRemainingPlace } from './write/write-places';
 import { omitReplacedRepositories, writeNewRepositories, writeSource } from './write/write-source';
 import { writeToDo } from './write/write-todo';
 import { writeRemainder } from './write/write-unread';
@@ -49,9 +49,7 @@ function* writeMediaAndNotes(context: ExportContext): Generator<void> {
 function* writeOtherRecords(context: ExportContext, plan: ExportPlan): Generator<void> {
   for (const family of plan.families) yield writeFamily(context, family);
   for (const source of plan.sources) yield writeSource(context, source);
-  for (const place of context.placesById.values()) {
-    if (needsPlaceRecord(context, place)) yield writePlaceRecord(context, place);
-  }
+  for (const place of context.placesById.values()) yield writeRemainingPlace(context, place);
   for (const todo of plan.todos) yield writeToDo(context, 0, todo);
   for (const record of omitReplacedRepositories(context, plan.unreadRecords, plan.sources))
     yield writeUnreadRecord(context, record);

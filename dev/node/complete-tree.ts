@@ -50,8 +50,7 @@ function createEvents(types: readonly EventType[]): LifeEvent[] {
   }));
 }
 
-/** Undated, because Gramps has no date field for half of them and reports each date as unsupported. */
-const FACTS: LifeEvent[] = FACT_TYPES.map((type, index) => ({
+const UNDATED_FACTS: LifeEvent[] = FACT_TYPES.map((type, index) => ({
   id: String(index + 1),
   type,
   customLabel: type === 'customFact' ? 'Shoe size' : undefined,
@@ -158,9 +157,9 @@ const RECORDS: TreeRecord[] = [
   ANNA,
   createPerson('Bo', {
     sex: 'm',
-    events: createEvents([...PERSON_EVENT_TYPES, 'occupation', 'custom']),
+    events: createEvents([...PERSON_EVENT_TYPES, ...FACT_TYPES, 'custom']),
   }),
-  createPerson('Carl', { sex: 'x', living: true, events: FACTS }),
+  createPerson('Carl', { sex: 'x', living: true, events: UNDATED_FACTS }),
   ...['Dora', 'Emil', 'Fenna', 'Greta'].map((given) => createPerson(given)),
   {
     kind: 'family',
@@ -204,6 +203,13 @@ const RECORDS: TreeRecord[] = [
       { id: '2', name: 'Vratislavia' },
     ],
     notes: [{ id: '1', text: 'On the Oder' }],
+  },
+  {
+    kind: 'place',
+    id: 'unused',
+    name: 'Mölndal, Sweden',
+    coordinates: { lat: 57.65, lng: 12.01 },
+    altNames: [{ id: '1', name: 'Fässberg', toYear: 1922 }],
   },
   {
     kind: 'source',

@@ -8,11 +8,11 @@ const VALIDATOR_SCRIPT =
   'exit(Gedcom->new(gedcom_file => shift, grammar_version => "5.5.1")->validate ? 0 : 1)';
 
 /**
- * The validator rejects three things that GEDCOM 5.5.1 allows: the flag Y on an event, several REPO links,
+ * The validator rejects three things that GEDCOM 5.5.1 allows: the flag Y on four events, several REPO links,
  * and records that it cannot identify (extension records, and notes whose first line holds an `@`).
  */
 const FALSE_COMPLAINT =
-  /Can't contain a value \(Y\)$|REPOs - maximum is 1$|: [^A-Z].* is not a top level tag$/;
+  /(BIRT|CHR|DEAT|MARR) Can't contain a value \(Y\)$|REPOs - maximum is 1$|: [^A-Z].* is not a top level tag$/;
 
 function withInputDirectory<Result>(
   gedcomText: string,

@@ -25,6 +25,10 @@ export function isRelationLine({ tag }: RelationLine): boolean {
   return RELATION_TAGS.has(tag);
 }
 
+function isAboutBothParents({ tag, value }: RelationLine): boolean {
+  return (tag === 'PEDI' || tag === '_PEDI') && !PARENT_SUFFIX.test(value);
+}
+
 function parseRelation(line: RelationLine | undefined): ChildRelation | undefined {
   const text = line?.value.replace(PARENT_SUFFIX, '').trim();
   if (!text || /^unknown$/i.test(text)) return undefined;
@@ -42,7 +46,12 @@ export function parseRelations(lines: RelationLine[], adopters: string[]): Relat
   const motherLine = lines.find(
     ({ tag, value }) => tag === '_MREL' || tag === '_PEDW' || /\(mother\)/i.test(value),
   );
-  const pedigree = fatherLine || motherLine ? undefined : parseRelation(lines[0]);
+  const commonRelation = parseRelation(lines.find(isAboutBothParents));
+  // PEDI may only repeat what the line about one parent says.
+  const isRepetition = [fatherLine, motherLine].some(
+    (line) => parseRelation(line) === commonRelation,
+  );
+  const pedigree = isRepetition ? undefined : commonRelation;
   const getRelation = (
     line: RelationLine | undefined,
     otherParent: string,

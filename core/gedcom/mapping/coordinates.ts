@@ -12,11 +12,18 @@ function parseDegrees(text: string | undefined, limit: number): number | undefin
   return /[SW-]/i.test(match[1]) ? -degrees : degrees;
 }
 
+function parseDegreePair(
+  latitudeText: string | undefined,
+  longitudeText: string | undefined,
+): Coordinates | undefined {
+  const lat = parseDegrees(latitudeText, 90);
+  const lng = parseDegrees(longitudeText, 180);
+  return lat === undefined || lng === undefined ? undefined : { lat, lng };
+}
+
 /** Reads a MAP structure. Returns undefined unless it holds a valid latitude and longitude. */
 export function parseCoordinates(mapNode: GedcomNode | undefined): Coordinates | undefined {
-  const lat = parseDegrees(getChildText(mapNode, 'LATI'), 90);
-  const lng = parseDegrees(getChildText(mapNode, 'LONG'), 180);
-  return lat === undefined || lng === undefined ? undefined : { lat, lng };
+  return parseDegreePair(getChildText(mapNode, 'LATI'), getChildText(mapNode, 'LONG'));
 }
 
 function formatDegrees(degrees: number): string {
@@ -35,4 +42,10 @@ export function formatLongitude({ lng }: Coordinates): string {
 
 export function serializeCoordinates(coordinates: Coordinates): string {
   return formatLatitude(coordinates) + formatLongitude(coordinates);
+}
+
+/** Reads a text that `serializeCoordinates` returned. */
+export function deserializeCoordinates(text: string): Coordinates | undefined {
+  const [latitudeText, longitudeText] = text.split(/(?=[EW])/);
+  return parseDegreePair(latitudeText, longitudeText);
 }

@@ -62,8 +62,20 @@ const STANDARD_TAGS: Record<OwnerKind, Partial<Record<EventType, string>>> = {
   },
 };
 
-/** The TYPE of an EVEN structure for the event types that have no standard tag. */
+/** Gramps discards the date, place, age and media under these facts' standard tags, but not under EVEN. */
+const UNDATED_FACT_LABELS = {
+  caste: ['Caste'],
+  childCount: ['Number of Children'],
+  customFact: ['Fact'],
+  nationalId: ['National ID'],
+  nationality: ['Nationality'],
+  physicalDescription: ['Physical Description'],
+  socialSecurityNumber: ['Social Security Number'],
+};
+
+/** The TYPE of an EVEN structure for the event types that have no fitting standard tag. */
 const TYPE_LABELS = {
+  ...UNDATED_FACT_LABELS,
   stillbirth: ['Stillbirth'],
   militaryService: ['Military Service'],
   separation: ['Separation'],
@@ -105,6 +117,11 @@ export function isEvent({ tag, value, pointer }: GedcomNode): boolean {
   return KINDS_BY_TAG.has(tag) && pointer === undefined && (value !== 'N' || VALUE_TAGS.has(tag));
 }
 
+/** Tells whether `node` is an event with the flag Y, where GEDCOM 5.5.1 allows none. */
+export function hasInvalidFlag({ tag, value }: GedcomNode): boolean {
+  return value === 'Y' && KINDS_BY_TAG.has(tag) && !FLAG_TAGS.has(tag) && !VALUE_TAGS.has(tag);
+}
+
 /** Returns what an event with `tag` and the TYPE value `typeText` is. */
 export function parseEventKind(tag: string, typeText: string | undefined): EventKind {
   const kind = KINDS_BY_TAG.get(tag) ?? { type: 'custom' };
@@ -116,16 +133,22 @@ export function parseEventKind(tag: string, typeText: string | undefined): Event
 }
 
 /** Returns the imported tag while it still fits the event's type, and otherwise the standard one. */
-export function getEventTag({ type, gedcomHints }: LifeEvent, ownerKind: OwnerKind): string {
+export function getEventTag(event: LifeEvent, ownerKind: OwnerKind): string {
+  const { type, gedcomHints, date, placeId, age, media } = event;
   const importedTag = gedcomHints?.tag;
   if (importedTag && KINDS_BY_TAG.get(importedTag)?.type === type) return importedTag;
+  if (
+    type in UNDATED_FACT_LABELS &&
+    (importedTag === 'EVEN' || date || placeId || age || media?.length)
+  )
+    return 'EVEN';
   return STANDARD_TAGS[ownerKind][type] ?? 'EVEN';
 }
 
 /** Returns the TYPE value that `parseEventKind` reads back as `kind` under `tag`. */
 export function formatEventType({ type, customLabel }: EventKind, tag: string): string | undefined {
   const kindOfTag = KINDS_BY_TAG.get(tag);
-  if (kindOfTag?.type === type || type === 'customFact')
+  if (kindOfTag?.type === type)
     return customLabel === kindOfTag?.customLabel ? undefined : customLabel;
   const label = type in TYPE_LABELS ? TYPE_LABELS[type as keyof typeof TYPE_LABELS][0] : type;
   return customLabel ? label + LABEL_SEPARATOR + customLabel : label;

@@ -1,7 +1,9 @@
 import type { Place, PlaceAltName } from '../../model/place';
+import { serializeCoordinates } from './coordinates';
 import { formatLabelledNote, isPlainEntry } from './labelled-notes';
 
 const ALT_NAME_TEXT = /^(.+)(?:\nLanguage: (.+))?(?:\nFrom: (-?\d+))?(?:\nUntil: (-?\d+))?$/;
+const PLACE_NOTE_START = /\n(?=(?:Coordinates|Country code|Other name|About this place): )/;
 
 function formatAltName({ name, lang, fromYear, toYear }: PlaceAltName): string {
   const details = Object.entries({ Language: lang, From: fromYear, Until: toYear });
@@ -25,6 +27,21 @@ export function listPlaceNotes({ countryCode, altNames = [], notes = [] }: Place
     ...altNames.map((altName) => formatLabelledNote('Other name', formatAltName(altName))),
     ...notes.map(({ text }) => formatLabelledNote('About this place', text)),
   ];
+}
+
+/** Returns the text of the note record that holds a place which no PLAC line names. */
+export function formatUnusedPlace(place: Place): string {
+  const { name, coordinates } = place;
+  return [
+    formatLabelledNote('Place without events', name),
+    ...(coordinates ? [formatLabelledNote('Coordinates', serializeCoordinates(coordinates))] : []),
+    ...listPlaceNotes(place),
+  ].join('\n');
+}
+
+/** Splits the value of such a note into the place's name and its labelled notes. */
+export function splitUnusedPlace(text: string): string[] {
+  return text.split(PLACE_NOTE_START);
 }
 
 /** Tells whether a PLAC structure can say everything about `place`, which otherwise needs a `_LOC` record. */

@@ -1,6 +1,7 @@
 import capitalize from 'lodash/capitalize';
 import { parseDate } from '../../dates/parse-date';
 import { MONTH_CODES } from '../../dates/vocabulary';
+import { hasInvalidFlag } from '../mapping/event-tags';
 import { formatLabelledNote } from '../mapping/labelled-notes';
 import { formatGedcomDate } from '../mapping/gedcom-date';
 import { findFormat } from '../mapping/media-formats';
@@ -95,6 +96,7 @@ function convertValue(node: GedcomNode, parent: GedcomNode): void {
   else if (tag === 'ASSO') convertAssociation(node, parent);
   else if (tag === 'SOUR' && node.pointer === 'VOID') convertVoidCitation(node);
   else if (tag === 'RESN') convertRestriction(node, parent);
+  else if (hasInvalidFlag(node)) node.value = '';
   else if (tag === 'FILE' && !value.includes('://')) node.value = decodePercentEscapes(value);
   else if (tag === 'FORM' && parent.tag === 'FILE')
     node.value = findFormat(value) ?? value.replace(/^.*\//, '');

@@ -119,11 +119,12 @@ export function readEvent(context: ImportContext, owner: Owner, node: GedcomNode
     } else return false;
     return true;
   });
-  if (node.tag !== getEventTag(event, owner.kind)) setHint(event, 'tag', node.tag);
   readDescription(event, node, owner.kind);
-  if (node.children.length === 0) return;
-  readFields(context, event, node, EVENT_FIELDS[owner.kind]);
-  consumeChildren(node, (child) => readParticipant(context, event, child));
-  readPreference(context, owner, event, node);
-  readCitedEntry(context, event, node, RESTRICTION_MARK);
+  if (node.children.length > 0) {
+    readFields(context, event, node, EVENT_FIELDS[owner.kind]);
+    consumeChildren(node, (child) => readParticipant(context, event, child));
+    readPreference(context, owner, event, node);
+    readCitedEntry(context, event, node, RESTRICTION_MARK);
+  }
+  if (node.tag !== getEventTag(event, owner.kind)) setHint(event, 'tag', node.tag);
 }

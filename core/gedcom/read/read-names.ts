@@ -6,8 +6,10 @@ import {
   NAME_PARTS,
   NESTED_NAME_TYPES,
   parseNameValue,
+  serializeCombinedName,
   serializeNameParts,
   serializeNestedName,
+  splitCombinedSurname,
   type NameParts,
 } from '../mapping/name-parts';
 import { isMarkedPrivate } from '../mapping/privacy-marks';
@@ -33,7 +35,8 @@ function normalizeSpacing(nameValue: string): string {
     .trim();
 }
 
-function readNameParts(context: ImportContext, id: string, node: GedcomNode): PersonName {
+/** Adds and returns the name of a NAME line. A married name on the same line is added after it. */
+function readNameParts(context: ImportContext, person: Person, node: GedcomNode): PersonName {
   const partNodes = takeChildren(node, ({ tag }) => PART_KEYS.has(tag) || DERIVED_TAGS.has(tag));
   const parts: NameParts = {};
   for (const partNode of partNodes) {
@@ -41,13 +44,29 @@ function readNameParts(context: ImportContext, id: string, node: GedcomNode): Pe
     if (key && hasText(partNode) && !isMarkedPrivate(partNode))
       parts[key] ??= partNode.value.trim();
   }
-  const name: PersonName = { id, ...parseNameValue(node.value, parts) };
+  const name: PersonName = {
+    id: getNextItemId(person.names),
+    ...parseNameValue(node.value, parts),
+  };
+  person.names.push(name);
   if (partNodes.length > 0) setHint(name, 'parts', partNodes.map(({ tag }) => tag).join(' '));
   const standardValue = formatNameValue(name);
   const isStandardValue =
     standardValue === node.value ||
     normalizeSpacing(standardValue) === normalizeSpacing(node.value);
-  if (!isStandardValue || !matchesLines(partNodes, listNamePartLines(name))) {
+  const marriedSurname = splitCombinedSurname(node.value, parts)?.married;
+  if (marriedSurname) {
+    const marriedName: PersonName = {
+      id: getNextItemId(person.names),
+      type: 'married',
+      given: name.given,
+      surname: marriedSurname,
+    };
+    person.names.push(marriedName);
+    keepOriginals(context, marriedName, 'combinedName', serializeCombinedName(marriedName, name), [
+      createNode('NAME', node.value, node.line, partNodes),
+    ]);
+  } else if (!isStandardValue || !matchesLines(partNodes, listNamePartLines(name))) {
     keepOriginals(context, name, 'NAME', serializeNameParts(name), [
       createNode('NAME', node.value, node.line, partNodes),
     ]);
@@ -75,14 +94,15 @@ function readNestedName(
 
 /** Adds the name of a NAME structure, and the married and other names that vendor tags nest in it. */
 export function readName(context: ImportContext, person: Person, node: GedcomNode): void {
-  const name = readNameParts(context, getNextItemId(person.names), node);
-  const nameCount = person.names.push(name);
+  const firstNestedIndex = person.names.length + 1;
+  const name = readNameParts(context, person, node);
   if (node.children.length === 0) return;
   readFields(context, name, node, NAME_FIELDS);
   consumeChildren(node, (child) => readNestedName(context, person, name, child));
   readCitedEntry(context, name, node);
   if (name.hiddenFromExport)
-    for (const nestedName of person.names.slice(nameCount)) nestedName.hiddenFromExport = true;
+    for (const nestedName of person.names.slice(firstNestedIndex))
+      nestedName.hiddenFromExport = true;
 }
 
 /** Adds the names that Family Tree Maker writes as ALIA with a text in place of a pointer. */

@@ -1,12 +1,17 @@
 import type { Entry } from '../../model/entry';
 import type { LifeEvent } from '../../model/event';
 import type { Coordinates, Place, PlaceAltName } from '../../model/place';
-import { parseCoordinates, serializeCoordinates } from '../mapping/coordinates';
+import {
+  deserializeCoordinates,
+  parseCoordinates,
+  serializeCoordinates,
+} from '../mapping/coordinates';
 import { ALT_NAME_FIELDS, PLACE_FIELDS } from '../mapping/fields';
 import { parseLabelledNote } from '../mapping/labelled-notes';
-import { parseAltName } from '../mapping/place-notes';
+import { parseAltName, splitUnusedPlace } from '../mapping/place-notes';
 import {
   consumeChildren,
+  createNode,
   findChild,
   getChildText,
   hasText,
@@ -84,6 +89,26 @@ export function readEventPlace(context: ImportContext, event: LifeEvent, node: G
   }
   keepDeviatingMap(context, event, mapNode, coordinates);
   keepOriginals(context, event, 'PLAC', name, node.children);
+}
+
+export function isUnusedPlaceNote(record: GedcomNode): boolean {
+  return parseLabelledNote(record, 'Place without events') !== undefined;
+}
+
+/** Reads a note record that `formatUnusedPlace` wrote. */
+export function readUnusedPlaceNote(id: string, record: GedcomNode): Place {
+  const [name, ...texts] = splitUnusedPlace(
+    parseLabelledNote(record, 'Place without events') ?? '',
+  );
+  const place: Place = { kind: 'place', id, name };
+  for (const text of texts) {
+    const note = createNode('NOTE', text, record.line);
+    const coordinates = deserializeCoordinates(parseLabelledNote(note, 'Coordinates') ?? '');
+    if (coordinates) place.coordinates = coordinates;
+    else if (!readPlaceNote(place, note))
+      (place.notes ??= []).push({ id: getNextItemId(place.notes), text });
+  }
+  return place;
 }
 
 /** Reads a `_LOC` record that has a NAME. */

@@ -11,7 +11,12 @@ import { readFamily } from './read-family';
 import { applyPedigreeDefinitions } from './read-family-claims';
 import { readHeader, readSubmitter } from './read-header';
 import { readPerson } from './read-person';
-import { applyPlaceDefinitions, readPlaceRecord } from './read-places';
+import {
+  applyPlaceDefinitions,
+  isUnusedPlaceNote,
+  readPlaceRecord,
+  readUnusedPlaceNote,
+} from './read-places';
 import { readSource } from './read-source';
 import { isToDo, readToDo } from './read-todo';
 
@@ -104,6 +109,8 @@ export class RecordReader {
     const { context, settings } = this;
     if (record.tag === 'HEAD') readHeader(context, settings, record);
     else if (id === TREE_SETTINGS_ID) readSubmitter(context, settings, record);
+    else if (isUnusedPlaceNote(record))
+      context.pendingRecords.push(readUnusedPlaceNote(id, record));
     else if (record.tag === 'NOTE' && !isToDo(record)) this.sharedNotes.push({ id, record });
     else if (record.tag === 'FAM' && this.personCount < context.index.personCount)
       this.deferredFamilies.push({ id, record });

@@ -6,6 +6,7 @@ import { NAME_FIELDS } from '../mapping/fields';
 import {
   formatNameValue,
   listNamePartLines,
+  serializeCombinedName,
   serializeNameParts,
   serializeNestedName,
 } from '../mapping/name-parts';
@@ -17,12 +18,14 @@ import { writeFields, writeNodes } from './write-unread';
 interface NameGroup {
   name: PersonName;
   nestedNodes: UnreadNode[];
+  /** The imported NAME structure, when it holds a married name too. */
+  combinedNodes?: UnreadNode[];
 }
 
-function writeName(context: ExportContext, { name, nestedNodes }: NameGroup): void {
-  if (
-    !writeNodes(context, 1, name.unread && findOriginals(name, 'NAME', serializeNameParts(name)))
-  ) {
+function writeName(context: ExportContext, { name, nestedNodes, combinedNodes }: NameGroup): void {
+  const originals =
+    combinedNodes ?? (name.unread && findOriginals(name, 'NAME', serializeNameParts(name)));
+  if (!writeNodes(context, 1, originals)) {
     context.lines.writeLine(1, 'NAME', formatNameValue(name));
     writeNodes(context, 2, listNamePartLines(name));
   }
@@ -31,11 +34,22 @@ function writeName(context: ExportContext, { name, nestedNodes }: NameGroup): vo
   writeAnnotations(context, 2, name);
 }
 
-/** Returns the vendor tag that `name` came from, while that tag still says everything about it. */
-function findNestedOriginal(name: PersonName, parentName: PersonName): UnreadNode | undefined {
+/** Adds the vendor form that `name` came from to `group`. Returns false unless it still says everything. */
+function addToGroup(group: NameGroup, name: PersonName): boolean {
   const hasAnnotations = name.notes?.length || name.citations?.length || name.media?.length;
-  if (hasAnnotations || name.hiddenFromExport !== parentName.hiddenFromExport) return undefined;
-  return findOriginals(name, 'nestedName', serializeNestedName(name, parentName))?.[0];
+  if (hasAnnotations || name.hiddenFromExport !== group.name.hiddenFromExport) return false;
+  const nestedNode = findOriginals(name, 'nestedName', serializeNestedName(name, group.name))?.[0];
+  if (nestedNode) {
+    group.nestedNodes.push(nestedNode);
+    return true;
+  }
+  if (group.combinedNodes) return false;
+  group.combinedNodes = findOriginals(
+    name,
+    'combinedName',
+    serializeCombinedName(name, group.name),
+  );
+  return group.combinedNodes !== undefined;
 }
 
 function findAliasOriginals(name: PersonName): UnreadNode[] | undefined {
@@ -49,10 +63,8 @@ export function writeNames(context: ExportContext, person: Person): void {
   const aliases: PersonName[] = [];
   let group: NameGroup | undefined;
   for (const name of person.names) {
-    const nestedNode =
-      group && name !== primaryName ? findNestedOriginal(name, group.name) : undefined;
-    if (nestedNode) group?.nestedNodes.push(nestedNode);
-    else if (name !== primaryName && findAliasOriginals(name)) aliases.push(name);
+    if (group && name !== primaryName && addToGroup(group, name)) continue;
+    if (name !== primaryName && findAliasOriginals(name)) aliases.push(name);
     else {
       group = { name, nestedNodes: [] };
       if (name === primaryName) groups.unshift(group);

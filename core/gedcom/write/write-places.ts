@@ -4,7 +4,7 @@ import type { Place } from '../../model/place';
 import { findContainedNodes, findOriginals } from '../mapping/basis';
 import { formatLatitude, formatLongitude, serializeCoordinates } from '../mapping/coordinates';
 import { ALT_NAME_FIELDS, PLACE_FIELDS } from '../mapping/fields';
-import { listPlaceNotes } from '../mapping/place-notes';
+import { formatUnusedPlace, listPlaceNotes } from '../mapping/place-notes';
 import type { ExportContext } from './export-context';
 import { writeAnnotations } from './write-annotations';
 import { writeFields, writeNodes, writeRemainder } from './write-unread';
@@ -34,23 +34,20 @@ export function writeEventPlace(context: ExportContext, event: LifeEvent, place:
 }
 
 /**
- * Call it after all events are written. A place that no event uses is usually left over from a
- * correction, so it is exported only when the user has written something about it.
+ * Writes what the events did not say about `place`, so call it after all of them. An unused place
+ * that has only a name is left over from a correction, and is omitted.
  */
-export function needsPlaceRecord(context: ExportContext, place: Place): boolean {
-  if (context.xrefs.getXref(place.id)) return true;
-  return (
-    !context.describedPlaceIds.has(place.id) &&
-    Boolean(place.altNames?.length || place.notes?.length)
-  );
+export function writeRemainingPlace(context: ExportContext, place: Place): void {
+  const { lines, xrefs, describedPlaceIds } = context;
+  const hasDetails = place.coordinates || place.altNames?.length || place.notes?.length;
+  if (xrefs.getXref(place.id)) writePlaceRecord(context, place);
+  else if (hasDetails && !describedPlaceIds.has(place.id))
+    lines.writeRecordLine(xrefs.createXref('L'), 'NOTE', formatUnusedPlace(place));
 }
 
 /** Writes a place record as the German vendors' GEDCOM-L addendum defines it. */
-export function writePlaceRecord(context: ExportContext, place: Place): void {
-  context.lines.writeRecordLine(
-    context.xrefs.getXref(place.id) ?? context.xrefs.createXref('L'),
-    '_LOC',
-  );
+function writePlaceRecord(context: ExportContext, place: Place): void {
+  context.lines.writeRecordLine(context.xrefs.getXref(place.id), '_LOC');
   context.lines.writeLine(1, 'NAME', place.name);
   writeNodes(context, 2, findContainedNodes(place, 'NAME'));
   for (const altName of place.altNames ?? []) {
