@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { ScreenBoundary } from '@/components/screen/ScreenBoundary';
@@ -15,6 +15,8 @@ import { TAB_DEFINITIONS } from './tab-definitions';
 type TabName = keyof TabParamList;
 
 const TAB_BAR_HEIGHT = 56;
+/** Six labels fit a phone's width only up to this scale. */
+const MAX_LABEL_SCALE = 1.2;
 
 /** A browser's back button retraces every step, while Android's returns to the first tab. */
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
@@ -34,6 +36,7 @@ export function TreeTabs(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   const tree = useTree();
 
   useEffect(() => () => tree.releaseGraph(), [tree]);
@@ -46,8 +49,13 @@ export function TreeTabs(): ReactElement {
         headerShown: false,
         title: t(`common:tabs.${route.name}`),
         tabBarInactiveTintColor: colors.muted,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
+        tabBarStyle: { height: TAB_BAR_HEIGHT * Math.max(1, labelScale) + bottom },
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          fontSize: 11 * labelScale,
+          lineHeight: 14 * labelScale,
+          fontWeight: '500',
+        },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={TAB_DEFINITIONS[route.name].icon}

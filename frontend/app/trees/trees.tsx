@@ -76,7 +76,12 @@ export function TreesScreen(): ReactElement {
                 message={t('trees:empty.message')}
               >
                 {addTreeButtons}
-                <Button variant="link" label={t('welcome:trySample')} onPress={openSample} />
+                <Button
+                  variant="link"
+                  icon="eye-outline"
+                  label={t('welcome:trySample')}
+                  onPress={openSample}
+                />
               </EmptyState>
             ) : (
               <>

@@ -9,6 +9,7 @@ import { useGeoData } from '@/components/places/use-geo-data';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { TouchableCard } from '@/components/ui/Touchable';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { useLocale } from '@/hooks/use-locale';
 import { SPACING } from '@/theme/theme';
 
@@ -78,7 +79,8 @@ export function PreviewTiles({
   const [width, setWidth] = useState(2 * minTileWidth);
   // One job for all previews makes them share a time slice.
   const [job] = useState(createJob);
-  const columnCount = Math.max(2, Math.floor((width + SPACING.md) / (minTileWidth + SPACING.md)));
+  const regularCount = Math.max(2, Math.floor((width + SPACING.md) / (minTileWidth + SPACING.md)));
+  const columnCount = useIsTextLarge() ? Math.ceil(regularCount / 2) : regularCount;
   const tileWidth = Math.floor((width + SPACING.md) / columnCount - SPACING.md);
   return (
     <Row

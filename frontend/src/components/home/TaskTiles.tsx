@@ -1,7 +1,7 @@
 import { countOpenTodos } from '@kinbough/core/todos/todo-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFindings } from '@/components/checks/use-findings';
 import { IconDisc, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
@@ -21,14 +21,21 @@ interface CountTileProps {
   onPress: () => void;
 }
 
+const MIN_TILE_WIDTH = 150;
+
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 150, paddingHorizontal: SPACING.md },
+  tile: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
 });
 
 function CountTile({ icon, color, count, labelKey, onPress }: CountTileProps): ReactElement {
   const { t } = useTranslation();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <TouchableCard aria-busy={count === undefined} onPress={onPress} style={styles.tile}>
+    <TouchableCard
+      aria-busy={count === undefined}
+      onPress={onPress}
+      style={[styles.tile, { flexBasis }]}
+    >
       <Row $gap="sm">
         <IconDisc name={icon} size={40} color={color} />
         <Column $fill $gap="none">

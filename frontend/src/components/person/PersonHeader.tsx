@@ -13,6 +13,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Card, Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { useLocale } from '@/hooks/use-locale';
 import { SPACING } from '@/theme/theme';
 import type { ProfileProps } from './use-person-profile';
@@ -51,8 +52,9 @@ function FactTile({ profile, event }: ProfileProps & { event: LifeEvent }): Reac
   const { t } = locale;
   const placeName = getEventPlaceName(profile, event);
   const age = formatAge(profile.timeline.find((entry) => entry.event === event)?.age, t);
+  const flexBasis = useIsTextLarge() ? '100%' : 0;
   return (
-    <Card accessible $fill $gap="xs" style={{ padding: SPACING.md }}>
+    <Card accessible $gap="xs" style={{ flexGrow: 1, flexBasis, padding: SPACING.md }}>
       <Row $gap="sm">
         <Icon name={getEventIcon(event.type)} size={18} color="accent" />
         <Text variant="detail" color="muted">
@@ -82,7 +84,7 @@ export function FactTiles({ profile }: ProfileProps): ReactElement | null {
   );
   if (events.length === 0) return null;
   return (
-    <Row $align="stretch">
+    <Row $align="stretch" $wrap>
       {events.map((event) => (
         <FactTile key={event.id} profile={profile} event={event} />
       ))}

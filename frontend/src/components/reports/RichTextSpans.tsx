@@ -3,6 +3,7 @@ import { toInlines, toPlainText } from '@kinbough/core/reports/rich-text';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { KEY_ACTIVATION_PROPS } from '@/components/ui/key-activation';
 import { TEXT_STYLES } from '@/theme/theme';
 
 interface RichTextSpansProps {
@@ -31,7 +32,13 @@ export function RichTextSpans({ text, onOpenPerson }: RichTextSpansProps): React
       }),
     };
     return (
-      <NativeText key={index} role={openPerson && 'link'} style={style} onPress={openPerson}>
+      <NativeText
+        key={index}
+        role={openPerson && 'link'}
+        style={style}
+        onPress={openPerson}
+        {...KEY_ACTIVATION_PROPS}
+      >
         {toPlainText(inline)}
       </NativeText>
     );

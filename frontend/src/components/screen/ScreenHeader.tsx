@@ -71,7 +71,7 @@ export function ScreenHeader({
             variant={isRoot ? 'screenTitle' : 'heading'}
             align={align}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.3}
           >
             {title}
           </Text>
@@ -80,8 +80,8 @@ export function ScreenHeader({
               variant={isRoot ? 'label' : 'caption'}
               color="muted"
               align={align}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
             >
               {subtitle}
             </Text>

@@ -4,6 +4,7 @@ import { acceptInvite } from '@kinbough/core/sync/sharing';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FieldRow } from '@/components/form/FieldRow';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -67,21 +68,19 @@ export function InviteCard({ invite }: { invite: ReceivedInvite }): ReactElement
       {!isUnlocked && (
         <Banner icon="key-outline" message={t('sharing:invitations.needsPassphrase')} />
       )}
-      <Row>
+      <FieldRow>
         <Button
           variant="neutral"
           label={t('sharing:invitations.decline')}
           isBusy={refusal.isPending}
-          style={{ flex: 1 }}
           onPress={confirmDecline}
         />
         <Button
           label={t(isUnlocked ? 'sharing:invitations.accept' : 'common:continue')}
           isBusy={acceptance.isPending}
-          style={{ flex: 1 }}
           onPress={() => checkEncryption() && acceptance.mutate()}
         />
-      </Row>
+      </FieldRow>
     </Card>
   );
 }

@@ -52,11 +52,10 @@ function LoadedExplorer({
         <Text variant="caption" color="muted" align="center">
           {t(is3d ? 'treeView:hint3d' : 'treeView:hint')}
         </Text>
-        <Row $gap="sm">
+        <Row $gap="sm" $align="stretch">
           <Button
-            icon="person-outline"
             label={t('treeView:open')}
-            style={{ flexGrow: 1, flexShrink: 1 }}
+            style={{ flexGrow: 1 }}
             onPress={() => openPerson(neighborhood.focusId)}
           />
           {canEdit && (

@@ -20,7 +20,11 @@ export function Badge({
 }): ReactElement {
   return (
     <Frame $color={color}>
-      <Text variant="caption" color={color === 'destructive' ? 'onDestructive' : 'text'}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.3}
+        color={color === 'destructive' ? 'onDestructive' : 'text'}
+      >
         {label}
       </Text>
     </Frame>

@@ -17,6 +17,9 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   isBusy?: boolean;
 }
 
+/** A pill shares its row with a title, which a larger label would crowd out. */
+const MAX_PILL_FONT_SCALE = 1.3;
+
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
@@ -85,7 +88,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden size="small" color={theme.colors[content]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={content} />}
-      <Text variant={isPill ? 'strongLabel' : 'strong'} color={content} align="center">
+      <Text
+        variant={isPill ? 'strongLabel' : 'strong'}
+        color={content}
+        align="center"
+        maxFontSizeMultiplier={isPill ? MAX_PILL_FONT_SCALE : undefined}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { SPACING, tintColor } from '@/theme/theme';
 import type { ChoiceProps } from './choice';
@@ -14,6 +14,9 @@ export interface ChoiceTilesProps<Value> extends ChoiceProps<Value> {
   isLabelHidden?: boolean;
 }
 
+/** Fits a word of about eleven letters at the regular text size. */
+const MIN_TILE_WIDTH = 80;
+
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
@@ -24,6 +27,14 @@ const styles = StyleSheet.create({
   },
 });
 
+/** Returns at most `columnCount` columns: as many as fit the user's text size, in even rows. */
+function useFittingColumnCount(columnCount: number): number {
+  const { width, fontScale } = useWindowDimensions();
+  const maxCount = Math.floor((width - 2 * SPACING.gutter) / (MIN_TILE_WIDTH * fontScale));
+  const rowCount = Math.ceil(columnCount / Math.max(1, maxCount));
+  return Math.ceil(columnCount / rowCount);
+}
+
 export function ChoiceTiles<Value>({
   label,
   isLabelHidden,
@@ -33,6 +44,7 @@ export function ChoiceTiles<Value>({
   columnCount = choices.length,
 }: ChoiceTilesProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const rows = chunk(choices, useFittingColumnCount(columnCount));
   const selectedStyle = { borderColor: colors.accent, backgroundColor: tintColor(colors.gold) };
   return (
     <Column $gap="sm" role="radiogroup" aria-label={label}>
@@ -41,7 +53,7 @@ export function ChoiceTiles<Value>({
           {label}
         </Text>
       )}
-      {chunk(choices, columnCount).map((rowChoices, rowIndex) => (
+      {rows.map((rowChoices, rowIndex) => (
         <Row key={rowIndex} $gap="sm" $align="stretch">
           {rowChoices.map((choice) => {
             const isSelected = choice.value === value;

@@ -69,7 +69,13 @@ export function ReorderableList<Item extends { id: string }>({
         </View>
       }
       ListFooterComponent={
-        <View style={{ gap: SPACING.section, paddingBottom: SPACING.xl + bottomInset }}>
+        <View
+          style={{
+            gap: SPACING.section,
+            paddingTop: SPACING.xs,
+            paddingBottom: SPACING.xl + bottomInset,
+          }}
+        >
           {footer}
         </View>
       }

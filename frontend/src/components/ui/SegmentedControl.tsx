@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 const Track = styled.View`
   ${cardStyles}
   flex-direction: row;
+  flex-wrap: wrap;
   border-radius: ${RADII.sheet}px;
 `;
 

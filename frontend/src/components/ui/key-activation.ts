@@ -1,7 +1,7 @@
 import type { KeyboardEvent } from 'react';
 import { Platform, type Role } from 'react-native';
 
-/** The standard activation keys that react-native-web's Pressable ignores for these roles. */
+/** The standard activation keys that react-native-web ignores for these roles. */
 const UNHANDLED_KEYS: Partial<Record<Role, string>> = {
   checkbox: ' ',
   radio: ' ',
@@ -16,6 +16,6 @@ function clickOnActivationKey(event: KeyboardEvent<HTMLElement>): void {
   if (!event.repeat) control.click();
 }
 
-/** Spread into a Pressable, so that the keyboard operates it like the browser's own controls. */
+/** Spread into a Pressable or Text, so that the keyboard operates it like the browser's own controls. */
 export const KEY_ACTIVATION_PROPS: object =
   Platform.OS === 'web' ? { onKeyDown: clickOnActivationKey } : {};
