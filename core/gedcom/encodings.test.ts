@@ -1,8 +1,11 @@
 import { importContent } from '@kinbough/dev/node/gedcom-text';
-import { expect, it } from 'vitest';
+import { openNodeStore } from '@kinbough/dev/node/node-store';
+import { describe, expect, it } from 'vitest';
 import { createMemoryFile } from '../files/byte-streams';
+import { createJob } from '../jobs/job';
 import { readAllRecords } from '../store/tree-reader';
 import { EncodingMismatchError } from './encodings';
+import { importGedcom } from './import-gedcom';
 import { previewEncodings } from './preview-encodings';
 import { readRecordTexts } from './syntax/record-texts';
 
@@ -63,6 +66,34 @@ it('previews names in the encodings that can read them', async () => {
   );
   expect(previews).toContainEqual({ encoding: 'windows-1251', names: ['Роза'] });
   expect(previews.map(({ encoding }) => encoding)).not.toContain('utf-8');
+});
+
+describe('a UTF-8 file with one invalid byte', () => {
+  const file = createMemoryFile('a.ged', buildFile('UTF-8', 'Zo\xc3\xab Ren\xc3'));
+  const importWithReplacement = async () =>
+    importGedcom({
+      store: await openNodeStore(),
+      file,
+      job: createJob(),
+      replacesInvalidBytes: true,
+    });
+
+  it('is still previewed as UTF-8', async () => {
+    expect(await previewEncodings(file, createJob(), 'utf-8')).toContainEqual({
+      encoding: 'utf-8',
+      names: ['Zoë Ren\ufffd'],
+    });
+  });
+
+  it('keeps its valid characters', async () => {
+    const [person] = await readAllRecords((await importWithReplacement()).tree, 'person');
+    expect(person.names[0].given).toBe('Zoë Ren\ufffd');
+  });
+
+  it('lists the damaged line', async () => {
+    const { receipt } = await importWithReplacement();
+    expect(receipt.problems).toMatchObject([{ kind: 'invalidCharacter', line: 4 }]);
+  });
 });
 
 it('joins a split character wherever a chunk ends', async () => {

@@ -4,6 +4,7 @@ import {
   ANSEL_TABLE,
   ASCII_TABLE,
   IBMPC_TABLE,
+  REPLACEMENT_CHARACTER,
   UNDEFINED_CHARACTER,
   type CharacterTable,
 } from './syntax/character-tables';
@@ -103,16 +104,25 @@ export function getDeclaredEncodingName(headerText: string): string {
 /** Decodes the next chunk of a file. */
 export type ChunkDecoder = (bytes: Uint8Array, isLast: boolean) => string;
 
-/** The returned decoder throws `EncodingMismatchError` for bytes that `encoding` does not define. */
-export function createChunkDecoder(encoding: GedcomEncoding): ChunkDecoder {
+/**
+ * The returned decoder throws `EncodingMismatchError` for bytes that `encoding` does not define,
+ * or returns U+FFFD for them if `replacesInvalidBytes` is set.
+ */
+export function createChunkDecoder(
+  encoding: GedcomEncoding,
+  replacesInvalidBytes = false,
+): ChunkDecoder {
   const table = TABLES[encoding];
-  const decoder = new TextDecoder(table ? RAW_ENCODING : encoding, { fatal: true });
+  const decoder = new TextDecoder(table ? RAW_ENCODING : encoding, {
+    fatal: !replacesInvalidBytes,
+  });
   if (table) {
     return (bytes) =>
       decoder.decode(bytes).replace(RAW_CHARACTERS, (rawCharacter) => {
         const character = table[rawCharacter.charCodeAt(0) - FIRST_RAW_CODE];
-        if (character === UNDEFINED_CHARACTER) throw new EncodingMismatchError(encoding);
-        return character;
+        if (character !== UNDEFINED_CHARACTER) return character;
+        if (replacesInvalidBytes) return REPLACEMENT_CHARACTER;
+        throw new EncodingMismatchError(encoding);
       });
   }
   return (bytes, isLast) => {

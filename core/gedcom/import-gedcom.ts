@@ -12,7 +12,7 @@ import { ImportContext } from './read/import-context';
 import { RecordReader } from './read/record-reader';
 import { RecordSaver } from './read/record-saver';
 import { findChild, getChildText } from './syntax/gedcom-node';
-import { readRecordTexts } from './syntax/record-texts';
+import { readRecordTexts, type RecordTextBatch } from './syntax/record-texts';
 
 export interface ImportOptions {
   store: Store;
@@ -21,6 +21,8 @@ export interface ImportOptions {
   job: Job;
   /** Overrides the encoding that the file declares. Any name that `findEncoding` knows. */
   encoding?: string;
+  /** Reads bytes that the encoding does not define as U+FFFD, and lists their lines in the receipt. */
+  replacesInvalidBytes?: boolean;
   /** Reads the file into a staging tree, for merging into another tree. */
   isStaging?: boolean;
 }
@@ -59,13 +61,20 @@ async function populateTree(
   writer: BulkWriter,
   source: GedcomSource,
   encoding: GedcomEncoding,
-  { store, file, job }: ImportOptions,
+  { store, file, job, replacesInvalidBytes }: ImportOptions,
 ): Promise<void> {
   const gedcomWeight = source.size * GEDCOM_BYTE_WEIGHT;
   const gedcomShare = gedcomWeight / (gedcomWeight + sumBy(source.attachments, 'size'));
   const indexShare = gedcomShare * INDEX_PROGRESS_SHARE;
   const createId = writer.tree.ids.createUuidSequence();
-  const index = await FileIndex.build(source, encoding, createId, job.createSubJob(0, indexShare));
+  const readBatches = (): AsyncIterable<RecordTextBatch> =>
+    readRecordTexts(source, encoding, replacesInvalidBytes);
+  const index = await FileIndex.build(
+    readBatches(),
+    encoding,
+    createId,
+    job.createSubJob(0, indexShare),
+  );
 
   const context = new ImportContext(index, createId);
   const { pendingRecords } = context;
@@ -80,7 +89,7 @@ async function populateTree(
       await saver.saveRecords(pendingRecords.splice(0));
   };
 
-  for await (const { texts, fraction } of readRecordTexts(source, encoding)) {
+  for await (const { texts, fraction } of readBatches()) {
     for (const text of texts) {
       reader.readText(text);
       if (needsCheckpoint()) await runCheckpoint(fraction);

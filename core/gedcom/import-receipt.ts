@@ -11,6 +11,7 @@ export type ImportProblemKind =
   | 'duplicateId'
   | 'oneSidedLink'
   | 'partnerConflict'
+  | 'invalidCharacter'
   | 'malformedLine'
   | 'skippedLevel'
   | 'missingTrailer';

@@ -1,13 +1,8 @@
 import type { InputFile } from '../files/byte-streams';
 import { createJob, type Job } from '../jobs/job';
-import {
-  createChunkDecoder,
-  EncodingMismatchError,
-  GEDCOM_ENCODINGS,
-  type GedcomEncoding,
-} from './encodings';
+import { createChunkDecoder, GEDCOM_ENCODINGS, type GedcomEncoding } from './encodings';
 import { openGedcomSource } from './gedcom-source';
-import { composeAnselMarks } from './syntax/character-tables';
+import { composeAnselMarks, REPLACEMENT_CHARACTER } from './syntax/character-tables';
 import type { ByteSource } from './syntax/record-texts';
 
 export interface EncodingPreview {
@@ -43,7 +38,7 @@ async function collectSamples(source: ByteSource, job: Job): Promise<Uint8Array[
 }
 
 function decodeSample(bytes: Uint8Array, encoding: GedcomEncoding): string {
-  const decodedText = createChunkDecoder(encoding)(bytes, true);
+  const decodedText = createChunkDecoder(encoding, true)(bytes, true);
   const text = (encoding === 'ansel' ? composeAnselMarks(decodedText) : decodedText)
     .replace(/[/ ]+/g, ' ')
     .trim();
@@ -54,23 +49,33 @@ function decodeSample(bytes: Uint8Array, encoding: GedcomEncoding): string {
   return text.slice(start, start + MAX_SAMPLE_LENGTH);
 }
 
-/** Shows the same few names of `file` in every encoding that can read them, for the user to choose from. */
+function createPreview(samples: Uint8Array[], encoding: GedcomEncoding): EncodingPreview {
+  return { encoding, names: samples.map((bytes) => decodeSample(bytes, encoding)) };
+}
+
+/**
+ * Shows the same few names of `file` in every encoding that can read them, for the user to choose from.
+ * `failedEncoding` is always among them, since a single damaged byte makes the right encoding fail.
+ */
 export async function previewEncodings(
   file: InputFile,
   job: Job = createJob(),
+  failedEncoding?: GedcomEncoding,
 ): Promise<EncodingPreview[]> {
-  return previewSamples(await collectSamples(await openGedcomSource(file), job));
+  const samples = await collectSamples(await openGedcomSource(file), job);
+  const previews = previewSamples(samples);
+  if (failedEncoding && !previews.some(({ encoding }) => encoding === failedEncoding))
+    previews.push(createPreview(samples, failedEncoding));
+  return previews;
+}
+
+function canDecode(bytes: Uint8Array, encoding: GedcomEncoding): boolean {
+  return !createChunkDecoder(encoding, true)(bytes, true).includes(REPLACEMENT_CHARACTER);
 }
 
 export function previewSamples(samples: Uint8Array[]): EncodingPreview[] {
-  return GEDCOM_ENCODINGS.filter((encoding) => !encoding.startsWith('utf-16')).flatMap(
-    (encoding) => {
-      try {
-        return [{ encoding, names: samples.map((bytes) => decodeSample(bytes, encoding)) }];
-      } catch (error) {
-        if (error instanceof EncodingMismatchError) return [];
-        throw error;
-      }
-    },
-  );
+  return GEDCOM_ENCODINGS.filter(
+    (encoding) =>
+      !encoding.startsWith('utf-16') && samples.every((bytes) => canDecode(bytes, encoding)),
+  ).map((encoding) => createPreview(samples, encoding));
 }

@@ -6,7 +6,7 @@ import { MAX_REPEATED_TEXT_LENGTH } from '../limits';
 import { SYSTEM_ID } from '../mapping/header';
 import { findChild, getChildText, type GedcomNode } from '../syntax/gedcom-node';
 import { parseRecord, type Dialect } from '../syntax/record-parser';
-import { readRecordTexts, type ByteSource } from '../syntax/record-texts';
+import type { RecordTextBatch } from '../syntax/record-texts';
 import { convertVersion7Record } from './convert-version7';
 
 export interface IndexedRecord {
@@ -42,13 +42,13 @@ export class FileIndex {
   }
 
   static async build(
-    source: ByteSource,
+    batches: AsyncIterable<RecordTextBatch>,
     encoding: GedcomEncoding,
     createId: () => string,
     job: Job,
   ): Promise<FileIndex> {
     const index = new FileIndex(encoding, createId);
-    for await (const { texts, fraction } of readRecordTexts(source, encoding)) {
+    for await (const { texts, fraction } of batches) {
       for (const text of texts) index.addRecord(text);
       await job.reportProgress(fraction);
     }

@@ -4,6 +4,9 @@ export type CharacterTable = string;
 /** Marks a byte that a table does not define. */
 export const UNDEFINED_CHARACTER = '?';
 
+/** What a decoder that does not throw returns for an undefined byte. */
+export const REPLACEMENT_CHARACTER = '\ufffd';
+
 export const ASCII_TABLE: CharacterTable = UNDEFINED_CHARACTER.repeat(128);
 
 export const IBMPC_TABLE: CharacterTable = [

@@ -1,6 +1,6 @@
 import { UserError } from '../../i18n/user-error';
 import { MAX_LEVEL, MAX_LINE_LENGTH } from '../limits';
-import { composeAnselMarks } from './character-tables';
+import { composeAnselMarks, REPLACEMENT_CHARACTER } from './character-tables';
 import { createNode, type GedcomNode } from './gedcom-node';
 
 export interface Dialect {
@@ -9,7 +9,7 @@ export interface Dialect {
 }
 
 export interface SyntaxProblem {
-  kind: 'malformedLine' | 'skippedLevel';
+  kind: 'invalidCharacter' | 'malformedLine' | 'skippedLevel';
   line: number;
   text: string;
 }
@@ -51,6 +51,7 @@ export function parseRecord(text: string, firstLine: number, dialect: Dialect): 
   const nodes: GedcomNode[] = [];
   const openNodes: GedcomNode[] = [];
   const openLevels: number[] = [];
+  const hasInvalidCharacter = text.includes(REPLACEMENT_CHARACTER);
   let depth = 0;
 
   for (let index = 0; index < lines.length; index++) {
@@ -58,6 +59,8 @@ export function parseRecord(text: string, firstLine: number, dialect: Dialect): 
     const line = firstLine + index;
     if (lineText.length > MAX_LINE_LENGTH)
       throw new UserError('gedcom:lineTooLong', { line, limit: MAX_LINE_LENGTH });
+    if (hasInvalidCharacter && lineText.includes(REPLACEMENT_CHARACTER))
+      problems.push({ kind: 'invalidCharacter', line, text: lineText });
     const match = LINE.exec(lineText);
     const level = match ? Number(match[1]) : 0;
     if (level > MAX_LEVEL && depth > MAX_LEVEL)

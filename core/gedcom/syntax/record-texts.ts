@@ -22,8 +22,9 @@ const RECORD_START = /[\r\n][ \t\xa0\ufeff]*0[ \t\xa0]+[@\w]/g;
 async function* readTextChunks(
   source: ByteSource,
   encoding: GedcomEncoding,
+  replacesInvalidBytes: boolean,
 ): AsyncGenerator<{ text: string; fraction: number }> {
-  const decodeChunk = createChunkDecoder(encoding);
+  const decodeChunk = createChunkDecoder(encoding, replacesInvalidBytes);
   // The end of each chunk waits for the next, so that a split character is seen whole.
   let heldBytes: Uint8Array = new Uint8Array(0);
   let byteCount = 0;
@@ -45,9 +46,10 @@ async function* readTextChunks(
 export async function* readRecordTexts(
   source: ByteSource,
   encoding: GedcomEncoding,
+  replacesInvalidBytes = false,
 ): AsyncGenerator<RecordTextBatch> {
   let remainder = '';
-  for await (const chunk of readTextChunks(source, encoding)) {
+  for await (const chunk of readTextChunks(source, encoding, replacesInvalidBytes)) {
     const text = remainder + chunk.text;
     const texts: string[] = [];
     let start = 0;

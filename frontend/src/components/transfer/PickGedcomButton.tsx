@@ -1,6 +1,10 @@
 import type { InputFile } from '@kinbough/core/files/byte-streams';
 import { getImportFormat } from '@kinbough/core/files/import-format';
-import { EncodingMismatchError, type GedcomEncoding } from '@kinbough/core/gedcom/encodings';
+import {
+  EncodingMismatchError,
+  findEncoding,
+  type GedcomEncoding,
+} from '@kinbough/core/gedcom/encodings';
 import type { ImportOptions } from '@kinbough/core/gedcom/import-gedcom';
 import { previewEncodings, type EncodingPreview } from '@kinbough/core/gedcom/preview-encodings';
 import { useState, type ReactElement } from 'react';
@@ -39,14 +43,17 @@ export function PickGedcomButton({
   const importFile = (file: InputFile, encoding?: GedcomEncoding): Promise<void> =>
     runJob(t('transfer:import.progress', { fileName: file.name }), async (job) => {
       try {
-        await readGedcom({ store, file, job, encoding });
+        await readGedcom({
+          store,
+          file,
+          job,
+          encoding,
+          replacesInvalidBytes: encoding !== undefined,
+        });
       } catch (error) {
         if (!(error instanceof EncodingMismatchError)) throw error;
-        const previews = await previewEncodings(file, job);
-        setEncodingRequest({
-          file,
-          previews: previews.filter((preview) => preview.encoding !== error.encoding),
-        });
+        const previews = await previewEncodings(file, job, findEncoding(error.encoding));
+        setEncodingRequest({ file, previews });
       }
     });
 
