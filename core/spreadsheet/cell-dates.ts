@@ -25,6 +25,8 @@ export interface DateOrderEvidence {
   ambiguousDate?: { text: string; rowNumber: number };
   /** The order that the file's other numeric dates prove, when they all agree. */
   provenOrder?: NumericOrder;
+  /** Whether dates were saved as serial numbers, so that 1850 can mean 23 January 1905. */
+  hasSerialDates: boolean;
 }
 
 const SUBSTITUTE_TYPES = ['baptism', 'burial', 'christening', 'cremation'] as const;
@@ -35,6 +37,9 @@ const FORMATTED_YEAR = /^([12])[.,' ]?(\d{3})(?:[.,]00?)?$/;
 const FULLWIDTH_DIGITS = /[０-９]+/g;
 const COMPACT_DATE = /^(1\d{3}|20\d\d)(0\d|1[0-2])([0-3]\d)$/;
 const SERIAL_NUMBER = /^\d{5}$/;
+const YEAR_OR_SERIAL_NUMBER = /^\d{3,5}$/;
+/** Below this share of a file's bare numbers, those too large for a year are typing errors. */
+const MIN_SERIAL_SHARE = 0.1;
 const SHORT_NUMERIC_DATE = /^\d{1,2}[./-]\d{1,2}[./-]\d\d$/;
 const NUMERIC_DATE = /(?:^|\D)((\d{1,2})[ ./-] ?(\d{1,2})[ ./-] ?\d{3,4})/g;
 
@@ -47,13 +52,21 @@ const listEventPrefixes = once((): { prefix: string; eventType: EventType }[] =>
   ).filter(({ prefix }) => prefix.trim()),
 );
 
+function getMaxYear(): number {
+  return new Date().getFullYear() + 1;
+}
+
+export function isYearOrSerialNumber(cell: string): boolean {
+  return YEAR_OR_SERIAL_NUMBER.test(cell);
+}
+
 function findDateProblem({ y, calendar, raw }: GenDate): RowProblemKind | undefined {
   if (SHORT_NUMERIC_DATE.test(raw)) return 'shortYear';
   if (SERIAL_NUMBER.test(raw)) return 'futureDate';
   if (y === undefined) return 'unreadableDate';
   if (calendar) return undefined;
   if (y > 0 && y < 100) return 'shortYear';
-  return y > new Date().getFullYear() + 1 ? 'futureDate' : undefined;
+  return y > getMaxYear() ? 'futureDate' : undefined;
 }
 
 export function readCellDate(cell: string, order: NumericOrder | undefined): CellDate {
@@ -85,14 +98,24 @@ export async function findDateOrder(
   );
   const provenOrders = new Set<NumericOrder>();
   let ambiguousDate: DateOrderEvidence['ambiguousDate'];
+  const maxYear = getMaxYear();
+  let numberCount = 0;
+  let serialCount = 0;
   await forEachInJob(listDataRows(sheet, layout), job, ({ cells, rowNumber }) => {
-    const dateCells = columnIndexes.map((index) => cells[index]).join('|');
-    for (const [, text, first, second] of dateCells.matchAll(NUMERIC_DATE)) {
+    const dateCells = columnIndexes.map((index) => cells[index]);
+    const numbers = dateCells.filter(isYearOrSerialNumber).map(Number);
+    numberCount += numbers.length;
+    serialCount += numbers.filter((number) => number > maxYear).length;
+    for (const [, text, first, second] of dateCells.join('|').matchAll(NUMERIC_DATE)) {
       const [isFirstDay, isSecondDay] = [Number(first) > 12, Number(second) > 12];
       if (isFirstDay !== isSecondDay) provenOrders.add(isFirstDay ? 'dmy' : 'mdy');
       else if (!ambiguousDate && readDate(text).problem === 'ambiguous')
         ambiguousDate = { text, rowNumber };
     }
   });
-  return { ambiguousDate, provenOrder: provenOrders.size === 1 ? [...provenOrders][0] : undefined };
+  return {
+    ambiguousDate,
+    provenOrder: provenOrders.size === 1 ? [...provenOrders][0] : undefined,
+    hasSerialDates: serialCount > MIN_SERIAL_SHARE * numberCount,
+  };
 }

@@ -123,6 +123,16 @@ describe('dates', () => {
     expect(problems).toMatchObject([{ kind, line: 2 }]);
   });
 
+  it('reports a year that could be a serial date like the others', async () => {
+    const { problems } = await convertCsv('Name,Born\nTom,1850\nAnn,4523');
+    expect(problems[0]).toMatchObject({ kind: 'possibleSerialDate', line: 2 });
+  });
+
+  it('does not take one mistyped year for a serial date', async () => {
+    const { problems } = await convertCsv(`Name,Born\n${'Tom,1850\n'.repeat(20)}Ann,18500`);
+    expect(problems).toMatchObject([{ kind: 'futureDate' }]);
+  });
+
   it.each(['living,', '-,-', 'N/A,N/A', '0,0', '?,?', '0000-00-00,unknown', ',Living'])(
     'makes no death of %s',
     async (cells) => {

@@ -47,7 +47,7 @@ export async function convertSpreadsheet(
     throw new UserError('intake:errors.noNameColumn');
   const dataRows = listDataRows(sheet, layout);
   if (dataRows.length === 0) throw new UserError('intake:errors.emptySpreadsheet');
-  const { ambiguousDate, provenOrder } = await findDateOrder(
+  const { ambiguousDate, provenOrder, hasSerialDates } = await findDateOrder(
     sheet,
     layout,
     job.createSubJob(0, 0.1),
@@ -68,6 +68,7 @@ export async function convertSpreadsheet(
     columns,
     headings,
     dateOrder,
+    hasSerialDates,
     createId: ids.createUuidSequence(),
     t,
   });

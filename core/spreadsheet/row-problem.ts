@@ -4,6 +4,7 @@ export type RowProblemKind =
   | 'unreadableDate'
   | 'shortYear'
   | 'futureDate'
+  | 'possibleSerialDate'
   | 'notADate'
   | 'unreadableSex'
   | 'duplicateId'

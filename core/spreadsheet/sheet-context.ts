@@ -7,7 +7,7 @@ import type { Person } from '../model/person';
 import type { Place } from '../model/place';
 import type { Source } from '../model/source';
 import { isPlaceholderName } from '../text/placeholder-name';
-import { readCellDate, type CellDate } from './cell-dates';
+import { isYearOrSerialNumber, readCellDate, type CellDate } from './cell-dates';
 import { isEmptyCell } from './cell-values';
 import type { ColumnField } from './headings';
 import type { SheetRow } from './read-spreadsheet';
@@ -21,6 +21,7 @@ interface SheetOptions {
   columns: readonly ColumnField[];
   headings: readonly string[];
   dateOrder?: NumericOrder;
+  hasSerialDates: boolean;
   createId: () => string;
   t: Translate;
 }
@@ -131,6 +132,8 @@ export class SheetContext {
         this.addNote(row.person, dateText, this.options.t(`model:eventType.${type}`));
       } else {
         if (problem) this.reportProblem(row, problem, dateText);
+        else if (this.options.hasSerialDates && isYearOrSerialNumber(dateText))
+          this.reportProblem(row, 'possibleSerialDate', dateText);
         event.type = eventType;
         event.date = date;
       }
