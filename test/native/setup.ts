@@ -28,6 +28,12 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `kinbough:/${path}`,
 }));
 
+// jest-expo's mock of the native module returns neither a network state nor a subscription.
+jest.mock('expo-network', () => ({
+  useNetworkState: () => ({ isConnected: true }),
+  addNetworkStateListener: () => ({ remove: jest.fn() }),
+}));
+
 // React retries a failed render and only logs the error, so a logged error must fail the test.
 let loggedErrors = [];
 
