@@ -49,7 +49,8 @@ export function DateAndPlaceFields({ name, event }: EventFieldProps): ReactEleme
   );
 }
 
-function PreferredEventSwitch({ ownerName, event }: EventFieldProps): ReactElement | null {
+/** Appears once the event has a rival of its type. */
+export function PreferredEventSwitch({ ownerName, event }: EventFieldProps): ReactElement | null {
   const { t } = useTranslation();
   const owner = buildEventOwner(useField<EventOwnerValues>(ownerName)[0].value);
   const preferences = useItemList<EventPreference>(`${ownerName}.preferredEvents`);
@@ -93,7 +94,7 @@ function EventTypeField({ name, ownerKind }: EventFieldProps): ReactElement {
   );
 }
 
-/** Everything about an event besides its date, place and description. */
+/** Everything about an event besides its date, place, description and preference. */
 export function EventDetailFields(props: EventFieldProps): ReactElement {
   const { ownerKind, name, event } = props;
   const { t } = useTranslation();
@@ -107,7 +108,6 @@ export function EventDetailFields(props: EventFieldProps): ReactElement {
           onChange={(hasDied) => void setIsOptional(!hasDied)}
         />
       )}
-      <PreferredEventSwitch {...props} />
       {!event.isPinned && <EventTypeField {...props} />}
       <FieldRow>
         {ownerKind === 'person' && (

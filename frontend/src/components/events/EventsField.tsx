@@ -18,6 +18,7 @@ import { getEventIcon } from './event-icons';
 import {
   DateAndPlaceFields,
   EventDetailFields,
+  PreferredEventSwitch,
   RemoveEventButton,
   type EventFieldProps,
 } from './EventFields';
@@ -55,6 +56,7 @@ export function PinnedEventsField({
     const details = (
       <>
         <DescriptionField {...props} />
+        <PreferredEventSwitch {...props} />
         <EventDetailFields {...props} />
         {!(event.isOptional && isBlankEvent(event)) && <RemoveEventButton {...props} />}
       </>
@@ -96,6 +98,7 @@ function FoldedEvent(props: EventFieldProps): ReactElement {
         {isFact(event) && <DescriptionField {...props} />}
         <DateAndPlaceFields {...props} />
         {!isFact(event) && <DescriptionField {...props} />}
+        <PreferredEventSwitch {...props} />
         {showsDetails ? (
           <EventDetailFields {...props} />
         ) : (
