@@ -71,3 +71,11 @@ it('lists the edits that changed or linked one person', async () => {
   const edits = await tree.history.listEdits({ recordId: 'ana' });
   expect(edits.map(({ id }) => id)).toEqual([linkEditId, edit.id]);
 });
+
+it('lists an edit to a person’s union among their edits', async () => {
+  const { tree } = await createTreeWithAddedPerson();
+  await tree.commitEdit({ label, changes: [createRecord(family)] });
+  const changes = [updateRecord(family, { ...family, type: 'partners' })];
+  const editId = await tree.commitEdit({ label, changes });
+  expect((await tree.history.listEdits({ recordId: 'ana' }))[0].id).toBe(editId);
+});

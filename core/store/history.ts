@@ -61,7 +61,7 @@ export class TreeHistory {
     private readonly treeKey: number,
   ) {}
 
-  /** Lists labelled edits, newest first, optionally only those that changed or linked `recordId`. */
+  /** Lists labelled edits, newest first, optionally only those that changed or linked `recordId` or changed its unions. */
   listEdits({
     offset = 0,
     limit = LIST_PAGE_SIZE,
@@ -69,9 +69,14 @@ export class TreeHistory {
   }: PageRange & { recordId?: string } = {}): Promise<EditSummary[]> {
     const paging = 'ORDER BY sequence DESC LIMIT ? OFFSET ?';
     if (recordId === undefined) return this.selectSummaries(paging, [limit, offset]);
-    return this.selectSummaries(`AND (instr(entries, ?) OR instr(entries, ?)) ${paging}`, [
+    const condition = `instr(entries, ?) OR instr(entries, ?) OR EXISTS (
+      SELECT 1 FROM person_links CROSS JOIN records USING (row_id)
+      WHERE person_links.tree_key = change_log.tree_key AND person_id = ? AND role = 'partner'
+        AND instr(entries, json_quote(records.id)))`;
+    return this.selectSummaries(`AND (${condition}) ${paging}`, [
       JSON.stringify(recordId),
       `"children/${recordId}/rel`,
+      recordId,
       limit,
       offset,
     ]);
