@@ -39,8 +39,8 @@ function getLayerY(generation: number, radiiByGeneration: Map<number, number>): 
   const step = Math.sign(generation);
   const getRadius = (index: number): number => radiiByGeneration.get(index) ?? 0;
   const distance = sumBy(range(0, generation), (index) => {
-    const meanRadius = (getRadius(index) + getRadius(index + step)) / 2;
-    return Math.max(MIN_LAYER_PITCH, meanRadius * PITCH_PER_RADIUS);
+    const radius = Math.max(getRadius(index), getRadius(index + step));
+    return Math.max(MIN_LAYER_PITCH, radius * PITCH_PER_RADIUS);
   });
   return step * distance;
 }
