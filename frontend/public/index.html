@@ -19,8 +19,9 @@
       #root {
         display: flex;
       }
-      /* The colour keeps a contrast of 3:1 on the pages and cards of both themes. */
-      :focus-visible {
+      /* The colour keeps a contrast of 3:1 on the pages and cards of both themes.
+         A text field shows its focus on its frame. */
+      :focus-visible:not(input, textarea) {
         outline: 3px solid #3b82d0;
         outline-offset: -1px;
       }
