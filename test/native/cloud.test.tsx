@@ -28,8 +28,6 @@ async function createSignedInDevice() {
   const network = {
     ...platform.network,
     backendUrl: 'https://kinbough.invalid',
-    // jest-expo's mock of expo-network returns no subscription to remove.
-    subscribeToConnectivity: () => jest.fn(),
   };
   return { platform: { ...platform, secrets, network }, tree };
 }
