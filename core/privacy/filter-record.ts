@@ -8,7 +8,12 @@ import type { TreeSettings } from '../model/tree-settings';
 import type { FilterContext } from './filter-context';
 import { blankFields, filterAnnotations, filterEvents, filterItems } from './filter-entries';
 import { removeExcludedPartners } from './filter-links';
-import { isPrivateNode, removeUnreadPointers, removeUnreadTags } from './filter-unread';
+import {
+  isPrivateNode,
+  pointsToWithheldRecord,
+  removeUnreadPointers,
+  removeUnreadTags,
+} from './filter-unread';
 
 const EXPORTED_KINDS = [
   'settings',
@@ -123,10 +128,7 @@ function isPrivateUnreadRecord(
 ): boolean {
   if (isPrivateNode({ tag, children: unread }, context)) return true;
   // A record without an xref, such as GenoPro's PEDIGREELINK, only describes what it points to.
-  return (
-    importedId === undefined &&
-    unread.some(({ recordId }) => context.exclusions.isWithheld(recordId))
-  );
+  return importedId === undefined && unread.some((node) => pointsToWithheldRecord(node, context));
 }
 
 /**

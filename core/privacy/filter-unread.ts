@@ -3,6 +3,8 @@ import type { Entry, UnreadNode } from '../model/entry';
 import type { FilterContext } from './filter-context';
 
 const DNA_LABEL = /(^|[^a-z])(y|mt|at)?dna([^a-z]|$)/i;
+/** Family Historian and GenoPro list record ids without `@` signs, as in `_IDS I3,I2`. */
+const BARE_ID_LIST = /^[a-z]+\d+(?:, ?[a-z]+\d+)*$/i;
 
 /** Tells whether a GEDCOM tag or the label of a fact announces DNA results. */
 export function isDnaLabel(label: string | undefined): boolean {
@@ -16,6 +18,17 @@ function isDnaNode({ tag, children }: UnreadNode): boolean {
 
 function namesWithheldRecord(text: string | undefined, { blanker }: FilterContext): boolean {
   return text !== undefined && blanker.blankText(text) !== text;
+}
+
+export function pointsToWithheldRecord(
+  { recordId, value = '' }: UnreadNode,
+  { exclusions }: FilterContext,
+): boolean {
+  if (exclusions.isWithheld(recordId)) return true;
+  return (
+    BARE_ID_LIST.test(value) &&
+    value.split(/, ?/).some((id) => exclusions.privateImportedIds.has(id))
+  );
 }
 
 /** Tells whether `node` is marked private, or is DNA that was not asked for. */
@@ -34,7 +47,7 @@ function filterNodes(nodes: UnreadNode[], context: FilterContext): UnreadNode[] 
   const keptNodes = nodes.filter(
     (node) =>
       !isPrivateNode(node, context) &&
-      !context.exclusions.isWithheld(node.recordId) &&
+      !pointsToWithheldRecord(node, context) &&
       !namesWithheldRecord(node.value, context) &&
       !namesWithheldRecord(joinNameParts(node), context),
   );

@@ -31,3 +31,8 @@ test('a record without an xref goes with the hidden person that it describes', a
   );
   expect(text).not.toContain('Adopted');
 });
+
+test('a structure that lists the bare id of a hidden person goes', async () => {
+  const text = await exportWithRecords('0 @G1@ _LIST | 1 _IDS I1,I2 | 2 _NOTE About the second');
+  expect(text).not.toMatch(/I2|About the second/);
+});
