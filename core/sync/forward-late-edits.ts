@@ -14,11 +14,32 @@ import { forwardFields, forwardFoldedFields, repointFields } from './merged-chan
 type EditSelection = [condition: string, ...params: SqlValue[]];
 type ReadFields = (recordId: string) => Promise<FieldMap>;
 
-/** Merges go toward the smaller id, so the chain ends. */
-async function findSurvivorId(recordId: string, readFields: ReadFields): Promise<string> {
+/** Lists the records that `recordId` was merged into, in turn. Merges go toward the smaller id, so the chain ends. */
+async function listSurvivorIds(recordId: string, readFields: ReadFields): Promise<string[]> {
   const { mergedInto } = await readFields(recordId);
   const isMerged = typeof mergedInto === 'string' && mergedInto < recordId;
-  return isMerged ? findSurvivorId(mergedInto, readFields) : recordId;
+  return isMerged ? [mergedInto, ...(await listSurvivorIds(mergedInto, readFields))] : [];
+}
+
+async function findSurvivorId(recordId: string, readFields: ReadFields): Promise<string> {
+  return (await listSurvivorIds(recordId, readFields)).at(-1) ?? recordId;
+}
+
+/** Each merge gave the items new ids, so the entry's fields are translated once for each survivor. */
+async function forwardThroughMerges(
+  { entityId, payload }: ChangeLogEntry,
+  readFields: ReadFields,
+): Promise<FieldMap> {
+  let fields = payload;
+  let mergedId = entityId;
+  let mergedFields = await readFields(entityId);
+  for (const survivorId of await listSurvivorIds(entityId, readFields)) {
+    const survivorFields = await readFields(survivorId);
+    fields = forwardFields(fields, mergedId, mergedFields, survivorFields);
+    mergedId = survivorId;
+    mergedFields = { ...survivorFields, ...fields };
+  }
+  return fields;
 }
 
 async function createForwardedChanges(
@@ -29,13 +50,13 @@ async function createForwardedChanges(
   const survivorId = await findSurvivorId(mergedId, readFields);
   if (survivorId === mergedId) return [];
   const changes: RecordChange[] = [];
-  for (const { entity: kind, entityId, payload } of lateEntries) {
-    const currentFields = await readFields(entityId);
+  for (const entry of lateEntries) {
+    const { entity: kind, entityId, payload } = entry;
     if (entityId === mergedId) {
-      const fields = forwardFields(payload, mergedId, currentFields, await readFields(survivorId));
+      const fields = await forwardThroughMerges(entry, readFields);
       changes.push({ kind, id: survivorId, fields });
     } else {
-      const fields = repointFields(payload, currentFields, mergedId, survivorId);
+      const fields = repointFields(payload, await readFields(entityId), mergedId, survivorId);
       changes.push({ kind, id: entityId, fields });
     }
   }

@@ -110,6 +110,40 @@ describe.each([
   });
 });
 
+describe.each([
+  ['one merge', [['ana', 'third']]],
+  [
+    'two merges',
+    [
+      ['duplicate', 'third'],
+      ['ana', 'duplicate'],
+    ],
+  ],
+])('an event that was copied by %s', (_name, mergedPairs) => {
+  const occupation = createEvent('1', 'occupation', 'Census');
+  const third = { ...createPerson('third', 'Ana'), events: [occupation] };
+
+  /** Replaces the events of `third` on an offline device, and returns the survivor's occupations after sync. */
+  async function syncLateEdit(events) {
+    const phone = await openOwner(server, {}, [survivor, duplicate, third]);
+    const tablet = await openSecondDevice(server, phone);
+    for (const ids of mergedPairs) await commitMerge(phone.tree, ids);
+    await tablet.commitChanges(updateRecord(third, { ...third, events }));
+    await syncInTurn(phone, tablet, phone);
+    const person = await getRecord(phone.tree, 'person', 'ana');
+    return person.events.filter(({ type }) => type === 'occupation');
+  }
+
+  it('is changed, not doubled, by a late edit', async () => {
+    const occupations = await syncLateEdit([{ ...occupation, description: 'Weaver' }]);
+    expect(occupations).toMatchObject([{ description: 'Weaver' }]);
+  });
+
+  it('is removed by a late removal', async () => {
+    expect(await syncLateEdit([])).toEqual([]);
+  });
+});
+
 it('two devices that merge the same pair offline double nothing', async () => {
   const phone = await openOwner(server, {}, records);
   const tablet = await openSecondDevice(server, phone);
