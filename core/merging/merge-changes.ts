@@ -107,7 +107,7 @@ export class MergeChanges {
     );
   }
 
-  private setRecord(record: TreeRecord, after: TreeRecord): void {
+  setRecord(record: TreeRecord, after: TreeRecord): void {
     this.pendingRecords.set(record.id, {
       before: this.pendingRecords.get(record.id)?.before ?? record,
       after,

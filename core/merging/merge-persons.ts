@@ -6,6 +6,7 @@ import { getPartnerIds, type Family } from '../model/family';
 import { getPrimaryName } from '../model/names';
 import type { Person } from '../model/person';
 import type { Tree } from '../store/tree';
+import { applyChosenRelations } from './child-relations';
 import { isSingularEvent } from './equal-facts';
 import { getMappedItemId, mapItemPaths } from './fold-entries';
 import { areEqualFamilies, foldFamily } from './fold-family';
@@ -106,11 +107,16 @@ export async function mergePersons(
 ): Promise<void> {
   const obstacleKey = await findMergeObstacle(tree, left.id, right.id);
   if (obstacleKey) throw new UserError(obstacleKey);
+  const families = await tree.queries.getFamilies([left.id, right.id]);
+  for (const family of families) {
+    const updated = applyChosenRelations(family, [left.id, right.id], rightKeys);
+    if (updated !== family) changes.setRecord(family, updated);
+  }
   const [survivor, merged] = orderBySurvival(left, right);
   await changes.mergeRecords(
     survivor,
     merged,
     applyPreferences(foldPerson(survivor, merged), left, right, rightKeys),
   );
-  await mergeEqualFamilies(changes, await tree.queries.getFamilies([left.id, right.id]));
+  await mergeEqualFamilies(changes, families);
 }

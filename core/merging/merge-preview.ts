@@ -7,6 +7,7 @@ import type { Match } from '../matching/match';
 import { loadMatchSubjects } from '../matching/match-subject';
 import { scoreMatch } from '../matching/score-match';
 import type { Tree } from '../store/tree';
+import { compareChildRelations } from './child-relations';
 import { getMergeableName, type MergeableRecord } from './merge-edit';
 import { findMergeObstacle } from './merge-persons';
 import { compareSharedRecords } from './shared-records';
@@ -34,7 +35,10 @@ async function compareRecords(
     return { rows: compareSharedRecords(left, right, locale.t) };
   const [leftSubject, rightSubject] = (await loadMatchSubjects(tree, [left.id, right.id])).values();
   return {
-    rows: comparePersons(leftSubject, rightSubject, locale),
+    rows: [
+      ...comparePersons(leftSubject, rightSubject, locale),
+      ...(await compareChildRelations(tree, [left.id, right.id], locale.t)),
+    ],
     match: scoreMatch(leftSubject, rightSubject),
     obstacleKey: await findMergeObstacle(tree, left.id, right.id),
   };
