@@ -27,7 +27,8 @@ export function normalizeText(text: string | undefined): string | undefined {
 
 /** Returns one text for all spellings of a date. */
 export function getDateKey(date: GenDate | undefined): string | undefined {
-  if (date?.y === undefined) return normalizeText(date?.raw);
+  // Export puts an unreadable date in parentheses.
+  if (date?.y === undefined) return normalizeText(date?.raw.replace(/^\(([^]*)\)$/, '$1'));
   const { qualifier, y, m, d, dualYear, y2, m2, d2, dualYear2 } = date;
   const calendars = [date.calendar ?? 'gregorian', date.calendar2 ?? 'gregorian'];
   const phrase = normalizeText(/\(.*\)/.exec(date.raw)?.[0]);

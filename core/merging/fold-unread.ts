@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { CONTAINER_BASIS } from '../gedcom/mapping/basis';
+import { isRelationLine } from '../gedcom/mapping/child-relations';
 import type { UnreadNode } from '../model/entry';
 
 /** A program's bookkeeping, which GEDCOM allows once in a record. */
@@ -7,8 +8,11 @@ const BOOKKEEPING_TAGS = new Set(['CHAN', 'CREA', 'RIN']);
 
 /** Tells whether `incoming` would only make export write the line of `node` a second time. */
 function isRepetition(node: UnreadNode, incoming: UnreadNode): boolean {
-  if (node.tag !== incoming.tag || node.basis !== incoming.basis) return false;
+  if (node.basis !== incoming.basis) return false;
   const isRespelling = incoming.basis !== undefined && !incoming.children && !incoming.recordId;
+  // Export writes the standard PEDI beside a program's own relation lines.
+  if (node.tag !== incoming.tag)
+    return isRespelling && incoming.tag === 'PEDI' && isRelationLine({ tag: node.tag, value: '' });
   return isRespelling || BOOKKEEPING_TAGS.has(node.tag) || isEqual(node, incoming);
 }
 

@@ -1,5 +1,5 @@
 import { generateGedcom } from '@kinbough/dev/bench/make-tree/generate-gedcom';
-import { buildGedcom } from '@kinbough/dev/node/gedcom-text';
+import { buildGedcom, exportText } from '@kinbough/dev/node/gedcom-text';
 import { createMemoryMediaFiles } from '@kinbough/dev/node/memory-media-files';
 import { openNodeStore } from '@kinbough/dev/node/node-store';
 import { openSqliteConnection } from '@kinbough/dev/node/sqlite-connection';
@@ -106,6 +106,29 @@ describe('importing a file again', () => {
     const { stageFile } = await openTree();
     const { matches } = await stageFile(OWN_FILE.replace('1850', '1805'));
     expect(matches).toHaveLength(2);
+  });
+});
+
+describe("importing a tree's own export", () => {
+  const hiddenPerson = '0 @H@ INDI | 1 NAME Ann /Lee/ | 1 RESN confidential';
+
+  it.each([
+    ['an unreadable date', '1 DEAT | 2 DATE the year of the flood'],
+    [
+      'relation lines of a program',
+      '1 FAMC @F@ | 2 _FREL birth | 2 _MREL Adopted | 0 @F@ FAM | 1 CHIL @I1@',
+    ],
+    [
+      'a group with a hidden member',
+      `${hiddenPerson} | 0 @G@ _GROUP | 1 NAME Choir | 1 _MEMBER @H@`,
+    ],
+    [
+      'the unnamed partner of a hidden person',
+      `${hiddenPerson} | 0 @U@ INDI | 0 @F@ FAM | 1 HUSB @U@ | 1 WIFE @H@`,
+    ],
+  ])('adds nothing for %s', async (_title, lines) => {
+    const { tree, importFile } = await openTree(buildGedcom(`0 @I1@ INDI | ${JOHN} | ${lines}`));
+    expect((await importFile(await exportText(tree))).editId).toBeUndefined();
   });
 });
 

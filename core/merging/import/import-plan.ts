@@ -76,13 +76,20 @@ function listFamilyCandidates(
   ].map(({ id }) => id);
 }
 
-function findEqualFamily(candidates: Family[], incoming: Family): Family | undefined {
+function findEqualFamily(
+  graph: TreeGraph,
+  candidates: Family[],
+  incoming: Family,
+): Family | undefined {
   const addsNothing = (family: Family): boolean =>
     getPartnerIds(incoming).every((id) => getPartnerIds(family).includes(id)) &&
     (incoming.children.length === 0 || areEqualFamilies(family, incoming)) &&
     foldFamily(family, incoming) === family;
-  const hasSameSize = (family: Family): boolean =>
-    getMemberIds(family).length === getMemberIds(incoming).length;
+  const hasSameSize = (family: Family): boolean => {
+    const memberIds = getMemberIds(family);
+    const exportedIds = memberIds.filter((id) => !graph.getPerson(id)?.hidden);
+    return [memberIds.length, exportedIds.length].includes(getMemberIds(incoming).length);
+  };
   return (
     candidates.find((family) => hasSameSize(family) && addsNothing(family)) ??
     candidates.find((family) => areEqualFamilies(family, incoming))
@@ -111,7 +118,7 @@ async function matchFamilies(
       const candidates = candidateIds[index]
         .filter((id) => !pairedIds.has(id))
         .flatMap((id) => existingFamilies.get(id) ?? []);
-      const equalFamily = findEqualFamily(candidates, family);
+      const equalFamily = findEqualFamily(graph, candidates, family);
       if (!equalFamily) return;
       plan.idMap.set(family.id, equalFamily.id);
       pairedIds.add(equalFamily.id);

@@ -102,6 +102,12 @@ function isExtendedCopy(existing: IndexedPerson, incoming: IndexedPerson): boole
   );
 }
 
+/** An export leaves nothing of a person without names and events whose relatives are all hidden. */
+function isEmptyCopy(existing: IndexedPerson, { factKey, profile }: IndexedPerson): boolean {
+  const hasRelatives = RELATIVE_KINDS.some((kind) => profile[kind].length > 0);
+  return factKey === '' && existing.factKey === '' && !hasRelatives;
+}
+
 /** Either side may have corrected a fact so much that the score no longer finds the pair. */
 function isEditedCopy(existing: IndexedPerson, incoming: IndexedPerson): boolean {
   return incoming.factKey !== '' && getKnownFactShare(existing, incoming) >= 0.5;
@@ -147,6 +153,7 @@ export async function matchImportedPersons(
   await matcher.followRelatives(job.createSubJob(0.64, 0.65));
   await pairByScore(matcher, job.createSubJob(0.65, 0.95));
   await pairByImportedId(matcher, job.createSubJob(0.95, 0.95), isEditedCopy);
+  await pairByImportedId(matcher, job.createSubJob(0.95, 0.95), isEmptyCopy);
   await matcher.followRelatives(job.createSubJob(0.95, 0.96));
 
   const [copies, otherPairs] = partition(matcher.pairs, 'isCopy');

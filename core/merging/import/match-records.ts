@@ -34,7 +34,8 @@ function listIdentityFields(record: ContentRecord, idMap: IdMap): unknown[] {
     case 'todo':
       return [record.title, idMap.get(record.personId ?? '') ?? record.personId];
     case 'unread':
-      return [record.tag, record.value, record.unread];
+      // An export omits the pointers to hidden records.
+      return [record.tag, record.value, record.unread?.filter(({ recordId }) => !recordId)];
   }
 }
 
