@@ -46,6 +46,15 @@ describe('two persons born on one day', () => {
   });
 });
 
+it('lists two misspelt names with the same years of birth and death', async () => {
+  const dates = { birth: '1843', death: '1926' };
+  const records = [
+    buildPerson('a', 'John Vernou/Bouvier', 'm', dates),
+    buildPerson('b', 'Joh Vernou/Bouveir', 'm', dates),
+  ];
+  expect(await listPairs(records)).toEqual([['a', 'b']]);
+});
+
 describe('two children of one couple', () => {
   const listSiblings = ([nameA, datesA], [nameB, datesB]) =>
     listPairs([
@@ -71,6 +80,7 @@ describe('two children of one couple', () => {
       ['John/Smith', { birth: '1850' }],
       ['John/Smith', { birth: '1851' }],
     ],
+    ['placeholders are numbered', ['Son/Smith', { birth }], ['Son_2/Smith', { birth }]],
     ['twins have rhyming names', ['Kerry/Smith', { birth }], ['Terry/Smith', { birth }]],
     [
       'twins die on the day of their birth',

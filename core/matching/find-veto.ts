@@ -81,10 +81,16 @@ function haveTwinNames(a: MatchProfile, b: MatchProfile): boolean {
   );
 }
 
+/** Returns the number in a placeholder such as "Son 2". */
+function getNameNumber({ givenNames }: MatchProfile): string | undefined {
+  return givenNames.at(0)?.find(({ text }) => /^\d+$/.test(text))?.text;
+}
+
 /** Tells whether two children of one parent are twins, or a child and a later namesake. */
 function areDistinctSiblings(a: MatchProfile, b: MatchProfile): boolean {
   if (!a.parents.some((parent) => includesProfile(b.parents, parent))) return false;
   if (a.givenNames.length === 0 && b.givenNames.length === 0) return true;
+  if (getNameNumber(a) !== getNameNumber(b)) return true;
   const death = weighDates('death', a.death, b.death);
   if (death?.outcome === 'different' || weighGivenNames(a, b)?.outcome === 'different') return true;
   const shareDeath = (death?.weight ?? 0) >= MIN_SHARED_DEATH_WEIGHT;

@@ -1,4 +1,4 @@
-import { DAYS_PER_YEAR } from '../dates/day-range';
+import { convertDayToGregorian, DAYS_PER_YEAR } from '../dates/day-range';
 import type { Job } from '../jobs/job';
 import { forEachInJob, mapInJob, sortInJob } from '../jobs/job-collections';
 import { findVeto } from './find-veto';
@@ -38,12 +38,13 @@ function getNamesakeKey({ surnames, givenNames }: MatchProfile): string {
   return `name ${surnames[0]?.sound} ${givenNames[0]?.[0].sound}`;
 }
 
-/** A misspelt part of a name leaves the other part's sound intact, and two leave the birthplace. */
-function listWindowKeys({ surnames, givenNames, birth }: MatchProfile): Set<string> {
+/** A misspelt part of a name leaves the other part's sound intact, and two leave the birthplace or the year of death. */
+function listWindowKeys({ surnames, givenNames, birth, death }: MatchProfile): Set<string> {
   return new Set([
     ...surnames.map(({ sound }) => `surname ${sound}`),
     ...givenNames.map(([{ sound }]) => `given ${sound}`),
     ...(birth?.place ? [`place ${birth.place[0].text}`] : []),
+    ...(death?.days ? [`deathYear ${convertDayToGregorian(getKnownBounds(death.days)[0]).y}`] : []),
   ]);
 }
 
