@@ -13,9 +13,22 @@ export interface RecordsStandIn {
   close(): Promise<void>;
 }
 
-/** Starts a records database on loopback. It speaks GEDCOM X and OAuth 2 as FamilySearch documents them. */
+/** Where the sign-in page is served. The API is always on loopback, since only the backend calls it. */
+interface SignInAddress {
+  listenHost: string;
+  /** The name under which browsers reach `listenHost`. */
+  publicHostname: string;
+}
+
+const LOOPBACK = '127.0.0.1';
+
+/** Starts a records database. It speaks GEDCOM X and OAuth 2 as FamilySearch documents them. */
 export async function startRecordsStandIn(
   population = createSamplePopulation(),
+  { listenHost, publicHostname }: SignInAddress = {
+    listenHost: LOOPBACK,
+    publicHostname: LOOPBACK,
+  },
 ): Promise<RecordsStandIn> {
   const state: StandInState = {
     population,
@@ -23,20 +36,25 @@ export async function startRecordsStandIn(
     scriptedReplies: [],
     requestUrls: [],
   };
-  const server = fastify({ forceCloseConnections: true });
-  await server.register(fastifyFormbody);
-  registerIdentityRoutes(server, state.accessTokens);
-  await server.register(async (api) => registerApiRoutes(api, state), { prefix: '/platform' });
-  const url = await server.listen({ host: '127.0.0.1', port: 0 });
+  const apiServer = fastify({ forceCloseConnections: true });
+  await apiServer.register(async (api) => registerApiRoutes(api, state), { prefix: '/platform' });
+  const apiUrl = await apiServer.listen({ host: LOOPBACK, port: 0 });
+
+  const identityServer = fastify({ forceCloseConnections: true });
+  await identityServer.register(fastifyFormbody);
+  registerIdentityRoutes(identityServer, state.accessTokens);
+  const { port } = new URL(await identityServer.listen({ host: listenHost, port: 0 }));
   return {
     state,
     settings: {
       name: 'Sample Records',
-      apiUrl: url,
-      identityUrl: url,
+      apiUrl,
+      identityUrl: `http://${publicHostname}:${port}`,
       clientId: CLIENT_ID,
       tokenKey: randomBytes(32),
     },
-    close: () => server.close(),
+    async close() {
+      await Promise.all([apiServer.close(), identityServer.close()]);
+    },
   };
 }

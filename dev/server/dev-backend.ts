@@ -2,6 +2,7 @@ import { connectPostgres } from '@kinbough/backend/database/postgres';
 import type { Mailer } from '@kinbough/backend/mail/mailer';
 import { createServer } from '@kinbough/backend/server';
 import type { FastifyInstance } from 'fastify';
+import { createSamplePopulation } from '../records/sample-population';
 import { startRecordsStandIn } from '../records/stand-in';
 import { ensureDatabase } from './local-postgres';
 import { seedTestLogins } from './test-logins';
@@ -23,7 +24,10 @@ const consoleMailer: Mailer = {
 /** Starts the real backend on the local PostgreSQL, with stand-ins for outside services. */
 export async function startDevBackend(settings: DevBackendSettings): Promise<FastifyInstance> {
   const connection = connectPostgres(await ensureDatabase(settings.databaseName));
-  const recordsStandIn = await startRecordsStandIn();
+  const recordsStandIn = await startRecordsStandIn(createSamplePopulation(), {
+    listenHost: settings.host,
+    publicHostname: new URL(settings.publicUrl).hostname,
+  });
   const server = await createServer({
     connection,
     mailer: consoleMailer,
