@@ -13,7 +13,7 @@ const SEX_WORDS: Record<Sex, string> = {
 };
 const NEGATIVE_WORDS = new Set('0 n no non nein nao false falsch faux falso'.split(' '));
 /** Case matters for "NA" and "NULL", since Na and Null are surnames. */
-const EMPTY_MARK = /^(?:[-–—.]+|#?[Nn]\/[Aa]|NA|NULL|null|NaN|None)$/;
+const EMPTY_MARK = /^(?:[-–—.]+|#?[Nn]\/[Aa]|NA|NULL|null|NaN|[Nn]one|NONE)$/;
 const SUFFIX = /,? (Jr\.?|Sr\.?|Jnr|Snr|II|III|IV)$/;
 const SURNAME_PARTICLES = new Set(
   'van von zu ten ter de del della di da das do dos du le la'.split(' '),

@@ -162,6 +162,12 @@ describe('relatives', () => {
       ['1,John,,,,Mary Cole', '2,Ann,,1,Mary Cole'],
       ['John + Mary: Ann'],
     ],
+    [
+      'by a married name',
+      ['1,John Hart,,,,2', '2,Mary Cole', '3,Ann,,1,Mary Hart', '4,Tom,,1,Mary'],
+      ['John + Mary: Ann, Tom'],
+    ],
+    ['as none', ['1,Ann,,,,none'], []],
     ['in a list', ['1,John,,,,Mary; Eve'], ['John + Eve:', 'John + Mary:']],
     ['as unknown', ['1,Ann,,unknown,?', '2,Tom,,unknown,0'], []],
   ])('links relatives named %s', async (_name, rows, expected) => {

@@ -1,6 +1,6 @@
 import zip from 'lodash/zip';
 import type { Job } from '../jobs/job';
-import { forEachInJob } from '../jobs/job-collections';
+import { forEachInJob, mapInJob } from '../jobs/job-collections';
 import { areEqualEvents } from '../merging/equal-facts';
 import type { LifeEvent } from '../model/event';
 import type { Family } from '../model/family';
@@ -17,6 +17,12 @@ interface Parentage {
   row: PersonRow;
   father?: Relative;
   mother?: Relative;
+}
+
+interface Union {
+  row: PersonRow;
+  spouse?: Relative;
+  marriage?: Omit<LifeEvent, 'id'>;
 }
 
 export interface SheetFamilies {
@@ -60,27 +66,28 @@ function addMarriage(family: Family, marriage: Omit<LifeEvent, 'id'>): void {
   family.type = 'married';
 }
 
-async function readMarriages(
-  rows: readonly PersonRow[],
-  { context, finder, table }: { context: SheetContext; finder: RelativeFinder; table: FamilyTable },
-  job: Job,
-): Promise<void> {
-  const marriagesWithoutSpouse: [PersonRow, Omit<LifeEvent, 'id'>][] = [];
-  await forEachInJob(rows, job.createSubJob(0, 0.9), (row) => {
-    const marriageCells = zip(...MARRIAGE_FIELDS.map((field) => context.getList(row, field)));
-    for (const [id, name = '', dateText = '', placeName = ''] of marriageCells) {
-      const spouseText = id || name;
-      const spouse = finder.findRelative(row, 'spouse', spouseText);
-      if (spouseText && !spouse) {
-        context.keepAsNote(row, 'marriageDate', dateText);
-        context.keepAsNote(row, 'marriagePlace', placeName);
-        continue;
-      }
-      const family = spouse && table.getFamily([convertToRelative(row), spouse]);
-      const marriage = context.buildEvent(row, 'marriage', dateText, placeName);
-      if (family && marriage) addMarriage(family, marriage);
-      else if (marriage) marriagesWithoutSpouse.push([row, marriage]);
+/** Reads the spouses and marriages of `row`, and tells `finder` of each couple. */
+function readUnions(row: PersonRow, context: SheetContext, finder: RelativeFinder): Union[] {
+  const marriageCells = zip(...MARRIAGE_FIELDS.map((field) => context.getList(row, field)));
+  return marriageCells.flatMap(([id, name = '', dateText = '', placeName = '']) => {
+    const spouseText = id || name;
+    const spouse = finder.findRelative(row, 'spouse', spouseText);
+    if (spouseText && !spouse) {
+      context.keepAsNote(row, 'marriageDate', dateText);
+      context.keepAsNote(row, 'marriagePlace', placeName);
+      return [];
     }
+    if (spouse?.person) finder.addCouple(row.person, spouse.person);
+    return { row, spouse, marriage: context.buildEvent(row, 'marriage', dateText, placeName) };
+  });
+}
+
+async function addUnions(unions: readonly Union[], table: FamilyTable, job: Job): Promise<void> {
+  const marriagesWithoutSpouse: [PersonRow, Omit<LifeEvent, 'id'>][] = [];
+  await forEachInJob(unions, job.createSubJob(0, 0.9), ({ row, spouse, marriage }) => {
+    const family = spouse && table.getFamily([convertToRelative(row), spouse]);
+    if (family && marriage) addMarriage(family, marriage);
+    else if (marriage) marriagesWithoutSpouse.push([row, marriage]);
   });
   await forEachInJob(marriagesWithoutSpouse, job.createSubJob(0.9, 1), ([row, marriage]) =>
     addMarriage(
@@ -97,15 +104,22 @@ export async function readFamilies(
   job: Job,
 ): Promise<SheetFamilies> {
   const finder = await RelativeFinder.build(rows, context, job.createSubJob(0, 0.2));
+  const unions = await mapInJob(rows, job.createSubJob(0.2, 0.3), (row) =>
+    readUnions(row, context, finder),
+  );
   const parentages = new Map<string, Parentage>();
-  await forEachInJob(rows, job.createSubJob(0.2, 0.4), (row) => {
-    const [father, mother] = PARENT_FIELDS.map((field) =>
+  await forEachInJob(rows, job.createSubJob(0.3, 0.4), (row) => {
+    const [father, namedMother] = PARENT_FIELDS.map((field) =>
       finder.findRelative(
         row,
         field,
         context.getText(row, `${field}Id`) || context.getText(row, field),
       ),
     );
+    const mother =
+      father?.person && namedMother
+        ? finder.resolveMarriedName(row.person, father.person, namedMother)
+        : namedMother;
     if (father?.person && father.person === mother?.person) {
       context.reportProblem(row, 'sameParents', father.text);
       context.keepAsNote(row, 'father', father.text);
@@ -124,7 +138,7 @@ export async function readFamilies(
         table.getFamily([father, mother], ['m', 'f']).children.push({ id: childId, childId });
     },
   );
-  await readMarriages(rows, { context, finder, table }, job.createSubJob(0.7, 1));
+  await addUnions(unions.flat(), table, job.createSubJob(0.7, 1));
   return {
     families: [...table.familiesByKey.values()],
     namedPersons: [...table.namedPersons.values()],

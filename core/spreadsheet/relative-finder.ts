@@ -3,7 +3,7 @@ import { DAYS_PER_YEAR, getDayRange, MAX_DAY, MIN_DAY } from '../dates/day-range
 import type { Job } from '../jobs/job';
 import { forEachInJob } from '../jobs/job-collections';
 import { getBirthOrBaptism, getDeathOrBurial } from '../model/event';
-import { formatName } from '../model/names';
+import { formatName, formatSurname } from '../model/names';
 import type { Person } from '../model/person';
 import { foldText } from '../text/fold';
 import { isPlaceholderName } from '../text/placeholder-name';
@@ -78,6 +78,7 @@ function addToIndex(index: Map<string, PersonRow[]>, key: string, row: PersonRow
 export class RelativeFinder {
   private readonly rowsById = new Map<string, PersonRow[]>();
   private readonly rowsByName = new Map<string, PersonRow[]>();
+  private readonly spousesByPersonId = new Map<string, Set<Person>>();
   private readonly getLifetime = memoize(getLifetime);
 
   private constructor(private readonly context: SheetContext) {}
@@ -125,6 +126,33 @@ export class RelativeFinder {
       this.canBeRelative(person, field, row.person),
     );
     return this.selectRow(row, field, text, namedRows, possibleRows);
+  }
+
+  /** Records a couple for `resolveMarriedName`. */
+  addCouple(first: Person, second: Person): void {
+    for (const [{ id }, spouse] of [
+      [first, second],
+      [second, first],
+    ])
+      this.spousesByPersonId.set(
+        id,
+        (this.spousesByPersonId.get(id) ?? new Set<Person>()).add(spouse),
+      );
+  }
+
+  /** Returns the one wife of `father` whom `mother` names by given names alone or with his surname, or else `mother`. */
+  resolveMarriedName(child: Person, father: Person, mother: Relative): Relative {
+    if (mother.person) return mother;
+    const surnames = ['', ...father.names.map(formatSurname)];
+    const hasMotherName = ({ names }: Person): boolean =>
+      names.some(
+        ({ given }) =>
+          given && surnames.some((surname) => getNameKey(`${given} ${surname}`) === mother.key),
+      );
+    const wives = [...(this.spousesByPersonId.get(father.id) ?? [])].filter(
+      (wife) => wife !== child && hasMotherName(wife) && this.canBeRelative(wife, 'mother', child),
+    );
+    return wives.length === 1 ? { text: mother.text, key: wives[0].id, person: wives[0] } : mother;
   }
 
   /** Rules out only what is impossible, never what is merely unlikely. */
