@@ -6,7 +6,7 @@ import type { Person } from '../model/person';
 
 type PersonsById = ReadonlyMap<string, Person>;
 
-function getBirthRange(person: Person | undefined): DayRange | undefined {
+export function getBirthRange(person: Person | undefined): DayRange | undefined {
   return person && getDayRange(getBirthOrBaptism(person)?.date);
 }
 

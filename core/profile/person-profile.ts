@@ -1,9 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import { getSortDay } from '../dates/day-range';
 import { getYear } from '../dates/format-years';
-import { sortChildLinks } from '../editing/reorder-children';
+import { getBirthRange, sortChildLinks } from '../editing/reorder-children';
 import { createFamilyNode } from '../graph/nodes';
 import { compareFamilies } from '../graph/tree-graph';
+import { getUnionStartDay } from '../graph/union-order';
 import type { Translate } from '../i18n/locale';
 import type { LifeEvent, Participant } from '../model/event';
 import { getMemberIds, getPartnerIds, type Family } from '../model/family';
@@ -86,6 +87,8 @@ export async function loadPersonProfile(
     ...family,
     children: sortChildLinks(family.children, persons),
   });
+  const getStartDay = (union: Family): number =>
+    getUnionStartDay(createFamilyNode(union), (childId) => getBirthRange(persons.get(childId)));
   return {
     person,
     parentFamilies,
@@ -95,7 +98,7 @@ export async function loadPersonProfile(
       parentUnions.map(sortFamily),
       persons,
     ),
-    unions: unions.map(sortFamily),
+    unions: sortBy(unions, getStartDay).map(sortFamily),
     timeline,
     participations,
     persons,
