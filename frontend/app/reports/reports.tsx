@@ -25,7 +25,12 @@ export function ReportsScreen(): ReactElement {
     navigation.navigate('Report', { treeId, type });
 
   return (
-    <Screen variant="root" title={t('common:tabs.Reports')} helpKey="reportViewer:gallery.help">
+    <Screen
+      variant="root"
+      title={t('common:tabs.Reports')}
+      subtitle={t('reportViewer:gallery.subtitle')}
+      helpKey="reportViewer:gallery.help"
+    >
       {homePerson.data === null ? (
         <NoPeopleState />
       ) : (

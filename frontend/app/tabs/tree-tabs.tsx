@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { useContentMargin } from '@/components/screen/content-style';
 import { ScreenBoundary } from '@/components/screen/ScreenBoundary';
 import { Icon } from '@/components/ui/Icon';
 import { useTree } from '@/hooks/use-tree';
@@ -35,7 +36,8 @@ const TAB_NAMES = (Object.keys(TAB_DEFINITIONS) as TabName[]).filter(
 export function TreeTabs(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const paddingHorizontal = useContentMargin() + Math.max(left, right);
   const labelScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   const tree = useTree();
 
@@ -49,7 +51,10 @@ export function TreeTabs(): ReactElement {
         headerShown: false,
         title: t(`common:tabs.${route.name}`),
         tabBarInactiveTintColor: colors.muted,
-        tabBarStyle: { height: TAB_BAR_HEIGHT * Math.max(1, labelScale) + bottom },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT * Math.max(1, labelScale) + bottom,
+          paddingHorizontal,
+        },
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
           fontSize: 11 * labelScale,

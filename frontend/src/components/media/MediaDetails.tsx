@@ -43,6 +43,7 @@ function PicturePreview({ media }: { media: StoredMedia }): ReactElement {
     >
       {uri ? (
         <Image
+          accessibilityLabel=""
           source={{ uri }}
           contentFit="contain"
           cachePolicy="memory"

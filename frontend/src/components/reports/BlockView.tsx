@@ -45,7 +45,7 @@ function Picture({
   style: ImageStyle;
 }): ReactElement {
   const uri = useMediaUri(fileKey, 'thumbnail').data;
-  return <Image alt="" source={uri} contentFit={fit} style={style} />;
+  return <Image accessibilityLabel="" source={uri} contentFit={fit} style={style} />;
 }
 
 function ParagraphView({ block, onOpenPerson }: BlockViewProps<Paragraph>): ReactElement {

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import type { ViewStyle } from 'react-native';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/theme';
 
@@ -13,6 +13,13 @@ export const CONTENT_COLUMN_STYLE: ViewStyle = {
   alignSelf: 'center',
   paddingHorizontal: SPACING.gutter,
 };
+
+/** Returns the width between the safe area's edge and the content column, which is 0 on phones. */
+export function useContentMargin(): number {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return Math.max(0, (width - left - right - MAX_CONTENT_WIDTH) / 2);
+}
 
 /** Returns the height of the home indicator, or 0 where the tab bar already covers it. */
 export function useBottomInset(): number {

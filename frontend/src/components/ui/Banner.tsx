@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { styled } from 'styled-components/native';
+import { useContentMargin } from '@/components/screen/content-style';
 import { RADII, SPACING, tintColor, type ColorName } from '@/theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,7 +18,6 @@ const Frame = styled.View<{ $color: ColorName; $isFullWidth?: boolean }>`
   flex-direction: row;
   align-items: center;
   gap: ${SPACING.sm}px;
-  padding: 0px ${({ $isFullWidth }) => ($isFullWidth ? SPACING.gutter : SPACING.md)}px;
   border-radius: ${({ $isFullWidth }) => ($isFullWidth ? 0 : RADII.md)}px;
   background-color: ${({ theme, $color }) => tintColor(theme.colors[$color === 'accent' ? 'gold' : $color], 0.14)};
 `;
@@ -29,8 +29,10 @@ export function Banner({
   action,
   isFullWidth,
 }: BannerProps): ReactElement {
+  const contentMargin = useContentMargin();
+  const paddingHorizontal = isFullWidth ? contentMargin + SPACING.gutter : SPACING.md;
   return (
-    <Frame $color={color} $isFullWidth={isFullWidth}>
+    <Frame $color={color} $isFullWidth={isFullWidth} style={{ paddingHorizontal }}>
       <Icon name={icon} size={18} color={color} />
       <Text
         aria-live="polite"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
-import { useBottomInset } from '@/components/screen/content-style';
+import { useBottomInset, useContentMargin } from '@/components/screen/content-style';
 import { SPACING, tintColor } from '@/theme/theme';
 import { IconButton } from './IconButton';
 
@@ -16,6 +16,7 @@ export function FloatingButton({
 }): ReactElement {
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
+  const contentMargin = useContentMargin();
   return (
     <IconButton
       icon="add"
@@ -25,7 +26,8 @@ export function FloatingButton({
       onPress={onPress}
       style={{
         position: 'absolute',
-        right: SPACING.section,
+        // On wide screens it sits just outside the content column.
+        right: Math.max(SPACING.section, contentMargin - DIAMETER),
         bottom: SPACING.gutter + bottomInset,
         width: DIAMETER,
         height: DIAMETER,
