@@ -186,6 +186,7 @@ export class Store {
     const tree = new Tree(this.context, treeId, treeKey);
     this.cloudLinksByTreeId.set(treeId, link);
     this.registerTree(tree);
+    this.changes.emit(treeId);
     return tree;
   }
 

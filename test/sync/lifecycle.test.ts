@@ -11,6 +11,7 @@ import {
 import { openSeededAccount, seedUser } from '@kinbough/dev/server/seeded-accounts';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import {
+  Device,
   openMember,
   openOwner,
   openSecondDevice,
@@ -168,4 +169,13 @@ it('handoff offers the last position in a cloud tree, and never one in a local t
   await new Handoff(phone.engine.context).savePosition(position);
   await new Handoff(phone.engine.context).savePosition({ ...position, treeId: localTree.id });
   expect(await new Handoff(tablet.engine.context).fetchOffer()).toMatchObject(position);
+});
+
+it('the store reports a cloud tree before any of it is downloaded', async () => {
+  const { user, tree } = await openOwner(server);
+  const tablet = await Device.open(server, { user });
+  const changedTreeIds = [];
+  tablet.store.changes.subscribe((treeId) => changedTreeIds.push(treeId));
+  await tablet.engine.syncAccount();
+  expect(changedTreeIds).toEqual([tree.id]);
 });
