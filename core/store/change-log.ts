@@ -96,6 +96,18 @@ export function setEditStatus(
   );
 }
 
+export function setEditEntries(
+  connection: SqlConnection,
+  treeKey: number,
+  editId: string,
+  entries: ChangeLogEntry[],
+): Promise<void> {
+  return connection.executeStatement(
+    'UPDATE change_log SET entries = ? WHERE tree_key = ? AND id = ?',
+    [JSON.stringify(entries), treeKey, editId],
+  );
+}
+
 /** Removes edits past the retention period, except those that still await upload. */
 export async function pruneEdits(connection: SqlConnection, now: number): Promise<void> {
   await connection.executeStatement(

@@ -6,6 +6,7 @@ import type { StampedEdit } from '../store/write-edits';
 import { openBatch, type BatchEdit } from './batch-codec';
 import type { CloudTree } from './cloud-tree';
 import { forwardLateEdits } from './forward-late-edits';
+import { markConflicts } from './mark-conflicts';
 import { getRingWithKey } from './tree-keys';
 
 /** Stands in History for a member whose account was deleted. */
@@ -56,6 +57,7 @@ function applyBatch(cloudTree: CloudTree, batch: StoredBatch, edits: BatchEdit[]
     const editIds = edits.map(({ id }) => id);
     await setEditStatus(connection, cloudTree.tree.key, editIds, 'synced', settledAt);
     const transitions = await cloudTree.writeEdits(connection, remoteEdits);
+    await markConflicts(connection, cloudTree.tree.key, editIds);
     return transitions.concat(await forwardLateEdits(cloudTree, connection, editIds));
   });
 }

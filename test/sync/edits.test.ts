@@ -64,6 +64,35 @@ describe('concurrent edits', () => {
       entries: [{ replaced: { 'names/1/given': 'Anna' } }],
     });
   });
+
+  it('to one field are a conflict in the History of the author who lost, and of the one who won', async () => {
+    const owner = await openOwner(server);
+    const editor = await openMember(server, owner, 'editor');
+    const losingEditId = await owner.editName('given', 'Anna');
+    editor.store.context.clock.setServerTime(Date.now() + 60_000);
+    await editor.editName('given', 'Anita');
+    await syncInTurn(editor, owner, editor);
+    for (const { tree } of [owner, editor]) {
+      expect(await tree.history.listEntries(losingEditId)).toMatchObject([
+        { superseded: { 'names/1/given': 'Anna' } },
+      ]);
+    }
+  });
+});
+
+it("a device's own edit is no conflict when it comes back after a lost reply", async () => {
+  const owner = await openOwner(server);
+  owner.transport = async (endpoint, ...args) => {
+    const output = await server.transport(endpoint, ...args);
+    if (endpoint === PUSH_BATCH) throw new ConnectionError();
+    return output;
+  };
+  await owner.editName('given', 'Anna');
+  await expect(owner.sync()).rejects.toThrow(ConnectionError);
+  const editId = await owner.editName('given', 'Anita');
+  owner.transport = server.transport;
+  await owner.sync();
+  expect(await owner.tree.history.getEditSummary(editId)).not.toHaveProperty('hasSupersededValues');
 });
 
 describe('an editor who was demoted while offline', () => {
