@@ -4,7 +4,7 @@ import { detachTree } from '@kinbough/core/sync/storage-mode';
 import { readSyncState } from '@kinbough/core/sync/sync-state';
 import { getIdlePhase, type SyncPhase } from '@kinbough/core/sync/sync-status';
 import { i18n } from '@/i18n';
-import { confirmAction, showDialog, type DialogAction } from '@/state/overlays';
+import { confirmAction, hideToast, showDialog, type DialogAction } from '@/state/overlays';
 import { updateSettings } from '@/state/settings';
 import type { AppServices } from '../app-services';
 
@@ -33,6 +33,8 @@ export async function confirmSignOut({ store, cloud }: AppServices): Promise<boo
   if (!choice) return false;
   const trees = await listTreePhases(store);
   const publicKey = cloud.account.getKeyPair()?.publicKey;
+  // An undo toast names a person of the account's tree.
+  hideToast();
   await cloud.account.signOut();
   // The next account on this device has not chosen the cloud.
   updateSettings({ storageMode: 'local' });

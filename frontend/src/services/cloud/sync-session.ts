@@ -13,7 +13,7 @@ import { AppState } from 'react-native';
 import { i18n } from '@/i18n';
 import type { Network } from '@/platform/network';
 import { useCloud, useUploadQueue } from '@/state/cloud';
-import { showDialog } from '@/state/overlays';
+import { hideToast, showDialog } from '@/state/overlays';
 
 /** The prefix of queries that read from the server. They reload when the account changes there. */
 export const CLOUD_QUERY_KEY = ['cloud'];
@@ -106,6 +106,8 @@ export class SyncSession {
   private async showNotice({ type, treeId }: SyncNotice): Promise<void> {
     const name = (await this.store.listTrees()).find(({ id }) => id === treeId)?.name;
     if (name === undefined) return;
+    // The toast of a refused edit still says that it was saved.
+    if (type === 'refused') hideToast();
     await showDialog({
       title: i18n.t(`sharing:notices.${type}.title`, { name }),
       message: i18n.t(`sharing:notices.${type}.message`, { name }),
