@@ -37,6 +37,7 @@ export const transferFeature: Feature = {
       titleKey: 'transfer:receipt.title',
       icon: 'receipt-outline',
       color: 'muted',
+      minimumRole: 'editor',
       openScreen: (navigation, treeId) => navigation.navigate('ImportReceipt', { treeId }),
     },
   ],

@@ -1,4 +1,5 @@
 import { LIST_DEVICES, SIGN_OUT_DEVICE, type Device } from '@kinbough/core/protocol/account';
+import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTime } from '@/components/history/format-time';
@@ -13,13 +14,25 @@ import { useCloudQuery } from '@/hooks/use-cloud';
 import { useLocale } from '@/hooks/use-locale';
 import { useServices } from '@/services/app-services';
 import { showError } from '@/services/errors';
+import { useIsOffline } from '@/state/cloud';
 import { confirmAction } from '@/state/overlays';
+import { NeedsConnectionBanner } from './NeedsConnectionBanner';
 
 export function DeviceList(): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const { account, backend } = useServices().cloud;
   const devices = useCloudQuery(['devices'], () => backend.callEndpoint(LIST_DEVICES, {}));
+  const isOffline = useIsOffline();
+  const currentSessionId = account.getSession()?.sessionId;
+
+  if (isOffline) {
+    return (
+      <Section title={t('account:devices.title')}>
+        <NeedsConnectionBanner />
+      </Section>
+    );
+  }
 
   const signOutDevice = async ({ sessionId, deviceName }: Device): Promise<void> => {
     const isConfirmed = await confirmAction({
@@ -37,7 +50,7 @@ export function DeviceList(): ReactElement {
     <Section title={t('account:devices.title')}>
       <QueryContent query={devices}>
         {(list) =>
-          list.map((device) => (
+          sortBy(list, ({ sessionId }) => sessionId !== currentSessionId).map((device) => (
             <Card key={device.sessionId}>
               <Row>
                 <Icon name="phone-portrait-outline" color="info" />
@@ -47,7 +60,7 @@ export function DeviceList(): ReactElement {
                     {t('account:devices.lastSeen', { time: formatTime(device.lastSeenAt, locale) })}
                   </Text>
                 </Column>
-                {device.sessionId === account.getSession()?.sessionId ? (
+                {device.sessionId === currentSessionId ? (
                   <Badge label={t('account:devices.current')} />
                 ) : (
                   <IconButton

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionSheet } from '@/components/overlays/ActionSheet';
 import { describeSyncStatus, PHASE_ICONS } from '@/components/sync/sync-appearance';
 import { useStorageActions } from '@/components/sync/use-storage-actions';
-import { useSyncStatus } from '@/components/sync/use-sync-status';
+import { hasSyncEnded, useSyncStatus } from '@/components/sync/use-sync-status';
 import { IconDisc } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -36,7 +36,7 @@ export function TreeRow({ summary }: { summary: TreeSummary }): ReactElement {
   const storageActions = useStorageActions(store.findTree(summary.id), summary.name);
   const details = [
     t('people:count', { count: summary.personCount }),
-    summary.role !== 'owner' && t(`sharing:roles.${summary.role}`),
+    summary.role !== 'owner' && !hasSyncEnded(syncStatus) && t(`sharing:roles.${summary.role}`),
     isLocal ? t('trees:onDevice') : describeSyncStatus(syncStatus),
   ];
 
