@@ -19,16 +19,52 @@ const STATUS_ICONS: Record<WebsiteStatus, { name: IconName; color: ColorName }> 
   failed: { name: 'alert-circle-outline', color: 'warning' },
 };
 
-export function WebsiteStatusCard({ website }: { website?: Website }): ReactElement {
-  const locale = useLocale();
-  const { t } = locale;
+function WebsiteAddress({ website }: { website: Website }): ReactElement {
+  const { t } = useLocale();
   const { network, browser } = useServices().platform;
-  const status = website?.status ?? 'draft';
 
   const shareAddress = async (url: string): Promise<void> => {
     if ((await network.shareText(url)) === 'copied')
       showToast({ message: t('sharing:invite.linkCopied') });
   };
+
+  return (
+    <>
+      {website.status !== 'live' && (
+        <Banner color="info" message={t('publisher:previousVersionOnline')} />
+      )}
+      <Column $gap="none">
+        <Text selectable color="accent">
+          {website.url}
+        </Text>
+        <Text variant="detail" color="muted">
+          {t(website.hasPassword ? 'publisher:audience.protected' : 'publisher:audience.public')}
+        </Text>
+      </Column>
+      <Row $wrap $gap="sm">
+        <Button
+          isPill
+          variant="secondary"
+          icon="open-outline"
+          label={t('publisher:open')}
+          onPress={() => browser.openPage(website.url).catch(showError)}
+        />
+        <Button
+          isPill
+          variant="secondary"
+          icon="share-outline"
+          label={t('sharing:invite.shareLink')}
+          onPress={() => shareAddress(website.url).catch(showError)}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function WebsiteStatusCard({ website }: { website?: Website }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const status = website?.status ?? 'draft';
 
   return (
     <Card>
@@ -43,39 +79,7 @@ export function WebsiteStatusCard({ website }: { website?: Website }): ReactElem
           </Text>
         </Column>
       </Row>
-      {website?.isOnline && (
-        <>
-          {status !== 'live' && (
-            <Banner color="info" message={t('publisher:previousVersionOnline')} />
-          )}
-          <Column $gap="none">
-            <Text selectable color="accent">
-              {website.url}
-            </Text>
-            <Text variant="detail" color="muted">
-              {t(
-                website.hasPassword ? 'publisher:audience.protected' : 'publisher:audience.public',
-              )}
-            </Text>
-          </Column>
-          <Row $wrap $gap="sm">
-            <Button
-              isPill
-              variant="secondary"
-              icon="open-outline"
-              label={t('publisher:open')}
-              onPress={() => browser.openPage(website.url).catch(showError)}
-            />
-            <Button
-              isPill
-              variant="secondary"
-              icon="share-outline"
-              label={t('sharing:invite.shareLink')}
-              onPress={() => shareAddress(website.url).catch(showError)}
-            />
-          </Row>
-        </>
-      )}
+      {website?.isOnline && <WebsiteAddress website={website} />}
     </Card>
   );
 }
