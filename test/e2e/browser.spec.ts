@@ -1,0 +1,63 @@
+import { getButton, getField, getText, openPerson, openSampleTree, openTab } from './support/app';
+import { expect, test } from './support/fixtures';
+import { interceptOutsideRequests, researchPerson } from './support/research';
+
+test('Space operates switches and radio buttons', async ({ page }) => {
+  await page.goto('/settings');
+  const controls = [page.getByRole('radio', { name: 'Dark' }), page.getByRole('switch').first()];
+  for (const control of controls) {
+    await expect(control).not.toBeChecked();
+    await control.press('Space');
+    await expect(control).toBeChecked();
+  }
+});
+
+test('Enter follows a link', async ({ page, context }) => {
+  const urls = await interceptOutsideRequests(context);
+  await openSampleTree(page);
+  await researchPerson(page, 'Arthur Alder');
+  await page.getByRole('link').first().press('Enter');
+  await expect.poll(() => urls).toHaveLength(1);
+});
+
+test('Escape closes a sheet and returns the focus', async ({ page }) => {
+  await page.goto('/settings');
+  await getButton(page, 'Help').press('Enter');
+  await expect(getButton(page, 'Close')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(getButton(page, 'Help')).toBeFocused();
+});
+
+test("the document's language follows the app's", async ({ page }) => {
+  await page.goto('/');
+  await getButton(page, 'English').click();
+  await getText(page, 'Deutsch').click();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'de');
+});
+
+test('the back button retraces tabs and screens', async ({ page }) => {
+  await openSampleTree(page);
+  await openTab(page, 'Charts');
+  await openPerson(page, 'Arthur Alder');
+  await expect(page).toHaveURL(/\/person\//);
+  for (const name of ['People', 'Charts', 'Tree']) {
+    await page.goBack();
+    await expect(page.getByRole('tab', { name, selected: true })).toBeVisible();
+  }
+});
+
+test('the back button asks before it discards changes', async ({ page }) => {
+  await openSampleTree(page);
+  await openPerson(page, 'Arthur Alder');
+  await getButton(page, 'Edit').click();
+  await getField(page, 'Given names').fill('Artie');
+
+  await page.goBack();
+  await getButton(page, 'Keep editing').click();
+  await expect(getField(page, 'Given names')).toHaveValue('Artie');
+  await expect(page).toHaveURL(/\/edit-person\//);
+
+  await page.goBack();
+  await getButton(page, 'Discard').click();
+  await expect(page).toHaveURL(/\/person\//);
+});
