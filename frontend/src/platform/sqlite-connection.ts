@@ -1,8 +1,8 @@
 import { PAGE_SIZE_PRAGMA, type SqlConnection, type SqlValue } from '@kinbough/core/store/database';
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteOpenOptions, type SQLiteStatement } from 'expo-sqlite';
 
-export async function openSqliteConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync('kinbough.db');
+export async function openSqliteConnection(options?: SQLiteOpenOptions): Promise<SqlConnection> {
+  const database = await openDatabaseAsync('kinbough.db', options);
   await database.execAsync(PAGE_SIZE_PRAGMA);
   // A prepared statement starts running without a round trip to SQLite's thread. The app's SQL texts
   // hold no values, so their number is small.
