@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
+import isEqual from 'lodash/isEqual';
 
 /** How this device reaches the backend and passes links on. */
 export interface Network {
@@ -23,8 +24,12 @@ export function getConfiguredBackendUrl(): string | undefined {
 }
 
 export function subscribeToConnectivity(listener: (isConnected: boolean) => void): () => void {
-  const subscription = addNetworkStateListener(({ isConnected }) =>
-    listener(isConnected !== false),
-  );
+  let previousState: NetworkState | undefined;
+  const subscription = addNetworkStateListener((state) => {
+    // Android repeats the state whenever the signal strength or the bandwidth changes.
+    if (isEqual(state, previousState)) return;
+    previousState = state;
+    listener(state.isConnected !== false);
+  });
   return () => subscription.remove();
 }
