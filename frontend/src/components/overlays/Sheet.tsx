@@ -111,6 +111,13 @@ function SheetContent({ title, hasList, footer, onClose, children }: SheetProps)
 
 /** A bottom sheet. On iOS a second sheet can open only from inside the first one's children. */
 export function Sheet(props: SheetProps): ReactElement {
+  // Android sends its back button to the modal, never to the `BackHandler` of a dialog inside it.
+  const closeTopmostOverlay = (): void => {
+    const { dialogs, progress } = useOverlays.getState();
+    if (dialogs.length > 0) dialogs[0].close();
+    else if (progress) progress.cancel();
+    else props.onClose();
+  };
   return (
     <Modal
       transparent
@@ -119,7 +126,7 @@ export function Sheet(props: SheetProps): ReactElement {
       supportedOrientations={['portrait', 'landscape']}
       aria-label={props.title}
       visible={props.isOpen}
-      onRequestClose={props.onClose}
+      onRequestClose={closeTopmostOverlay}
       onDismiss={props.onDismiss}
     >
       <SheetContent {...props} />
