@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import type { Language } from './languages';
+import { registerNumberFormat } from './number-format';
 import { CORE_RESOURCES } from './resources';
 
 export type TextParams = Record<string, string | number | undefined>;
@@ -31,5 +32,6 @@ export function createLocale(
     initAsync: false,
     interpolation: { escapeValue: false },
   });
+  registerNumberFormat(i18n);
   return { language, dateFormat, t: (key, params) => i18n.t(key, params ?? {}) };
 }
