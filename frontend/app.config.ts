@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import permissionTexts from './permission-texts.json';
 
 const NAVY = '#0A1628';
 
@@ -12,12 +13,18 @@ const config: ExpoConfig = {
   version: '1.0.0',
   icon: './assets/images/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.kinbough', supportsTablet: true },
+  locales: permissionTexts,
+  ios: {
+    bundleIdentifier: 'app.kinbough',
+    supportsTablet: true,
+    infoPlist: permissionTexts.en.ios,
+  },
   android: {
     package: 'app.kinbough',
     blockedPermissions: [
       'android.permission.ACCESS_COARSE_LOCATION',
       'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.SYSTEM_ALERT_WINDOW',
     ],
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
@@ -42,18 +49,10 @@ const config: ExpoConfig = {
         androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
       },
     ],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: 'Kinbough adds the photos you choose to your family tree.',
-        cameraPermission:
-          'Kinbough uses the camera to photograph people and records for your family tree.',
-        microphonePermission: false,
-      },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
     'expo-sqlite',
     'expo-font',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: { ios: Object.keys(permissionTexts) } }],
     'expo-web-browser',
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     './plugins/with-device-transfer',
