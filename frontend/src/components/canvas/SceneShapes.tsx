@@ -92,7 +92,8 @@ function renderText(
       x={x}
       y={y}
       fill={fill}
-      opacity={opacity}
+      // With `opacity`, Android allocates a bitmap of the whole canvas for each text.
+      fillOpacity={opacity}
       fontFamily={getFontFamilyName(getFontFaceId(font))}
       fontSize={font.size}
       textAnchor={anchor}

@@ -122,6 +122,7 @@ export function RecordPage<Kind extends SharedRecordKind>({
             data={referrers.data}
             renderItem={({ item }) => <ReferrerRow {...item} />}
             onEndReached={loadMoreReferrers}
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[contentStyle, { gap: SPACING.sm }]}
             ListHeaderComponent={
               <Column $gap="section">

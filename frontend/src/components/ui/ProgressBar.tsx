@@ -20,7 +20,8 @@ export function ProgressBar({
   label: string;
   fraction: number;
 }): ReactElement {
-  const percent = Math.round(Math.min(1, fraction) * 100);
+  // Phones convert `aria-valuenow` to an integer, which fails for the NaN of an empty job.
+  const percent = Number.isNaN(fraction) ? 0 : Math.round(Math.min(1, fraction) * 100);
   return (
     <Track
       accessible
