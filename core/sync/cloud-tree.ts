@@ -21,7 +21,7 @@ import {
 
 /** Something that the user must be told once. */
 export interface SyncNotice {
-  type: 'refused' | 'unreadable' | EndReason;
+  type: 'refused' | 'unreadable' | 'keyChanged' | EndReason;
   treeId: string;
 }
 
@@ -54,6 +54,8 @@ export class CloudTree {
   ring?: KeyRing;
   /** The owner's device has yet to compare the server's members with the log's. */
   needsMemberCheck = true;
+  /** The members' unapproved public keys that the owner has been told of since sync started. */
+  reportedPublicKeys: string[] = [];
   /** The files that the server lacks. Undefined until the server has been asked. */
   mediaQueue?: string[];
   readonly failedFileKeys = new Set<string>();

@@ -1,3 +1,5 @@
+import difference from 'lodash/difference';
+import differenceBy from 'lodash/differenceBy';
 import { addRingKey, type KeyRing } from '../crypto/key-ring';
 import { LIST_MEMBERS, type Member } from '../protocol/sharing';
 import { PUT_TREE_KEYS } from '../protocol/trees';
@@ -31,6 +33,16 @@ async function pinMemberKeys({ context, tree }: CloudTree, members: Member[]): P
   return trustedMembers;
 }
 
+/** Tells the owner, once for each key, that a member is locked out until it is approved. */
+function reportUnapprovedKeys(cloudTree: CloudTree, untrustedMembers: Member[]): void {
+  const publicKeys = untrustedMembers
+    .filter(({ status, needsRing }) => status === 'active' && needsRing)
+    .flatMap(({ publicKey }) => publicKey ?? []);
+  if (difference(publicKeys, cloudTree.reportedPublicKeys).length > 0)
+    cloudTree.context.emitNotice({ type: 'keyChanged', treeId: cloudTree.tree.id });
+  cloudTree.reportedPublicKeys = publicKeys;
+}
+
 /** On the owner's device: seals the ring for members who lack it, and adds a key after a removal. */
 export async function reconcileMembers(cloudTree: CloudTree, knownRing: KeyRing): Promise<void> {
   const { context, tree, cloudId: treeId } = cloudTree;
@@ -38,6 +50,7 @@ export async function reconcileMembers(cloudTree: CloudTree, knownRing: KeyRing)
   // Another of the owner's devices has just rotated the key, and has thereby done this work.
   if (!(keyId in knownRing.keys)) return;
   const trustedMembers = await pinMemberKeys(cloudTree, members);
+  reportUnapprovedKeys(cloudTree, differenceBy(members, trustedMembers, 'memberId'));
   const isRotating = needsRotation || keyId !== knownRing.currentKeyId;
   const recipients = trustedMembers.filter(({ needsRing }) => isRotating || needsRing);
   if (recipients.length === 0) return;

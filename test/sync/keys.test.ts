@@ -133,6 +133,13 @@ describe('trust', () => {
     expect(editor.status.phase).toBe('synced');
   });
 
+  it("tells the owner once that a member's changed key needs approval", async () => {
+    const owner = await openOwner(server);
+    await replaceKeyPair(await openMember(server, owner, 'editor'));
+    await syncInTurn(owner, owner);
+    expect(owner.notices).toEqual(['keyChanged']);
+  });
+
   it('gives no ring to a member whom only the server lists', async () => {
     const owner = await openOwner(server);
     const outsider = await Device.open(server);

@@ -1,11 +1,13 @@
+import { getSafetyCode } from '@kinbough/core/crypto/key-pair';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { DeviceList } from '@/components/account/DeviceList';
 import { SignInGate } from '@/components/account/SignInGate';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
+import { SafetyCodeCard } from '@/components/sharing/SafetyCodeCard';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -26,6 +28,14 @@ const Monogram = styled.View`
   border-radius: 40px;
   background-color: ${({ theme }) => theme.colors.gold};
 `;
+
+/** A member whose new key awaits approval cannot open Sharing, which also shows this code. */
+function OwnSafetyCode(): ReactNode {
+  const { account } = useServices().cloud;
+  const isUnlocked = useCloud((state) => state.isUnlocked);
+  const keyPair = isUnlocked && account.getKeyPair();
+  return keyPair && <SafetyCodeCard safetyCode={getSafetyCode(keyPair.publicKey)} />;
+}
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
@@ -68,6 +78,7 @@ export function AccountScreen(): ReactElement {
               title={t('account:resetPassword.title')}
               onPress={() => navigation.navigate('ResetPassword')}
             />
+            <OwnSafetyCode />
           </Section>
           <DeviceList />
           <WebsiteList />

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useIsOwner } from '@/hooks/use-tree';
 import { useCloud } from '@/state/cloud';
 import { MemberControls } from './MemberControls';
 import { ROLE_ICONS } from './RoleTiles';
+import { SafetyCodeCard } from './SafetyCodeCard';
 
 function getStateName({ status, hasUnapprovedKey, needsRing }: VerifiedMember): string {
   if (hasUnapprovedKey) return 'keyChanged';
@@ -39,23 +39,7 @@ export function MemberRow({ member }: { member: VerifiedMember }): ReactElement 
         {member.hasUnapprovedKey && (
           <Banner icon="warning-outline" color="warning" message={t('sharing:member.keyChanged')} />
         )}
-        {safetyCode ? (
-          <Card $gap="sm">
-            <Text variant="label" color="secondary">
-              {t('sharing:member.safetyCode')}
-            </Text>
-            <Text
-              selectable
-              variant="title"
-              style={{ maxWidth: 220, fontVariant: ['tabular-nums'] }}
-            >
-              {safetyCode}
-            </Text>
-            <Text variant="detail" color="muted">
-              {t('sharing:member.safetyCodeHint')}
-            </Text>
-          </Card>
-        ) : null}
+        {safetyCode ? <SafetyCodeCard safetyCode={safetyCode} /> : null}
         {isOwner && role !== 'owner' ? (
           <MemberControls member={member} role={role} />
         ) : (
