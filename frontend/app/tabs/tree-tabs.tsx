@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { useContentMargin } from '@/components/screen/content-style';
@@ -16,8 +16,6 @@ import { TAB_DEFINITIONS } from './tab-definitions';
 type TabName = keyof TabParamList;
 
 const TAB_BAR_HEIGHT = 56;
-/** Six labels fit a phone's width only up to this scale. */
-const MAX_LABEL_SCALE = 1.2;
 
 /** A browser's back button retraces every step, while Android's returns to the first tab. */
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
@@ -38,7 +36,6 @@ export function TreeTabs(): ReactElement {
   const { colors } = useTheme();
   const { bottom, left, right } = useSafeAreaInsets();
   const paddingHorizontal = useContentMargin() + Math.max(left, right);
-  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   const tree = useTree();
 
   useEffect(() => () => tree.releaseGraph(), [tree]);
@@ -51,16 +48,10 @@ export function TreeTabs(): ReactElement {
         headerShown: false,
         title: t(`common:tabs.${route.name}`),
         tabBarInactiveTintColor: colors.muted,
-        tabBarStyle: {
-          height: TAB_BAR_HEIGHT * Math.max(1, labelScale) + bottom,
-          paddingHorizontal,
-        },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingHorizontal },
+        // Six larger labels would not fit a phone's width.
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: {
-          fontSize: 11 * labelScale,
-          lineHeight: 14 * labelScale,
-          fontWeight: '500',
-        },
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={TAB_DEFINITIONS[route.name].icon}

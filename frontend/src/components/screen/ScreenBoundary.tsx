@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useGoBack } from '@/navigation/use-go-back';
 import { CrashMessage } from './CrashMessage';
+import { FocusScope } from './FocusScope';
 import { LoadingState } from './QueryContent';
 
 function ScreenCrashMessage(props: FallbackProps): ReactElement {
@@ -19,8 +20,10 @@ function ScreenCrashMessage(props: FallbackProps): ReactElement {
 /** Confines a crash to one screen, and shows a spinner while a lazily loaded screen arrives. */
 export function ScreenBoundary({ children }: PropsWithChildren): ReactElement {
   return (
-    <ErrorBoundary FallbackComponent={ScreenCrashMessage}>
-      <Suspense fallback={<LoadingState />}>{children}</Suspense>
-    </ErrorBoundary>
+    <FocusScope>
+      <ErrorBoundary FallbackComponent={ScreenCrashMessage}>
+        <Suspense fallback={<LoadingState />}>{children}</Suspense>
+      </ErrorBoundary>
+    </FocusScope>
   );
 }
