@@ -64,7 +64,8 @@ export function DialogFrame({
     <Layer title={title} onCancel={onCancel}>
       <View style={styles.center}>
         <Scrim onPress={onPressOutside} />
-        <Panel>
+        {/* The panel takes the first focus, so a second Enter cannot confirm a destructive action. */}
+        <Panel tabIndex={-1}>
           <ScrollView contentContainerStyle={styles.content}>
             <Text role="heading" variant="title" align="center">
               {title}

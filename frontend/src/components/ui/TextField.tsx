@@ -41,6 +41,8 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // The margin offsets the wider border, so that nothing moves.
+  focusedFrame: { borderWidth: 2, margin: -1 },
   multiline: { minHeight: 100, textAlignVertical: 'top' },
 });
 
@@ -66,7 +68,7 @@ export function TextField({
           {label}
         </Text>
       )}
-      <Frame $outline={error ? 'danger' : focusOutline}>
+      <Frame $outline={error ? 'danger' : focusOutline} style={isFocused && styles.focusedFrame}>
         {icon && <Icon name={icon} size={20} color="muted" />}
         <TextInput
           aria-label={label}
