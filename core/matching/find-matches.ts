@@ -9,6 +9,7 @@ import { foldText } from '../text/fold';
 import { WEAK_MATCH_SCORE, type Match } from './match';
 import { ProfileBuilder, type MatchProfile } from './match-profile';
 import { loadMatchSubjects, type MatchSubject } from './match-subject';
+import type { NameLookup } from './name-snapshot';
 import { compareTokens, createNameToken, splitWords, type NameToken } from './name-token';
 import { scoreProfiles } from './score-match';
 import { weighGivenWords } from './weigh-names';
@@ -22,6 +23,8 @@ export interface TreeMatch extends Match {
 export interface MatchOptions {
   limit?: number;
   minScore?: number;
+  /** A batch of searches passes a `NameSnapshot`. The default scans the tree's index for each search. */
+  nameLookup?: NameLookup;
 }
 
 const BIRTH_MARGIN_DAYS = Math.round(6 * DAYS_PER_YEAR);
@@ -41,12 +44,13 @@ function getTokenCache(tree: Tree): (text: string) => NameToken {
 /** Returns the texts to look up: the surnames and their spellings in the tree, or else the given names. */
 async function listSearchTexts(
   tree: Tree,
+  nameLookup: NameLookup,
   person: Person,
   profile: MatchProfile,
 ): Promise<string[]> {
   if (profile.surnames.length === 0) return profile.givenNames.map(([{ text }]) => text);
   const getToken = getTokenCache(tree);
-  const spellings = (await tree.names.listSurnames()).filter((surname) =>
+  const spellings = (await nameLookup.listSurnames()).filter((surname) =>
     profile.surnames.some((token) => compareTokens(token, getToken(surname)) !== 'different'),
   );
   const ownSurnames = person.names.flatMap(({ surname }) => (surname ? foldText(surname) : []));
@@ -54,11 +58,15 @@ async function listSearchTexts(
 }
 
 /** Returns the ids of the persons whose indexed names and birth fit `person` best. */
-async function shortlistByName(tree: Tree, person: Person): Promise<string[]> {
+async function shortlistByName(
+  tree: Tree,
+  nameLookup: NameLookup,
+  person: Person,
+): Promise<string[]> {
   const profile = new ProfileBuilder().buildProfile(person, {});
   const birthDays = profile.birth?.days;
-  const names = await tree.names.findNames(
-    await listSearchTexts(tree, person, profile),
+  const names = await nameLookup.findNames(
+    await listSearchTexts(tree, nameLookup, person, profile),
     birthDays && [birthDays[0] - BIRTH_MARGIN_DAYS, birthDays[1] + BIRTH_MARGIN_DAYS],
   );
   const getToken = getTokenCache(tree);
@@ -84,14 +92,17 @@ async function shortlistByName(tree: Tree, person: Person): Promise<string[]> {
 }
 
 /** Finds those whom a surname would miss, such as a wife recorded under her married name. */
-async function shortlistByRelatives(tree: Tree, candidate: MatchSubject): Promise<string[]> {
+async function shortlistByRelatives(
+  tree: Tree,
+  nameLookup: NameLookup,
+  candidate: MatchSubject,
+): Promise<string[]> {
   const { person, parents = [], partners = [], children = [] } = candidate;
   const relativeIds = [...parents, ...partners, ...children].map(({ id }) => id);
   const personIds = (await tree.queries.getFamilies(relativeIds)).flatMap(getMemberIds);
   for (const partner of person.sex === 'm' ? [] : partners) {
-    const unions = await tree.queries.getFamilies(await shortlistByName(tree, partner), [
-      'partner',
-    ]);
+    const partnerIds = await shortlistByName(tree, nameLookup, partner);
+    const unions = await tree.queries.getFamilies(partnerIds, ['partner']);
     personIds.push(...unions.flatMap(getPartnerIds));
   }
   return personIds;
@@ -101,11 +112,11 @@ async function shortlistByRelatives(tree: Tree, candidate: MatchSubject): Promis
 export async function findMatches(
   tree: Tree,
   candidate: MatchSubject,
-  { limit = 5, minScore = WEAK_MATCH_SCORE }: MatchOptions = {},
+  { limit = 5, minScore = WEAK_MATCH_SCORE, nameLookup = tree.names }: MatchOptions = {},
 ): Promise<TreeMatch[]> {
   const personIds = uniq([
-    ...(await shortlistByName(tree, candidate.person)),
-    ...(await shortlistByRelatives(tree, candidate)),
+    ...(await shortlistByName(tree, nameLookup, candidate.person)),
+    ...(await shortlistByRelatives(tree, nameLookup, candidate)),
   ]).filter((id) => id !== candidate.person.id);
   const builder = new ProfileBuilder();
   const profile = builder.buildSubjectProfile(candidate);

@@ -2,6 +2,7 @@ import maxBy from 'lodash/maxBy';
 import { findMatches } from '../matching/find-matches';
 import { LIKELY_MATCH_SCORE, POSSIBLE_MATCH_SCORE, type Match } from '../matching/match';
 import type { MatchSubject } from '../matching/match-subject';
+import type { NameLookup } from '../matching/name-snapshot';
 import { scoreMatch } from '../matching/score-match';
 import type { Person } from '../model/person';
 import { getExternalLink } from './external-links';
@@ -40,11 +41,15 @@ export async function findStoredPerson(
   importer: RecordsImporter,
   remote: RemotePerson,
   relatives: Relatives,
+  nameLookup?: NameLookup,
 ): Promise<Person | undefined> {
   const linkedPerson = await importer.findLinkedPerson(remote.externalId);
   if (linkedPerson) return linkedPerson;
   const candidate = { ...createRemoteSubject(remote), ...relatives };
-  const matches = await findMatches(importer.tree, candidate, { minScore: LIKELY_MATCH_SCORE });
+  const matches = await findMatches(importer.tree, candidate, {
+    minScore: LIKELY_MATCH_SCORE,
+    nameLookup,
+  });
   for (const { subject } of matches) {
     const person = await importer.records.requireRecord('person', subject.person.id);
     if (!getExternalLink(person, importer.provider)) return person;

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import type { Job } from '../jobs/job';
+import { NameSnapshot } from '../matching/name-snapshot';
 import type { EventOwner } from '../model/event';
 import type { Family } from '../model/family';
 import type { Person } from '../model/person';
@@ -60,6 +61,7 @@ class AncestryImporter {
   constructor(
     private readonly importer: RecordsImporter,
     private readonly ancestry: RemoteAncestry,
+    private readonly storedNames: NameSnapshot,
   ) {
     this.personsById = new Map(ancestry.persons.map((person) => [person.externalId, person]));
     this.linksByChildId = groupBy(ancestry.parentLinks, 'childId');
@@ -141,11 +143,12 @@ class AncestryImporter {
     child: Person,
     remoteParents: RemoteParent[],
   ): Promise<Person | undefined> {
-    const stored = await findStoredPerson(this.importer, remote, {
+    const relatives = {
       children: [child],
       partners: convertParents(remoteParents.filter(({ person }) => person !== remote)),
       parents: convertParents(this.getRemoteParents(remote.externalId)),
-    });
+    };
+    const stored = await findStoredPerson(this.importer, remote, relatives, this.storedNames);
     if (stored) {
       const isDescendant = await wouldCreateCycle(this.importer.records, stored.id, child.id);
       return isDescendant ? undefined : stored;
@@ -173,11 +176,12 @@ class AncestryImporter {
 }
 
 /** Builds the one edit that gives `personId` the downloaded ancestors. Building it again changes nothing. */
-export function importAncestry(
+export async function importAncestry(
   importer: RecordsImporter,
   personId: string,
   ancestry: RemoteAncestry,
   job: Job,
 ): Promise<AncestryImport> {
-  return new AncestryImporter(importer, ancestry).importAncestors(personId, job);
+  const storedNames = await NameSnapshot.load(importer.tree, job);
+  return new AncestryImporter(importer, ancestry, storedNames).importAncestors(personId, job);
 }

@@ -1,5 +1,6 @@
 import { MAX_DAY, MIN_DAY, type DayRange } from '../dates/day-range';
 import { selectJson, type SqlReader } from './database';
+import { READ_PAGE_SIZE, selectPages } from './record-pages';
 
 export interface IndexedName {
   id: string;
@@ -28,6 +29,18 @@ export class NameQueries {
          SELECT (${selectNextSurname("surname || ' !'")}) FROM surnames WHERE surname IS NOT NULL)
        SELECT json_quote(surname) AS json FROM surnames WHERE surname IS NOT NULL`,
       [this.treeKey],
+    );
+  }
+
+  /** Yields the indexed name of every person. */
+  readNamePages(): AsyncIterable<IndexedName[]> {
+    return selectPages<IndexedName>(
+      this.reader,
+      `SELECT (SELECT json_object('id', records.id, 'searchText', search_text, 'birthDay', birth_day)
+               FROM record_index WHERE row_id = records.row_id) AS json
+       FROM records WHERE tree_key = ? AND kind = 'person' AND is_visible`,
+      [this.treeKey],
+      READ_PAGE_SIZE,
     );
   }
 

@@ -15,7 +15,7 @@ export type RecordIds = Pick<Entry, 'id' | 'importedId'>;
  * Pages through `sql`, a query on `records` that ends in a WHERE clause, in id order. SQLite's own
  * thread reads the next page while the caller handles the current one.
  */
-async function* selectPages<Value extends { id: string }>(
+export async function* selectPages<Value extends { id: string }>(
   reader: SqlReader,
   sql: string,
   params: SqlValue[],

@@ -6,7 +6,7 @@ import { readAllRecords } from '@kinbough/core/store/tree-reader';
 import { exportText } from '@kinbough/dev/node/gedcom-text';
 import { Population } from '@kinbough/dev/records/population';
 import { ARTHUR_ID } from '@kinbough/dev/records/sample-population';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createTree, findPerson, PROVIDER, setUpRecordsFixture } from './fixture';
 
 const ARTHUR = '0 @A@ INDI | 1 NAME Arthur /Alder/ | 1 SEX M | 1 BIRT | 2 DATE 9 SEP 1912';
@@ -50,6 +50,13 @@ describe('twelve generations', () => {
     expect(entries).toHaveLength(46 * 3 + 23 * 2);
     expect(entries.filter(({ citations }) => citations?.length !== 1)).toEqual([]);
     expect(ancestors.filter(({ externalLinks }) => externalLinks?.length !== 1)).toEqual([]);
+  });
+
+  it('runs no name search in the database for each ancestor', async () => {
+    const tree = await createTree(ARTHUR);
+    const findNames = vi.spyOn(tree.names, 'findNames');
+    await downloadAncestors(tree, 12);
+    expect(findNames).not.toHaveBeenCalled();
   });
 
   it('changes nothing when repeated', async () => {
