@@ -18,7 +18,7 @@ const IGNORED_KEYS = new Set(['id', 'importedId', 'gedcomHints']);
 async function describeTree(tree) {
   const records = (await Promise.all(KINDS.map((kind) => readAllRecords(tree, kind)))).flat();
   const getLabel = (record) =>
-    `${record.kind} ${record.names?.[0].given ?? record.name ?? record.title ?? record.originalPath ?? record.type}`;
+    `${record.kind} ${record.names?.[0].given ?? record.name ?? record.title ?? record.originalPath ?? record.type} ${record.coordinates?.lat ?? ''}`;
   const labels = new Map(records.map((record) => [record.id, getLabel(record)]));
   function replaceValue(key, value) {
     if (IGNORED_KEYS.has(key) || (key === 'raw' && this.y !== undefined)) return undefined;

@@ -15,7 +15,7 @@ import type { Tree } from '@kinbough/core/store/tree';
 import { openNodeStore } from './node-store';
 
 /** The `originalPath` of every media record of the tree. */
-export const COMPLETE_TREE_FILE_NAMES = ['crest.png', 'portrait.jpg', 'register.jpg'];
+export const COMPLETE_TREE_FILE_NAMES = ['crest.png', 'portrait.jpg', 'register.jpg', 'view.jpg'];
 
 const TYPED_DATES = [
   '3 March 1901',
@@ -112,6 +112,7 @@ const ANNA = createPerson('Anna', {
       id: '2',
       type: 'death',
       cause: 'Fever',
+      placeId: 'namesake',
       citations: [{ id: '1', sourceText: 'Family Bible', page: 'Flyleaf', transcription: 'Died' }],
     },
   ],
@@ -203,6 +204,14 @@ const RECORDS: TreeRecord[] = [
       { id: '2', name: 'Vratislavia' },
     ],
     notes: [{ id: '1', text: 'On the Oder' }],
+    citations: [CITATION, { id: '2', sourceText: 'An old atlas', page: 'Plate 4' }],
+    media: [{ id: '1', mediaId: 'view' }],
+  },
+  {
+    kind: 'place',
+    id: 'namesake',
+    name: 'Wrocław, Poland',
+    coordinates: { lat: 52.5, lng: 18.25 },
   },
   {
     kind: 'place',
@@ -210,6 +219,8 @@ const RECORDS: TreeRecord[] = [
     name: 'Mölndal, Sweden',
     coordinates: { lat: 57.65, lng: 12.01 },
     altNames: [{ id: '1', name: 'Fässberg', toYear: 1922 }],
+    citations: [CITATION],
+    media: [{ id: '1', mediaId: 'scan' }],
   },
   {
     kind: 'source',
@@ -241,6 +252,14 @@ const RECORDS: TreeRecord[] = [
     id: 'scan',
     mediaKind: 'document',
     originalPath: 'register.jpg',
+    mimeType: 'image/jpeg',
+  },
+  {
+    kind: 'media',
+    id: 'view',
+    mediaKind: 'photo',
+    caption: 'The market square',
+    originalPath: 'view.jpg',
     mimeType: 'image/jpeg',
   },
   {

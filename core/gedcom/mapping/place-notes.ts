@@ -3,7 +3,19 @@ import { serializeCoordinates } from './coordinates';
 import { formatLabelledNote, isPlainEntry } from './labelled-notes';
 
 const ALT_NAME_TEXT = /^(.+)(?:\nLanguage: (.+))?(?:\nFrom: (-?\d+))?(?:\nUntil: (-?\d+))?$/;
-const PLACE_NOTE_START = /\n(?=(?:Coordinates|Country code|Other name|About this place): )/;
+const PLACE_NOTE_START =
+  /\n(?=(?:Coordinates|Country code|Other name|(?:About|Source for|Picture of) this place|Citation (?:page|quality|text|note|picture)): )/;
+const RECORD_REFERENCE = /\(@([^@]+)@\)\s*$/;
+
+/** Names a record inside a note: by `title` for readers, and by `xref` for import. */
+export function formatRecordReference(xref: string, title = ''): string {
+  return `${title.replace(/\s+/g, ' ')} (@${xref}@)`.trimStart();
+}
+
+/** Returns the xref in a text that `formatRecordReference` wrote. */
+export function parseRecordReference(text: string): string | undefined {
+  return RECORD_REFERENCE.exec(text)?.[1];
+}
 
 function formatAltName({ name, lang, fromYear, toYear }: PlaceAltName): string {
   const details = Object.entries({ Language: lang, From: fromYear, Until: toYear });
@@ -30,12 +42,13 @@ export function listPlaceNotes({ countryCode, altNames = [], notes = [] }: Place
 }
 
 /** Returns the text of the note record that holds a place which no PLAC line names. */
-export function formatUnusedPlace(place: Place): string {
+export function formatUnusedPlace(place: Place, referenceNotes: readonly string[]): string {
   const { name, coordinates } = place;
   return [
     formatLabelledNote('Place without events', name),
     ...(coordinates ? [formatLabelledNote('Coordinates', serializeCoordinates(coordinates))] : []),
     ...listPlaceNotes(place),
+    ...referenceNotes,
   ].join('\n');
 }
 
@@ -46,6 +59,13 @@ export function splitUnusedPlace(text: string): string[] {
 
 /** Tells whether a PLAC structure can say everything about `place`, which otherwise needs a `_LOC` record. */
 export function fitsPlaceStructure(place: Place): boolean {
-  const { altNames = [], notes = [], citations, media } = place;
-  return !citations?.length && !media?.length && [place, ...altNames, ...notes].every(isPlainEntry);
+  const { altNames = [], notes = [], citations = [], media = [] } = place;
+  const citationItems = citations.flatMap((citation) => [
+    ...(citation.notes ?? []),
+    ...(citation.media ?? []),
+  ]);
+  return (
+    citations.every(({ sourceId, sourceText }) => sourceId ?? sourceText) &&
+    [place, ...altNames, ...notes, ...media, ...citations, ...citationItems].every(isPlainEntry)
+  );
 }

@@ -34,7 +34,7 @@ export class ImportContext {
   readonly log = new ImportLog();
   /** Finished records that wait to be stored. */
   readonly pendingRecords: TreeRecord[] = [];
-  /** Stored last, because any event can add the coordinates. */
+  /** Stored last, because any event can add the coordinates. A namesake's key ends with its number. */
   readonly placesByName = new Map<string, Place>();
   readonly claimsByFamilyId = new Map<string, FamilyClaims>();
   /** The xrefs of persons whose xref an earlier person already has, by person id. */

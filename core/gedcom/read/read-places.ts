@@ -7,7 +7,7 @@ import {
   serializeCoordinates,
 } from '../mapping/coordinates';
 import { ALT_NAME_FIELDS, PLACE_FIELDS } from '../mapping/fields';
-import { parseLabelledNote } from '../mapping/labelled-notes';
+import { parseLabelledNote, takeLabelledNote } from '../mapping/labelled-notes';
 import { parseAltName, splitUnusedPlace } from '../mapping/place-notes';
 import {
   consumeChildren,
@@ -22,6 +22,7 @@ import {
 import { getNextItemId, type ImportContext } from './import-context';
 import { keepContainer, keepOriginals, keepRemainder, readFields } from './keep-unread';
 import { readCitedEntry } from './read-annotations';
+import { readReferenceNote } from './read-place-references';
 
 function takeMap(node: GedcomNode): GedcomNode | undefined {
   return takeChild(node, (child) => child.tag === 'MAP' && parseCoordinates(child) !== undefined);
@@ -41,19 +42,24 @@ function keepDeviatingMap(
     keepOriginals(context, entry, 'MAP', placeValue, [mapNode]);
 }
 
-function getOrCreatePlace(context: ImportContext, name: string): Place {
-  let place = context.placesByName.get(name);
+function getPlaceKey(name: string, placeNumber: string | undefined): string {
+  return placeNumber === undefined ? name : `${name}\n${placeNumber}`;
+}
+
+/** `placeNumber` tells the place from others with the same `name`. */
+function getOrCreatePlace(context: ImportContext, name: string, placeNumber?: string): Place {
+  let place = context.placesByName.get(getPlaceKey(name, placeNumber));
   if (!place) {
     // V8 makes a substring a view of its source, so without this copy the names would retain the whole file.
     const nameCopy = JSON.parse(JSON.stringify(name)) as string;
     place = { kind: 'place', id: context.createId(), name: nameCopy };
-    context.placesByName.set(nameCopy, place);
+    context.placesByName.set(getPlaceKey(nameCopy, placeNumber), place);
   }
   return place;
 }
 
-/** Reads one of the notes of `listPlaceNotes`. Returns false for any other structure. */
-function readPlaceNote(place: Place, node: GedcomNode): boolean {
+/** Reads one of the notes of `listPlaceNotes` or `listReferenceNotes`. Returns false for any other structure. */
+function readPlaceNote(context: ImportContext, place: Place, node: GedcomNode): boolean {
   const countryCode = parseLabelledNote(node, 'Country code');
   const text = parseLabelledNote(node, 'About this place');
   const altName = parseAltName(
@@ -63,7 +69,7 @@ function readPlaceNote(place: Place, node: GedcomNode): boolean {
   if (countryCode) place.countryCode = countryCode;
   else if (text) (place.notes ??= []).push({ id: getNextItemId(place.notes), text });
   else if (altName) (place.altNames ??= []).push(altName);
-  else return false;
+  else return readReferenceNote(context, place, node);
   return true;
 }
 
@@ -82,10 +88,11 @@ export function readEventPlace(context: ImportContext, event: LifeEvent, node: G
     event.placeId = context.resolvePointer(locationLink, '_LOC');
     takeChild(node, (child) => child === locationLink);
   } else {
-    const place = getOrCreatePlace(context, name);
+    const placeNumber = takeLabelledNote(node, 'Place number', (text) => /^\d+$/.test(text));
+    const place = getOrCreatePlace(context, name, placeNumber);
     coordinates = place.coordinates ??= parseCoordinates(mapNode) ?? coordinates;
     event.placeId = place.id;
-    consumeChildren(node, (child) => readPlaceNote(place, child));
+    consumeChildren(node, (child) => readPlaceNote(context, place, child));
   }
   keepDeviatingMap(context, event, mapNode, coordinates);
   keepOriginals(context, event, 'PLAC', name, node.children);
@@ -96,7 +103,7 @@ export function isUnusedPlaceNote(record: GedcomNode): boolean {
 }
 
 /** Reads a note record that `formatUnusedPlace` wrote. */
-export function readUnusedPlaceNote(id: string, record: GedcomNode): Place {
+export function readUnusedPlaceNote(context: ImportContext, id: string, record: GedcomNode): Place {
   const [name, ...texts] = splitUnusedPlace(
     parseLabelledNote(record, 'Place without events') ?? '',
   );
@@ -105,7 +112,7 @@ export function readUnusedPlaceNote(id: string, record: GedcomNode): Place {
     const note = createNode('NOTE', text, record.line);
     const coordinates = deserializeCoordinates(parseLabelledNote(note, 'Coordinates') ?? '');
     if (coordinates) place.coordinates = coordinates;
-    else if (!readPlaceNote(place, note))
+    else if (!readPlaceNote(context, place, note))
       (place.notes ??= []).push({ id: getNextItemId(place.notes), text });
   }
   return place;

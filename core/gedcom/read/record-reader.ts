@@ -110,7 +110,7 @@ export class RecordReader {
     if (record.tag === 'HEAD') readHeader(context, settings, record);
     else if (id === TREE_SETTINGS_ID) readSubmitter(context, settings, record);
     else if (isUnusedPlaceNote(record))
-      context.pendingRecords.push(readUnusedPlaceNote(id, record));
+      context.pendingRecords.push(readUnusedPlaceNote(context, id, record));
     else if (record.tag === 'NOTE' && !isToDo(record)) this.sharedNotes.push({ id, record });
     else if (record.tag === 'FAM' && this.personCount < context.index.personCount)
       this.deferredFamilies.push({ id, record });

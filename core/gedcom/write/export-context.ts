@@ -2,6 +2,7 @@ import type { Note } from '../../model/entry';
 import type { ChildLink } from '../../model/family';
 import type { Media } from '../../model/media';
 import type { Place } from '../../model/place';
+import type { Source } from '../../model/source';
 import type { ToDo } from '../../model/todo';
 import type { TreeSettings } from '../../model/tree-settings';
 import { LineWriter } from '../syntax/line-writer';
@@ -18,11 +19,14 @@ export class ExportContext {
   readonly lines = new LineWriter();
   readonly xrefs = new XrefTable();
   readonly placesById = new Map<string, Place>();
+  readonly sourcesById = new Map<string, Source>();
   readonly mediaById = new Map<string, Media>();
   readonly membershipsByPersonId = new Map<string, Membership[]>();
   readonly todosByPersonId = new Map<string, ToDo[]>();
   /** The places that a PLAC structure has described. */
   readonly describedPlaceIds = new Set<string>();
+  /** The ids of the described places that share a name, in the order of their first use. */
+  readonly placeIdsByName = new Map<string, string[]>();
   /** The media that were written inside their link. */
   readonly inlinedMediaIds = new Set<string>();
   /** The media and repositories that a pointer was written to. */

@@ -1,4 +1,3 @@
-import countBy from 'lodash/countBy';
 import { sortChildren } from '../../graph/child-order';
 import type { Job } from '../../jobs/job';
 import { getPartnerIds, type Family } from '../../model/family';
@@ -97,13 +96,11 @@ async function planFamilies(
   return families;
 }
 
-/** A place gets an xref when it needs a record: to hold its details, or to tell it from a namesake. */
+/** A place gets an xref when it needs a record to hold its details. */
 function planPlaces(context: ExportContext, places: Place[]): void {
-  const nameCounts = countBy(places.filter(fitsPlaceStructure), 'name');
   for (const place of places) {
     context.placesById.set(place.id, place);
-    if (!fitsPlaceStructure(place) || nameCounts[place.name] > 1)
-      context.xrefs.addRecord(place, 'L');
+    if (!fitsPlaceStructure(place)) context.xrefs.addRecord(place, 'L');
   }
 }
 
@@ -141,7 +138,10 @@ export async function planExport(
   const { xrefs } = context;
   const personPlan = await planPersons(context, tree, job);
   const families = await planFamilies(context, tree, job);
-  const sources = await loadRecords(tree, 'source', job, (source) => xrefs.addRecord(source, 'S'));
+  const sources = await loadRecords(tree, 'source', job, (source) => {
+    context.sourcesById.set(source.id, source);
+    xrefs.addRecord(source, 'S');
+  });
   await loadRecords(tree, 'media', job, (media) => {
     context.mediaById.set(media.id, media);
     xrefs.addRecord(media, 'M');

@@ -4,9 +4,11 @@ import type { Place } from '../../model/place';
 import { findContainedNodes, findOriginals } from '../mapping/basis';
 import { formatLatitude, formatLongitude, serializeCoordinates } from '../mapping/coordinates';
 import { ALT_NAME_FIELDS, PLACE_FIELDS } from '../mapping/fields';
+import { formatLabelledNote } from '../mapping/labelled-notes';
 import { formatUnusedPlace, listPlaceNotes } from '../mapping/place-notes';
 import type { ExportContext } from './export-context';
 import { writeAnnotations } from './write-annotations';
+import { listReferenceNotes } from './write-place-references';
 import { writeFields, writeNodes, writeRemainder } from './write-unread';
 
 function writeMap(
@@ -23,13 +25,26 @@ function writeMap(
   context.lines.writeLine(level + 1, 'LONG', formatLongitude(coordinates));
 }
 
+/** Describes `place` at its first use. From the second place of a name on, every use gets that place's number. */
+function writePlaceNotes(context: ExportContext, place: Place): void {
+  const { lines, describedPlaceIds, placeIdsByName } = context;
+  const namesakeIds = placeIdsByName.get(place.name) ?? [];
+  if (!describedPlaceIds.has(place.id)) {
+    describedPlaceIds.add(place.id);
+    namesakeIds.push(place.id);
+    placeIdsByName.set(place.name, namesakeIds);
+    for (const text of [...listPlaceNotes(place), ...listReferenceNotes(context, place)])
+      lines.writeLine(3, 'NOTE', text);
+  }
+  const placeNumber = namesakeIds.indexOf(place.id) + 1;
+  if (placeNumber > 1)
+    lines.writeLine(3, 'NOTE', formatLabelledNote('Place number', String(placeNumber)));
+}
+
 export function writeEventPlace(context: ExportContext, event: LifeEvent, place: Place): void {
   context.lines.writeLine(2, 'PLAC', place.name);
   writeMap(context, 3, event, place);
-  if (!context.describedPlaceIds.has(place.id) && !context.writePointer(3, '_LOC', place.id)) {
-    context.describedPlaceIds.add(place.id);
-    for (const text of listPlaceNotes(place)) context.lines.writeLine(3, 'NOTE', text);
-  }
+  if (!context.writePointer(3, '_LOC', place.id)) writePlaceNotes(context, place);
   writeNodes(context, 3, findOriginals(event, 'PLAC', place.name));
 }
 
@@ -38,11 +53,15 @@ export function writeEventPlace(context: ExportContext, event: LifeEvent, place:
  * that has only a name is left over from a correction, and is omitted.
  */
 export function writeRemainingPlace(context: ExportContext, place: Place): void {
-  const { lines, xrefs, describedPlaceIds } = context;
-  const hasDetails = place.coordinates || place.altNames?.length || place.notes?.length;
-  if (xrefs.getXref(place.id)) writePlaceRecord(context, place);
-  else if (hasDetails && !describedPlaceIds.has(place.id))
-    lines.writeRecordLine(xrefs.createXref('L'), 'NOTE', formatUnusedPlace(place));
+  if (context.xrefs.getXref(place.id)) writePlaceRecord(context, place);
+  else if (!context.describedPlaceIds.has(place.id)) writeUnusedPlace(context, place);
+}
+
+function writeUnusedPlace(context: ExportContext, place: Place): void {
+  const { lines, xrefs } = context;
+  const referenceNotes = listReferenceNotes(context, place);
+  if (place.coordinates || place.altNames?.length || place.notes?.length || referenceNotes.length)
+    lines.writeRecordLine(xrefs.createXref('L'), 'NOTE', formatUnusedPlace(place, referenceNotes));
 }
 
 /** Writes a place record as the German vendors' GEDCOM-L addendum defines it. */
