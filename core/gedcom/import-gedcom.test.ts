@@ -200,6 +200,13 @@ describe('vendor data', () => {
     ]);
   });
 
+  it('skips a leading person without relatives when it chooses the home person', async () => {
+    const { tree, persons } = await importRecords(
+      '0 @I1@ INDI | 0 @I2@ INDI | 1 FAMS @F1@ | 0 @F1@ FAM | 1 HUSB @I2@',
+    );
+    expect((await getTreeSettings(tree)).homePersonId).toBe(persons[1].id);
+  });
+
   it('names the tree after the file, and takes the home person and author from the header', async () => {
     const { tree, persons } = await importRecords(
       '1 _ROOT @I2@ | 1 SUBM @U@ | 0 @U@ SUBM | 1 NAME Eva /Berg/ | 0 @I1@ INDI | 0 @I2@ INDI',

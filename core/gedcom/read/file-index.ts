@@ -19,6 +19,7 @@ export interface IndexedRecord {
 }
 
 const FIRST_LINE = /^\s*0[ \t\xa0]+(?:@([^@\r\n]+)@[ \t\xa0]*)?(\S+)/;
+const FAMILY_LINK = /^[ \t]*1 +FAM[CS] /im;
 const SHARED_TAGS = new Set(['NOTE', 'REPO', '_LOC']);
 /** These describe other records without being pointed to. */
 const DEFINITION_TAGS = new Set(['PEDIGREELINK', '_PLAC', '_PLAC_DEFN']);
@@ -31,6 +32,7 @@ export class FileIndex {
   readonly dialect: Dialect;
   header?: GedcomNode;
   personCount = 0;
+  private firstLinkedPersonId?: string;
   private sharedTextAllowance = MAX_REPEATED_TEXT_LENGTH;
   private readonly recordsByXref = new Map<string, IndexedRecord>();
 
@@ -68,6 +70,15 @@ export class FileIndex {
     return getChildText(this.header, 'SOUR') === SYSTEM_ID;
   }
 
+  /**
+   * This app writes the home person first. Other programs' files can start with their compiler, who
+   * has no relatives, so there it is the first person with a family.
+   */
+  get defaultHomePersonId(): string | undefined {
+    const firstPersonId = this.records.find(({ tag }) => tag === 'INDI')?.id;
+    return this.isOwnFile ? firstPersonId : (this.firstLinkedPersonId ?? firstPersonId);
+  }
+
   /** Returns the first record with `xref` and, if given, `tag`. */
   findRecord(xref: string | undefined, tag?: string): IndexedRecord | undefined {
     let record = xref === undefined ? undefined : this.recordsByXref.get(xref);
@@ -98,8 +109,10 @@ export class FileIndex {
     const record: IndexedRecord = { id: this.createId(), tag };
     this.records.push(record);
     if (xref !== undefined) this.registerXref(xref, record);
-    if (tag === 'INDI') this.personCount++;
-    else if (SHARED_TAGS.has(tag)) {
+    if (tag === 'INDI') {
+      this.personCount++;
+      if (!this.firstLinkedPersonId && FAMILY_LINK.test(text)) this.firstLinkedPersonId = record.id;
+    } else if (SHARED_TAGS.has(tag)) {
       record.text = text;
       this.sharedTextAllowance += text.length;
     } else if (DEFINITION_TAGS.has(tag)) {

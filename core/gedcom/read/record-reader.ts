@@ -71,7 +71,7 @@ export class RecordReader {
     private readonly context: ImportContext,
     defaultTreeName: string,
   ) {
-    const homePersonId = context.index.records.find(({ tag }) => tag === 'INDI')?.id;
+    const homePersonId = context.index.defaultHomePersonId;
     this.settings = { kind: 'settings', id: TREE_SETTINGS_ID, name: defaultTreeName, homePersonId };
   }
 
