@@ -17,6 +17,7 @@ import { createLocale } from '../i18n/locale';
 import { createExportableTree } from '../privacy/exportable-tree';
 import { REPORT_TYPE_IDS } from './catalogue';
 import { toPlainText } from './rich-text';
+import { formatCsvRow } from './formats/csv';
 
 function collectRtfText(node) {
   return node.value ?? node.content.map(collectRtfText).join('');
@@ -91,7 +92,11 @@ describe('text that the user wrote', () => {
     expect(await exportText(tree, createTestDoc('persons'), format)).toContain(given);
   });
 
-  it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=A1\n+B1'])(
+  it('cannot become a formula of several lines in a spreadsheet', () => {
+    expect(formatCsvRow(['=A1\n+B1'])).toBe(`"'=A1\n+B1"\r\n`);
+  });
+
+  it.each(['=1+1', '+1', '-1', '@SUM(A1)'])(
     'cannot become the formula %j in a spreadsheet',
     async (surname) => {
       const tree = await createTreeOf([buildPerson(ROOT_ID, `Ana/${surname}`, 'f')]);
