@@ -2,6 +2,14 @@ import { getButton, getField, getText, openPerson, openSampleTree, openTab } fro
 import { expect, test } from './support/fixtures';
 import { interceptOutsideRequests, researchPerson } from './support/research';
 
+/** Leaves the Person editor open with an unsaved change. */
+async function editArthursName(page) {
+  await openSampleTree(page);
+  await openPerson(page, 'Arthur Alder');
+  await getButton(page, 'Edit').click();
+  await getField(page, 'Given names').fill('Artie');
+}
+
 test('Space operates switches and radio buttons', async ({ page }) => {
   await page.goto('/settings');
   const controls = [page.getByRole('radio', { name: 'Dark' }), page.getByRole('switch').first()];
@@ -28,6 +36,30 @@ test('Escape closes a sheet and returns the focus', async ({ page }) => {
   await expect(getButton(page, 'Help')).toBeFocused();
 });
 
+test('the Tab key skips the controls of a covered tab', async ({ page }) => {
+  await openSampleTree(page);
+  await openTab(page, 'People');
+  await getButton(page, 'Help').press('Shift+Tab');
+  await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+});
+
+test('the focus returns to the row that opened a screen', async ({ page }) => {
+  await openSampleTree(page);
+  await openTab(page, 'More');
+  await getButton(page, 'Sources').press('Enter');
+  await getButton(page, 'Back').press('Enter');
+  await expect(getButton(page, 'Sources')).toBeFocused();
+});
+
+test('a second Enter does not confirm a destructive dialog', async ({ page }) => {
+  await editArthursName(page);
+  await getButton(page, 'Close').press('Enter');
+  await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+  await page.keyboard.press('Enter');
+  await getButton(page, 'Keep editing').click();
+  await expect(getField(page, 'Given names')).toHaveValue('Artie');
+});
+
 test("the document's language follows the app's", async ({ page }) => {
   await page.goto('/');
   await getButton(page, 'English').click();
@@ -47,10 +79,7 @@ test('the back button retraces tabs and screens', async ({ page }) => {
 });
 
 test('the back button asks before it discards changes', async ({ page }) => {
-  await openSampleTree(page);
-  await openPerson(page, 'Arthur Alder');
-  await getButton(page, 'Edit').click();
-  await getField(page, 'Given names').fill('Artie');
+  await editArthursName(page);
 
   await page.goBack();
   await getButton(page, 'Keep editing').click();
