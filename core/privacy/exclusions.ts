@@ -6,11 +6,19 @@ import { getPartnerIds, type Family, type Partners } from '../model/family';
 import type { Person } from '../model/person';
 import type { TreeRecord } from '../model/record';
 import type { Tree } from '../store/tree';
-import { readRecordsInPages } from '../store/tree-reader';
+import { getTreeSettings, readRecordsInPages } from '../store/tree-reader';
 import type { ExportOptions } from './export-options';
 import { isLiving } from './living';
 import { NameMatcher } from './name-matcher';
 import { collectScopeIds } from './scope';
+
+async function containsBracketedText(tree: Tree): Promise<boolean> {
+  if (!(await getTreeSettings(tree)).gedcomHints?.privacyBrackets) return false;
+  for await (const page of tree.readPagesWithText(['[['])) {
+    if (page.length > 0) return true;
+  }
+  return false;
+}
 
 /** Which records an export removes or masks, and the names and imported ids that identify them. */
 export class Exclusions {
@@ -23,6 +31,8 @@ export class Exclusions {
   /** The ids of the families to which a child's link is hidden, by child id. */
   readonly hiddenParentFamilyIds = new Map<string, string[]>();
   hiddenPersonCount = 0;
+  /** Whether the tree holds `[[text]]` that its program of origin marked private that way. */
+  hasBracketedText = false;
   /** False when nothing is hidden, masked or out of scope. */
   isRestricted = false;
 
@@ -39,6 +49,8 @@ export class Exclusions {
     const { includeHidden = false, maskLiving, scope } = options;
     const exclusions = new Exclusions();
     if (!includeHidden) {
+      exclusions.hasBracketedText = await containsBracketedText(tree);
+      exclusions.isRestricted = exclusions.hasBracketedText;
       for await (const page of tree.readPagesWithHiddenEntries()) {
         for (const record of page) exclusions.addHiddenEntries(record);
         await job.reportProgress(0);

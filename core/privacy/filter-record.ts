@@ -8,6 +8,7 @@ import type { TreeSettings } from '../model/tree-settings';
 import type { FilterContext } from './filter-context';
 import { blankFields, filterAnnotations, filterEvents, filterItems } from './filter-entries';
 import { removeExcludedPartners } from './filter-links';
+import { blankPersonName } from './filter-names';
 import {
   isPrivateNode,
   pointsToWithheldRecord,
@@ -51,6 +52,7 @@ function filterPerson(person: Person, context: FilterContext): Person {
     for (const entry of [person, ...person.events]) removeUnreadPointers(entry, familyId);
   }
   person.names = filterItems(person.names, context);
+  for (const name of person.names) blankPersonName(name, context);
   if (!person.names.some(({ id }) => id === person.primaryNameId))
     person.primaryNameId &&= undefined;
   if (exclusions.isRemoved(person.portraitMediaId) || (hadPortraitLink && !hasPortraitLink(person)))
@@ -118,6 +120,7 @@ function filterSettings(settings: TreeSettings, context: FilterContext): void {
     settings.authorNote = undefined;
     removeUnreadTags(settings, ['SUBM']);
   }
+  if (!context.includeHidden) delete settings.gedcomHints?.privacyBrackets;
   if (exclusions.isRemoved(settings.homePersonId)) settings.homePersonId = undefined;
   if (exclusions.isRemoved(settings.crestMediaId)) settings.crestMediaId = undefined;
 }

@@ -36,3 +36,57 @@ test('a structure that lists the bare id of a hidden person goes', async () => {
   const text = await exportWithRecords('0 @G1@ _LIST | 1 _IDS I1,I2 | 2 _NOTE About the second');
   expect(text).not.toMatch(/I2|About the second/);
 });
+
+describe('a record in a GenoPro pointer list', () => {
+  const RECORDS = `0 @I4@ INDI | 1 RESN confidential | 1 OCCUPATIONS @occu1@, @occu2@ | 1 PICTURES @pic1@, @pic2@
+    0 @I5@ INDI | 1 PICTURES @pic2@, @pic3@
+    0 @occu1@ Occupation | 1 TITL Spy | 0 @occu2@ Occupation | 1 TITL Smuggler
+    0 @pic1@ Picture | 1 PATH alone.jpg | 0 @pic2@ Picture | 1 PATH group.jpg | 0 @pic3@ Picture`;
+
+  test('goes when only a hidden person used it', async () => {
+    expect(await exportWithRecords(RECORDS)).not.toMatch(/Spy|Smuggler|alone\.jpg/);
+  });
+
+  test('stays when a visible person uses it too', async () => {
+    expect(await exportWithRecords(RECORDS)).toContain('group.jpg');
+  });
+});
+
+describe('text in double brackets', () => {
+  const NOTE = '1 NOTE A farmer [[and a thief]] in Kent';
+
+  async function importFromProgram(program, personLines) {
+    const content = buildGedcom(`1 SOUR ${program} | 0 @I1@ INDI | ${personLines}`);
+    return (await importContent(content)).tree;
+  }
+
+  test('is blanked within a note from Legacy', async () => {
+    const tree = await importFromProgram('Legacy', NOTE);
+    expect(await exportText(tree)).toContain('1 NOTE A farmer [private] in Kent');
+  });
+
+  test.each([
+    '1 NOTE [[A farmer | 2 CONT and a thief]]',
+    '1 NOTE A farmer [[and a thief',
+    '1 NOTE @N1@ | 0 @N1@ NOTE [[thief]]',
+    '1 OCCU Farmer [[thief]]',
+    '1 NAME Tom [[thief]] /Berg/',
+    '1 _STORY [[thief]]',
+  ])('from Legacy stays out of an export: %s', async (lines) => {
+    expect(await exportText(await importFromProgram('Legacy', lines))).not.toContain('thief');
+  });
+
+  test('is exported with the hidden entries', async () => {
+    const tree = await importFromProgram('Legacy', NOTE);
+    expect(await exportText(tree, { includeHidden: true })).toContain(NOTE);
+  });
+
+  test('is still private after a round trip with the hidden entries', async () => {
+    const text = await exportText(await importFromProgram('Legacy', NOTE), { includeHidden: true });
+    expect(await exportText((await importContent(text)).tree)).not.toContain('thief');
+  });
+
+  test('from another program is ordinary text', async () => {
+    expect(await exportText(await importFromProgram('WikiTree', NOTE))).toContain(NOTE);
+  });
+});

@@ -46,6 +46,14 @@ test.each([
   [{ given: '太郎', surname: '山田' }, '父は山田太郎です', '父は[private]です'],
   [{ given: 'Ann (.*)', surname: "O'Neil" }, 'Ann O’Neil wrote', '[private] wrote'],
   [{ given: 'Jürgen', surname: 'Größ' }, 'with Juergen Groess', 'with [private]'],
+  [
+    { given: 'Jürgen', surname: 'Größ' },
+    '&lt;J&uuml;rgen Gr&ouml;&szlig;&gt;',
+    '&lt;[private]&gt;',
+  ],
+  [{ given: 'Émile', surname: 'Noël' }, '&agrave; &#201;mile No&#xEB;l.', '&agrave; [private].'],
+  [{ given: 'Jürgen', surname: 'Berg' }, 'with J&amp;uuml;rgen Berg too', 'with [private] too'],
+  [{ given: 'J&uuml;rgen', surname: 'Berg' }, 'with Jürgen Berg', 'with [private]'],
   [{ given: 'John "Jack"', surname: 'Smith' }, 'with Jack Smith', 'with [private]'],
   [{ given: 'Ana', surname: 'García López' }, 'con Ana García', 'con [private]'],
 ])('blanks %o', async (name, text, expected) => {

@@ -8,6 +8,8 @@ import { getFullNameKeys } from './name-matcher';
 const MAX_NAMESAKE_SEARCHES = 30;
 
 const GEDCOM_POINTER = /@([^@\s]+)@/g;
+/** Without closing brackets, the rest of the text is private. */
+const BRACKETED_TEXT = /\[\[[^]*?(?:\]\]+|$)/g;
 
 /** Blanks the names of hidden and masked persons, except those that a visible person bears too. */
 export class NameBlanker {
@@ -41,9 +43,15 @@ export class NameBlanker {
     }
   }
 
+  /** Blanks `[[text]]` in a tree from a program that marks private text so. */
+  blankBracketedText(text: string): string {
+    return this.exclusions.hasBracketedText ? text.replace(BRACKETED_TEXT, this.placeholder) : text;
+  }
+
   /** `minWordCount` 2 spares text that equals a one-word name, such as the place "Virginia" or the month "Jan". */
-  blankText(text: string, minWordCount = 1): string {
-    if (!this.exclusions.isRestricted) return text;
+  blankText(storedText: string, minWordCount = 1): string {
+    if (!this.exclusions.isRestricted) return storedText;
+    const text = this.blankBracketedText(storedText);
     let blanked = '';
     let offset = 0;
     for (const { key, start, end } of this.exclusions.privateNames.findMatches(text)) {

@@ -1,13 +1,13 @@
 import type { PersonName } from '../model/person';
 import { foldText } from '../text/fold';
+import { decodeEntities, findEncodedOffset } from './html-entities';
 
 /** A run of letters, a run of digits, or one character of a script that is written without spaces. */
 const WORD =
   /[A-Za-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u02af\u02c0-\u1fff]+|\d+|[\u3040-\ud7af\uf900-\ufaff]/g;
 
 /** An escaped space, comma or quote, the name of a query parameter, or an HTML tag without attributes. */
-const ENCODED_SEPARATOR =
-  /%2[02C]|&(?:nbsp|quot|#160|#39);|&(?:amp;)?[\w.]+=|<\/?(?:[biup]|br|em|strong|span)\/?>/gi;
+const ENCODED_SEPARATOR = /%2[02C]|&[\w.]+=|<\/?(?:[biup]|br|em|strong|span)\/?>/gi;
 
 /** A nickname inside the given names, as in `John "Jack"` or `John (Jack)`. */
 const INLINE_NICKNAME = /["“„«(]([^"“”»)]+)["“”»)]/;
@@ -59,6 +59,7 @@ function listTransliterations(text: string): string[] {
 
 function createKeys(spellings: (string | undefined)[][]): string[] {
   return [...new Set(spellings.map((parts) => parts.filter(Boolean).join(' ')))]
+    .map(decodeEntities)
     .flatMap(listTransliterations)
     .map((text) => foldText((text.match(WORD) ?? []).join(' ')))
     .filter((key) => key.length >= MIN_KEY_LENGTH);
@@ -100,7 +101,7 @@ function getShortNameKeys(name: PersonName): string[] {
   return createKeys(spellings);
 }
 
-/** Finds names in free text, ignoring case, accents and the punctuation between words. */
+/** Finds names in free text, ignoring case, accents, HTML escaping and the punctuation between words. */
 export class NameMatcher {
   private readonly keys = new Set<string>();
   /** Every leading word sequence of every key, the keys included. */
@@ -124,8 +125,17 @@ export class NameMatcher {
 
   /** Returns every occurrence, ordered by `start`. Occurrences can overlap. */
   findMatches(text: string): NameMatch[] {
+    if (this.keys.size === 0) return [];
+    return this.findDecodedMatches(decodeEntities(text)).map(({ key, start, end }) => ({
+      key,
+      start: findEncodedOffset(text, start),
+      end: findEncodedOffset(text, end),
+    }));
+  }
+
+  private findDecodedMatches(text: string): NameMatch[] {
     const matches: NameMatch[] = [];
-    if (this.keys.size === 0 || !this.hasFirstWord(text)) return matches;
+    if (!this.hasFirstWord(text)) return matches;
     const words = splitWords(text);
     words.forEach(({ folded, start, end }, firstIndex) => {
       const joinedKey = this.keysByJoinedForm.get(folded);

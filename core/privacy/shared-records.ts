@@ -19,6 +19,9 @@ const REFERENCE_FIELDS = new Set([
   'recordId',
 ]);
 
+/** GenoPro puts several pointers in one value, as in `PICTURES @pic1@, @pic2@`, which import keeps as text. */
+const POINTER_LIST = /^@[^@\s]+@(?:, ?@[^@\s]+@)+$/;
+
 /** Maps the id of a shared record to the ids that it points to. */
 type ReferenceMap = Map<string, Set<string>>;
 
@@ -26,6 +29,7 @@ export function isSharedKind(kind: RecordKind): boolean {
   return SHARED_KINDS.includes(kind);
 }
 
+/** Adds the record ids that `value` points to, and the `@importedId@` items of its pointer lists, to `ids`. */
 function collectReferences(value: object, ids: Set<string>): Set<string> {
   if (Array.isArray(value)) {
     for (const item of value as unknown[]) {
@@ -37,6 +41,8 @@ function collectReferences(value: object, ids: Set<string>): Set<string> {
     const child = (value as Record<string, unknown>)[field];
     if (typeof child === 'object' && child !== null) collectReferences(child, ids);
     else if (typeof child === 'string' && REFERENCE_FIELDS.has(field)) ids.add(child);
+    else if (typeof child === 'string' && field === 'value' && POINTER_LIST.test(child))
+      child.split(/, ?/).forEach((pointer) => ids.add(pointer));
   }
   return ids;
 }
@@ -118,6 +124,7 @@ export class SharedRecordUsage {
       while (!(await pages.next()).done) await this.job.reportProgress(0);
     }
     const sharedReferences: ReferenceMap = new Map();
+    const idsByPointer = new Map<string, string>();
     const placeNamesById = new Map<string, string>();
     const placeNamesByDefinitionId = new Map<string, string>();
     for (const kind of SHARED_KINDS) {
@@ -125,6 +132,8 @@ export class SharedRecordUsage {
         collectReferences(storedPage, this.referencedIds);
         for (const record of await filterRecords(this.tree, kind, storedPage, this.context)) {
           sharedReferences.set(record.id, collectReferences(record, new Set()));
+          if ('importedId' in record && record.importedId)
+            idsByPointer.set(`@${record.importedId}@`, record.id);
           if (record.kind === 'place') placeNamesById.set(record.id, record.name);
           const definedName = record.kind === 'unread' ? getDefinedPlaceName(record) : undefined;
           if (definedName !== undefined) placeNamesByDefinitionId.set(record.id, definedName);
@@ -133,6 +142,11 @@ export class SharedRecordUsage {
       }
     }
     const sharedIds = [...sharedReferences.keys()];
+    for (const [pointer, id] of idsByPointer) {
+      if (this.referencedIds.has(pointer)) this.referencedIds.add(id);
+      if (this.usedIds.has(pointer)) this.usedIds.add(id);
+      sharedReferences.set(pointer, new Set([id]));
+    }
     const isUnused = (id: string): boolean =>
       !this.referencedIds.has(id) && !placeNamesByDefinitionId.has(id);
     const keptIds = new Set(

@@ -10,6 +10,9 @@ export interface PrivacyMark {
 export const RESTRICTION_MARK: PrivacyMark = { tag: 'RESN', value: 'confidential' };
 export const EXTENSION_MARK: PrivacyMark = { tag: '_PRIV', value: 'Y' };
 
+/** In the header of our own file, it says that `[[text]]` is private, as it is in every file from Legacy. */
+export const PRIVACY_BRACKETS_TAG = '_PRIV_BRACKETS';
+
 const FLAG_TAGS = new Set(['_PRIV', '_PRIVATE', '_PRIVACY', '_HID']);
 
 /** `RESN locked` only forbids editing, and `RESN none` means public. */

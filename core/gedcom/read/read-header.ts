@@ -1,5 +1,6 @@
 import type { TreeSettings } from '../../model/tree-settings';
 import { SYSTEM_ID, UNKNOWN_SUBMITTER } from '../mapping/header';
+import { PRIVACY_BRACKETS_TAG } from '../mapping/privacy-marks';
 import {
   consumeChildren,
   findChild,
@@ -26,6 +27,7 @@ const TRANSMISSION_TAGS = new Set([
   'CHARACTER',
 ]);
 const HOME_PERSON_TAGS = new Set(['_ROOT', '_HME', '_HOME']);
+const LEGACY_SYSTEM_ID = /^legacy/i;
 const PLACEHOLDER_NAME = /^(unknown|not provided|not given|)$/i;
 
 export function readHeader(
@@ -37,6 +39,10 @@ export function readHeader(
   settings.name =
     getChildText(system, system?.value === SYSTEM_ID ? 'DATA' : '_TREE') ?? settings.name;
   takeChildren(header, ({ tag }) => TRANSMISSION_TAGS.has(tag));
+
+  const bracketsMark = takeChild(header, ({ tag }) => tag === PRIVACY_BRACKETS_TAG);
+  if (bracketsMark || LEGACY_SYSTEM_ID.test(system?.value.trim() ?? ''))
+    setHint(settings, 'privacyBrackets', 'Y');
 
   const homeLink = takeChild(
     header,

@@ -1,5 +1,6 @@
 import { findContainedNodes, findOriginals } from '../mapping/basis';
 import { SYSTEM_ID, UNKNOWN_SUBMITTER } from '../mapping/header';
+import { PRIVACY_BRACKETS_TAG } from '../mapping/privacy-marks';
 import type { ExportContext } from './export-context';
 import { writeMediaLink } from './write-annotations';
 import { writeNotes } from './write-notes';
@@ -23,6 +24,7 @@ export function writeHeader(context: ExportContext): void {
   lines.writeLine(1, 'CHAR', 'UTF-8');
   const homePersonTag = settings.gedcomHints?.homePersonTag;
   if (homePersonTag) context.writePointer(1, homePersonTag, settings.homePersonId);
+  if (settings.gedcomHints?.privacyBrackets) lines.writeLine(1, PRIVACY_BRACKETS_TAG, 'Y');
   writeNotes(context, 1, settings.notes);
   writeRemainder(context, 1, settings);
 
