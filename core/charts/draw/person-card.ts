@@ -8,8 +8,8 @@ import { createCenteredRect, getCenter, type Point } from './paths';
 import { countDetailLines, fitName } from './person-text';
 import { fitLine, getLineHeight, placeLine, stackLines } from './text';
 
-/** A wide card has its name on one line and its portrait at the side; a narrow one stacks them. */
-export type CardFormat = 'wide' | 'narrow';
+/** A wide card has its name on one line and its portrait at the side; a narrow one stacks them. A compact one is a smaller narrow one. */
+export type CardFormat = 'wide' | 'narrow' | 'compact';
 
 export interface CardContent {
   label: PersonLabel;
@@ -17,15 +17,20 @@ export interface CardContent {
   colors: BoxColors;
 }
 
-const PADDING = { x: 9, y: 7 };
+const PADDINGS = { wide: { x: 9, y: 7 }, narrow: { x: 9, y: 7 }, compact: { x: 5, y: 3 } };
 const PORTRAIT_SIZE = 42;
 const PORTRAIT_GAP = 5;
 
 /** In multiples of the name's line height, so that cards grow with the text. */
-const TEXT_WIDTHS = { wide: { short: 10.5, long: 13.5 }, narrow: { short: 7, long: 9.5 } };
+const TEXT_WIDTHS = {
+  wide: { short: 10.5, long: 13.5 },
+  narrow: { short: 7, long: 9.5 },
+  compact: { short: 5.8, long: 9.5 },
+};
 
 export function getCardSize({ settings, style }: ChartContext, format: CardFormat): PageSize {
   const { fields, showsPortraits } = settings;
+  const padding = PADDINGS[format];
   const nameHeight = getLineHeight(style.nameFont);
   const hasLongLines = fields.some((field) => field !== 'years');
   let width = nameHeight * TEXT_WIDTHS[format][hasLongLines ? 'long' : 'short'];
@@ -38,7 +43,7 @@ export function getCardSize({ settings, style }: ChartContext, format: CardForma
   } else if (showsPortraits) {
     height += PORTRAIT_SIZE + PORTRAIT_GAP;
   }
-  return { width: Math.ceil(width + 2 * PADDING.x), height: Math.ceil(height + 2 * PADDING.y) };
+  return { width: Math.ceil(width + 2 * padding.x), height: Math.ceil(height + 2 * padding.y) };
 }
 
 /** Draws the person's picture in a ring, or their initials when they have none. */
@@ -80,20 +85,21 @@ export function drawCardContent(
 ): Shape[] {
   const { style, settings } = context;
   const { label, details, colors } = content;
+  const padding = PADDINGS[format];
   const isWide = format === 'wide';
   const center = getCenter(box);
   const portraitSpace = settings.showsPortraits ? PORTRAIT_SIZE + PORTRAIT_GAP : 0;
-  const textWidth = box.width - 2 * PADDING.x - (isWide ? portraitSpace + 2 : -4);
+  const textWidth = box.width - 2 * padding.x - (isWide ? portraitSpace + 2 : -4);
   const lines = [
     ...fitName(label, isWide ? 1 : 2, style.nameFont, colors.text, textWidth),
     ...details.map((wordings) => fitLine(wordings, style.detailFont, colors.mutedText, textWidth)),
   ];
   const text = isWide
-    ? stackLines(lines, { x: box.x + PADDING.x + portraitSpace + 2, y: center.y }, 'start')
+    ? stackLines(lines, { x: box.x + padding.x + portraitSpace + 2, y: center.y }, 'start')
     : stackLines(lines, { x: center.x, y: center.y + portraitSpace / 2 });
   if (!settings.showsPortraits) return text;
   const portraitCenter = isWide
-    ? { x: box.x + PADDING.x + PORTRAIT_SIZE / 2, y: center.y }
-    : { x: center.x, y: box.y + PADDING.y + PORTRAIT_SIZE / 2 + 1 };
+    ? { x: box.x + padding.x + PORTRAIT_SIZE / 2, y: center.y }
+    : { x: center.x, y: box.y + padding.y + PORTRAIT_SIZE / 2 + 1 };
   return [...drawPortrait(context, content, portraitCenter), ...text];
 }

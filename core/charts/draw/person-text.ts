@@ -8,7 +8,7 @@ import {
   type PersonLabel,
   type Wordings,
 } from '../data/person-label';
-import { fitLine, type TextLine } from './text';
+import { fitLine, MIN_SHRINK, type TextLine } from './text';
 
 /** Returns the number of lines that `fields` take below the name. */
 export function countDetailLines(fields: readonly BoxField[]): number {
@@ -48,8 +48,12 @@ export function fitName(
       fitLine(getGivenWordings(given), font, fill, maxWidth),
       fitLine(surnames, font, fill, maxWidth),
     ];
-  const [firstLine, ...rest] = wrapText(given || surname, font, maxWidth);
-  const remainder = (given || surname).slice(firstLine.length).trim();
+  const name = given || surname;
+  const lines = wrapText(name, font, maxWidth);
+  // A name too long for two lines also shrinks its first line, so that less of it is truncated.
+  const [firstLine, ...rest] =
+    lines.length > 2 ? wrapText(name, font, maxWidth / MIN_SHRINK) : lines;
+  const remainder = name.slice(firstLine.length).trim();
   return [firstLine, ...(rest.length > 0 ? [remainder] : [])].map((text) =>
     fitLine([text], font, fill, maxWidth),
   );

@@ -14,7 +14,7 @@ import { createCenteredRect, type Point } from './paths';
 export type TextLine = Pick<TextShape, 'text' | 'font' | 'fill'>;
 
 /** Text shrinks to this fraction of its size before a shorter wording is tried. */
-const MIN_SHRINK = 0.84;
+export const MIN_SHRINK = 0.84;
 const LINE_HEIGHTS = { sans: 1.28, serif: 1.1 };
 const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 const TAG_FONT: Font = { family: 'sans', size: 6.5, bold: true };

@@ -5,7 +5,7 @@ import type { Point } from '../draw/paths';
 const LANDSCAPE_ASPECT = 1.9;
 
 /** Returns the area that `sizes` take when each has `gap` beside and below it. */
-export function getPackedArea(sizes: readonly PageSize[], gap: number): number {
+function getPackedArea(sizes: readonly PageSize[], gap: number): number {
   return sumBy(sizes, ({ width, height }) => (width + gap) * (height + gap));
 }
 

@@ -32,7 +32,7 @@ export interface PosterPlan {
 
 /** Titles and margins grow with the content, so that a large chart keeps its proportions on the wall. */
 function getPosterUnit({ width, height }: PageSize): number {
-  return clamp(Math.sqrt(width * height) / 850, 1, 10);
+  return clamp(Math.sqrt(width * height) / 850, 1, 5);
 }
 
 /** Returns the width that the header and footer can count on, in multiples of the unit. */

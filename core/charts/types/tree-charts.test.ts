@@ -13,6 +13,7 @@ import {
   listShapes,
   listTexts,
 } from '@kinbough/test/support/charts';
+import once from 'lodash/once';
 import range from 'lodash/range';
 import { describe, expect, test } from 'vitest';
 import { buildChart } from '../build-chart';
@@ -224,5 +225,30 @@ describe('everyone', () => {
         .slice(0, 32)
         .map(({ personId }) => Number(personId)),
     ).toEqual(range(32, 64));
+  });
+
+  describe('with a group that is split into parts', () => {
+    const getChart = once(async () => buildTestChart(await createFullPedigree(8), 'everyone'));
+
+    test('draws each person once', async () => {
+      const ids = listPersonBoxes(await getChart()).map(({ personId }) => Number(personId));
+      expect(ids.sort((a, b) => a - b)).toEqual(range(1, 256));
+    });
+
+    test('fits one sheet legibly', async () => {
+      expect((await getChart()).paper).toMatchObject({ isTiled: false, isLegible: true });
+    });
+
+    test('counts the generations of the whole group', async () => {
+      expect(listTexts(await getChart()).join()).toContain('8 generations');
+    });
+
+    test('numbers both ends of each cut link', async () => {
+      const texts = listTexts(await getChart());
+      const listNumbers = (arrow) =>
+        texts.filter((text) => text.startsWith(arrow)).map((text) => text.split(' ')[1]);
+      expect(listNumbers('↓')).not.toEqual([]);
+      expect(listNumbers('↑')).toEqual(listNumbers('↓'));
+    });
   });
 });

@@ -116,10 +116,10 @@ function getRowSpan({ union, child }: Link): number {
 
 /** Tells whether the child is in the row directly below its parents. */
 export function isDirectLink(link: Link): boolean {
-  return getRowSpan(link) === 1;
+  return !link.isCut && getRowSpan(link) === 1;
 }
 
-/** Gives each block of a connected `group` its row, from 0, and appends the waypoints of longer links. */
+/** Gives each block of a connected `group` its row, from 0. */
 export async function assignRows(group: Block[], job: Job): Promise<void> {
   const branches = await peelBranches(group, job);
   await resolveConflicts(
@@ -127,12 +127,16 @@ export async function assignRows(group: Block[], job: Job): Promise<void> {
     job,
   );
   for (const [block, link] of [...branches].reverse()) alignWith(block, link);
+  const topRow = group.reduce((row, block) => Math.min(row, block.row), Infinity);
+  for (const block of group) block.row -= topRow;
+}
+
+/** Appends to `group` the waypoints of links that span several rows. */
+export function addWaypoints(group: Block[]): void {
   // The loop also visits the waypoints that it appends, and splits their links further.
   for (const block of group) {
     for (const link of block.childLinks) {
       if (getRowSpan(link) > 1 && getRowSpan(link) <= MAX_ROW_SPAN) group.push(splitLink(link));
     }
   }
-  const topRow = group.reduce((row, block) => Math.min(row, block.row), Infinity);
-  for (const block of group) block.row -= topRow;
 }

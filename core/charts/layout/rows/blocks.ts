@@ -31,6 +31,8 @@ export interface Link {
   relation: ChildRelation;
   /** The layout keeps the ends of such links close. They form a spanning tree of their group. */
   isStructural: boolean;
+  /** Its ends are laid out in different groups. Only its union still lists it. */
+  isCut: boolean;
 }
 
 /** Persons who are joined by partnerships and stand side by side in one row. */
@@ -45,6 +47,8 @@ export interface Block {
   tree?: Block[];
   width: number;
   row: number;
+  /** The row that the block had in its whole group, when that group was split. */
+  rowBeforeSplit?: number;
   x: number;
 }
 
@@ -65,6 +69,7 @@ function createBlock(width: number): Block {
     tree: undefined,
     width,
     row: 0,
+    rowBeforeSplit: undefined,
     x: 0,
   };
 }
@@ -86,7 +91,7 @@ export function createPointUnion(family: FamilyNode): Union {
 }
 
 export function addLink(union: Union, child: Slot, relation: ChildRelation): void {
-  const link = { union, child, relation, isStructural: false };
+  const link = { union, child, relation, isStructural: false, isCut: false };
   union.links.push(link);
   union.block.childLinks.push(link);
   child.block.parentLinks.push(link);

@@ -1,14 +1,18 @@
+import sumBy from 'lodash/sumBy';
 import type { TreeGraph } from '../../../graph/tree-graph';
 import type { Job } from '../../../jobs/job';
-import { assignRows, findGroups } from './assign-rows';
+import { addWaypoints, assignRows, findGroups } from './assign-rows';
 import { buildBlocks, type Block, type BlockOptions } from './blocks';
 import { alignTrees, findDescentTrees } from './descent-trees';
 import { interleaveTrees, packRow, type RowGaps } from './pack-row';
 import { getTargetsAboveChildren, getTargetsBelowParents } from './row-targets';
+import { splitGroup } from './split-group';
 
 export interface RowOptions extends BlockOptions, RowGaps {
   /** Otherwise a couple moves to the side of its in-laws, which avoids crossings. */
   keepsBirthOrder?: boolean;
+  /** Splits a group of over `maxGroupSize` persons into groups of at least `minPartSize`. */
+  split?: { maxGroupSize: number; minPartSize: number };
 }
 
 /** Connected persons in generation rows. Each row is ordered by x, which runs from 0 to `width`. */
@@ -43,6 +47,7 @@ async function sweepRows(rows: Block[][], gaps: RowGaps, job: Job): Promise<void
 async function layOutGroup(blocks: Block[], options: RowOptions, job: Job): Promise<RowGroup> {
   if (blocks.length === 1) return { rows: [blocks], width: blocks[0].width };
   await assignRows(blocks, job.createSubJob(0, 0.3));
+  addWaypoints(blocks);
   const trees = await findDescentTrees(
     blocks,
     options.keepsBirthOrder ?? false,
@@ -67,6 +72,24 @@ async function layOutGroup(blocks: Block[], options: RowOptions, job: Job): Prom
   return { rows, width: blocks.reduce((max, { x, width }) => Math.max(max, x + width), 0) };
 }
 
+/** Returns the connected groups of `blocks` after the large ones have been split. */
+async function findSplitGroups(
+  blocks: Block[],
+  { split }: RowOptions,
+  job: Job,
+): Promise<Block[][]> {
+  const groups = await findGroups(blocks, job.createSubJob(0, 0.5));
+  if (!split) return groups;
+  const splitJob = job.createSubJob(0.5, 0.5);
+  for (const group of groups) {
+    if (sumBy(group, ({ slots }) => slots.length) <= split.maxGroupSize) continue;
+    await assignRows(group, splitJob);
+    for (const block of group) block.rowBeforeSplit = block.row;
+    await splitGroup(group, split.minPartSize, splitJob);
+  }
+  return findGroups(blocks, job.createSubJob(0.5, 1));
+}
+
 /** Lays out every person of `graph` exactly once, in generation rows. The largest group comes first. */
 export async function layOutRows(
   graph: TreeGraph,
@@ -74,7 +97,7 @@ export async function layOutRows(
   job: Job,
 ): Promise<RowGroup[]> {
   const blocks = await buildBlocks(graph, options, job.createSubJob(0, 0.15));
-  const groups = await findGroups(blocks, job.createSubJob(0.15, 0.2));
+  const groups = await findSplitGroups(blocks, options, job.createSubJob(0.15, 0.2));
   const layoutJob = job.createSubJob(0.2, 1);
   const rowGroups: RowGroup[] = [];
   let progress = 0;

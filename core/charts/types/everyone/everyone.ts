@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import type { Job } from '../../../jobs/job';
 import { getBoundingRect } from '../../../paper/geometry';
 import { foldText } from '../../../text/fold';
@@ -9,15 +10,27 @@ import { createFamilyLines, getJunction, type PlacedUnion } from '../../draw/fam
 import { explainDashedLinks } from '../../draw/legend-entries';
 import { createLinkReferences, type CutUnion } from '../../draw/link-references';
 import { inflateRect } from '../../draw/paths';
-import { FAMILY_GAP, PARTNER_GAP, SIBLING_GAP } from '../../layout/gaps';
 import { getBracketLevel, type Block, type Link } from '../../layout/rows/blocks';
-import { layOutRows } from '../../layout/rows/lay-out-rows';
+import { layOutRows, type RowGroup } from '../../layout/rows/lay-out-rows';
 import { SlotBoxes } from '../../layout/rows/slot-boxes';
 import { Grid } from './grid';
 import { createNameIndex, type IndexEntry } from './name-index';
-import { placeGroups, type PlacedRow } from './place-groups';
+import { isDrawnLink, placeGroups, type PlacedRow } from './place-groups';
 
 const GRID_MARGIN = 28;
+const GAPS = { partnerGap: 9, siblingGap: 7, familyGap: 16 };
+
+/** One drawing of a larger group would be mostly empty space and long lines. */
+const SPLIT_SIZES = { maxGroupSize: 150, minPartSize: 28 };
+
+function getGeneration({ row, rowBeforeSplit }: Block): number {
+  return (rowBeforeSplit ?? row) + 1;
+}
+
+/** Orders the parts of split groups by their first generation. Whole groups follow them in their given order. */
+function sortOldestFirst(groups: RowGroup[]): RowGroup[] {
+  return sortBy(groups, ({ rows }) => rows[0][0].rowBeforeSplit ?? Infinity);
+}
 
 /** Adds a card for each person. A line is a couple without parents and all who are placed below them. */
 async function addCards(rows: PlacedRow[], cards: CardLayer, job: Job): Promise<SlotBoxes> {
@@ -28,7 +41,7 @@ async function addCards(rows: PlacedRow[], cards: CardLayer, job: Job): Promise<
     for (const block of row.blocks) {
       const index = lineIndexes.get(block.primaryLink?.union.block) ?? lineCount++;
       lineIndexes.set(block, index);
-      const lineage = { generation: block.row + 1, line: { index } };
+      const lineage = { generation: getGeneration(block), line: { index } };
       boxes.placeBlock(block, row, (person, { x, y }, slot) => {
         const familyId = block.unions.find(({ partners }) => partners[1] === slot)?.family.id;
         return cards.addCard({ personId: person.id, x, y, lineage, familyId });
@@ -48,7 +61,7 @@ async function drawLines(
   const lines: ChartElement[] = [];
   const cutUnions: CutUnion[] = [];
   const nonBirthLinks: Link[] = [];
-  for (const [rowIndex, { blocks, isDrawn }] of rows.entries()) {
+  for (const [rowIndex, { blocks }] of rows.entries()) {
     const placedUnions = blocks
       .flatMap(({ unions }) => unions)
       .map((rowUnion) => {
@@ -57,13 +70,13 @@ async function drawLines(
         const union: PlacedUnion = {
           partners: partners.map((slot) => boxes.getBox(slot)),
           bracketLevel: getBracketLevel(rowUnion),
-          children: links.filter(isDrawn).map(({ child, relation }) => ({
+          children: links.filter(isDrawnLink).map(({ child, relation }) => ({
             box: boxes.getBox(child),
             isDashed: relation !== 'birth',
           })),
         };
         const children = links
-          .filter((link) => !isDrawn(link))
+          .filter((link) => !isDrawnLink(link))
           .map(({ child, relation }) => ({ box: boxes.getBox(child), relation }));
         if (children.length > 0)
           cutUnions.push({ junction: getJunction(union), parentBox: union.partners[0], children });
@@ -88,17 +101,16 @@ export const everyoneChart: ChartDefinition = {
     const { reader, style, locale, cache, job } = context;
     const graph = await reader.getGraph();
     const labels = await loadAllLabels(context, job.createSubJob(0, 0.4));
-    const cards = new CardLayer(context, labels, 'narrow');
-    const metrics = {
-      slotWidth: cards.size.width,
-      partnerGap: PARTNER_GAP,
-      siblingGap: SIBLING_GAP,
-      familyGap: FAMILY_GAP,
-    };
-    const groups = await cache.getValue('rows', [metrics], () =>
-      layOutRows(graph, metrics, job.createSubJob(0.4, 0.7)),
+    const cards = new CardLayer(context, labels, 'compact');
+    const rowOptions = { slotWidth: cards.size.width, ...GAPS, split: SPLIT_SIZES };
+    const groups = await cache.getValue('rows', [rowOptions], () =>
+      layOutRows(graph, rowOptions, job.createSubJob(0.4, 0.7)),
     );
-    const rows = await placeGroups(groups, cards.size.height, job.createSubJob(0.7, 0.75));
+    const rows = await placeGroups(
+      sortOldestFirst(groups),
+      cards.size.height,
+      job.createSubJob(0.7, 0.75),
+    );
     const boxes = await addCards(rows, cards, job.createSubJob(0.75, 0.8));
     const { lines, cutUnions, nonBirthLinks } = await drawLines(
       context,
@@ -129,7 +141,9 @@ export const everyoneChart: ChartDefinition = {
       elements: grid.createElements(style).concat(lines, cards.elements, references, index),
       subtitle: describeExtent(
         locale,
-        groups.reduce((count, group) => Math.max(count, group.rows.length), 0),
+        rows
+          .flatMap(({ blocks }) => blocks)
+          .reduce((count, block) => Math.max(count, getGeneration(block)), 0),
         entries.length,
       ),
       legend: [...cards.getLegend(), ...explainDashedLinks(context, nonBirthLinks)],

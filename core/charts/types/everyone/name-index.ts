@@ -15,7 +15,7 @@ export interface IndexEntry {
 }
 
 const COLUMN_WIDTH = 210;
-const LINE_HEIGHT = 12;
+const LINE_HEIGHT = 10;
 const SQUARE_WIDTH = 32;
 const HEADING_HEIGHT = 56;
 const LINES_PER_ELEMENT = 4;

@@ -1,8 +1,14 @@
+import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
 import type { Job } from '../../../jobs/job';
-import type { PageSize } from '../../../paper/page-sizes';
 import type { Point } from '../../draw/paths';
-import { countOverlaps, createSpan } from '../../layout/lanes';
-import { getPackedArea, packShelves } from '../../layout/pack-shelves';
+import { countOverlaps, createSpan, type Span } from '../../layout/lanes';
+import {
+  packOutlines,
+  type Interval,
+  type Outline,
+  type Packing,
+} from '../../layout/pack-outlines';
 import { isDirectLink } from '../../layout/rows/assign-rows';
 import { getLinkDistance, getX, type Block, type Link } from '../../layout/rows/blocks';
 import type { RowGroup } from '../../layout/rows/lay-out-rows';
@@ -10,94 +16,102 @@ import type { RowGroup } from '../../layout/rows/lay-out-rows';
 /** A row of a group at its final position. `x` is added to the x of its blocks. */
 export interface PlacedRow extends Point {
   blocks: Block[];
-  /** Tells whether a link that starts in this row is drawn as a line. The others become references. */
-  isDrawn(link: Link): boolean;
 }
 
-interface Section extends PageSize {
-  rows: PlacedRow[];
-}
+const MIN_ROW_GAP = 30;
+const LANE_HEIGHT = 3;
+const GROUP_GAP = 36;
 
-const MIN_ROW_GAP = 44;
-const LANE_HEIGHT = 5;
-const SECTION_GAP = 60;
+/** A hole in a row of a group is free for other groups only when it is at least this wide. */
+const MIN_HOLE_WIDTH = 500;
 
 /** A link that runs further sideways than this is too hard to follow, and becomes a reference. */
 const MAX_LINK_DISTANCES = { structural: 8000, other: 2000 };
 
-/** A group wider than this is cut into bands that lie below each other, like lines of text. */
-const MIN_BAND_WIDTH = 16_000;
-const TARGET_ASPECT = 2;
+/** With the title and the name index added, this gives about the shape of a landscape sheet. */
+const TARGET_ASPECT = 1.65;
 
-function createSection({ rows }: RowGroup, start: number, end: number, boxHeight: number): Section {
-  const isInSection = ({ x }: Block): boolean => x >= start && x < end;
-  const isDrawn = (link: Link): boolean => {
-    const maxDistance = MAX_LINK_DISTANCES[link.isStructural ? 'structural' : 'other'];
-    return (
-      isDirectLink(link) &&
-      isInSection(link.child.block) &&
-      Math.abs(getLinkDistance(link)) <= maxDistance
-    );
-  };
-  const section: Section = { rows: [], width: 0, height: 0 };
-  let y = 0;
-  for (const blocks of rows.map((row) => row.filter(isInSection))) {
-    if (blocks.length === 0) continue;
-    const lastBlock = blocks[blocks.length - 1];
-    section.rows.push({ blocks, x: -start, y, isDrawn });
-    section.width = Math.max(section.width, lastBlock.x + lastBlock.width - start);
-    section.height = y + boxHeight;
-    const spans = blocks.flatMap(({ unions }) =>
-      unions.map((union) =>
-        createSpan(
-          getX(union),
-          union.links.filter(isDrawn).map(({ child }) => getX(child)),
-        ),
-      ),
-    );
-    y += boxHeight + MIN_ROW_GAP + LANE_HEIGHT * Math.max(0, countOverlaps(spans) - 2);
+/** Each is an assumed fraction of the drawing that groups cover, and gives one width to try. */
+const TRIAL_COVERAGES = [0.75, 0.68, 0.62, 0.58, 0.54, 0.48];
+
+/** Tells whether `link` is drawn as a line. The others become references. */
+export function isDrawnLink(link: Link): boolean {
+  const maxDistance = MAX_LINK_DISTANCES[link.isStructural ? 'structural' : 'other'];
+  return isDirectLink(link) && Math.abs(getLinkDistance(link)) <= maxDistance;
+}
+
+/** Lists the extents of the lines from `row` to the row below it. */
+function listSpans(row: Block[]): Span[] {
+  return row
+    .flatMap(({ unions }) => unions)
+    .flatMap((union) => {
+      const targets = union.links.filter(isDrawnLink).map(({ child }) => getX(child));
+      return targets.length > 0 ? createSpan(getX(union), targets) : [];
+    });
+}
+
+/** Lists what the blocks of `row` and the lines below them occupy, with the gap to the next group. */
+function listIntervals(row: Block[]): Interval[] {
+  const extents = row.map(({ x, width }) => ({ left: x, right: x + width })).concat(listSpans(row));
+  const intervals: Interval[] = [];
+  for (const extent of sortBy(extents, 'left')) {
+    const [left, right] = [Math.floor(extent.left), Math.ceil(extent.right) + GROUP_GAP];
+    const last = intervals[intervals.length - 1];
+    if (last && left - last.right < MIN_HOLE_WIDTH) last.right = Math.max(last.right, right);
+    else intervals.push({ left, right });
   }
-  return section;
+  return intervals;
 }
 
-/** Puts the islands beside a tall main group, or below a wide one. Returns their top left corners. */
-function placeIslands(main: PageSize, islands: Section[]): Point[] {
-  const islandArea = getPackedArea(islands, SECTION_GAP);
-  const targetWidth = Math.sqrt((islandArea + getPackedArea([main], SECTION_GAP)) * 1.5);
-  const sideWidth = islandArea / main.height;
-  if (main.width + sideWidth <= targetWidth)
-    return packShelves(islands, SECTION_GAP, sideWidth).map(({ x, y }) => ({
-      x: x + main.width + SECTION_GAP,
-      y,
-    }));
-  return packShelves(islands, SECTION_GAP, Math.max(main.width, targetWidth)).map(({ x, y }) => ({
-    x,
-    y: y + main.height + SECTION_GAP,
-  }));
+/** Returns the trial packing of `outlines` that fits the smallest rectangle of `TARGET_ASPECT`. */
+async function findBestPacking(outlines: Outline[], rowPitch: number, job: Job): Promise<Packing> {
+  const minWidth = outlines.reduce((max, { width }) => Math.max(max, width), 0);
+  const area =
+    rowPitch * sumBy(outlines, ({ rows }) => sumBy(rows.flat(), ({ left, right }) => right - left));
+  const trials: { packing: Packing; rectangleWidth: number }[] = [];
+  for (const [index, coverage] of TRIAL_COVERAGES.entries()) {
+    const width = Math.max(minWidth, Math.sqrt((area / coverage) * TARGET_ASPECT));
+    const trialJob = job.createSubJob(
+      index / TRIAL_COVERAGES.length,
+      (index + 1) / TRIAL_COVERAGES.length,
+    );
+    const packing = await packOutlines(outlines, width, trialJob);
+    trials.push({
+      packing,
+      rectangleWidth: Math.max(width, packing.rowCount * rowPitch * TARGET_ASPECT),
+    });
+  }
+  return sortBy(trials, 'rectangleWidth')[0].packing;
 }
 
-/** Arranges `groups`, largest first, in one drawing whose top left corner is the origin. */
+/** Fits `groups` into each other on shared rows, in one drawing whose top left corner is the origin. */
 export async function placeGroups(
   groups: RowGroup[],
   boxHeight: number,
   job: Job,
 ): Promise<PlacedRow[]> {
-  const sections: Section[] = [];
-  for (const group of groups) {
-    const area = group.width * group.rows.length * (boxHeight + MIN_ROW_GAP);
-    const bandCount = Math.max(
-      1,
-      Math.floor(group.width / Math.max(MIN_BAND_WIDTH, Math.sqrt(area * TARGET_ASPECT))),
-    );
-    const bandWidth = (group.width + 1) / bandCount;
-    for (let band = 0; band < bandCount; band++) {
-      sections.push(createSection(group, band * bandWidth, (band + 1) * bandWidth, boxHeight));
-      if (job.shouldYield()) await job.reportProgress(0);
-    }
+  const outlines: Outline[] = [];
+  for (const { rows, width } of groups) {
+    outlines.push({ rows: rows.map(listIntervals), width });
+    if (job.shouldYield()) await job.reportProgress(0);
   }
-  if (sections.length === 0) return [];
-  const corners = [{ x: 0, y: 0 }].concat(placeIslands(sections[0], sections.slice(1)));
-  return sections.flatMap(({ rows }, index) =>
-    rows.map((row) => ({ ...row, x: row.x + corners[index].x, y: row.y + corners[index].y })),
+  const rowPitch = boxHeight + MIN_ROW_GAP;
+  const { positions, rowCount } = await findBestPacking(outlines, rowPitch, job);
+
+  const laneCounts = new Array<number>(rowCount).fill(0);
+  for (const [groupIndex, { rowIndex }] of positions.entries()) {
+    groups[groupIndex].rows.forEach((row, index) => {
+      laneCounts[rowIndex + index] = Math.max(
+        laneCounts[rowIndex + index],
+        countOverlaps(listSpans(row)),
+      );
+    });
+    if (job.shouldYield()) await job.reportProgress(1);
+  }
+  const rowTops = [0];
+  for (const [index, laneCount] of laneCounts.entries())
+    rowTops.push(rowTops[index] + rowPitch + LANE_HEIGHT * Math.max(0, laneCount - 2));
+  return positions.flatMap(({ x, rowIndex }, groupIndex) =>
+    groups[groupIndex].rows.map((blocks, index) => ({ blocks, x, y: rowTops[rowIndex + index] })),
   );
 }
