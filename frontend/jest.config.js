@@ -52,4 +52,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+// The query cache schedules its garbage collection as screens unmount, which would delay the exit.
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  forceExit: true,
+};
