@@ -213,7 +213,7 @@ it('gives the basis, mean, median and the standing of the chosen person in the a
   ]);
   const [, remark] = await readReportLines(tree, 'person-analysis', { parts: ['ageAtDeath'] });
   expect(remark).toBe(
-    '3 people counted, 1 left out. Mean 30, median 15. Ana Test comes under “10–19”, with 1 other.',
+    '3 persons counted, 1 left out. Mean 30, median 15. Ana Test comes under “10–19”, with 1 other.',
   );
 });
 

@@ -1,6 +1,6 @@
 import type { Locale } from '../../i18n/locale';
 
-/** Returns a subtitle such as "4 generations · 15 people". */
+/** Returns a subtitle such as "4 generations · 15 persons". */
 export function describeExtent(
   { t }: Locale,
   generationCount: number,

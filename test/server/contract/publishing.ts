@@ -70,7 +70,7 @@ function describeVersions(server) {
     expect(
       callEndpoint.mock.calls.filter(([endpoint]) => endpoint === UPLOAD_SITE_RECORDS),
     ).toHaveLength(3);
-    expect((await site.fetchFile('search.html?q=ann')).text).toContain('5 people');
+    expect((await site.fetchFile('search.html?q=ann')).text).toContain('5 persons');
   });
 
   it('fails when the device stops uploading', async () => {
