@@ -4,7 +4,7 @@ import { createColumnSizer } from '../reports/table-columns';
 import { ParagraphFlow } from './paragraph-flow';
 import { createFigureSlice, createGallerySlices } from './picture-slices';
 import { paginateSlices, type FlowedPage, type Slice } from './slices';
-import { layOutColumns } from './table-columns';
+import { layOutColumns, layOutStackedColumns } from './table-columns';
 import { TableSetter } from './table-slices';
 import { createHeadingSlices, createTitleSlices, type Titles } from './text-slices';
 import type { Typography } from './typography';
@@ -15,10 +15,12 @@ function* createSlices(
   typography: Typography,
 ): Generator<Slice> {
   const paragraphs = new ParagraphFlow(typography, blocks);
-  const getTableSetter = createColumnSizer(
-    blocks,
-    (columns, survey) => new TableSetter(layOutColumns(columns, survey, typography), typography),
-  );
+  const getTableSetter = createColumnSizer(blocks, (columns, survey) => {
+    // The vertical rules of a grid would cross a cell that stands below its row.
+    const placeColumns =
+      typography.style.tableStyle === 'grid' ? layOutColumns : layOutStackedColumns;
+    return new TableSetter(placeColumns(columns, survey, typography), typography);
+  });
   yield* createTitleSlices(titles, typography);
   for (const [index, block] of blocks.entries()) {
     if (block.type === 'paragraph') {

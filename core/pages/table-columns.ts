@@ -11,6 +11,8 @@ export const CELL_PADDING = 0.45;
 /** A word that is wider than this share of the table is broken. */
 const MAX_WORD_SHARE = 0.24;
 const BAR_SHARE = 0.3;
+/** The indent, in ems, of a cell that stands below its row. */
+const BELOW_ROW_INDENT = 1.5;
 /** The amounts, in ems, by which a column can grow in one step. */
 const GROWTH_STEPS = [0.5, 1, 2, 4, 8];
 
@@ -19,6 +21,8 @@ export interface PlacedColumn extends Column {
   index: number;
   x: number;
   width: number;
+  /** Its lines start below those of the row's other cells. */
+  isBelowRow?: boolean;
 }
 
 export interface TableMetrics {
@@ -105,4 +109,21 @@ export function layOutColumns(
     x: sum(widths.slice(0, position)),
     width: widths[position],
   }));
+}
+
+/** Like `layOutColumns`, but puts a long last column below the others, across the table's width. */
+export function layOutStackedColumns(
+  columns: Column[],
+  survey: ColumnSurvey,
+  metrics: TableMetrics,
+): PlacedColumn[] {
+  const usedIndices = survey.usedIndices.slice(0, -1);
+  const index = survey.usedIndices[usedIndices.length];
+  if (usedIndices.length === 0 || !columns[index].isLong)
+    return layOutColumns(columns, survey, metrics);
+  const x = BELOW_ROW_INDENT * metrics.em;
+  return [
+    ...layOutColumns(columns, { ...survey, usedIndices }, metrics),
+    { ...columns[index], index, x, width: metrics.width - x, isBelowRow: true },
+  ];
 }

@@ -77,8 +77,12 @@ export class TableSetter {
 
   private countLines(row: Row): number {
     let lineCount = row.isBlank ? BLANK_ROW_LINE_COUNT : 1;
-    for (let position = 0; position < this.columns.length; position++)
-      lineCount = Math.max(lineCount, this.getCellLines(row, position).length);
+    for (let position = 0; position < this.columns.length; position++) {
+      const { length } = this.getCellLines(row, position);
+      lineCount = this.columns[position].isBelowRow
+        ? lineCount + length
+        : Math.max(lineCount, length);
+    }
     return lineCount;
   }
 
@@ -109,12 +113,14 @@ export class TableSetter {
   ): void {
     const { em, colors } = this.typography;
     this.columns.forEach((column, position) => {
+      const lines = this.getCellLines(row, position);
+      const firstLine = column.isBelowRow ? this.countLines(row) - lines.length : 0;
       this.drawLines(
         canvas,
-        this.getCellLines(row, position).slice(startLine, endLine),
+        lines.slice(Math.max(0, startLine - firstLine), Math.max(0, endLine - firstLine)),
         column,
-        y,
-        colors.text,
+        y + Math.max(0, firstLine - startLine) * this.lineHeight,
+        column.isBelowRow ? colors.muted : colors.text,
       );
       if (column.kind !== 'bar' || startLine > 0 || !row.cells[column.index]) return;
       const width = Number(row.cells[column.index]) * (column.width - 2 * em);
@@ -156,8 +162,10 @@ export class TableSetter {
     const titles = this.columns.map((column) =>
       this.breakText(column.title, fonts.columnTitle, column),
     );
-    const height =
-      Math.max(...titles.map((lines) => lines.length)) * this.lineHeight + 2 * this.rowPadding;
+    const belowRowLineCount =
+      titles.find((_, position) => this.columns[position].isBelowRow)?.length ?? 0;
+    const lineCount = Math.max(...titles.map((lines) => lines.length));
+    const height = (lineCount + belowRowLineCount) * this.lineHeight + 2 * this.rowPadding;
     return {
       height,
       spaceBefore: 0.3 * em,
@@ -169,7 +177,10 @@ export class TableSetter {
         }
         canvas.shapes.push(createRule(0, y + height - 0.35, width, colors.accent, 0.7));
         titles.forEach((lines, position) => {
-          const top = y + height - this.rowPadding - lines.length * this.lineHeight;
+          const firstLine = this.columns[position].isBelowRow
+            ? lineCount
+            : lineCount - lines.length;
+          const top = y + this.rowPadding + firstLine * this.lineHeight;
           this.drawLines(canvas, lines, this.columns[position], top, colors.accent);
         });
       },

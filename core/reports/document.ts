@@ -45,6 +45,8 @@ export interface Column {
   title: string;
   /** A `bar` cell is a number from 0 to 1. Formats without drawing omit the column. */
   kind?: 'number' | 'bar';
+  /** Its cells are long: as the last column on a page, it gets the full width below the other cells. */
+  isLong?: boolean;
 }
 
 export type Cell = RichText | number;

@@ -23,6 +23,7 @@ export function createColumns(ids: readonly string[], t: Translate): Column[] {
     id,
     title: id === 'bar' ? '' : t(`reports:part.${id}`),
     kind: COLUMN_KINDS[id],
+    isLong: id === 'citedBy',
   }));
 }
 
