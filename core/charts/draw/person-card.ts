@@ -17,7 +17,7 @@ export interface CardContent {
   colors: BoxColors;
 }
 
-const PADDINGS = { wide: { x: 9, y: 7 }, narrow: { x: 9, y: 7 }, compact: { x: 5, y: 3 } };
+const PADDINGS = { wide: { x: 9, y: 7 }, narrow: { x: 9, y: 7 }, compact: { x: 7, y: 3 } };
 const PORTRAIT_SIZE = 42;
 const PORTRAIT_GAP = 5;
 

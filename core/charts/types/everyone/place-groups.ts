@@ -10,7 +10,13 @@ import {
   type Packing,
 } from '../../layout/pack-outlines';
 import { isDirectLink } from '../../layout/rows/assign-rows';
-import { getLinkDistance, getX, type Block, type Link } from '../../layout/rows/blocks';
+import {
+  getBracketLevel,
+  getLinkDistance,
+  getX,
+  type Block,
+  type Link,
+} from '../../layout/rows/blocks';
 import type { RowGroup } from '../../layout/rows/lay-out-rows';
 
 /** A row of a group at its final position. `x` is added to the x of its blocks. */
@@ -20,6 +26,7 @@ export interface PlacedRow extends Point {
 
 const MIN_ROW_GAP = 30;
 const LANE_HEIGHT = 3;
+const MAX_BRACKET_LANE_COUNT = 4;
 const GROUP_GAP = 36;
 
 /** A hole in a row of a group is free for other groups only when it is at least this wide. */
@@ -48,6 +55,15 @@ function listSpans(row: Block[]): Span[] {
       const targets = union.links.filter(isDrawnLink).map(({ child }) => getX(child));
       return targets.length > 0 ? createSpan(getX(union), targets) : [];
     });
+}
+
+/** Returns the number of lanes above `row` that the lines between separated partners take. */
+function countBracketLanes(row: Block[]): number {
+  const levels = row.flatMap(({ unions }) => unions.map(getBracketLevel));
+  return Math.min(
+    MAX_BRACKET_LANE_COUNT,
+    levels.reduce((max, level) => Math.max(max, level), 0),
+  );
 }
 
 /** Lists what the blocks of `row` and the lines below them occupy, with the gap to the next group. */
@@ -100,10 +116,10 @@ export async function placeGroups(
 
   const laneCounts = new Array<number>(rowCount).fill(0);
   for (const [groupIndex, { rowIndex }] of positions.entries()) {
-    groups[groupIndex].rows.forEach((row, index) => {
+    groups[groupIndex].rows.forEach((row, index, rows) => {
       laneCounts[rowIndex + index] = Math.max(
         laneCounts[rowIndex + index],
-        countOverlaps(listSpans(row)),
+        countOverlaps(listSpans(row)) + countBracketLanes(rows[index + 1] ?? []),
       );
     });
     if (job.shouldYield()) await job.reportProgress(1);
