@@ -93,16 +93,14 @@ export function drawFrame(bounds: Rect, unit: number, style: ChartStyle): Shape[
       ];
     case 'band':
       return [bounds.y, bounds.y + bounds.height - 14 * unit].flatMap((y) =>
-        palette
-          .slice(0, 5)
-          .map((fill, index): Shape => ({
-            type: 'rect',
-            x: bounds.x + (index * bounds.width) / 5,
-            y,
-            width: bounds.width / 5,
-            height: 14 * unit,
-            fill,
-          })),
+        palette.slice(0, 5).map((fill, index): Shape => ({
+          type: 'rect',
+          x: bounds.x + (index * bounds.width) / 5,
+          y,
+          width: bounds.width / 5,
+          height: 14 * unit,
+          fill,
+        })),
       );
   }
 }

@@ -20,12 +20,10 @@ interface Segment {
 const MAX_SPELLED_NUMBER = 12;
 
 function parseTemplate(template: string): Segment[] {
-  return template
-    .split(/\[(.*?)\]/)
-    .map((segment, index) => ({
-      tokens: segment.split(/\{\{(\w+)\}\}/),
-      isOptional: index % 2 === 1,
-    }));
+  return template.split(/\[(.*?)\]/).map((segment, index) => ({
+    tokens: segment.split(/\{\{(\w+)\}\}/),
+    isOptional: index % 2 === 1,
+  }));
 }
 
 /**
