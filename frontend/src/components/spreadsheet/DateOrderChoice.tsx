@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ChoiceTiles } from '@/components/ui/ChoiceTiles';
 import { useLocale } from '@/hooks/use-locale';
 
-interface DateOrderChoiceProps extends DateOrderEvidence {
+interface DateOrderChoiceProps extends Pick<DateOrderEvidence, 'ambiguousDate' | 'provenOrder'> {
   value?: NumericOrder;
   onChange: (order: NumericOrder) => void;
 }
