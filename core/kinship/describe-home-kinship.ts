@@ -3,11 +3,31 @@ import type { Locale } from '../i18n/locale';
 import type { Job } from '../jobs/job';
 import type { Tree } from '../store/tree';
 import { getHomePerson } from '../store/tree-reader';
-import { findChainKinships, findDirectKinships } from './find-kinships';
+import { findDirectKinships, searchChainKinships } from './find-kinships';
 import { formatKinshipToUser } from './format-kinship';
+import type { Kinship } from './kinship';
 
 /** A longer chain of possessives cannot be taken in at a glance. */
 const MAX_NAMED_STEPS = 4;
+
+/** Finds the kinships of two different persons, and reads only the part of the graph that the search visits. */
+async function loadKinships(
+  tree: Tree,
+  fromId: string,
+  toId: string,
+  job: Job,
+): Promise<Kinship[]> {
+  const graph = await tree.getAncestryGraph([fromId, toId]);
+  const directKinships = findDirectKinships(graph, fromId, toId);
+  if (directKinships.length > 0) return directKinships;
+  const search = searchChainKinships(graph, fromId, toId);
+  let step = search.next();
+  while (!step.done) {
+    await tree.extendGraph(graph, step.value, job);
+    step = search.next();
+  }
+  return step.value;
+}
 
 /** Returns what `personId` is to the home person, and a second line when there is another route. */
 export async function describeHomeKinship(
@@ -19,10 +39,7 @@ export async function describeHomeKinship(
   const homePerson = await getHomePerson(tree);
   if (!homePerson) return [];
   if (homePerson.id === personId) return [t('kinship:homePerson')];
-  const ancestryGraph = await tree.getAncestryGraph([homePerson.id, personId]);
-  let kinships = findDirectKinships(ancestryGraph, homePerson.id, personId);
-  if (kinships.length === 0)
-    kinships = findChainKinships(await tree.getGraph(job), homePerson.id, personId);
+  const kinships = await loadKinships(tree, homePerson.id, personId, job);
   if (kinships.length === 0) return [t('kinship:unrelated')];
   if (kinships[0].steps.length > MAX_NAMED_STEPS) return [t('kinship:throughPartners')];
   const [closest, second] = new Set(

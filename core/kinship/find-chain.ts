@@ -1,8 +1,14 @@
 import type { TreeGraph } from '../graph/tree-graph';
-import { getPartnerIds } from '../model/family';
+import { getMemberIds } from '../model/family';
 import type { KinshipStep } from './kinship';
 import { createLineage } from './lineage';
 import { findPartnership, getParentRelations } from './links';
+
+/**
+ * A search that yields the ids of the persons whose families it reads next, so that the caller can
+ * load them into a partial graph.
+ */
+export type GraphSearch<Result> = Generator<string[], Result>;
 
 interface SearchFront {
   frontier: string[];
@@ -25,7 +31,7 @@ function expandFront(
   for (const personId of personIds) {
     const families = graph.getPartnerFamilies(personId).concat(graph.getParentFamilies(personId));
     for (const family of families) {
-      for (const id of getPartnerIds(family).concat(family.children.map((link) => link.childId))) {
+      for (const id of getMemberIds(family)) {
         if (front.predecessors.has(id) || !graph.persons.has(id)) continue;
         front.predecessors.set(id, personId);
         if (opposite.predecessors.has(id)) return id;
@@ -44,14 +50,20 @@ function tracePath({ predecessors }: SearchFront, startId: string): string[] {
 }
 
 /** Runs a bidirectional breadth-first search. */
-function findShortestPath(graph: TreeGraph, fromId: string, toId: string): string[] | undefined {
+function* searchShortestPath(
+  graph: TreeGraph,
+  fromId: string,
+  toId: string,
+): GraphSearch<string[] | undefined> {
   const forward = startSearch(fromId);
   const backward = startSearch(toId);
   while (forward.frontier.length > 0 && backward.frontier.length > 0) {
-    const meetingId =
+    const [front, opposite] =
       forward.frontier.length <= backward.frontier.length
-        ? expandFront(graph, forward, backward)
-        : expandFront(graph, backward, forward);
+        ? [forward, backward]
+        : [backward, forward];
+    yield front.frontier;
+    const meetingId = expandFront(graph, front, opposite);
     if (meetingId !== undefined)
       return tracePath(forward, meetingId)
         .reverse()
@@ -85,13 +97,14 @@ function readStep(graph: TreeGraph, path: string[]): KinshipStep {
 }
 
 /** Returns the shortest chain of lineages and partnerships, or undefined when there is none. */
-export function findChain(
+export function* searchChain(
   graph: TreeGraph,
   fromId: string,
   toId: string,
-): KinshipStep[] | undefined {
-  let path = findShortestPath(graph, fromId, toId);
+): GraphSearch<KinshipStep[] | undefined> {
+  let path = yield* searchShortestPath(graph, fromId, toId);
   if (!path) return undefined;
+  yield path;
   const steps: KinshipStep[] = [];
   while (path.length > 1) {
     const step = readStep(graph, path);

@@ -1,5 +1,5 @@
 import type { TreeGraph } from '../graph/tree-graph';
-import { findChain } from './find-chain';
+import { searchChain, type GraphSearch } from './find-chain';
 import { findLineages } from './find-lineages';
 import type { Kinship, KinshipStep } from './kinship';
 import { findPartnership, getSex } from './links';
@@ -31,12 +31,25 @@ export function findDirectKinships(graph: TreeGraph, fromId: string, toId: strin
 }
 
 /** Returns the shortest chain through partners, or nothing for unconnected persons. */
-export function findChainKinships(graph: TreeGraph, fromId: string, toId: string): Kinship[] {
+export function* searchChainKinships(
+  graph: TreeGraph,
+  fromId: string,
+  toId: string,
+): GraphSearch<Kinship[]> {
   if (!graph.persons.has(fromId) || !graph.persons.has(toId)) return [];
-  if (fromId > toId)
-    return findChainKinships(graph, toId, fromId).map((kinship) => reverseKinship(graph, kinship));
-  const chain = findChain(graph, fromId, toId);
+  if (fromId > toId) {
+    const kinships = yield* searchChainKinships(graph, toId, fromId);
+    return kinships.map((kinship) => reverseKinship(graph, kinship));
+  }
+  const chain = yield* searchChain(graph, fromId, toId);
   return chain ? [{ steps: chain }] : [];
+}
+
+function findChainKinships(graph: TreeGraph, fromId: string, toId: string): Kinship[] {
+  const search = searchChainKinships(graph, fromId, toId);
+  let step = search.next();
+  while (!step.done) step = search.next();
+  return step.value;
 }
 
 /** Returns what `toId` is to `fromId`: the direct kinships or, without any, the shortest chain. */

@@ -3,7 +3,6 @@ import type { TreeGraph } from '../graph/tree-graph';
 import { createJob, type Job } from '../jobs/job';
 import type { IdGenerator } from '../model/ids';
 import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
-import { loadAncestryGraph } from './ancestry-graph';
 import type { Edit } from './changes';
 import { assertCanEdit, writeSteps, type SteppedEdit } from './commit-steps';
 import { selectJson, type SqlConnection, type WriteBatch } from './database';
@@ -12,6 +11,7 @@ import { GraphCache } from './graph-cache';
 import { TreeHistory } from './history';
 import { LocalValues } from './local-values';
 import { NameQueries } from './name-queries';
+import { loadAncestryGraph, loadRelatives } from './partial-graph';
 import {
   READ_PAGE_SIZE,
   readPagesWithHiddenEntries,
@@ -123,6 +123,12 @@ export class Tree implements TreeReader {
       this.graphCache.getLoadedGraph() ??
       loadAncestryGraph(this.context.database, this.key, personIds)
     );
+  }
+
+  /** Adds the families of `personIds`, with their members, to a graph from `getAncestryGraph`. */
+  async extendGraph(graph: TreeGraph, personIds: readonly string[], job: Job): Promise<void> {
+    if (graph !== this.graphCache.getLoadedGraph())
+      await loadRelatives(this.context.database, this.key, graph, personIds, job);
   }
 
   /** Frees the graph's memory. The next `getGraph` loads it again. */
