@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
+import { initI18n } from './init-i18n';
 import type { Language } from './languages';
-import { registerNumberFormat } from './number-format';
 import { CORE_RESOURCES } from './resources';
 
 export type TextParams = Record<string, string | number | undefined>;
@@ -25,13 +25,6 @@ export function createLocale(
   dateFormat: DateFormat = 'dayMonthName',
 ): Locale {
   const i18n = createInstance();
-  void i18n.init({
-    lng: language,
-    fallbackLng: 'en',
-    resources: CORE_RESOURCES,
-    initAsync: false,
-    interpolation: { escapeValue: false },
-  });
-  registerNumberFormat(i18n);
+  initI18n(i18n, { lng: language, resources: CORE_RESOURCES });
   return { language, dateFormat, t: (key, params) => i18n.t(key, params ?? {}) };
 }

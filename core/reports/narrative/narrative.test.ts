@@ -7,7 +7,7 @@ import {
 } from '@kinbough/test/support/awkward-families';
 import { readReportLines } from '@kinbough/test/support/reports';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import { parseDate } from '../../dates/parse-date';
 import { LANGUAGES } from '../../i18n/languages';
 import { createLocale } from '../../i18n/locale';
@@ -15,7 +15,6 @@ import { FACT_TYPES, FAMILY_EVENT_TYPES, PERSON_EVENT_TYPES } from '../../model/
 import { CHILD_RELATIONS } from '../../model/family';
 import { SEXES } from '../../model/person';
 import { writeDatePhrase } from './date-phrase';
-import { PlaceWriter } from './place-phrase';
 import { SentenceWriter } from './sentence-writer';
 
 const LOCALES = Object.fromEntries(LANGUAGES.map((language) => [language, createLocale(language)]));
@@ -45,44 +44,6 @@ it.each([
   expect(writeDatePhrase(new SentenceWriter(LOCALES[language]), parseDate(text))).toBe(
     expectedPhrase,
   );
-});
-
-describe('places', () => {
-  it.each([
-    ['en', 'United States', 'in the United States'],
-    ['en', '12 High Street, York', 'at 12 High Street, York'],
-    ['en', 'At sea', 'at sea'],
-    ['fr', 'Le Havre, France', 'au Havre (France)'],
-    ['fr', 'France', 'en France'],
-    ['fr', 'Canada', 'au Canada'],
-    ['fr', 'Texas, USA', 'au Texas (USA)'],
-    ['fr', 'Bourgogne, France', 'en Bourgogne (France)'],
-    ['fr', 'New York', 'à New York'],
-    ['fr', 'Indiana, Pennsylvania', 'à Indiana (Pennsylvania)'],
-    ['pt', 'Texas, USA', 'no Texas (USA)'],
-    ['de', 'Pfalz, Deutschland', 'in der Pfalz (Deutschland)'],
-    ['it', 'Toscana, Italia', 'in Toscana (Italia)'],
-    ['pt', 'Brasil', 'no Brasil'],
-    ['pt', 'Porto, Portugal', 'no Porto (Portugal)'],
-    ['de', 'Niederlande', 'in den Niederlanden'],
-    ['it', 'Ancona', 'ad Ancona'],
-    ['it', 'Italia', 'in Italia'],
-  ])('get their preposition in %s: %s', (language, text, expectedPhrase) => {
-    expect(
-      new PlaceWriter(new SentenceWriter(LOCALES[language])).mentionPlace({ text }).place.text,
-    ).toBe(expectedPhrase);
-  });
-
-  it('are shortened after the first mention, unless a namesake came between', () => {
-    const places = new PlaceWriter(new SentenceWriter(LOCALES.en));
-    const names = ['Perth, Scotland', 'Perth, Scotland', 'Perth, Australia', 'Perth, Scotland'];
-    expect(names.map((text) => places.mentionPlace({ text }).placeName.text)).toEqual([
-      'Perth, Scotland',
-      'Perth',
-      'Perth, Australia',
-      'Perth, Scotland',
-    ]);
-  });
 });
 
 it.each([

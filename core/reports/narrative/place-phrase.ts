@@ -1,16 +1,38 @@
 import lowerFirst from 'lodash/lowerFirst';
 import uniq from 'lodash/uniq';
+import { contractWords } from '../../i18n/contractions';
+import type { Language } from '../../i18n/languages';
 import { splitPlaceName } from '../../places/place-names';
 import { foldText } from '../../text/fold';
 import type { Span } from '../document';
-import { PLACE_INFLECTIONS } from './grammar';
-import { getPlaceKind } from './place-kind';
+import { PLACE_GRAMMARS } from './place-grammar';
+import { findRegionPreposition, getPlaceKind } from './place-kind';
 import type { SentenceWriter } from './sentence-writer';
 
 export interface PlaceWords {
   /** With its preposition: "in York". */
   place: Span;
   placeName: Span;
+}
+
+function selectPreposition(fullName: string, language: Language): string | undefined {
+  const [firstPart = ''] = splitPlaceName(fullName);
+  const kind = getPlaceKind(fullName);
+  const listedPreposition = kind === 'region' && findRegionPreposition(firstPart, language);
+  if (listedPreposition) return listedPreposition;
+  const foldedName = foldText(firstPart);
+  return PLACE_GRAMMARS[language][kind].find(([pattern]) => pattern.test(foldedName))?.[1];
+}
+
+/** Puts the preposition of `fullName` in front of `shownName`, unless the name starts with its own. */
+function addPreposition(shownName: string, fullName: string, language: Language): string {
+  const preposition = selectPreposition(fullName, language);
+  if (!preposition) return lowerFirst(shownName);
+  const prefix = preposition.endsWith('’') ? preposition : `${preposition} `;
+  let phrase = contractWords(prefix, shownName, language) + shownName;
+  for (const [pattern, replacement] of PLACE_GRAMMARS[language].inflections ?? [])
+    phrase = phrase.replace(pattern, replacement);
+  return phrase;
 }
 
 /** Names a place in full at its first mention, and by its smallest part after that. */
@@ -40,20 +62,6 @@ export class PlaceWriter {
     const { writer } = this;
     const [town = '', ...regions] = uniq(splitPlaceName(shownName));
     const name = writer.fillPlainTemplate('placeName', { town, regions: regions.join(', ') });
-    const { placePrepositions, regionPrepositions, countryPrepositions } = writer.grammar;
-    const prepositions = {
-      town: placePrepositions,
-      region: regionPrepositions,
-      country: countryPrepositions,
-    }[getPlaceKind(fullName)];
-    const foldedName = foldText(town);
-    const preposition = prepositions.find(([pattern]) => pattern.test(foldedName))?.[1];
-
-    let phrase = preposition
-      ? writer.contractWords(`${preposition} `, name) + name
-      : lowerFirst(name);
-    for (const [pattern, replacement] of PLACE_INFLECTIONS[writer.locale.language] ?? [])
-      phrase = phrase.replace(pattern, replacement);
-    return { phrase, name };
+    return { phrase: addPreposition(name, fullName, writer.locale.language), name };
   }
 }

@@ -1,4 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
+import { contractWords } from '../../i18n/contractions';
 import type { Locale } from '../../i18n/locale';
 import type { Inline, RichText } from '../document';
 import { hasText, toInlines, toPlainText } from '../rich-text';
@@ -60,14 +61,6 @@ export class SentenceWriter {
     return toPlainText(this.fillTemplate(key, values, variant));
   }
 
-  /** Returns `words` as they are written directly before `value`: "d’" for "de " before "Anne". */
-  contractWords(words: string, value: string): string {
-    const contraction = this.grammar.contractions.find(
-      ([ending, start]) => start.test(value) && ending.test(words),
-    );
-    return contraction ? words.replace(contraction[0], contraction[2]) : words;
-  }
-
   /** Writes "A, B and C", omitting empty `items`. */
   joinList(items: readonly (RichText | undefined)[]): Inline[] {
     const texts = items.filter(hasText);
@@ -114,7 +107,11 @@ export class SentenceWriter {
     const valueInlines = toInlines(value);
     const last = inlines[inlines.length - 1];
     if (typeof last === 'string')
-      inlines[inlines.length - 1] = this.contractWords(last, toPlainText(valueInlines[0]));
+      inlines[inlines.length - 1] = contractWords(
+        last,
+        toPlainText(valueInlines[0]),
+        this.locale.language,
+      );
     for (const inline of valueInlines) {
       if (typeof inline === 'string') appendLiteral(inlines, inline);
       else inlines.push(inline);

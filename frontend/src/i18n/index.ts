@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
+import { initI18n } from '@kinbough/core/i18n/init-i18n';
 import { isLanguage, type Language } from '@kinbough/core/i18n/languages';
-import { registerNumberFormat } from '@kinbough/core/i18n/number-format';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -20,18 +20,14 @@ function resolveLanguage(preference: Settings['language']): Language {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+initI18n(i18n.use(initReactI18next), {
   lng: resolveLanguage(useSettings.getState().language),
-  fallbackLng: 'en',
   resources: APP_RESOURCES,
   defaultNS: 'common',
-  initAsync: false,
-  interpolation: { escapeValue: false },
   saveMissing: true,
   missingKeyHandler: (_languages, namespace, key) =>
     console.error(`Missing text: ${namespace}:${key}`),
 });
-registerNumberFormat(i18n);
 
 function updateLanguage(): void {
   const language = resolveLanguage(useSettings.getState().language);
