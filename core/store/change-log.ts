@@ -23,7 +23,7 @@ export interface ChangeLogEntry {
   payload: FieldMap;
   /** The values that `payload` overwrote. Fields that had no value are left out. */
   replaced: FieldMap;
-  /** The values of a remote edit that lost to a later write. */
+  /** The values that lost to a concurrent edit with a later stamp. */
   superseded?: FieldMap;
 }
 

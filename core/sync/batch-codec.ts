@@ -5,6 +5,7 @@ import { createAssociatedData, NewerFormatError, type Cipher } from '../crypto/c
 import type { KeyRing } from '../crypto/key-ring';
 import { JobCancelledError, type Job } from '../jobs/job';
 import type { SealedBatch } from '../protocol/sync';
+import type { FieldMap } from '../store/fields';
 import { isRecordState } from '../store/record-state';
 import type { StampedEdit } from '../store/write-edits';
 import { compressBytes, decompressBytes } from './compression';
@@ -12,7 +13,16 @@ import { compressBytes, decompressBytes } from './compression';
 /** The first byte of the plaintext. In version 1 the rest is the deflated JSON of the edits. */
 export const BATCH_FORMAT_VERSION = 1;
 
-export type BatchEdit = Pick<StampedEdit, 'id' | 'label' | 'clientTime' | 'stamp' | 'states'>;
+export interface BatchEdit extends Pick<
+  StampedEdit,
+  'id' | 'label' | 'clientTime' | 'stamp' | 'states'
+> {
+  /**
+   * The values that the edit replaced on its author's device, by record id. Fields that had no
+   * value are left out. Absent in a whole-state upload.
+   */
+  baseValues?: Record<string, FieldMap>;
+}
 
 function isString(value: unknown): value is string {
   return typeof value === 'string';

@@ -57,7 +57,7 @@ function applyBatch(cloudTree: CloudTree, batch: StoredBatch, edits: BatchEdit[]
     const editIds = edits.map(({ id }) => id);
     await setEditStatus(connection, cloudTree.tree.key, editIds, 'synced', settledAt);
     const transitions = await cloudTree.writeEdits(connection, remoteEdits);
-    await markConflicts(connection, cloudTree.tree.key, editIds);
+    await markConflicts(connection, cloudTree.tree.key, edits);
     return transitions.concat(await forwardLateEdits(cloudTree, connection, editIds));
   });
 }

@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import type { KeyRing } from '../crypto/key-ring';
 import { PUSH_BATCH } from '../protocol/sync';
 import { selectEdits, setEditStatus, type LoggedEdit } from '../store/change-log';
@@ -43,7 +44,12 @@ async function createBatchEdit(
     const rows = await readRows(context.store.context.database, tree.key, recordIds);
     for (const row of rows.values()) states.push(row.state);
   }
-  return { id, label, clientTime, stamp, states };
+  const baseValues = Object.fromEntries(
+    entries
+      .filter(({ replaced }) => !isEmpty(replaced))
+      .map(({ entityId, replaced }) => [entityId, replaced]),
+  );
+  return { id, label, clientTime, stamp, states, baseValues };
 }
 
 /**
