@@ -48,8 +48,9 @@ export function formatDate(date: GenDate | undefined, locale: DateLocale): strin
   if (date?.y === undefined) return date?.raw ?? '';
   const words = DATE_VOCABULARIES[locale.language];
   const start = formatPart({ ...date, y: date.y }, locale);
+  if (date.season) return `${words[date.season][0]} ${start}`;
   if (date.qualifier === 'exact') return start;
-  const prefix = words[date.qualifier === 'fromTo' ? 'from' : date.qualifier][0];
+  const prefix = words[date.qualifier][0];
   if (date.y2 === undefined) return `${prefix} ${start}`;
   const end = formatPart(
     { y: date.y2, m: date.m2, d: date.d2, calendar: date.calendar2, dualYear: date.dualYear2 },

@@ -26,6 +26,7 @@ const YEAR_MONTH_DAY = /^(\d{3,4})[ -]([a-z]+)(?:[ -](\d{1,2}))?$/;
 const YEAR_ONLY = /^-?\d{1,4}(?:\/\d{1,4})?$/;
 const NUMERIC_YEAR_FIRST = /^(\d{3,4})[./-] ?(\d{1,2})(?:[./-] ?(\d{1,2}))?$/;
 const NUMERIC_YEAR_LAST = /^(?:(\d{1,2})[ ./-] ?)?(\d{1,2})[ ./-] ?(\d{3,4})$/;
+const ARTICLE = /^(?:(?:the|le|el|dem|den|il) |l')/;
 const BC_SUFFIX = new RegExp(`(\\d) ?${buildKeywordPattern('bc')}$`);
 const AD_SUFFIX = /(\d) ?(?:a ?d|c ?e)$/;
 const REPUBLICAN_YEARS = 'i ii iii iv v vi vii viii ix x xi xii xiii xiv'.split(' ');
@@ -115,7 +116,11 @@ export function parseDatePart(text: string, order: NumericOrder | undefined): Pa
   const dateText = calendarWord ? text.replace(calendarWord, '').trim() : text;
   const isBc = BC_SUFFIX.test(dateText);
   const textWithoutEra = dateText.replace(isBc ? BC_SUFFIX : AD_SUFFIX, '$1');
-  const part = parseYearMonthDay(textWithoutEra, order, textWithoutEra !== dateText);
+  const part = parseYearMonthDay(
+    textWithoutEra.replace(ARTICLE, ''),
+    order,
+    textWithoutEra !== dateText,
+  );
   if (typeof part === 'string') return part;
   if (isBc) part.y = -Math.abs(part.y);
   if (calendar) {

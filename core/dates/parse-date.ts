@@ -7,6 +7,7 @@ import {
   type DateProblem,
   type NumericOrder,
 } from './parse-date-part';
+import { parseSpan } from './parse-span';
 import { MONTH_CODES } from './vocabulary';
 
 export interface DateReading {
@@ -24,13 +25,13 @@ const PREFIX_QUALIFIERS = [
   'from',
   'to',
 ] as const;
-const FROM = buildKeywordPattern('from');
+const FROM = buildKeywordPattern('fromTo');
 const TO = buildKeywordPattern('to');
 const BETWEEN = buildKeywordPattern('between');
 
 /** Tried in order. Each capture group is a date part. */
 const DATE_FORMS: [DateQualifier, RegExp][] = [
-  ['exact', /^(?:(?:int|on|in|le|en|am|el|em|il) )?(.+)$/],
+  ['exact', /^(?:(?:int|on|in|en|am|im|em|nel) )?(.+)$/],
   ...PREFIX_QUALIFIERS.map((qualifier): [DateQualifier, RegExp] => [
     qualifier,
     new RegExp(`^${buildKeywordPattern(qualifier)}(?: |(?=\\d))(.+)$`),
@@ -98,6 +99,8 @@ function readNormalizedDate(
       return { date: buildDate(qualifier, raw, parts) };
     problem = 'ambiguous';
   }
+  const span = parseSpan(text);
+  if (span) return { date: { ...span, raw } };
   const textBeforePhrase = TRAILING_PHRASE.exec(text)?.[1];
   if (textBeforePhrase) return readNormalizedDate(textBeforePhrase, raw, order);
   return { date: { qualifier: 'exact', raw }, problem };

@@ -1,5 +1,5 @@
 import type { Language } from '../i18n/languages';
-import type { Calendar } from '../model/gen-date';
+import type { Calendar, Season } from '../model/gen-date';
 
 export type DateKeyword =
   | 'about'
@@ -10,8 +10,10 @@ export type DateKeyword =
   | 'between'
   | 'and'
   | 'from'
+  | 'fromTo'
   | 'to'
-  | 'bc';
+  | 'bc'
+  | Season;
 
 /** The words of dates in one language. The formatter writes the first spelling; the parser reads all. */
 export interface DateVocabulary extends Record<DateKeyword, string[]> {
@@ -37,7 +39,12 @@ export const DATE_VOCABULARIES: Record<Language, DateVocabulary> = {
     between: ['bet', 'between', 'btw'],
     and: ['and', '&'],
     from: ['from', 'since'],
+    fromTo: ['from', 'since'],
     to: ['to', 'until'],
+    spring: ['spring'],
+    summer: ['summer'],
+    autumn: ['autumn', 'fall'],
+    winter: ['winter'],
     bc: ['BC', 'BCE', 'B.C.', 'B.C.E.'],
   },
   fr: {
@@ -53,7 +60,12 @@ export const DATE_VOCABULARIES: Record<Language, DateVocabulary> = {
     between: ['entre'],
     and: ['et'],
     from: ['depuis', 'du'],
-    to: ['jusqu’à', 'à', 'au'],
+    fromTo: ['depuis', 'du', 'de'],
+    to: ['jusqu’à', 'jusqu’au', 'jusqu’en', 'à', 'au'],
+    spring: ['printemps'],
+    summer: ['été'],
+    autumn: ['automne'],
+    winter: ['hiver'],
     bc: ['av. J.-C.'],
   },
   es: {
@@ -69,7 +81,12 @@ export const DATE_VOCABULARIES: Record<Language, DateVocabulary> = {
     between: ['entre'],
     and: ['y'],
     from: ['desde'],
+    fromTo: ['desde', 'del', 'de'],
     to: ['hasta'],
+    spring: ['primavera'],
+    summer: ['verano'],
+    autumn: ['otoño'],
+    winter: ['invierno'],
     bc: ['a. C.'],
   },
   pt: {
@@ -85,7 +102,12 @@ export const DATE_VOCABULARIES: Record<Language, DateVocabulary> = {
     between: ['entre'],
     and: ['e'],
     from: ['desde'],
+    fromTo: ['desde', 'de'],
     to: ['até'],
+    spring: ['primavera'],
+    summer: ['verão'],
+    autumn: ['outono'],
+    winter: ['inverno'],
     bc: ['a.C.'],
   },
   de: {
@@ -95,13 +117,18 @@ export const DATE_VOCABULARIES: Record<Language, DateVocabulary> = {
     shortMonths: splitWords('Jan. Feb. März Apr. Mai Juni Juli Aug. Sep. Okt. Nov. Dez.'),
     about: ['um', 'etwa', 'ungefähr'],
     calculated: ['err.', 'errechnet'],
-    estimated: ['gesch.', 'geschätzt'],
+    estimated: ['geschätzt', 'gesch.'],
     before: ['vor'],
     after: ['nach'],
     between: ['zwischen', 'zw.'],
     and: ['und'],
-    from: ['von', 'vom', 'seit'],
-    to: ['bis'],
+    from: ['seit', 'von', 'vom'],
+    fromTo: ['von', 'vom', 'seit'],
+    to: ['bis', 'bis zum'],
+    spring: ['Frühjahr', 'Frühling'],
+    summer: ['Sommer'],
+    autumn: ['Herbst'],
+    winter: ['Winter'],
     bc: ['v. Chr.'],
   },
   it: {
@@ -117,7 +144,12 @@ export const DATE_VOCABULARIES: Record<Language, DateVocabulary> = {
     between: ['tra', 'fra'],
     and: ['e'],
     from: ['dal'],
+    fromTo: ['dal', 'da'],
     to: ['fino al', 'al'],
+    spring: ['primavera'],
+    summer: ['estate'],
+    autumn: ['autunno'],
+    winter: ['inverno'],
     bc: ['a.C.'],
   },
 };

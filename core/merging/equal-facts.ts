@@ -31,7 +31,7 @@ export function getDateKey(date: GenDate | undefined): string | undefined {
   if (date?.y === undefined) return normalizeText(date?.raw.replace(/^\(([^]*)\)$/, '$1'));
   const { qualifier, y, m, d, dualYear, y2, m2, d2, dualYear2 } = date;
   const calendars = [date.calendar ?? 'gregorian', date.calendar2 ?? 'gregorian'];
-  const phrase = normalizeText(/\(.*\)/.exec(date.raw)?.[0]);
+  const phrase = date.season ?? normalizeText(/\(.*\)/.exec(date.raw)?.[0]);
   return [qualifier, y, m, d, dualYear, y2, m2, d2, dualYear2, ...calendars, phrase].join();
 }
 

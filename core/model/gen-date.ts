@@ -12,6 +12,10 @@ export type DateQualifier =
 
 export type Calendar = 'gregorian' | 'julian' | 'hebrew' | 'french';
 
+export const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
+
+export type Season = (typeof SEASONS)[number];
+
 /**
  * A genealogical date. Without `y` it is unreadable and only `raw` has meaning.
  *
@@ -27,6 +31,8 @@ export interface GenDate {
   calendar?: Calendar;
   /** The second year of a dual date: 1717 in "1716/17". */
   dualYear?: number;
+  /** Only on an exact year. It does not narrow the year, since its months depend on the hemisphere. */
+  season?: Season;
   y2?: number;
   m2?: number;
   d2?: number;

@@ -28,6 +28,9 @@ const TYPED_DATES = [
   '1 Tishri 5600',
   '29 Feb 1700 (Jul.)',
   'after the war',
+  '1850s',
+  'Q2 1850',
+  'spring 1850',
 ];
 
 const CITATION: Citation = {

@@ -42,6 +42,7 @@ function formatPart(
 /** Formats `date` as a GEDCOM 5.5.1 date value. An unreadable date becomes a phrase in parentheses. */
 export function formatGedcomDate(date: GenDate): string {
   if (date.y === undefined) return /^\([^]*\)$/.test(date.raw) ? date.raw : `(${date.raw})`;
+  if (date.season) return `INT ${date.y} (${date.season})`;
   const start =
     QUALIFIER_PREFIXES[date.qualifier] +
     formatPart(date.y, date.m, date.d, date.dualYear, date.calendar);

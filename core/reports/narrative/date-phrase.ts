@@ -50,6 +50,8 @@ export function writeDatePhrase(writer: SentenceWriter, date: GenDate | undefine
     const text = date.raw.replace(/^\((.*)\)$/, '$1').trim();
     return text && writer.fillPlainTemplate('date.unreadable', { date: text });
   }
+  if (date.season)
+    return writer.fillPlainTemplate(`date.season.${date.season}`, { year: String(y) });
   const start = { y, m, d, calendar, dualYear };
   if (date.y2 === undefined) return writePhrase(writer, PHRASE_KEYS[qualifier], start);
 

@@ -32,6 +32,8 @@ it.each([
   ['en', 'BEF 3 MAR 1901', 'before 3 March 1901'],
   ['en', 'BET 1850 AND 1855', 'between 1850 and 1855'],
   ['en', 'one winter', 'on a date given as “one winter”'],
+  ['en', 'spring 1850', 'in the spring of 1850'],
+  ['fr', 'spring 1850', 'au printemps 1850'],
   ['fr', '1 MAR 1901', 'le 1er mars 1901'],
   ['fr', 'FROM APR 1901 TO 3 MAY 1902', 'd’avril 1901 au 3 mai 1902'],
   ['es', 'BEF 3 MAR 1901', 'antes del 3 de marzo de 1901'],
