@@ -1,9 +1,10 @@
 import upperFirst from 'lodash/upperFirst';
 import type { Locale } from '../i18n/locale';
 import type { Job } from '../jobs/job';
+import type { PartialGraph } from '../store/partial-graph';
 import type { Tree } from '../store/tree';
 import { getHomePerson } from '../store/tree-reader';
-import { findDirectKinships, searchChainKinships } from './find-kinships';
+import { findDirectKinships, findKinships, searchChainKinships } from './find-kinships';
 import { formatKinshipToUser } from './format-kinship';
 import type { Kinship } from './kinship';
 
@@ -12,18 +13,19 @@ const MAX_NAMED_STEPS = 4;
 
 /** Finds the kinships of two different persons, and reads only the part of the graph that the search visits. */
 async function loadKinships(
-  tree: Tree,
+  partialGraph: PartialGraph,
   fromId: string,
   toId: string,
   job: Job,
 ): Promise<Kinship[]> {
-  const graph = await tree.getAncestryGraph([fromId, toId]);
+  const { graph } = partialGraph;
+  await partialGraph.loadAncestors([fromId, toId]);
   const directKinships = findDirectKinships(graph, fromId, toId);
   if (directKinships.length > 0) return directKinships;
   const search = searchChainKinships(graph, fromId, toId);
   let step = search.next();
   while (!step.done) {
-    await tree.extendGraph(graph, step.value, job);
+    await partialGraph.loadRelatives(step.value, job);
     step = search.next();
   }
   return step.value;
@@ -39,7 +41,10 @@ export async function describeHomeKinship(
   const homePerson = await getHomePerson(tree);
   if (!homePerson) return [];
   if (homePerson.id === personId) return [t('kinship:homePerson')];
-  const kinships = await loadKinships(tree, homePerson.id, personId, job);
+  const wholeGraph = tree.getLoadedGraph();
+  const kinships = wholeGraph
+    ? findKinships(wholeGraph, homePerson.id, personId)
+    : await loadKinships(tree.getPartialGraph(), homePerson.id, personId, job);
   if (kinships.length === 0) return [t('kinship:unrelated')];
   if (kinships[0].steps.length > MAX_NAMED_STEPS) return [t('kinship:throughPartners')];
   const [closest, second] = new Set(

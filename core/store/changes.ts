@@ -25,6 +25,8 @@ export interface EditLabel {
 export interface Edit {
   label: EditLabel;
   changes: RecordChange[];
+  /** The local value that holds this edit's unsaved form. The same transaction removes it. */
+  draftName?: string;
 }
 
 /** Flattens the JSON form of `record`, in which nested undefined properties do not exist. */

@@ -1,6 +1,6 @@
 import { openNodeStore } from '@kinbough/dev/node/node-store';
 import { openSqliteConnection } from '@kinbough/dev/node/sqlite-connection';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createRecord, deleteRecord, updateRecord } from './changes';
 import { getRecord } from './tree-reader';
 
@@ -68,6 +68,23 @@ describe('commitEdit', () => {
       tree.commitEdit({ label, changes: [deleteRecord(ana), createRecord(largePerson)] }),
     ).rejects.toThrow(/full/);
     expect(await tree.queries.listRecords('person')).toEqual([ana]);
+  });
+
+  it('removes the draft of the edit', async () => {
+    const tree = await createTreeWith([ana]);
+    await tree.localValues.setValue('draft', 'Ben');
+    await tree.commitEdit({ label, changes: [createRecord(ben)], draftName: 'draft' });
+    expect(await tree.localValues.getValue('draft')).toBeUndefined();
+  });
+
+  it('keeps the draft of an edit that fails', async () => {
+    const connection = openSqliteConnection(':memory:');
+    const tree = await createTreeWith([ana], { connection });
+    await tree.localValues.setValue('draft', 'Ben');
+    await connection.executeScript('PRAGMA max_page_count = 1');
+    const changes = [createRecord({ ...ben, notes: [{ id: '1', text: 'x'.repeat(200_000) }] })];
+    await expect(tree.commitEdit({ label, changes, draftName: 'draft' })).rejects.toThrow(/full/);
+    expect(await tree.localValues.getValue('draft')).toBe('Ben');
   });
 
   it('wins over an earlier edit after a restart with the clock set back', async () => {
@@ -176,6 +193,36 @@ describe('getAncestryGraph', () => {
     const tree = await createTreeWith([ana, ben, cy, family]);
     const graph = await tree.getAncestryGraph(['ana']);
     expect([...graph.persons.keys()].sort()).toEqual(['ana', 'ben']);
+  });
+
+  it('reads the ancestors of a person once', async () => {
+    const connection = openSqliteConnection(':memory:');
+    const tree = await createTreeWith([ana, ben, family], { connection });
+    await tree.getAncestryGraph(['ana']);
+    const selectRows = vi.spyOn(connection, 'selectRows');
+    await tree.getAncestryGraph(['ana']);
+    expect(selectRows).not.toHaveBeenCalled();
+  });
+
+  it('follows an edit of an ancestor', async () => {
+    const tree = await createTreeWith([ana, ben, family]);
+    await tree.getAncestryGraph(['ana']);
+    await tree.commitEdit({ label, changes: [updateRecord(ben, { ...ben, sex: 'm' })] });
+    expect((await tree.getAncestryGraph(['ana'])).getPerson('ben').sex).toBe('m');
+  });
+
+  it('follows a new link', async () => {
+    const tree = await createTreeWith([ana, ben]);
+    await tree.getAncestryGraph(['ana']);
+    await tree.commitEdit({ label, changes: [createRecord(family)] });
+    expect((await tree.getAncestryGraph(['ana'])).persons.has('ben')).toBe(true);
+  });
+
+  it('drops a deleted ancestor', async () => {
+    const tree = await createTreeWith([ana, ben, family]);
+    await tree.getAncestryGraph(['ana']);
+    await tree.commitEdit({ label, changes: [deleteRecord(ben)] });
+    expect((await tree.getAncestryGraph(['ana'])).persons.has('ben')).toBe(false);
   });
 
   it('ends on a person who is their own ancestor', async () => {

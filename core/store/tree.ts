@@ -11,7 +11,7 @@ import { GraphCache } from './graph-cache';
 import { TreeHistory } from './history';
 import { LocalValues } from './local-values';
 import { NameQueries } from './name-queries';
-import { loadAncestryGraph, loadRelatives } from './partial-graph';
+import { PartialGraph } from './partial-graph';
 import {
   READ_PAGE_SIZE,
   readPagesWithHiddenEntries,
@@ -41,6 +41,7 @@ export class Tree implements TreeReader {
   /** Set by sync. Stores and returns a file that another device uploaded, if it can be had now. */
   downloadMediaFile?: (fileKey: string) => Promise<Uint8Array | undefined>;
   private readonly graphCache: GraphCache;
+  private partialGraph: PartialGraph;
 
   constructor(
     private readonly context: StoreContext,
@@ -52,6 +53,7 @@ export class Tree implements TreeReader {
     this.names = new NameQueries(context.database, key);
     this.history = new TreeHistory(context, key);
     this.localValues = new LocalValues(context.database, key);
+    this.partialGraph = new PartialGraph(context.database, key);
     this.graphCache = new GraphCache(
       context.database,
       key,
@@ -117,23 +119,29 @@ export class Tree implements TreeReader {
     return this.graphCache.getGraph(job);
   }
 
-  /** Returns a graph with at least `personIds`, their unions and their ancestors, without loading the whole one. */
-  async getAncestryGraph(personIds: readonly string[]): Promise<TreeGraph> {
-    return (
-      this.graphCache.getLoadedGraph() ??
-      loadAncestryGraph(this.context.database, this.key, personIds)
-    );
+  /** Returns the whole graph if it is in memory. */
+  getLoadedGraph(): TreeGraph | undefined {
+    return this.graphCache.getLoadedGraph();
   }
 
-  /** Adds the families of `personIds`, with their members, to a graph from `getAncestryGraph`. */
-  async extendGraph(graph: TreeGraph, personIds: readonly string[], job: Job): Promise<void> {
-    if (graph !== this.graphCache.getLoadedGraph())
-      await loadRelatives(this.context.database, this.key, graph, personIds, job);
+  /** Returns a graph with at least `personIds`, their unions and their ancestors, without loading the whole one. */
+  async getAncestryGraph(personIds: readonly string[]): Promise<TreeGraph> {
+    const wholeGraph = this.getLoadedGraph();
+    if (wholeGraph) return wholeGraph;
+    const { partialGraph } = this;
+    await partialGraph.loadAncestors(personIds);
+    return partialGraph.graph;
+  }
+
+  /** Returns a graph that loads its nodes on request. The next edit of a link outdates it. */
+  getPartialGraph(): PartialGraph {
+    return this.partialGraph;
   }
 
   /** Frees the graph's memory. The next `getGraph` loads it again. */
   releaseGraph(): void {
     this.graphCache.clearGraph();
+    this.partialGraph = new PartialGraph(this.context.database, this.key);
   }
 
   /** Reads a file from this device or, in a cloud tree, from the server. */
@@ -147,10 +155,11 @@ export class Tree implements TreeReader {
   }
 
   /** Commits a local edit atomically. Returns its id, or undefined when it changed nothing. */
-  async commitEdit({ label, changes }: Edit): Promise<string | undefined> {
+  async commitEdit({ label, changes, draftName }: Edit): Promise<string | undefined> {
     const id = this.ids.createUuid();
     const transitions = await this.applyEdits(async (connection) => {
       await assertCanEdit(connection, this.key);
+      if (draftName) await this.localValues.writeValue(connection, draftName, undefined);
       const stamp = this.context.clock.createStamp();
       const states = await stampChanges(connection, this.key, changes, stamp);
       if (states.length === 0) return [];
@@ -201,6 +210,7 @@ export class Tree implements TreeReader {
       : database.runTransaction(write));
     if (transitions.length > 0) {
       this.graphCache.applyTransitions(transitions);
+      this.partialGraph = this.partialGraph.applyTransitions(transitions);
       this.changes.emit(transitions);
     }
     return transitions;
