@@ -23,7 +23,7 @@ import { showError } from '@/services/errors';
 import { hideToast } from '@/state/overlays';
 import { CommitAndCloseContext } from './editor-context';
 import { useDiscardGuard } from './use-discard-guard';
-import { useDraftAutosave, type Draft } from './use-draft';
+import { getDraftName, useDraftAutosave, type Draft } from './use-draft';
 
 /** `children` read the form through Formik's context and bring their own `ScrollContent` or list. */
 export interface EditorOptions<Values> extends PropsWithChildren {
@@ -63,8 +63,9 @@ export function EditorForm<Values extends FormikValues>({
   const [isSaved, setIsSaved] = useState(false);
   const initialValues = restoredDraft?.initialValues ?? storedValues;
   const commitAndClose = useCallback(
-    async (edit: Edit) => setIsSaved(await commitEdit(edit)),
-    [commitEdit],
+    async (edit: Edit) =>
+      setIsSaved(await commitEdit({ ...edit, draftName: getDraftName(draftKey) })),
+    [commitEdit, draftKey],
   );
 
   const formik = useFormik<Values>({
@@ -89,13 +90,14 @@ export function EditorForm<Values extends FormikValues>({
   useDiscardGuard(hasChanges, removeDraft);
 
   // Closing waits for the render in which the discard guard is off.
-  const closeEditor = useEffectEvent(async () => {
-    await removeDraft();
+  const closeEditor = useEffectEvent(() => {
+    // The edit removed the draft, but an autosave may have been queued behind it.
+    void removeDraft();
     if (onSaved) onSaved(values);
     else goBack();
   });
   useEffect(() => {
-    if (isSaved) void closeEditor();
+    if (isSaved) closeEditor();
   }, [isSaved]);
 
   // The previous edit's toast would cover the first fields.
