@@ -63,7 +63,7 @@ it.each([
     ['Type: Person report', 'Options: New settings'],
     createRecord({ kind: 'report', id: 'report', type: 'person', params: {} }),
   ],
-  [['Style: Large Print'], createRecord({ kind: 'book', id: 'book', styleId: 'largePrint' })],
+  [['Style: Large print'], createRecord({ kind: 'book', id: 'book', styleId: 'largePrint' })],
   [['Other detail: Empty → 7'], updateAna({ fieldOfLaterVersion: 7 })],
 ])('words %j', async (expected, change) => {
   const tree = await createTreeOf([ana, ben, family]);

@@ -44,9 +44,9 @@ const ENUM_TEXT_KEYS: Partial<Record<string, string>> = {
   'todo.status': 'changes:status',
   'media.mediaKind': 'changes:mediaKind',
   'chart.type': 'charts:type',
-  'chart.templateId': 'chartEditor:templates',
-  'report.styleId': 'reportViewer:choice.template',
-  'book.styleId': 'reportViewer:choice.template',
+  'chart.templateId': 'charts:template',
+  'report.styleId': 'reports:template',
+  'book.styleId': 'reports:template',
   'chapters.kind': 'changes:chapterKind',
 };
 

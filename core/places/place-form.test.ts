@@ -25,11 +25,11 @@ it('drops an alternative name that was left empty', () => {
 });
 
 it.each([
-  ['places:coordinatesInvalid', { coordinatesText: '95, 10' }],
-  ['places:nameRequired', { altNames: [{ id: '1', name: '', toYear: '1945' }] }],
-  ['places:altNames.yearInvalid', { altNames: [{ id: '1', name: 'A', fromYear: 'soon' }] }],
+  ['editing:errors.coordinates', { coordinatesText: '95, 10' }],
+  ['editing:errors.placeName', { altNames: [{ id: '1', name: '', toYear: '1945' }] }],
+  ['editing:errors.year', { altNames: [{ id: '1', name: 'A', fromYear: 'soon' }] }],
   [
-    'places:altNames.yearOrder',
+    'editing:errors.yearOrder',
     { altNames: [{ id: '1', name: 'A', fromYear: '1945', toYear: '1741' }] },
   ],
 ])('refuses with %s', async (message, changes) => {

@@ -21,15 +21,15 @@ function parseYear(text: string | undefined): number | undefined {
   return text?.trim() ? Number(text) : undefined;
 }
 
-const yearSchema = string().matches(YEAR_PATTERN, 'places:altNames.yearInvalid');
+const yearSchema = string().matches(YEAR_PATTERN, 'editing:errors.year');
 
 export const placeFormSchema = object({
-  place: object({ name: string().trim().required('places:nameRequired') }),
+  place: object({ name: string().trim().required('editing:errors.placeName') }),
   coordinatesText: string()
     .trim()
     .test(
       'coordinates',
-      'places:coordinatesInvalid',
+      'editing:errors.coordinates',
       (text) => !text || parseCoordinates(text) !== undefined,
     ),
   altNames: array(
@@ -38,11 +38,11 @@ export const placeFormSchema = object({
         .trim()
         .test(
           'required',
-          'places:nameRequired',
+          'editing:errors.placeName',
           (name, { parent }) => Boolean(name) || isBlankItem(parent, []),
         ),
       fromYear: yearSchema,
-      toYear: yearSchema.test('order', 'places:altNames.yearOrder', (text, { parent }) => {
+      toYear: yearSchema.test('order', 'editing:errors.yearOrder', (text, { parent }) => {
         const isReversed =
           (parseYear(text) ?? Infinity) < (parseYear(parent.fromYear) ?? -Infinity);
         return !isReversed;

@@ -17,6 +17,9 @@ type TabName = keyof TabParamList;
 
 const TAB_BAR_HEIGHT = 56;
 
+/** Lets "Relatórios" and "Personnes" extend into a tab's padding, which has no option. */
+const MIN_LABEL_WIDTH = 62;
+
 /** A browser's back button retraces every step, while Android's returns to the first tab. */
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
@@ -51,7 +54,12 @@ export function TreeTabs(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingHorizontal },
         // Six larger labels would not fit a phone's width.
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
+        tabBarLabelStyle: {
+          fontSize: 11,
+          lineHeight: 14,
+          fontWeight: '500',
+          minWidth: MIN_LABEL_WIDTH,
+        },
         tabBarIcon: ({ focused }) => (
           <Icon
             name={TAB_DEFINITIONS[route.name].icon}

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { LANGUAGES } from '@kinbough/core/i18n/languages';
+import { CORE_RESOURCES } from '@kinbough/core/i18n/resources';
 import difference from 'lodash/difference';
 import { describe, expect, it } from 'vitest';
 import { APP_RESOURCES } from './resources';
@@ -58,12 +59,12 @@ describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s', (language
   });
 });
 
-it('has an English text for every key that the source names', () => {
+function listKeysInSource(directories) {
   const keyPattern = new RegExp(
-    `['"]((?:${Object.keys(APP_RESOURCES.en).join('|')}):[\\w.]*\\w)['"]`,
+    `['"\`]((?:${Object.keys(APP_RESOURCES.en).join('|')}):[\\w.]*\\w)(?:['"]|\\.\\$)`,
     'g',
   );
-  const usedKeys = SOURCE_DIRECTORIES.flatMap((directory) =>
+  return directories.flatMap((directory) =>
     readdirSync(directory, { recursive: true })
       .filter((path) => /(?<!\.test)\.tsx?$/.test(path) && !path.includes('node_modules'))
       .flatMap((path) =>
@@ -73,7 +74,15 @@ it('has an English text for every key that the source names', () => {
         ),
       ),
   );
+}
+
+it('has an English text for every key that the source names', () => {
   const isDefined = (key) =>
     englishTexts.has(key) || englishKeys.some((definedKey) => definedKey.startsWith(`${key}.`));
-  expect(usedKeys.filter((key) => !isDefined(key))).toEqual([]);
+  expect(listKeysInSource(SOURCE_DIRECTORIES).filter((key) => !isDefined(key))).toEqual([]);
+});
+
+it('uses no frontend namespace in core or the backend', () => {
+  const isCoreKey = (key) => key.split(':')[0] in CORE_RESOURCES.en;
+  expect(listKeysInSource(['core', 'backend/src']).filter((key) => !isCoreKey(key))).toEqual([]);
 });

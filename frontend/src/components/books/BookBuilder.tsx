@@ -88,7 +88,7 @@ export function BookBuilder({ book, items }: BookBuilderProps): ReactElement {
           <ListRow
             icon="color-palette-outline"
             title={t('books:style')}
-            detail={`${t(`reportViewer:choice.template.${getStyleId(book)}`)} · ${t(`paper:pageSize.${resolveStyle(book).pageSize}`)}`}
+            detail={`${t(`reports:template.${getStyleId(book)}`)} · ${t(`paper:pageSize.${resolveStyle(book).pageSize}`)}`}
             onPress={() => setOpenSheet('style')}
           />
         </Column>

@@ -76,7 +76,7 @@ export function OptionFields({ doc, onChange }: OptionFieldsProps): ReactElement
             <YearField
               label={t('reportViewer:setting.toYear')}
               year={toYear}
-              error={isRangeReversed ? t('reportViewer:reversedYears') : undefined}
+              error={isRangeReversed ? t('editing:errors.yearOrder') : undefined}
               onChange={(year) => changeParams({ toYear: year })}
             />
           </FieldRow>

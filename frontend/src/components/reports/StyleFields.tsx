@@ -66,7 +66,7 @@ export function StyleFields<Styled extends StyleChoice>({
         columnCount={3}
         choices={STYLE_IDS.map((id) => ({
           value: id,
-          label: t(`reportViewer:choice.template.${id}`),
+          label: t(`reports:template.${id}`),
         }))}
         value={getStyleId(value)}
         onChange={(id) => onChange(switchTemplate(value, id))}

@@ -15,7 +15,7 @@ export function TemplatePanel(): ReactElement {
       tiles={CHART_TEMPLATES.map(({ id }) => ({
         type: doc.type,
         templateId: id,
-        title: t(`chartEditor:templates.${id}`),
+        title: t(`charts:template.${id}`),
         isSelected: id === doc.templateId,
         onPress: () => changeDoc((current) => applyTemplate(current, id)),
       }))}
