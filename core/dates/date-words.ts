@@ -13,10 +13,11 @@ const IRREGULAR_MONTHS = { mrz: 3, maerz: 3, mrt: 3, janner: 1, setiembre: 9 };
 const DUTCH_MONTHS =
   'januari februari maart april mei juni juli augustus september oktober november december';
 
-/** Folds `text` and removes the punctuation that carries no meaning in a date. */
+/** Folds `text`, undoes Italian elisions and removes the punctuation that has no meaning in a date. */
 export function normalizeDateText(text: string): string {
   return foldText(text)
     .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/\b(al|dal|del|nel)l'/g, '$1 ')
     .replace(/([a-z])\./g, '$1 ')
     .replace(/\.(?!\s?\d)|,/g, ' ')
     .replace(/\s+/g, ' ')

@@ -1,9 +1,10 @@
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
+import { contractWords } from '../i18n/contractions';
 import type { DateFormat, Locale } from '../i18n/locale';
 import type { GenDate } from '../model/gen-date';
 import type { DatePart } from './parse-date-part';
-import { CALENDAR_MARKS, CALENDAR_MONTHS, DATE_VOCABULARIES } from './vocabulary';
+import { CALENDAR_MARKS, CALENDAR_MONTHS, DATE_VOCABULARIES, type DateKeyword } from './vocabulary';
 
 export type DateLocale = Pick<Locale, 'language' | 'dateFormat'>;
 
@@ -43,18 +44,21 @@ function formatPart(part: DatePart, locale: DateLocale): string {
   return [...dayAndMonth, formatYearNumber(part, locale), mark].filter(Boolean).join(' ');
 }
 
+function addKeyword(keyword: DateKeyword, text: string, { language }: DateLocale): string {
+  return contractWords(`${DATE_VOCABULARIES[language][keyword][0]} `, text, language) + text;
+}
+
 /** Formats `date` so that the parser reads it back. An unreadable date gives its text. */
 export function formatDate(date: GenDate | undefined, locale: DateLocale): string {
   if (date?.y === undefined) return date?.raw ?? '';
-  const words = DATE_VOCABULARIES[locale.language];
   const start = formatPart({ ...date, y: date.y }, locale);
-  if (date.season) return `${words[date.season][0]} ${start}`;
+  if (date.season) return addKeyword(date.season, start, locale);
   if (date.qualifier === 'exact') return start;
-  const prefix = words[date.qualifier][0];
-  if (date.y2 === undefined) return `${prefix} ${start}`;
+  const qualifiedStart = addKeyword(date.qualifier, start, locale);
+  if (date.y2 === undefined) return qualifiedStart;
   const end = formatPart(
     { y: date.y2, m: date.m2, d: date.d2, calendar: date.calendar2, dualYear: date.dualYear2 },
     locale,
   );
-  return `${prefix} ${start} ${words[date.qualifier === 'between' ? 'and' : 'to'][0]} ${end}`;
+  return `${qualifiedStart} ${addKeyword(date.qualifier === 'between' ? 'and' : 'to', end, locale)}`;
 }

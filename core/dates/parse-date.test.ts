@@ -55,6 +55,14 @@ it.each([
   expect(parseDate('03/04/1901', order).m).toBe(expectedMonth);
 });
 
+it.each([
+  ['it', 'FROM APR 1875 TO 11 MAY 1890', 'dall’apr 1875 fino all’11 mag 1890'],
+  ['de', 'FROM 1875', 'seit 1875'],
+  ['de', 'FROM 1875 TO 1890', 'von 1875 bis 1890'],
+])('formats a period in %s: %s', (language, raw, expectedText) => {
+  expect(formatDate(parseDate(raw), { language, dateFormat: 'dayMonthName' })).toBe(expectedText);
+});
+
 const partArbitrary = fc
   .record({
     year: fc.integer({ min: -900, max: 2100 }).filter(Boolean),

@@ -6,7 +6,7 @@ type Span = Omit<GenDate, 'raw'>;
 const MONTHS_PER_QUARTER = 3;
 
 const LEADING_WORDS =
-  /^(?:(?:in|the|au|en|dans|les|la|el|los|na|no|nos|im|den|nel|nella|negli) |(?:a l|nell)')+/;
+  /^(?:(?:in|the|au|en|dans|les|la|el|los|na|no|nos|im|den|nel|nella|negli) |a l')+/;
 const DECADE = /^(?:(?:annees|decada de|anos|anni) (\d{3}0)|(\d{3}0)(?:'?s|er(?:n|[ -]jahren?)?))$/;
 const WORDS_THEN_YEAR = /^(.+?)(?: (?:of|de|del))?[ /](\d{3,4})$/;
 /** Also matches GEDCOM's interpreted date, "INT 1850 (spring)". */

@@ -8,6 +8,9 @@ type Contraction = [ending: RegExp, start: RegExp, replacement: string];
 const FRENCH_VOWEL_SOUND =
   /^([aeiouàáâäæéèêëíîïóôöøœúùûü]|y[^aeiouéè]|h(adrien|ector|[eé]l[eéè]n|[eé]lo[iï]s|enri(?!k|qu)|ercule|ermin|erv[eé]|ilaire|ippolyte|onor|orace|ortense|ubert|ugu|yacinthe))/i;
 
+/** Numbers and months that start with a vowel: otto, undici, aprile, agosto and ottobre. */
+const ITALIAN_VOWEL_DATE = /^((8|11)\b|apr|ago|ott)/;
+
 const CONTRACTIONS: Partial<Record<Language, Contraction[]>> = {
   en: [[/ a $/, /^(?!uni|eu|us[eu])([aeiou]|hono|heir)/, ' an ']],
   fr: [[/(^| )(d|qu)e $/i, FRENCH_VOWEL_SOUND, '$1$2’']],
@@ -16,8 +19,8 @@ const CONTRACTIONS: Partial<Record<Language, Contraction[]>> = {
     [/ o $/, /^(h?[oó]|8|11\b)/i, ' u '],
   ],
   it: [
-    [/\bil $/, /^(8|11)\b/, 'l’'],
-    [/\b(del|dal|al) $/, /^(8|11)\b/, '$1l’'],
+    [/\bil $/, ITALIAN_VOWEL_DATE, 'l’'],
+    [/\b(del|dal|al|nel) $/, ITALIAN_VOWEL_DATE, '$1l’'],
     [/ (de)?i $/, /^(8|11\b)/, ' $1gli '],
     [/(^| )a $/, /^a(?!d)/i, '$1ad '],
     [/ e $/, /^e(?!d)/i, ' ed '],

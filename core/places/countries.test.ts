@@ -7,6 +7,7 @@ it.each([
   ['Potsdam, Preussen', 'DE'],
   ['Köln, Allemagne,', 'DE'],
   ['Boston, U.S.A.', 'US'],
+  ['Boston, États-Unis', 'US'],
   ['Dayton, Ohio', 'US'],
   ['Athens, Georgia', undefined],
   ['Split, Yugoslavia', undefined],

@@ -8,7 +8,7 @@ import minBy from 'lodash/minBy';
 import once from 'lodash/once';
 import type { Language } from '../i18n/languages';
 import type { Place } from '../model/place';
-import { AMBIGUOUS_COUNTRY_ALIASES, COUNTRY_ALIASES } from './country-aliases';
+import { AMBIGUOUS_COUNTRY_ALIASES, COUNTRY_ALIASES, SHORT_COUNTRY_NAMES } from './country-aliases';
 import { getNameKey, splitPlaceName } from './place-names';
 
 const COUNTRY_NAMES: Record<Language, Record<string, string | string[]>> = {
@@ -33,6 +33,8 @@ const getTerritoriesByKey = once(() => {
     for (const [code, names] of Object.entries(namesByCode))
       addNames([names].flat(), { countryCodes: [code] });
   }
+  for (const [code, names] of Object.entries(SHORT_COUNTRY_NAMES))
+    addNames(splitPlaceName(names), { countryCodes: [code] });
   for (const [codes, names] of Object.entries(COUNTRY_ALIASES))
     addNames(splitPlaceName(names), { countryCodes: codes.split(' ') });
   for (const [codes, names] of Object.entries(AMBIGUOUS_COUNTRY_ALIASES))

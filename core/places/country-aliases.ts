@@ -1,3 +1,19 @@
+/** Usual names of today's countries that `i18n-iso-countries` lacks, by country code. */
+export const SHORT_COUNTRY_NAMES: Record<string, string> = {
+  BA: 'Bósnia e Herzegovina',
+  CZ: 'Tchéquie, Tchéquia, Cechia',
+  IR: 'Irã',
+  KP: 'Corea del Norte',
+  KR: 'Corea del Sur',
+  RE: 'La Réunion',
+  SA: 'Arabia Saudí',
+  SR: 'Surinam',
+  SY: 'Syrien',
+  TZ: 'Tanzanie',
+  US: 'États-Unis, Stati Uniti, EUA, EE. UU.',
+  VN: 'Viêt Nam, Vietnã',
+};
+
 /**
  * Former states and regions that often end a place name, by the codes of the countries that hold
  * their territory today. The first code is the main successor. Names are separated by commas.

@@ -18,6 +18,10 @@ const PHRASE_KEYS: Record<DateQualifier, string> = {
   to: 'to',
 };
 
+function getMonthName({ locale }: SentenceWriter, month: number): string {
+  return DATE_VOCABULARIES[locale.language].months[month - 1];
+}
+
 function spellOutDate(writer: SentenceWriter, part: DatePart): string {
   const { locale, grammar } = writer;
   const { m, d, calendar } = part;
@@ -27,7 +31,7 @@ function spellOutDate(writer: SentenceWriter, part: DatePart): string {
 
   const values = {
     day: d === 1 ? grammar.firstDay : String(d),
-    month: DATE_VOCABULARIES[locale.language].months[m - 1],
+    month: getMonthName(writer, m),
     year: formatPart({ y: part.y, dualYear: part.dualYear, calendar }),
   };
   const isMonthFirst = locale.dateFormat === 'monthNameDay' || locale.dateFormat === 'mdy';
@@ -62,6 +66,20 @@ export function writeDatePhrase(writer: SentenceWriter, date: GenDate | undefine
     calendar: date.calendar2,
     dualYear: date.dualYear2,
   };
+  if (
+    qualifier === 'between' &&
+    y === end.y &&
+    m &&
+    end.m &&
+    !d &&
+    !end.d &&
+    !calendar &&
+    !dualYear
+  )
+    return writer.fillPlainTemplate('date.between', {
+      start: writer.fillPlainTemplate('date.bound.month', { date: getMonthName(writer, m) }),
+      end: writePhrase(writer, 'bound', end),
+    });
   const isPeriod = qualifier === 'fromTo';
   return writer.fillPlainTemplate(isPeriod ? 'date.period' : 'date.between', {
     start: writePhrase(writer, isPeriod ? 'periodStart' : 'bound', start),

@@ -40,6 +40,8 @@ it.each([
   ['pt', 'ABT MAR 1901', 'por volta de março de 1901'],
   ['de', '1901', '1901'],
   ['de', 'AFT 3 MAR 1901', 'nach dem 3. März 1901'],
+  ['it', 'OCT 1901', 'nell’ottobre 1901'],
+  ['it', 'Q2 1850', 'tra l’aprile e il giugno 1850'],
   ['it', '8 MAR 1901', 'l’8 marzo 1901'],
   ['it', 'BEF 11 MAR 1901', 'prima dell’11 marzo 1901'],
 ])('words a date in %s: %s', (language, text, expectedPhrase) => {
@@ -80,6 +82,12 @@ it.each([
     buildFamily(['father'], [ROOT_ID]),
   ]);
   expect(await narrateRoot(tree, language)).toBe(expectedText);
+});
+
+it('repeats the French "de" before the second parent', async () => {
+  expect(await narrateRoot(await createAwkwardTree('adoption'), 'fr')).toMatch(
+    /fils de Frank Root et de Mary Miller.* adopté par Adam Adopter et Ada Keeper/,
+  );
 });
 
 it('uses the present tense for the living', async () => {

@@ -21,6 +21,8 @@ it.each([
   ['pt', 'Porto, Portugal', 'no Porto (Portugal)'],
   ['de', 'Niederlande', 'in den Niederlanden'],
   ['it', 'Ancona', 'ad Ancona'],
+  ['it', 'Stati Uniti', 'negli Stati Uniti'],
+  ['fr', 'États-Unis', 'aux États-Unis'],
   ['it', 'Italia', 'in Italia'],
   ['en', 'Isle of Wight, England', 'on the Isle of Wight, England'],
   ['fr', 'Calvados, Normandie, France', 'dans le Calvados (Normandie, France)'],

@@ -61,14 +61,14 @@ export class SentenceWriter {
     return toPlainText(this.fillTemplate(key, values, variant));
   }
 
-  /** Writes "A, B and C", omitting empty `items`. */
-  joinList(items: readonly (RichText | undefined)[]): Inline[] {
+  /** Writes "A, B and C", omitting empty `items`. French repeats the "de" of a `genitive` list. */
+  joinList(items: readonly (RichText | undefined)[], context?: 'genitive'): Inline[] {
     const texts = items.filter(hasText);
     if (texts.length < 2) return texts.flat();
     const first = texts
       .slice(0, -1)
       .flatMap((text, index) => (index > 0 ? [', ', text].flat() : text));
-    return this.fillTemplate('list', { first, last: texts[texts.length - 1] });
+    return this.fillTemplate('list', { first, last: texts[texts.length - 1] }, { context });
   }
 
   /** `context` is the gender of the counted noun. */

@@ -39,7 +39,8 @@ function listParentsByRelation(
       const names = uniq(edges.map(({ parent }) => parent.id)).map((id) =>
         narrator.getFullName(id),
       );
-      return [relation, narrator.sentences.joinList(names)];
+      const isAgent = relation === 'adopted' || relation === 'foster';
+      return [relation, narrator.sentences.joinList(names, isAgent ? undefined : 'genitive')];
     }),
   );
 }

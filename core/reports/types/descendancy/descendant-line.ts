@@ -69,6 +69,7 @@ export async function buildGenerationChapters(
       if (children.length === 0) continue;
       const parents = sentences.joinList(
         [descendant.person.id, partner?.id].map((id) => records.getName(id)),
+        'genitive',
       );
       blocks.push(
         createParagraph(
