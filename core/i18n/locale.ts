@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { initI18n } from './init-i18n';
+import { cacheTranslations } from './cache-translations';
 import type { Language } from './languages';
 import { CORE_RESOURCES } from './resources';
 
@@ -26,5 +27,5 @@ export function createLocale(
 ): Locale {
   const i18n = createInstance();
   initI18n(i18n, { lng: language, resources: CORE_RESOURCES });
-  return { language, dateFormat, t: (key, params) => i18n.t(key, params ?? {}) };
+  return { language, dateFormat, t: cacheTranslations((key, params) => i18n.t(key, params ?? {})) };
 }

@@ -1,7 +1,6 @@
 import { createLocale } from '@kinbough/core/i18n/locale';
 import { createJob, type Job } from '@kinbough/core/jobs/job';
 import type { SiteSink } from '@kinbough/core/site/build/site-sink';
-import { cacheTranslations } from '@kinbough/core/site/cache-translations';
 import { SITE_ASSETS } from '@kinbough/core/site/pages/assets';
 import type { PageContext } from '@kinbough/core/site/pages/page';
 import { renderPage } from '@kinbough/core/site/pages/render-page';
@@ -46,7 +45,7 @@ export class MemorySite implements SiteSink, SiteReader {
   /** Writes the pages and their assets, and returns the number of pages. */
   async writePages(job: Job = createJob()): Promise<number> {
     const [home] = await this.getRecords('home', [SINGLETON_ID]);
-    const { t } = cacheTranslations(createLocale(home.language));
+    const { t } = createLocale(home.language);
     const context: PageContext = { reader: this, home, t, allowsIndexing: false };
     const listIds = (kind: SiteKind): string[] => [...(this.recordsByKind.get(kind)?.keys() ?? [])];
     const pageNames = new Set([

@@ -6,7 +6,6 @@ import { forEachInJob } from '../../jobs/job-collections';
 import type { EncodePicture } from '../../media/pictures';
 import type { ExportableTree } from '../../privacy/exportable-tree';
 import { getHomePerson, getTreeSettings } from '../../store/tree-reader';
-import { cacheTranslations } from '../cache-translations';
 import { SINGLETON_ID, type SiteSection } from '../site-format';
 import type { SiteFamily, SiteRecord } from '../site-records';
 import { omitEmpty, type BuildContext } from './build-context';
@@ -112,7 +111,7 @@ export async function buildSite(
   const context: BuildContext = {
     tree,
     graph: await tree.getGraph(job.createSubJob(0, 0.05)),
-    locale: cacheTranslations(tree.options.locale),
+    locale: tree.options.locale,
     sections: new Set(options.sections),
     ids: new SiteIds(),
     pictures: new SitePictures(tree, options.encodePicture, sink, await tree.listPrivateFileKeys()),
