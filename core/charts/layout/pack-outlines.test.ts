@@ -32,6 +32,13 @@ test('puts a small outline into the free corner of a larger one', async () => {
   expect(positions[1]).toEqual({ x: 4, rowIndex: 0 });
 });
 
+test('passes over a hole that is too narrow and fills a later one', async () => {
+  const intervals = [0, 3, 8].map((left) => ({ left, right: left + 1 }));
+  const outlines = [{ rows: [intervals], width: 9 }, createOutline([[0, 4]])];
+  const { positions } = await packOutlines(outlines, 20, job);
+  expect(positions[1]).toEqual({ x: 4, rowIndex: 0 });
+});
+
 test('never lets outlines overlap', async () => {
   const row = fc.tuple(fc.nat(6), fc.integer({ min: 1, max: 6 }));
   const outline = fc.array(row, { minLength: 1, maxLength: 4 }).map(createOutline);

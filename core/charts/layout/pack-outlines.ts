@@ -1,5 +1,3 @@
-import sortedIndexBy from 'lodash/sortedIndexBy';
-import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import type { Job } from '../../jobs/job';
 
 /** Both ends are integers, so that touching intervals compare exactly. */
@@ -27,32 +25,65 @@ export interface Packing {
 /** Only this many rows at the bottom are searched for room, which bounds the time for one outline. */
 const MAX_SEARCHED_ROW_COUNT = 120;
 
+/** The room that is left in one row. */
+class FreeRow {
+  /** From left to right. */
+  private readonly holes: Interval[] = [];
+  private maxHoleWidth = 0;
+  /** All of the row is free from here on. */
+  private end = 0;
+
+  /** Returns the smallest x, from `minX` on, at which an interval of `width` fits. */
+  findRoom(minX: number, width: number): number {
+    if (width <= this.maxHoleWidth) {
+      for (const { left, right } of this.holes) {
+        if (right - left >= width && right - minX >= width) return Math.max(left, minX);
+      }
+    }
+    return Math.max(this.end, minX);
+  }
+
+  /** The interval from `left` to `right` must be free. */
+  markOccupied(left: number, right: number): void {
+    const { holes } = this;
+    if (left >= this.end) {
+      holes.push(...listHole(this.end, left));
+      this.end = right;
+    } else {
+      const index = holes.findIndex((hole) => hole.right >= right);
+      const hole = holes[index];
+      holes.splice(index, 1, ...listHole(hole.left, left), ...listHole(right, hole.right));
+    }
+    this.maxHoleWidth = holes.reduce((max, hole) => Math.max(max, hole.right - hole.left), 0);
+  }
+}
+
+/** Returns the interval from `left` to `right`, or nothing when it is empty. */
+function listHole(left: number, right: number): Interval[] {
+  return left < right ? [{ left, right }] : [];
+}
+
 /** Returns how far `outline` must move right to clear its first collision, or 0 without one. */
-function getClearingShift(
-  occupied: Interval[][],
-  outline: Outline,
-  { x, rowIndex }: RowPosition,
-): number {
-  for (let index = 0; index < outline.rows.length; index++) {
-    const row = occupied[rowIndex + index] ?? [];
+function getClearingShift(rows: FreeRow[], outline: Outline, { x, rowIndex }: RowPosition): number {
+  const rowCount = Math.min(outline.rows.length, rows.length - rowIndex);
+  for (let index = 0; index < rowCount; index++) {
     for (const { left, right } of outline.rows[index]) {
-      const start = { left: x + left, right: x + left };
-      const next = row[sortedLastIndexBy(row, start, (interval) => interval.right)];
-      if (next && next.left < x + right) return next.right - start.left;
+      const shift = rows[rowIndex + index].findRoom(x + left, right - left) - x - left;
+      if (shift > 0) return shift;
     }
   }
   return 0;
 }
 
 function findPosition(
-  occupied: Interval[][],
+  rows: FreeRow[],
   outline: Outline,
   maxWidth: number,
   start: RowPosition,
 ): RowPosition {
   const position = { ...start };
   for (;;) {
-    const shift = getClearingShift(occupied, outline, position);
+    const shift = getClearingShift(rows, outline, position);
     if (shift === 0) return position;
     position.x += shift;
     if (position.x + outline.width > maxWidth) {
@@ -62,17 +93,10 @@ function findPosition(
   }
 }
 
-function markOccupied(
-  occupied: Interval[][],
-  outline: Outline,
-  { x, rowIndex }: RowPosition,
-): void {
+function markOutline(rows: FreeRow[], outline: Outline, { x, rowIndex }: RowPosition): void {
   outline.rows.forEach((intervals, index) => {
-    const row = (occupied[rowIndex + index] ??= []);
-    for (const { left, right } of intervals) {
-      const interval = { left: x + left, right: x + right };
-      row.splice(sortedIndexBy(row, interval, 'left'), 0, interval);
-    }
+    const row = (rows[rowIndex + index] ??= new FreeRow());
+    for (const { left, right } of intervals) row.markOccupied(x + left, x + right);
   });
 }
 
@@ -82,7 +106,7 @@ export async function packOutlines(
   maxWidth: number,
   job: Job,
 ): Promise<Packing> {
-  const occupied: Interval[][] = [];
+  const rows: FreeRow[] = [];
   const positions: RowPosition[] = [];
   // An outline cannot fit before the position of an earlier, equal one.
   const lastPositions = new Map<string, RowPosition>();
@@ -90,13 +114,13 @@ export async function packOutlines(
     const key = JSON.stringify(outline);
     const start = lastPositions.get(key) ?? {
       x: 0,
-      rowIndex: Math.max(0, occupied.length - MAX_SEARCHED_ROW_COUNT),
+      rowIndex: Math.max(0, rows.length - MAX_SEARCHED_ROW_COUNT),
     };
-    const position = findPosition(occupied, outline, maxWidth, start);
-    markOccupied(occupied, outline, position);
+    const position = findPosition(rows, outline, maxWidth, start);
+    markOutline(rows, outline, position);
     lastPositions.set(key, position);
     positions.push(position);
     if (job.shouldYield()) await job.reportProgress(positions.length / outlines.length);
   }
-  return { positions, rowCount: occupied.length };
+  return { positions, rowCount: rows.length };
 }
