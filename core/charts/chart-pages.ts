@@ -4,7 +4,7 @@ import type { Scene } from '../paper/scene';
 import type { ExportableTree } from '../privacy/exportable-tree';
 import { buildExportableChart, type ExportBuildOptions } from './export/exportable-chart';
 import { drawOverview } from './overview';
-import { createScene, drawElement } from './scenes';
+import { createScene, drawElements } from './scenes';
 import { changeSettings } from './settings';
 
 /** At this scale a name prints 1 point high, and below it only the chart's outline is drawn. */
@@ -30,14 +30,16 @@ export async function buildChartPages(
     split: 'single',
   });
   const { sheets, background, paper } = await buildExportableChart(tree, bookDoc, options);
-  return sheets.map(({ elements, bounds }) => {
-    const showsNames = paper.scale >= MIN_DETAIL_SCALE;
+  const showsNames = paper.scale >= MIN_DETAIL_SCALE;
+  const pages: ChartPage[] = [];
+  for (const { elements, bounds } of sheets) {
     const shapes = showsNames
-      ? elements.flatMap(drawElement)
+      ? await drawElements(elements, options.job.createSubJob(1, 1))
       : drawOverview(elements, bounds, paper.scale * PRINTED_PIXELS_PER_POINT);
     const personIds = showsNames
       ? elements.flatMap(({ target }) => (target?.kind === 'person' ? target.personId : []))
       : [];
-    return { scene: createScene(shapes, bounds, size, background), personIds };
-  });
+    pages.push({ scene: createScene(shapes, bounds, size, background), personIds });
+  }
+  return pages;
 }

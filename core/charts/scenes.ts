@@ -1,3 +1,5 @@
+import type { Job } from '../jobs/job';
+import { forEachInJob } from '../jobs/job-collections';
 import type { PageSize } from '../paper/page-sizes';
 import type { GroupShape, Rect, Scene, Shape } from '../paper/scene';
 import type { Chart, ChartElement } from './chart';
@@ -8,6 +10,14 @@ export interface PersonBox extends Rect {
 
 export function drawElement({ drawShapes, drawDetails }: ChartElement): Shape[] {
   return (drawShapes?.() ?? []).concat(drawDetails?.() ?? []);
+}
+
+export async function drawElements(elements: readonly ChartElement[], job: Job): Promise<Shape[]> {
+  const shapes: Shape[] = [];
+  await forEachInJob(elements, job, (element) => {
+    for (const shape of drawElement(element)) shapes.push(shape);
+  });
+  return shapes;
 }
 
 /** Scales and centres the part `source` of `shapes` into `target`. */

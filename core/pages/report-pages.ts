@@ -24,7 +24,7 @@ export async function layOutReport(
   document: ReportDocument,
   style: ReportStyle,
   job: Job,
-): Promise<{ pages: PageSequence; bookmarks: Bookmark[] }> {
+): Promise<{ pages: PageSequence & Iterable<Scene>; bookmarks: Bookmark[] }> {
   const typography = createTypography(style);
   const flowedPages = await flowBlocks(document, document.blocks, typography, job);
   const pages = {

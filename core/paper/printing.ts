@@ -8,9 +8,16 @@ export type PaperImage = EncodedPicture;
 /** Returns the picture at up to `maxSize` pixels a side, or undefined when this device cannot read it. */
 export type ReadImage = (fileKey: string, maxSize: number) => Promise<PaperImage | undefined>;
 
+/** Four bytes a pixel: red, green, blue and alpha. */
+export interface RgbaPixels {
+  data: Uint8ClampedArray;
+  width: number;
+  height: number;
+}
+
 /** A run of text as a picture. Lengths are in points. */
 export interface RasterText {
-  pngDataUri: string;
+  pixels: RgbaPixels;
   width: number;
   ascent: number;
   descent: number;
@@ -23,9 +30,7 @@ export type RasterizeText = (text: string, font: Font, fill: string) => Promise<
 export type RasterizeScene = (scene: Scene) => Promise<Uint8Array>;
 
 /** An array of pages, or an object that builds each page when it is reached. Writers iterate once. */
-export interface PageSequence extends Iterable<Scene> {
-  length: number;
-}
+export type PageSequence = (Iterable<Scene> | AsyncIterable<Scene>) & { length: number };
 
 export interface Bookmark {
   title: string;

@@ -1,4 +1,4 @@
-import type { RasterText } from './printing';
+import type { RasterText, RgbaPixels } from './printing';
 import type { Font } from './scene';
 
 /** The size at which runs are drawn: 690 dpi for 10-point text. */
@@ -8,11 +8,12 @@ const DESCENT = 0.4;
 
 /** The part of a 2D canvas context that the browser and Node have in common. */
 export interface TextCanvasContext {
-  canvas: { width: number; height: number; toDataURL(): string };
+  canvas: { width: number; height: number };
   font: string;
   fillStyle: unknown;
   measureText(text: string): { width: number };
   fillText(text: string, x: number, y: number): void;
+  getImageData(x: number, y: number, width: number, height: number): RgbaPixels;
 }
 
 /** Draws `text` on the canvas of `context`. `fontFamilies` is a CSS list of system fonts. */
@@ -33,7 +34,7 @@ export function rasterizeText(
   context.fillStyle = fill;
   context.fillText(text, 0, ASCENT * FONT_SIZE_PX);
   return {
-    pngDataUri: context.canvas.toDataURL(),
+    pixels: context.getImageData(0, 0, widthPx, context.canvas.height),
     width: (widthPx / FONT_SIZE_PX) * font.size,
     ascent: ASCENT * font.size,
     descent: DESCENT * font.size,

@@ -1,4 +1,5 @@
 import type { Locale } from '../../i18n/locale';
+import type { Job } from '../../jobs/job';
 import { getBoundingRect } from '../../paper/geometry';
 import { wrapText } from '../../paper/measure-text';
 import type { Rect, Scene, Shape } from '../../paper/scene';
@@ -7,7 +8,7 @@ import { formatPath, getCenter, inflateRect } from '../draw/paths';
 import { fitLine, placeLine, stackLines } from '../draw/text';
 import { drawOverview } from '../overview';
 import { TILE_MARGIN, TILE_OVERLAP } from '../poster/choose-paper';
-import { createScene, drawElement, fitShapes } from '../scenes';
+import { createScene, drawElements, fitShapes } from '../scenes';
 
 const PAPER_COLOR = '#FFFFFF';
 const MARK_COLOR = '#333333';
@@ -61,13 +62,14 @@ function drawTrimMarks({ x, y, width, height }: Rect): Shape {
 }
 
 /** Returns the page for one of the chart's sheets. */
-export function drawSheetPage(
+export async function drawSheetPage(
   { paper, sheets, title, background }: Chart,
   sheetIndex: number,
   { t }: Locale,
-): Scene {
+  job: Job,
+): Promise<Scene> {
   const { bounds, elements, row, column } = sheets[sheetIndex];
-  const shapes = elements.flatMap(drawElement);
+  const shapes = await drawElements(elements, job);
   if (!paper.isTiled) return createScene(shapes, bounds, paper.size, background);
   const area = inflateRect({ x: 0, y: 0, ...paper.size }, -TILE_MARGIN);
   const label = t('charts:sheets.label', {

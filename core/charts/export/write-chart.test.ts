@@ -1,7 +1,8 @@
 import { HIDDEN_PERSON } from '@kinbough/test/support/awkward-families';
 import { buildTestChart, CHART_OPTIONS, listTexts } from '@kinbough/test/support/charts';
 import { readPdfPages } from '@kinbough/test/support/read-pdf';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createJob, JobCancelledError } from '../../jobs/job';
 import { containsPoint } from '../../paper/geometry';
 import { TILE_OVERLAP } from '../poster/choose-paper';
 import { getRasterSize, writeChartPdf } from './write-chart';
@@ -15,6 +16,23 @@ test('a split PDF has an assembly map, then one labelled page a sheet', async ()
   sheets.forEach(({ text }, index) =>
     expect(text).toContain(`Sheet ${index + 1} of ${sheets.length}`),
   );
+});
+
+test('a PDF can be cancelled in the middle of drawing a sheet', async () => {
+  const chart = await buildTestChart('eight unions', 'descendants', { split: 'single' });
+  vi.useFakeTimers({ toFake: ['Date'] });
+  onTestFinished(() => vi.useRealTimers());
+  const controller = new AbortController();
+  const [first, second] = chart.sheets[0].elements;
+  first.drawShapes = () => {
+    controller.abort();
+    vi.advanceTimersByTime(1000);
+    return [];
+  };
+  second.drawShapes = vi.fn(() => []);
+  const job = createJob({ signal: controller.signal });
+  await expect(writeChartPdf(chart, { ...CHART_OPTIONS, job })).rejects.toThrow(JobCancelledError);
+  expect(second.drawShapes).not.toHaveBeenCalled();
 });
 
 test('neighbouring sheets overlap', async () => {

@@ -2,11 +2,11 @@ import type { Locale } from '../../i18n/locale';
 import type { Job } from '../../jobs/job';
 import type { PageSize } from '../../paper/page-sizes';
 import type { PageSequence, Printing, ReadImage } from '../../paper/printing';
-import type { Scene, Shape } from '../../paper/scene';
+import type { Scene } from '../../paper/scene';
 import { writeSvg } from '../../paper/svg';
 import { getTreeSettings } from '../../store/tree-reader';
 import { drawOverview } from '../overview';
-import { createScene, drawElement } from '../scenes';
+import { createScene, drawElements } from '../scenes';
 import type { ExportableChart } from './exportable-chart';
 import { drawAssemblyMap, drawSheetPage } from './sheet-pages';
 
@@ -45,11 +45,7 @@ export function getPrintedSize({
 }
 
 async function drawWholeChart(chart: ExportableChart, size: PageSize, job: Job): Promise<Scene> {
-  const shapes: Shape[] = [];
-  for (const [index, element] of chart.elements.entries()) {
-    for (const shape of drawElement(element)) shapes.push(shape);
-    if (job.shouldYield()) await job.reportProgress(index / chart.elements.length);
-  }
+  const shapes = await drawElements(chart.elements, job);
   return createScene(shapes, chart.bounds, size, chart.background);
 }
 
@@ -58,11 +54,15 @@ export async function writeChartPdf(
   chart: ExportableChart,
   { printing, readImage, locale, job }: WriteOptions,
 ): Promise<Uint8Array> {
+  const mapPageCount = chart.paper.isTiled ? 1 : 0;
   const pages: PageSequence = {
-    length: chart.sheets.length + (chart.paper.isTiled ? 1 : 0),
-    *[Symbol.iterator]() {
+    length: mapPageCount + chart.sheets.length,
+    async *[Symbol.asyncIterator]() {
       if (chart.paper.isTiled) yield drawAssemblyMap(chart, locale);
-      for (const sheetIndex of chart.sheets.keys()) yield drawSheetPage(chart, sheetIndex, locale);
+      for (const sheetIndex of chart.sheets.keys()) {
+        const progress = (mapPageCount + sheetIndex) / pages.length;
+        yield drawSheetPage(chart, sheetIndex, locale, job.createSubJob(progress, progress));
+      }
     },
   };
   const { authorName } = await getTreeSettings(chart.tree);

@@ -6,7 +6,9 @@ import { roundLength } from '../scene-resources';
 const CONTROL_POINT_INSET = 1 - 0.5523;
 
 function formatOperator(operator: string, ...operands: number[]): string {
-  return `${operands.map(roundLength).join(' ')} ${operator}`;
+  let text = '';
+  for (const operand of operands) text += `${roundLength(operand)} `;
+  return text + operator;
 }
 
 /** Returns the PDF path operators of a rectangle with rounded corners. */

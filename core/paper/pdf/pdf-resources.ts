@@ -1,10 +1,11 @@
-import { PDFName, type PDFDict, type PDFDocument, type PDFImage, type PDFRef } from 'pdf-lib';
+import { PDFName, type PDFDict, type PDFDocument, type PDFRef } from 'pdf-lib';
 import type { Job } from '../../jobs/job';
 import type { FontFaceId, ReadFont } from '../font-faces';
 import type { RasterizeText, RasterText, ReadImage } from '../printing';
 import type { Font, Scene } from '../scene';
 import { measureImageSizes } from '../scene-resources';
 import { PdfFont } from './pdf-font';
+import { embedPixels } from './pdf-pixels';
 
 export interface EmbeddedImage {
   name: string;
@@ -13,7 +14,7 @@ export interface EmbeddedImage {
   aspectRatio: number;
 }
 
-export type EmbeddedText = Omit<RasterText, 'pngDataUri'> & { name: string };
+export type EmbeddedText = Omit<RasterText, 'pixels'> & { name: string };
 
 /** The fonts, pictures, colours and opacities that all pages of one PDF share. */
 export class PdfResources {
@@ -74,7 +75,8 @@ export class PdfResources {
       const image = await (picture.mimeType === 'image/png'
         ? this.document.embedPng(picture.bytes)
         : this.document.embedJpg(new Uint8Array(picture.bytes)));
-      const name = await this.registerImage(image);
+      await image.embed();
+      const name = this.registerImage(image.ref);
       this.images.set(fileKey, { name, size, aspectRatio: image.width / image.height });
       await job.reportProgress(index / sizes.length);
     }
@@ -84,25 +86,25 @@ export class PdfResources {
   async embedRasterText(text: string, font: Font, fill: string): Promise<EmbeddedText | undefined> {
     const key = JSON.stringify([text, font, fill]);
     if (this.rasterizeText && !this.rasterTexts.has(key)) {
-      const { pngDataUri, ...size } = await this.rasterizeText(text, font, fill);
-      const name = await this.registerImage(await this.document.embedPng(pngDataUri));
+      const { pixels, ...size } = await this.rasterizeText(text, font, fill);
+      const name = this.registerImage(embedPixels(this.document.context, pixels));
       this.rasterTexts.set(key, { name, ...size });
     }
     return this.rasterTexts.get(key);
   }
 
   /** Call it after the last page, when the used glyphs are known. */
-  async embedFonts(readFont: ReadFont): Promise<void> {
+  async embedFonts(readFont: ReadFont, job: Job): Promise<void> {
     for (const font of Object.values(this.fonts)) {
       const ref = font.embedSubset(this.document.context, await readFont(font.faceId));
       this.dictionaries.Font.set(PDFName.of(font.faceId), ref);
+      await job.reportProgress(1);
     }
   }
 
-  private async registerImage(image: PDFImage): Promise<string> {
-    await image.embed();
-    const name = `image${image.ref.objectNumber}`;
-    this.dictionaries.XObject.set(PDFName.of(name), image.ref);
+  private registerImage(ref: PDFRef): string {
+    const name = `image${ref.objectNumber}`;
+    this.dictionaries.XObject.set(PDFName.of(name), ref);
     return name;
   }
 }

@@ -6,7 +6,13 @@ import type { Scene } from '../scene';
 import { visitShapes } from '../scene-resources';
 import { writePrintHtml } from '../svg';
 import { normalizeLine, splitByCoverage } from '../text-runs';
-import { appendPage, appendPages, saveDocument, type PdfWriterOptions } from './write-pdf';
+import {
+  appendPage,
+  appendPages,
+  createDocument,
+  saveDocument,
+  type PdfWriterOptions,
+} from './write-pdf';
 
 const MAX_BATCH_PAGE_COUNT = 24;
 
@@ -16,9 +22,10 @@ export interface PrintPdfOptions extends PdfWriterOptions {
 }
 
 /** A print engine takes one page size a call and reports no progress, so batches are uniform and short. */
-function* splitIntoBatches(pages: PageSequence): Generator<Scene[]> {
+async function* splitIntoBatches(pages: PageSequence, job: Job): AsyncGenerator<Scene[]> {
   let batch: Scene[] = [];
-  for (const page of pages) {
+  let printedCount = 0;
+  for await (const page of pages) {
     const first = batch[0] ?? page;
     if (
       batch.length === MAX_BATCH_PAGE_COUNT ||
@@ -26,9 +33,11 @@ function* splitIntoBatches(pages: PageSequence): Generator<Scene[]> {
       first.height !== page.height
     ) {
       yield batch;
+      printedCount += batch.length;
       batch = [];
     }
     batch.push(page);
+    await job.reportProgress(printedCount / pages.length);
   }
   if (batch.length > 0) yield batch;
 }
@@ -70,9 +79,9 @@ export async function printPdf(
   options: PrintPdfOptions,
   job: Job,
 ): Promise<Uint8Array> {
-  const document = await PDFDocument.create();
+  const document = await createDocument(job);
   let start = 0;
-  for (const batch of splitIntoBatches(pages)) {
+  for await (const batch of splitIntoBatches(pages, job)) {
     const batchJob = job.createSubJob(start / pages.length, (start + batch.length) / pages.length);
     const printed = await printBatch(batch, options, batchJob);
     if (printed.getPageCount() === batch.length) {

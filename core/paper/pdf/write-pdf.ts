@@ -10,6 +10,12 @@ export interface PdfWriterOptions extends PdfOptions {
   rasterizeText?: RasterizeText;
 }
 
+/** Yields first, because loading pdf-lib has used up the time slice of a program's first PDF. */
+export async function createDocument(job: Job): Promise<PDFDocument> {
+  await job.reportProgress(0);
+  return PDFDocument.create();
+}
+
 /** `PDFDocument.addPage` walks all earlier pages, so its cost grows with the square of their number. */
 export function appendPage({ catalog }: PDFDocument, page: PDFPage): void {
   page.node.set(PDFName.Parent, catalog.get(PDFName.of('Pages')) ?? PDFNull);
@@ -26,7 +32,7 @@ export async function appendPages(
   const resources = new PdfResources(document, options.rasterizeText);
   const { context } = document;
   let index = 0;
-  for (const scene of pages) {
+  for await (const scene of pages) {
     const pageJob = job.createSubJob(index / pages.length, ++index / pages.length);
     await resources.embedImages(scene, options.readImage, pageJob.createSubJob(0, 0.2));
     const content = await writePageContent(scene, resources, pageJob.createSubJob(0.2, 1));
@@ -41,7 +47,7 @@ export async function appendPages(
     );
     await pageJob.reportProgress(1);
   }
-  await resources.embedFonts(options.readFont);
+  await resources.embedFonts(options.readFont, job);
 }
 
 function addOutline(document: PDFDocument, bookmarks: readonly Bookmark[]): void {
@@ -87,7 +93,7 @@ export async function writePdf(
   options: PdfWriterOptions,
   job: Job,
 ): Promise<Uint8Array> {
-  const document = await PDFDocument.create();
+  const document = await createDocument(job);
   await appendPages(document, pages, options, job);
   return saveDocument(document, options);
 }

@@ -7,7 +7,7 @@ import { files } from './files';
 const readFont: ReadFont = (faceId) => files.readAsset(FONT_ASSETS[faceId]);
 
 const rasterizeOnCanvas: RasterizeText = async (text, font, fill) => {
-  const context = document.createElement('canvas').getContext('2d');
+  const context = document.createElement('canvas').getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('The browser returned no 2D canvas context');
   return rasterizeText(context, text, font, fill, font.family === 'serif' ? 'serif' : 'sans-serif');
 };
