@@ -7,7 +7,7 @@ const mockBytesByUri = new Map();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  FileMode: { ReadOnly: 'r' },
+  FileMode: { ReadOnly: 'r', WriteOnly: 'w' },
   File: class {
     constructor(...segments) {
       this.uri = segments.join('/');
@@ -17,15 +17,12 @@ jest.mock('expo-file-system', () => ({
     }
     create = () => mockBytesByUri.set(this.uri, []);
     delete = () => mockBytesByUri.delete(this.uri);
-    write(bytes, options) {
-      const previousBytes = options?.append ? mockBytesByUri.get(this.uri) : [];
-      mockBytesByUri.set(this.uri, [...previousBytes, ...bytes]);
-    }
     open() {
       const handle = {
         offset: 0,
         readBytes: (length) =>
           mockBytesByUri.get(this.uri).slice(handle.offset, handle.offset + length),
+        writeBytes: (bytes) => mockBytesByUri.get(this.uri).push(...bytes),
         close: jest.fn(),
       };
       return handle;

@@ -4,6 +4,7 @@ import { File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { sanitizeFileName } from '../file-name';
 import type { Files, PickedFile } from '../platform';
+import { writeFile } from './write-file';
 
 export function openPickedFile({
   uri,
@@ -42,13 +43,7 @@ export const files: Files = {
   async createOutputFile(requestedName, mimeType, write) {
     const name = sanitizeFileName(requestedName);
     const file = new File(Paths.cache, 'exports', name);
-    file.create({ intermediates: true, overwrite: true });
-    try {
-      await write({ writeBytes: async (bytes) => file.write(bytes, { append: true }) });
-    } catch (error) {
-      file.delete();
-      throw error;
-    }
+    await writeFile(file, write);
     return {
       name,
       size: file.size,

@@ -1,6 +1,7 @@
 import { assertSafeFileKey } from '@kinbough/core/files/media-files';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { DisplayableMediaFiles } from '../platform';
+import { writeFile } from './write-file';
 
 // iOS moves the app's container on update, so paths are resolved on each use and never stored.
 function getTreeDirectory(treeId: string): Directory {
@@ -24,8 +25,7 @@ export const mediaFiles: DisplayableMediaFiles = {
     getTreeDirectory(treeId).create({ intermediates: true, idempotent: true });
     // Moving a finished file keeps a killed app from leaving a truncated picture.
     const temporaryFile = new File(Paths.cache, `${treeId}-${fileKey}`);
-    temporaryFile.create({ overwrite: true });
-    temporaryFile.write(bytes);
+    await writeFile(temporaryFile, (sink) => sink.writeBytes(bytes));
     await temporaryFile.move(destination, { overwrite: true });
   },
 
