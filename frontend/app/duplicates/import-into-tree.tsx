@@ -6,6 +6,7 @@ import { ImportResult } from '@/components/duplicates/ImportResult';
 import { ImportReview } from '@/components/duplicates/ImportReview';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
+import { useReadOnlyMessage } from '@/components/sync/use-read-only-message';
 import { PickGedcomButton } from '@/components/transfer/PickGedcomButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useCanEdit, useTree } from '@/hooks/use-tree';
@@ -18,6 +19,7 @@ function FileChoice(): ReactElement {
   const { t } = useTranslation();
   const tree = useTree();
   const canEdit = useCanEdit();
+  const readOnlyMessage = useReadOnlyMessage();
   const navigation = useAppNavigation();
   const explainBackup = (): Promise<void> =>
     showDialog({
@@ -30,7 +32,7 @@ function FileChoice(): ReactElement {
       <EmptyState
         icon="git-merge-outline"
         title={t('duplicates:import.intro.title')}
-        message={t(canEdit ? 'duplicates:import.intro.message' : 'store:readOnly')}
+        message={canEdit ? t('duplicates:import.intro.message') : readOnlyMessage}
       >
         {canEdit && (
           <PickGedcomButton

@@ -8,6 +8,7 @@ import { useGeoData } from '@/components/places/use-geo-data';
 import { ListToolbar } from '@/components/records/RecordList';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { Screen } from '@/components/screen/Screen';
+import { ReadOnlyState } from '@/components/sync/ReadOnlyState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useTreeSummary } from '@/hooks/use-tree';
@@ -54,11 +55,7 @@ export function PlaceLookupScreen(): ReactElement {
   const isViewer = useTreeSummary('role') === 'viewer';
   return (
     <Screen title={t('places:lookup.title')} helpKey="places:lookup.help">
-      {isViewer ? (
-        <EmptyState icon="eye-outline" title={t('common:viewOnly')} message={t('store:readOnly')} />
-      ) : (
-        <LookupContent />
-      )}
+      {isViewer ? <ReadOnlyState /> : <LookupContent />}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { useAncestorDownload } from '@/components/research/use-ancestor-download
 import { QueryContent } from '@/components/screen/QueryContent';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
+import { useReadOnlyMessage } from '@/components/sync/use-read-only-message';
 import { Banner } from '@/components/ui/Banner';
 import { useRecord } from '@/hooks/use-record';
 import { useCanEdit } from '@/hooks/use-tree';
@@ -17,11 +18,12 @@ import type { ScreenProps } from '@/navigation/routes';
 export function AncestorDownloadScreen({ route }: ScreenProps<'AncestorDownload'>): ReactElement {
   const { t } = useTranslation();
   const canEdit = useCanEdit();
+  const readOnlyMessage = useReadOnlyMessage();
   const personQuery = useRecord('person', route.params.personId);
   const { progress, result, startDownload, resetDownload } = useAncestorDownload();
 
   function renderStep(person: Person): ReactElement {
-    if (!canEdit) return <Banner icon="eye-outline" message={t('store:readOnly')} />;
+    if (!canEdit) return <Banner icon="eye-outline" message={readOnlyMessage} />;
     if (result)
       return <DownloadSummary personId={person.id} result={result} onUndone={resetDownload} />;
     if (progress) return <DownloadStatus progress={progress} onCancel={resetDownload} />;

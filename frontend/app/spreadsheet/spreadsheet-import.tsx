@@ -6,7 +6,7 @@ import { useReviewImport } from '@/components/duplicates/use-review-import';
 import { Screen } from '@/components/screen/Screen';
 import type { ImportAction } from '@/components/spreadsheet/SheetReview';
 import { SpreadsheetFlow } from '@/components/spreadsheet/SpreadsheetFlow';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ReadOnlyState } from '@/components/sync/ReadOnlyState';
 import { useCanEdit } from '@/hooks/use-tree';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/services/app-services';
@@ -57,7 +57,7 @@ export function SpreadsheetIntoTreeScreen(): ReactElement {
           onImport={({ fileName }, records) => reviewImport(fileName, listSheetRecords(records))}
         />
       ) : (
-        <EmptyState icon="eye-outline" title={t('common:viewOnly')} message={t('store:readOnly')} />
+        <ReadOnlyState />
       )}
     </SpreadsheetScreen>
   );

@@ -1,10 +1,9 @@
 import type { Tree } from '@kinbough/core/store/tree';
 import type { FormikValues } from 'formik';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { Screen } from '@/components/screen/Screen';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ReadOnlyState } from '@/components/sync/ReadOnlyState';
 import { useTreeSummary } from '@/hooks/use-tree';
 import { useTreeSnapshot } from '@/hooks/use-tree-query';
 import { EditorForm, type EditorOptions } from './EditorForm';
@@ -20,7 +19,6 @@ export function EditorScreen<Values extends FormikValues>({
   loadValues,
   ...options
 }: EditorScreenProps<Values>): ReactElement {
-  const { t } = useTranslation();
   const isViewer = useTreeSummary('role') === 'viewer';
   const query = useTreeSnapshot([options.draftKey], async (tree) => {
     const storedValues = await loadValues(tree);
@@ -32,15 +30,7 @@ export function EditorScreen<Values extends FormikValues>({
     return <EditorForm key={options.draftKey} {...options} {...query.data} />;
   return (
     <Screen variant="editor" title={options.title} helpKey={options.helpKey}>
-      <QueryContent query={query}>
-        {() => (
-          <EmptyState
-            icon="eye-outline"
-            title={t('common:viewOnly')}
-            message={t('store:readOnly')}
-          />
-        )}
-      </QueryContent>
+      <QueryContent query={query}>{() => <ReadOnlyState />}</QueryContent>
     </Screen>
   );
 }
