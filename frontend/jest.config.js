@@ -52,9 +52,7 @@ function createProject(platform) {
   };
 }
 
-// The query cache schedules its garbage collection as screens unmount, which would delay the exit.
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 120_000,
-  forceExit: true,
 };

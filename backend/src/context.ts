@@ -1,3 +1,4 @@
+import type { AppLinkSettings } from './app-links/settings';
 import type { Database, DatabaseConnection } from './database/connection';
 import type { Mailer } from './mail/mailer';
 import type { RecordsSettings } from './research/settings';
@@ -8,6 +9,8 @@ export interface ServerOptions {
   mailer: Mailer;
   /** Without it, the server has no records search. */
   records?: RecordsSettings;
+  /** Without it, phones open the server's links in the browser. */
+  appLinks?: AppLinkSettings;
   /** The origin at which users reach this server. */
   publicUrl: string;
   /** The origin of the browser app, for links in mail. Defaults to `publicUrl`. */

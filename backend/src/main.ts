@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { ValidationError } from 'yup';
+import { readAppLinkSettings } from './app-links/settings';
 import { connectPostgres } from './database/postgres';
 import { createSmtpMailer } from './mail/mailer';
 import { readRecordsSettings } from './research/settings';
@@ -14,6 +15,7 @@ async function startServer(): Promise<void> {
     connection: connectPostgres(settings.databaseUrl),
     mailer: createSmtpMailer(settings.smtpUrl, settings.mailFrom),
     records: readRecordsSettings(process.env),
+    appLinks: readAppLinkSettings(process.env),
     publicUrl: settings.publicUrl,
     trustedProxies: settings.trustedProxies,
     webDirectory: WEB_DIRECTORY,

@@ -3,6 +3,7 @@ import { fastifyHelmet } from '@fastify/helmet';
 import { fastify, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { registerAccountRoutes } from './account/routes';
+import { serveAppLinkFiles } from './app-links/routes';
 import { registerAuthRoutes } from './auth/routes';
 import type { ServerContext, ServerOptions } from './context';
 import { scheduleCleanup } from './database/cleanup';
@@ -77,6 +78,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     await sql`SELECT 1`.execute(context.database);
     return { status: 'ok' };
   });
+  if (options.appLinks) serveAppLinkFiles(server, options.appLinks);
   if (options.webDirectory) await serveWebApp(server, options.webDirectory);
   scheduleCleanup(server, context);
   return server;

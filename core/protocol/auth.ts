@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { object, string, type InferType } from 'yup';
 import { defineEndpoint } from './endpoint';
 import {
   EMAIL_FIELD,
@@ -12,9 +12,6 @@ import {
 export const CODE_PURPOSES = ['signIn', 'register', 'resetPassword'] as const;
 
 export type CodePurpose = (typeof CODE_PURPOSES)[number];
-
-/** The app screen that a sign-in link opens. The fragment holds `email` and `code`. */
-export const SIGN_IN_LINK_PATH = 'sign-in/link';
 
 export interface Session {
   sessionId: string;
@@ -58,3 +55,16 @@ export const REFRESH_SESSION = defineEndpoint<Session>()(
   '/auth/refresh',
   object({ sessionId: UUID_FIELD, refreshToken: string().required().max(100) }),
 );
+
+const SIGN_OUT_SCHEMA = object({
+  sessionId: UUID_FIELD,
+  refreshHash: string()
+    .required()
+    .matches(/^[0-9a-f]{64}$/),
+});
+
+/** `refreshHash` is the SHA-256 of the session's refresh token. It can end the session but not use it. */
+export type SignOutRequest = InferType<typeof SIGN_OUT_SCHEMA>;
+
+/** Needs no token, so a device that erased its tokens offline can call it later. */
+export const LOG_OUT = defineEndpoint()('POST', '/auth/logout', SIGN_OUT_SCHEMA);

@@ -4,9 +4,6 @@ import { defineEndpoint } from './endpoint';
 import { EMAIL_FIELD, UUID_FIELD } from './fields';
 import { RING_PAYLOAD_FIELD, SEALED_RING_SCHEMA, TREE_INPUT, type SealedRing } from './trees';
 
-/** The app screen that invitation links open. The fragment of a shared link holds `secret`. */
-export const INVITATIONS_PATH = 'invitations';
-
 export const COLLABORATOR_ROLES = ['editor', 'viewer'] as const;
 
 export type CollaboratorRole = (typeof COLLABORATOR_ROLES)[number];

@@ -1,3 +1,5 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { Mutex } from 'async-mutex';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { KEY_BYTES, type Cipher } from '../crypto/cipher';
@@ -10,10 +12,9 @@ import {
   DELETE_ACCOUNT,
   GET_ACCOUNT_KEYS,
   PUT_ACCOUNT_KEYS,
-  SIGN_OUT_DEVICE,
   type AccountKeys,
 } from '../protocol/account';
-import { LOG_IN, type Session } from '../protocol/auth';
+import { LOG_IN, LOG_OUT, type Session, type SignOutRequest } from '../protocol/auth';
 import { BackendClient, type SessionHolder } from '../protocol/backend-client';
 import type { Transport } from '../protocol/http-transport';
 import { Emitter } from '../store/emitter';
@@ -51,6 +52,15 @@ interface StoredAccount {
   session?: Session;
   /** Base64. */
   privateKey?: string;
+  /** The sessions that this device has left and the server has yet to end. */
+  pendingSignOuts?: SignOutRequest[];
+}
+
+/** Returns the pending sign-outs, plus one for the stored session. */
+function queueSignOut({ session, pendingSignOuts = [] }: StoredAccount): SignOutRequest[] {
+  if (!session) return pendingSignOuts;
+  const refreshHash = bytesToHex(sha256(utf8ToBytes(session.refreshToken)));
+  return [...pendingSignOuts, { sessionId: session.sessionId, refreshHash }];
 }
 
 /** The user's session and private key on this device. */
@@ -94,28 +104,33 @@ export class Account implements SessionHolder {
   async logIn(credentials: Credentials): Promise<void> {
     const { transport, deviceName } = this.options;
     const session = await transport(LOG_IN, { ...credentials, deviceName });
-    await this.updateStored(({ email, privateKey }) => ({
+    await this.updateStored((stored) => ({
       email: session.email,
       session,
-      privateKey: email === session.email ? privateKey : undefined,
+      privateKey: stored.email === session.email ? stored.privateKey : undefined,
+      pendingSignOuts: queueSignOut(stored),
     }));
   }
 
-  /** Works offline too. The server's session then stays in the device list, but its tokens are gone. */
-  async signOut(): Promise<void> {
-    const sessionId = this.stored.session?.sessionId;
-    if (sessionId)
-      await this.backend.callEndpoint(SIGN_OUT_DEVICE, { sessionId }).catch(() => undefined);
-    await this.clearSecrets();
+  /** Erases the tokens and the key. It makes no network call; `sendPendingSignOuts` tells the server. */
+  signOut(): Promise<void> {
+    return this.updateStored((stored) => ({ pendingSignOuts: queueSignOut(stored) }));
+  }
+
+  /** Ends the server's sessions that this device has left. After a failure the rest stay pending. */
+  async sendPendingSignOuts(): Promise<void> {
+    for (const request of this.stored.pendingSignOuts ?? []) {
+      await this.options.transport(LOG_OUT, request);
+      await this.updateStored((stored) => ({
+        ...stored,
+        pendingSignOuts: stored.pendingSignOuts?.filter((other) => other !== request),
+      }));
+    }
   }
 
   async deleteAccount(): Promise<void> {
     await this.backend.callEndpoint(DELETE_ACCOUNT, {});
-    await this.clearSecrets();
-  }
-
-  clearSecrets(): Promise<void> {
-    return this.updateStored(() => ({}));
+    await this.updateStored(({ pendingSignOuts }) => ({ pendingSignOuts }));
   }
 
   async fetchKeys(): Promise<AccountKeys | undefined> {

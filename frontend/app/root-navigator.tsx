@@ -8,12 +8,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
+import { LazyScreen } from '@/components/screen/LazyScreen';
 import { ScreenBoundary } from '@/components/screen/ScreenBoundary';
 import { TreeScope } from '@/components/screen/TreeScope';
 import type { StackParamList } from '@/navigation/routes';
+import { useServices } from '@/services/app-services';
+import { showError } from '@/services/errors';
 import type { Theme } from '@/theme/theme';
 import { useSignInRedirect } from './auth/use-sign-in-redirect';
-import { createLinkingOptions, SCREENS } from './screens';
+import { createLinkingOptions } from './linking';
+import { resumePhotoRequest } from './media/resume-photo-request';
+import { SCREENS } from './screens';
 import { TreeTabs } from './tabs/tree-tabs';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -36,7 +41,8 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const [linking] = useState(createLinkingOptions);
+  const services = useServices();
+  const [linking] = useState(() => createLinkingOptions(services.platform.network.appUrl));
   const navigationRef = useNavigationContainerRef<StackParamList>();
   const isMotionReduced = useReducedMotion();
   const editorAnimation = isMotionReduced ? 'fade' : 'slide_from_bottom';
@@ -47,14 +53,17 @@ export function RootNavigator(): ReactElement {
       linking={linking}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
+      onReady={() => void resumePhotoRequest(services, navigationRef).catch(showError)}
     >
       <Stack.Navigator
         initialRouteName="Trees"
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         screenLayout={({ route, children }) => (
-          <TreeScope params={route.params}>
-            <ScreenBoundary>{children}</ScreenBoundary>
-          </TreeScope>
+          <LazyScreen>
+            <TreeScope params={route.params}>
+              <ScreenBoundary>{children}</ScreenBoundary>
+            </TreeScope>
+          </LazyScreen>
         )}
       >
         <Stack.Screen name="TreeTabs" component={TreeTabs} />

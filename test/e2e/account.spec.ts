@@ -45,7 +45,7 @@ test('a cloud tree survives a 401, and is hidden from the next account after sig
   await getButton(page, 'Settings').click();
   await page.getByRole('radio', { name: 'In the encrypted cloud' }).click();
   await submitNewPassphrase(page);
-  await page.getByRole('radio', { name: 'In the encrypted cloud' }).click();
+  await expect(page.getByRole('radio', { name: 'In the encrypted cloud' })).toBeChecked();
   await getButton(page, 'Back').click();
   await createTree(page, 'Silva');
   await openMenuItem(page, 'All trees');

@@ -1,59 +1,107 @@
-import { expect, it, jest } from '@jest/globals';
-import { moveTreeToCloud } from '@kinbough/core/sync/storage-mode';
+import { describe, expect, it } from '@jest/globals';
+import { GET_ACCOUNT_KEYS } from '@kinbough/core/protocol/account';
+import { LOG_IN, LOG_OUT } from '@kinbough/core/protocol/auth';
+import { START_CURSOR, writeSyncState } from '@kinbough/core/sync/sync-state';
 import { openNodeStore } from '@kinbough/dev/node/node-store';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useCloud } from '@/state/cloud';
-import { updateSettings } from '@/state/settings';
-import { createSampleDevice, renderApp } from './render-app';
+import { updateSettings, useSettings } from '@/state/settings';
+import { createCloudDevice, EMAIL, SESSION, UNLOCKED_ACCOUNT } from './cloud-device';
+import { renderApp } from './render-app';
 
-const WAIT_OPTIONS = { timeout: 30_000 };
-const EMAIL = 'ana+family@example.com';
+const findText = (text) => screen.findByText(text, {}, { timeout: 30_000 });
+const findButton = (name) => screen.findByRole('button', { name }, { timeout: 30_000 });
 
-jest.mock('@kinbough/core/protocol/http-transport', () => {
-  const { ConnectionError } = jest.requireActual('@kinbough/core/protocol/api-error');
-  return { createHttpTransport: () => () => Promise.reject(new ConnectionError()) };
-});
-
-/** Returns a phone without a connection whose keychain holds a session, and whose tree is in the cloud. */
-async function createSignedInDevice() {
-  const { platform, tree } = await createSampleDevice();
-  const store = await openNodeStore({ connection: await platform.openDatabase() });
-  await moveTreeToCloud(store, store.getTree(tree.id), EMAIL);
-  const storedAccount = JSON.stringify({
-    email: EMAIL,
-    session: { email: EMAIL },
-    privateKey: `${'B'.repeat(42)}A=`,
-  });
-  const secrets = { readSecret: async () => storedAccount, writeSecret: jest.fn() };
-  const network = {
-    ...platform.network,
-    backendUrl: 'https://kinbough.invalid',
-  };
-  return { platform: { ...platform, secrets, network }, tree };
+/** Returns a signed-in phone without a connection, whose tree is in the cloud. */
+async function createDeviceWithCloudTree(role, endReason) {
+  const device = await createCloudDevice(UNLOCKED_ACCOUNT);
+  const store = await openNodeStore({ connection: await device.platform.openDatabase() });
+  const tree = store.getTree(device.tree.id);
+  await store.setCloudLink(tree, { cloudId: tree.id, accountEmail: EMAIL, role }, (connection) =>
+    writeSyncState(connection, tree, { cursor: START_CURSOR, endReason }),
+  );
+  return device;
 }
 
 it('shows the offline banner, and that inviting needs a connection', async () => {
-  const { platform, tree } = await createSignedInDevice();
-  updateSettings({ hasSeenWelcome: true });
+  const { platform, tree } = await createDeviceWithCloudTree('owner');
   renderApp(platform, `tree/${tree.id}/sharing`);
-  expect(
-    await screen.findByText('Offline – changes will sync', {}, WAIT_OPTIONS),
-  ).toBeOnTheScreen();
-  expect(await screen.findByText('Needs a connection', {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(await findText('Offline – changes will sync')).toBeOnTheScreen();
+  expect(await findText('Needs a connection')).toBeOnTheScreen();
 });
 
-it('starts signed out after a reinstall, though the keychain survived', async () => {
-  const { platform } = await createSignedInDevice();
-  updateSettings({ hasSeenWelcome: false });
-  renderApp(platform, '');
-  await screen.findByText('Use offline only', {}, WAIT_OPTIONS);
-  expect(useCloud.getState().isSignedIn).toBe(false);
+it.each([
+  [undefined, /Ask its owner to make you an editor/],
+  ['removed', /You are no longer a member of this tree/],
+  ['deleted', /until you keep it as your own tree/],
+])('explains a read-only editor when the end reason is %s', async (endReason, expectedMessage) => {
+  const { platform, tree } = await createDeviceWithCloudTree('viewer', endReason);
+  renderApp(platform, `tree/${tree.id}/edit-source`);
+  expect(await findText(expectedMessage)).toBeOnTheScreen();
 });
 
-it('reads the fragment of a sign-in link', async () => {
-  const { platform } = await createSampleDevice();
-  renderApp(platform, `sign-in/link#email=${encodeURIComponent(EMAIL)}&code=12345678`);
-  expect(
-    await screen.findByText(`This link signs you in as ${EMAIL}.`, {}, WAIT_OPTIONS),
-  ).toBeOnTheScreen();
+it('sends an offline sign-out when the connection returns', async () => {
+  const { platform, transport, connectivity } = await createCloudDevice(UNLOCKED_ACCOUNT);
+  renderApp(platform, 'settings/account');
+  fireEvent.press(await findButton('Sign out'));
+  fireEvent.press(await findButton('Sign out now'));
+  await findText('The Alder family');
+  transport.mockClear();
+
+  connectivity.emit(true);
+
+  expect(transport.mock.calls).toMatchObject([[LOG_OUT, { sessionId: SESSION.sessionId }]]);
+});
+
+describe('after a reinstall that the keychain survived', () => {
+  async function reinstallApp() {
+    const device = await createCloudDevice(UNLOCKED_ACCOUNT);
+    updateSettings({ hasSeenWelcome: false });
+    renderApp(device.platform, '');
+    fireEvent.press(await findText('Use offline only'));
+    await findText('The Alder family');
+    return device;
+  }
+
+  it('the app starts signed out', async () => {
+    await reinstallApp();
+    expect(useCloud.getState().isSignedIn).toBe(false);
+  });
+
+  it('“Use offline only” makes no call', async () => {
+    const { transport, connectivity } = await reinstallApp();
+    connectivity.emit(true);
+    expect(transport).not.toHaveBeenCalled();
+  });
+});
+
+describe('choosing the cloud for new trees', () => {
+  async function chooseCloud(storedAccount) {
+    const { platform, replies } = await createCloudDevice(storedAccount);
+    replies.set(LOG_IN, SESSION).set(GET_ACCOUNT_KEYS, {});
+    renderApp(platform, 'settings');
+    fireEvent.press(await findText('In the encrypted cloud'));
+  }
+
+  it('leads from sign-in on to the passphrase', async () => {
+    await chooseCloud({});
+    fireEvent.changeText(screen.getByLabelText('E-mail address'), EMAIL);
+    fireEvent.changeText(screen.getByLabelText('Password'), 'a long test password');
+    fireEvent.press(await findButton('Sign in'));
+    expect(await findText('Set passphrase')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['cloud', true],
+    ['local', false],
+  ])(
+    'sets the mode to %s when the passphrase closes with isUnlocked %s',
+    async (expectedMode, isUnlocked) => {
+      await chooseCloud({ email: EMAIL, session: SESSION });
+      await findText('Set passphrase');
+      act(() => useCloud.setState({ isUnlocked }));
+      fireEvent.press(screen.getByLabelText('Back'));
+      expect(useSettings.getState().storageMode).toBe(expectedMode);
+    },
+  );
 });

@@ -3,7 +3,7 @@ import { NATIVE_RETURN_URL } from '@kinbough/core/protocol/research';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { updateSettings } from '@/state/settings';
-import { createLinkingOptions } from '../../frontend/app/screens';
+import { createLinkingOptions } from '../../frontend/app/linking';
 import { createSampleDevice, renderApp } from './render-app';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));

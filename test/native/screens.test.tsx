@@ -3,7 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
 import * as personHeader from '@/components/person/PersonHeader';
 import { updateSettings } from '@/state/settings';
-import { createLinkingOptions, SCREENS } from '../../frontend/app/screens';
+import { createLinkingOptions } from '../../frontend/app/linking';
+import { SCREENS } from '../../frontend/app/screens';
 import { TAB_DEFINITIONS } from '../../frontend/app/tabs/tab-definitions';
 import { getScreenPaths, SIGN_IN_PATHS } from '../support/screen-paths';
 import { addScreenRecords } from '../support/screen-records';
@@ -46,7 +47,7 @@ it('leads from Welcome to Trees', async () => {
   expect(await screen.findByText('The Alder family', {}, WAIT_OPTIONS)).toBeOnTheScreen();
 });
 
-it('leads back to the tree from a screen that crashed', async () => {
+it('leads back to the parent of a screen that crashed', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const headerSpy = jest.spyOn(personHeader, 'PersonHeader').mockImplementation(() => {
     throw new Error('Render failed');
@@ -57,5 +58,5 @@ it('leads back to the tree from a screen that crashed', async () => {
 
   fireEvent.press(screen.getByText('Back'));
 
-  expect(await screen.findByText('The Alder family', {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Search names', {}, WAIT_OPTIONS)).toBeOnTheScreen();
 });

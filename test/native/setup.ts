@@ -1,5 +1,6 @@
 import { format } from 'node:util';
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
+import { timeoutManager } from '@tanstack/react-query';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -26,6 +27,8 @@ globalThis.Buffer = nodeBuffer;
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `kinbough:/${path}`,
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
 }));
 
 // jest-expo's mock of the native module returns neither a network state nor a subscription.
@@ -33,6 +36,15 @@ jest.mock('expo-network', () => ({
   useNetworkState: () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove: jest.fn() }),
 }));
+
+// Each query and mutation starts a garbage collection timer of up to five minutes when its screen
+// unmounts, even after the cache was cleared. Those timers must not keep Node running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // React retries a failed render and only logs the error, so a logged error must fail the test.
 let loggedErrors = [];

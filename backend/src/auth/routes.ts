@@ -1,16 +1,18 @@
 import { createApiError } from '@kinbough/core/protocol/api-error';
-import {
-  LOG_IN,
-  REFRESH_SESSION,
-  REQUEST_EMAIL_LINK,
-  SIGN_IN_LINK_PATH,
-} from '@kinbough/core/protocol/auth';
+import { SIGN_IN_LINK_PATH } from '@kinbough/core/protocol/app-links';
+import { LOG_IN, LOG_OUT, REFRESH_SESSION, REQUEST_EMAIL_LINK } from '@kinbough/core/protocol/auth';
 import type { ServerContext } from '../context';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../http/rate-limit';
 import type { Router } from '../http/router';
 import { composeMail, trySendMail } from '../mail/mailer';
 import { hashPassword, verifyPassword } from './secrets';
-import { createSession, revokeSessions, rotateSession, type User } from './sessions';
+import {
+  createSession,
+  revokeSessionByHash,
+  revokeSessions,
+  rotateSession,
+  type User,
+} from './sessions';
 import { CODE_LIFETIME_MINUTES, issueCode, redeemCode } from './sign-in-codes';
 
 const windowMs = 15 * 60 * 1000;
@@ -86,4 +88,6 @@ export function registerAuthRoutes(router: Router, context: ServerContext): void
   router.addPublicRoute(REFRESH_SESSION, ({ sessionId, refreshToken }) =>
     rotateSession(context, sessionId, refreshToken),
   );
+
+  router.addPublicRoute(LOG_OUT, (input) => revokeSessionByHash(context.database, input));
 }

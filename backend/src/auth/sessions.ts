@@ -1,6 +1,6 @@
 import type { Language } from '@kinbough/core/i18n/languages';
 import { createApiError } from '@kinbough/core/protocol/api-error';
-import type { Session } from '@kinbough/core/protocol/auth';
+import type { Session, SignOutRequest } from '@kinbough/core/protocol/auth';
 import { getDate, type ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import type { DatabaseSchema } from '../database/schema';
@@ -92,6 +92,21 @@ export async function revokeSessions(
   const query = database.deleteFrom('sessions').where('userId', '=', userId);
   await (sessionId ? query.where('id', '=', sessionId) : query).execute();
   await publishEvent(database, { type: 'signOut', email, sessionId });
+}
+
+/** Ends the session if `refreshHash` matches. The previous token counts, because a refresh reply can get lost. */
+export async function revokeSessionByHash(
+  database: Database,
+  { sessionId, refreshHash }: SignOutRequest,
+): Promise<void> {
+  const user = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['userId', 'email'])
+    .where('sessions.id', '=', sessionId)
+    .where((builder) => builder.or({ refreshHash, previousRefreshHash: refreshHash }))
+    .executeTakeFirst();
+  if (user) await revokeSessions(database, user, sessionId);
 }
 
 /**

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createApiError } from '@kinbough/core/protocol/api-error';
+import { INVITATIONS_PATH } from '@kinbough/core/protocol/app-links';
 import {
   ACCEPT_INVITE,
   CREATE_INVITE,
   DECLINE_INVITE,
   GET_INVITEE_KEY,
-  INVITATIONS_PATH,
   LIST_INVITES,
 } from '@kinbough/core/protocol/sharing';
 import { findAccountKeys, getDecoyPublicKey } from '../account/keys';

@@ -13,8 +13,12 @@ declare module '@/navigation/routes' {
 
 export const accountFeature: Feature = {
   screens: {
-    Account: { component: AccountScreen, path: 'settings/account' },
-    Passphrase: { component: PassphraseScreen, path: 'settings/passphrase' },
-    DeleteAccount: { component: DeleteAccountScreen, path: 'settings/delete-account' },
+    Account: { component: AccountScreen, path: 'settings/account', parent: 'Settings' },
+    Passphrase: { component: PassphraseScreen, path: 'settings/passphrase', parent: 'Settings' },
+    DeleteAccount: {
+      component: DeleteAccountScreen,
+      path: 'settings/delete-account',
+      parent: 'Account',
+    },
   },
 };

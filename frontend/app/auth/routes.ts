@@ -1,4 +1,4 @@
-import { SIGN_IN_LINK_PATH } from '@kinbough/core/protocol/auth';
+import { SIGN_IN_LINK_PATH } from '@kinbough/core/protocol/app-links';
 import type { Feature } from '@/navigation/routes';
 import { RegisterScreen } from './register';
 import { ResetPasswordScreen } from './reset-password';
@@ -20,6 +20,6 @@ export const authFeature: Feature = {
     SignIn: { component: SignInScreen, path: 'sign-in' },
     SignInLink: { component: SignInLinkScreen, path: SIGN_IN_LINK_PATH },
     Register: { component: RegisterScreen, path: 'register' },
-    ResetPassword: { component: ResetPasswordScreen, path: 'new-password' },
+    ResetPassword: { component: ResetPasswordScreen, path: 'new-password', parent: 'SignIn' },
   },
 };

@@ -1,4 +1,4 @@
-import { SIGN_IN_LINK_PATH } from '@kinbough/core/protocol/auth';
+import { SIGN_IN_LINK_PATH } from '@kinbough/core/protocol/app-links';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -12,8 +12,16 @@ declare module '@/navigation/routes' {
 
 export const chartsFeature: Feature = {
   screens: {
-    ChartEditor: { component: ChartEditorScreen, path: 'tree/:treeId/chart/:chartId' },
-    ChartExport: { component: ChartExportScreen, path: 'tree/:treeId/chart/:chartId/export' },
+    ChartEditor: {
+      component: ChartEditorScreen,
+      path: 'tree/:treeId/chart/:chartId',
+      parent: 'Charts',
+    },
+    ChartExport: {
+      component: ChartExportScreen,
+      path: 'tree/:treeId/chart/:chartId/export',
+      parent: 'ChartEditor',
+    },
   },
   tabs: { Charts: ChartsScreen },
 };

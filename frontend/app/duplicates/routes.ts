@@ -16,10 +16,22 @@ declare module '@/navigation/routes' {
 
 export const duplicatesFeature: Feature = {
   screens: {
-    Duplicates: { component: DuplicatesScreen, path: 'tree/:treeId/duplicates' },
-    Merge: { component: MergeScreen, path: 'tree/:treeId/merge/:leftId/:rightId' },
-    MergeResult: { component: MergeResultScreen, path: 'tree/:treeId/merged/:personId' },
-    ImportIntoTree: { component: ImportIntoTreeScreen, path: 'tree/:treeId/import' },
+    Duplicates: { component: DuplicatesScreen, path: 'tree/:treeId/duplicates', parent: 'More' },
+    Merge: {
+      component: MergeScreen,
+      path: 'tree/:treeId/merge/:leftId/:rightId',
+      parent: 'Duplicates',
+    },
+    MergeResult: {
+      component: MergeResultScreen,
+      path: 'tree/:treeId/merged/:personId',
+      parent: 'Duplicates',
+    },
+    ImportIntoTree: {
+      component: ImportIntoTreeScreen,
+      path: 'tree/:treeId/import',
+      parent: 'More',
+    },
   },
   menuItems: [
     {

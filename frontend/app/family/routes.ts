@@ -12,6 +12,7 @@ export const familyFeature: Feature = {
     FamilyEditor: {
       component: FamilyEditorScreen,
       path: 'tree/:treeId/edit-family/:familyId',
+      parent: 'People',
       isEditor: true,
     },
   },

@@ -13,9 +13,13 @@ declare module '@/navigation/routes' {
 
 export const historyFeature: Feature = {
   screens: {
-    History: { component: HistoryScreen, path: 'tree/:treeId/history' },
-    HistoryEdit: { component: HistoryEditScreen, path: 'tree/:treeId/history/:editId' },
-    Trash: { component: TrashScreen, path: 'tree/:treeId/trash' },
+    History: { component: HistoryScreen, path: 'tree/:treeId/history', parent: 'More' },
+    HistoryEdit: {
+      component: HistoryEditScreen,
+      path: 'tree/:treeId/history/:editId',
+      parent: 'History',
+    },
+    Trash: { component: TrashScreen, path: 'tree/:treeId/trash', parent: 'More' },
   },
   menuItems: [
     {

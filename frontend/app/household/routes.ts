@@ -9,7 +9,12 @@ declare module '@/navigation/routes' {
 
 export const householdFeature: Feature = {
   screens: {
-    Household: { component: HouseholdScreen, path: 'tree/:treeId/household', isEditor: true },
+    Household: {
+      component: HouseholdScreen,
+      path: 'tree/:treeId/household',
+      parent: 'More',
+      isEditor: true,
+    },
   },
   menuItems: [
     {

@@ -1,5 +1,3 @@
-import type { Media } from '@kinbough/core/model/media';
-import { createRecord } from '@kinbough/core/store/changes';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MeasuredView } from '@/components/canvas/MeasuredView';
@@ -7,6 +5,7 @@ import { AddMediaSheet } from '@/components/media/AddMediaSheet';
 import { MediaTile } from '@/components/media/MediaTile';
 import { RecordList, RecordListScreen } from '@/components/records/RecordList';
 import { useCommitEdit } from '@/hooks/use-commit-edit';
+import { createAddMediaEdit } from '@/services/stage-media';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/theme';
 
 const PREFERRED_TILE_SIZE = 140;
@@ -34,11 +33,6 @@ export function MediaGalleryScreen(): ReactElement {
   const { t } = useTranslation();
   const commitEdit = useCommitEdit();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const addMedia = (records: Media[]): Promise<boolean> =>
-    commitEdit({
-      label: { textKey: 'media:addedFiles', params: { count: records.length } },
-      changes: records.map(createRecord),
-    });
   return (
     <RecordListScreen kind="media">
       <MeasuredView>
@@ -49,7 +43,7 @@ export function MediaGalleryScreen(): ReactElement {
         title={t('media:add')}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        onAdd={addMedia}
+        onAdd={(records) => commitEdit(createAddMediaEdit(records))}
       />
     </RecordListScreen>
   );

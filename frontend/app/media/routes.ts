@@ -15,12 +15,17 @@ declare module '@/navigation/routes' {
 
 export const mediaFeature: Feature = {
   screens: {
-    MediaGallery: { component: MediaGalleryScreen, path: 'tree/:treeId/media' },
-    Media: { component: MediaScreen, path: 'tree/:treeId/media/:mediaId' },
-    MediaViewer: { component: MediaViewerScreen, path: 'tree/:treeId/media/:mediaId/view' },
+    MediaGallery: { component: MediaGalleryScreen, path: 'tree/:treeId/media', parent: 'More' },
+    Media: { component: MediaScreen, path: 'tree/:treeId/media/:mediaId', parent: 'MediaGallery' },
+    MediaViewer: {
+      component: MediaViewerScreen,
+      path: 'tree/:treeId/media/:mediaId/view',
+      parent: 'Media',
+    },
     MediaEditor: {
       component: MediaEditorScreen,
       path: 'tree/:treeId/edit-media/:mediaId',
+      parent: 'Media',
       isEditor: true,
     },
   },

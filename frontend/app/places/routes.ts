@@ -15,14 +15,19 @@ declare module '@/navigation/routes' {
 
 export const placesFeature: Feature = {
   screens: {
-    Places: { component: PlacesScreen, path: 'tree/:treeId/places' },
-    Place: { component: PlaceScreen, path: 'tree/:treeId/place/:placeId' },
+    Places: { component: PlacesScreen, path: 'tree/:treeId/places', parent: 'More' },
+    Place: { component: PlaceScreen, path: 'tree/:treeId/place/:placeId', parent: 'Places' },
     PlaceEditor: {
       component: PlaceEditorScreen,
       path: 'tree/:treeId/edit-place/:placeId?',
+      parent: 'Place',
       isEditor: true,
     },
-    PlaceLookup: { component: PlaceLookupScreen, path: 'tree/:treeId/place-lookup' },
+    PlaceLookup: {
+      component: PlaceLookupScreen,
+      path: 'tree/:treeId/place-lookup',
+      parent: 'Places',
+    },
   },
   menuItems: [
     {

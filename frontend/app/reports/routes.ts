@@ -11,6 +11,6 @@ declare module '@/navigation/routes' {
 }
 
 export const reportsFeature: Feature = {
-  screens: { Report: { component: ReportScreen, path: 'tree/:treeId/report' } },
+  screens: { Report: { component: ReportScreen, path: 'tree/:treeId/report', parent: 'Reports' } },
   tabs: { Reports: ReportsScreen },
 };

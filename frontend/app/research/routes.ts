@@ -14,14 +14,20 @@ declare module '@/navigation/routes' {
 
 export const researchFeature: Feature = {
   screens: {
-    RecordSearch: { component: RecordSearchScreen, path: 'tree/:treeId/research/:personId/search' },
+    RecordSearch: {
+      component: RecordSearchScreen,
+      path: 'tree/:treeId/research/:personId/search',
+      parent: 'Research',
+    },
     RecordReview: {
       component: RecordReviewScreen,
       path: 'tree/:treeId/research/:personId/match/:externalId',
+      parent: 'RecordSearch',
     },
     AncestorDownload: {
       component: AncestorDownloadScreen,
       path: 'tree/:treeId/research/:personId/download',
+      parent: 'Research',
     },
   },
   tabs: { Research: ResearchScreen },

@@ -1,4 +1,4 @@
-import { INVITATIONS_PATH } from '@kinbough/core/protocol/sharing';
+import { INVITATIONS_PATH } from '@kinbough/core/protocol/app-links';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NeedsConnectionBanner } from '@/components/account/NeedsConnectionBanner';

@@ -1,4 +1,4 @@
-import { INVITATIONS_PATH } from '@kinbough/core/protocol/sharing';
+import { INVITATIONS_PATH } from '@kinbough/core/protocol/app-links';
 import type { Feature } from '@/navigation/routes';
 import { InvitationsScreen } from './invitations';
 import { SharingScreen } from './sharing';
@@ -12,7 +12,7 @@ declare module '@/navigation/routes' {
 
 export const sharingFeature: Feature = {
   screens: {
-    Sharing: { component: SharingScreen, path: 'tree/:treeId/sharing' },
+    Sharing: { component: SharingScreen, path: 'tree/:treeId/sharing', parent: 'More' },
     Invitations: { component: InvitationsScreen, path: INVITATIONS_PATH },
   },
   menuItems: [

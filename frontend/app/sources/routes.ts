@@ -13,11 +13,12 @@ declare module '@/navigation/routes' {
 
 export const sourcesFeature: Feature = {
   screens: {
-    Sources: { component: SourcesScreen, path: 'tree/:treeId/sources' },
-    Source: { component: SourceScreen, path: 'tree/:treeId/source/:sourceId' },
+    Sources: { component: SourcesScreen, path: 'tree/:treeId/sources', parent: 'More' },
+    Source: { component: SourceScreen, path: 'tree/:treeId/source/:sourceId', parent: 'Sources' },
     SourceEditor: {
       component: SourceEditorScreen,
       path: 'tree/:treeId/edit-source/:sourceId?',
+      parent: 'Source',
       isEditor: true,
     },
   },

@@ -14,6 +14,7 @@ export const spreadsheetFeature: Feature = {
     SpreadsheetIntoTree: {
       component: SpreadsheetIntoTreeScreen,
       path: 'tree/:treeId/import-spreadsheet',
+      parent: 'More',
     },
   },
   menuItems: [

@@ -11,10 +11,11 @@ declare module '@/navigation/routes' {
 
 export const todosFeature: Feature = {
   screens: {
-    Todos: { component: TodosScreen, path: 'tree/:treeId/todos' },
+    Todos: { component: TodosScreen, path: 'tree/:treeId/todos', parent: 'More' },
     TodoEditor: {
       component: TodoEditorScreen,
       path: 'tree/:treeId/edit-todo/:todoId?',
+      parent: 'Todos',
       isEditor: true,
     },
   },

@@ -13,8 +13,8 @@ declare module '@/navigation/routes' {
 
 export const transferFeature: Feature = {
   screens: {
-    Backup: { component: BackupScreen, path: 'tree/:treeId/backup' },
-    Export: { component: ExportScreen, path: 'tree/:treeId/export' },
+    Backup: { component: BackupScreen, path: 'tree/:treeId/backup', parent: 'More' },
+    Export: { component: ExportScreen, path: 'tree/:treeId/export', parent: 'More' },
     ImportReceipt: { component: ImportReceiptScreen, path: 'tree/:treeId/import-receipt' },
   },
   menuItems: [

@@ -9,7 +9,12 @@ declare module '@/navigation/routes' {
 
 export const treeDetailsFeature: Feature = {
   screens: {
-    TreeDetails: { component: TreeDetailsScreen, path: 'tree/:treeId/details', isEditor: true },
+    TreeDetails: {
+      component: TreeDetailsScreen,
+      path: 'tree/:treeId/details',
+      parent: 'More',
+      isEditor: true,
+    },
   },
   menuItems: [
     {

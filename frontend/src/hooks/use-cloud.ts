@@ -5,7 +5,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useServices } from '@/services/app-services';
 import type { CloudService } from '@/services/cloud/cloud-service';
 import { CLOUD_QUERY_KEY } from '@/services/cloud/sync-session';
-import { useCloud, useIsSignedIn, useLinkParam } from '@/state/cloud';
+import { useCloud, useIsSignedIn } from '@/state/cloud';
 
 export function useBackend(): BackendClient {
   return useServices().cloud.backend;
@@ -27,20 +27,28 @@ export function useCloudQuery<Data>(
 }
 
 export function useInvites(): UseQueryResult<ReceivedInvite[]> {
-  const linkSecret = useLinkParam('secret');
+  const linkSecret = useCloud((state) => state.inviteSecret);
   const isUnlocked = useCloud((state) => state.isUnlocked);
   return useCloudQuery(['invites', linkSecret, isUnlocked], (cloud) =>
     listInvites(cloud.getEngine().context, linkSecret),
   );
 }
 
+export type EncryptionStep = 'SignIn' | 'Passphrase';
+
+/** Returns the screen that the user must complete next before this device can encrypt. */
+export function getMissingEncryptionStep(): EncryptionStep | undefined {
+  const { isSignedIn, isUnlocked } = useCloud.getState();
+  if (!isSignedIn) return 'SignIn';
+  return isUnlocked ? undefined : 'Passphrase';
+}
+
 /** Returns a check that this device can encrypt. If it cannot, the check opens the missing step. */
 export function useEncryptionCheck(): () => boolean {
   const navigation = useAppNavigation();
   return () => {
-    const { isSignedIn, isUnlocked } = useCloud.getState();
-    if (!isSignedIn) navigation.navigate('SignIn');
-    else if (!isUnlocked) navigation.navigate('Passphrase');
-    return isSignedIn && isUnlocked;
+    const missingStep = getMissingEncryptionStep();
+    if (missingStep) navigation.navigate(missingStep);
+    return missingStep === undefined;
   };
 }

@@ -39,6 +39,11 @@ export interface ScreenDefinition<Name extends RouteName> {
   component: ComponentType<ScreenProps<Name>>;
   /** The address pattern. A `:treeId` parameter makes `useTree` available to the screen. */
   path: string;
+  /**
+   * Where Back leads when the screen was opened by its address. It defaults to the Tree tab, or to
+   * Trees for a screen without a `:treeId`. A parent is skipped if the address lacks its parameters.
+   */
+  parent?: RouteName | keyof TabParamList;
   /** Editors slide up from the bottom. */
   isEditor?: boolean;
 }

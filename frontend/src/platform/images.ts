@@ -3,12 +3,16 @@ import type { EncodePicture } from '@kinbough/core/media/pictures';
 
 export type PhotoSource = 'camera' | 'library';
 
+type PickedPhoto = InputFile & { mimeType?: string };
+
 export interface Images {
   /** Resolves to an empty array when the user cancels, and to `denied` when the system refuses access. */
   pickPhotos(
     source: PhotoSource,
     options: { multiple: boolean },
-  ): Promise<(InputFile & { mimeType?: string })[] | 'denied'>;
+  ): Promise<PickedPhoto[] | 'denied'>;
+  /** Android only: returns, once, the result of a `pickPhotos` call during which the system closed the app. */
+  takePendingPhotos?(): Promise<PickedPhoto[]>;
   encodePicture: EncodePicture;
 }
 

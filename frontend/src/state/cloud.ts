@@ -12,6 +12,8 @@ export interface CloudState extends AccountState {
   handoffOffer?: HandoffOffer;
   /** The fragment of the link that last opened the app. It holds a sign-in code or an invite's secret. */
   linkFragment: string;
+  /** The secret of the invitation link that was opened last. */
+  inviteSecret?: string;
 }
 
 /** What screens show of the account and of sync. `CloudService` keeps it current. */

@@ -6,6 +6,8 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 export interface Settings {
   hasSeenWelcome: boolean;
+  /** Some account has signed in since the app was installed. */
+  hasSignedIn: boolean;
   /** The sample family, until the user keeps or removes it. */
   sampleTreeId?: string;
   theme: 'system' | 'light' | 'dark';
@@ -22,6 +24,7 @@ export interface Settings {
 
 const DEFAULT_SETTINGS: Settings = {
   hasSeenWelcome: false,
+  hasSignedIn: false,
   theme: 'system',
   language: 'system',
   dateFormat: 'dayMonthName',

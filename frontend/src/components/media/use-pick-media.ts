@@ -1,13 +1,13 @@
 import type { StoredMedia } from '@kinbough/core/media/pictures';
-import { deleteAbandonedFiles, stageMediaFile } from '@kinbough/core/media/staged-files';
-import { UserError } from '@kinbough/core/i18n/user-error';
+import { useRoute } from '@react-navigation/native';
 import { useTree } from '@/hooks/use-tree';
 import { i18n } from '@/i18n';
-import type { PhotoSource } from '@/platform/images';
-import type { PickedFile, Platform } from '@/platform/platform';
+import type { Images, PhotoSource } from '@/platform/images';
+import type { PickedFile } from '@/platform/platform';
 import { useServices } from '@/services/app-services';
 import { showError } from '@/services/errors';
-import { runJob } from '@/services/run-job';
+import { runPhotoRequest } from '@/services/photo-request';
+import { stageMedia } from '@/services/stage-media';
 import { confirmAction } from '@/state/overlays';
 
 export type MediaSource = PhotoSource | 'files';
@@ -17,35 +17,7 @@ export interface MediaPickOptions {
   isPictureOnly?: boolean;
 }
 
-/** A file is held in memory while it is copied, encrypted or backed up. */
-const MAX_FILE_MEGABYTES = 50;
-
-async function pickFiles(
-  platform: Platform,
-  source: MediaSource,
-  { multiple = false, isPictureOnly }: MediaPickOptions,
-): Promise<PickedFile[]> {
-  if (source !== 'files') {
-    const photos = await platform.images.pickPhotos(source, { multiple });
-    if (photos !== 'denied') return photos;
-    const shouldPickFile = await confirmAction({
-      title: i18n.t('media:denied.title'),
-      message: i18n.t('media:denied.message'),
-      confirmLabel: i18n.t('media:source.files'),
-    });
-    if (!shouldPickFile) return [];
-  }
-  const mimeTypes = isPictureOnly
-    ? ['image/jpeg', 'image/png', 'image/gif', 'image/webp']
-    : undefined;
-  return platform.files.pickFiles({ multiple, mimeTypes });
-}
-
-function assertStorable({ name, size }: PickedFile): void {
-  if (size === 0) throw new UserError('media:errors.emptyFile', { name });
-  if (size > MAX_FILE_MEGABYTES * 1_000_000)
-    throw new UserError('media:errors.tooLarge', { name, megabytes: MAX_FILE_MEGABYTES });
-}
+const PICTURE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/gif', 'image/webp'];
 
 /**
  * Returns a function that lets the user pick files and copies them into app storage. It resolves
@@ -57,21 +29,36 @@ export function usePickMedia(): (
 ) => Promise<StoredMedia[]> {
   const { platform } = useServices();
   const tree = useTree();
+  const { name, params } = useRoute();
+
+  const pickPhotos: Images['pickPhotos'] = (source, options) => {
+    const { images } = platform;
+    if (!images.takePendingPhotos) return images.pickPhotos(source, options);
+    const request = { treeId: tree.id, route: { name, params }, startedAt: Date.now() };
+    return runPhotoRequest(request, () => images.pickPhotos(source, options));
+  };
+
+  const pickFiles = async (
+    source: MediaSource,
+    { multiple = false, isPictureOnly }: MediaPickOptions,
+  ): Promise<PickedFile[]> => {
+    if (source !== 'files') {
+      const photos = await pickPhotos(source, { multiple });
+      if (photos !== 'denied') return photos;
+      const shouldPickFile = await confirmAction({
+        title: i18n.t('media:denied.title'),
+        message: i18n.t('media:denied.message'),
+        confirmLabel: i18n.t('media:source.files'),
+      });
+      if (!shouldPickFile) return [];
+    }
+    const mimeTypes = isPictureOnly ? PICTURE_MIME_TYPES : undefined;
+    return platform.files.pickFiles({ multiple, mimeTypes });
+  };
+
   return async (source, options = {}) => {
     try {
-      const files = await pickFiles(platform, source, options);
-      if (files.length === 0) return [];
-      files.forEach(assertStorable);
-      const records = await runJob(i18n.t('media:copying'), async (job) => {
-        await deleteAbandonedFiles(tree, platform.mediaFiles);
-        const stagedMedia: StoredMedia[] = [];
-        for (const file of files) {
-          await job.reportProgress(stagedMedia.length / files.length);
-          stagedMedia.push(await stageMediaFile(tree, file));
-        }
-        return stagedMedia;
-      });
-      return records ?? [];
+      return await stageMedia(platform, tree, await pickFiles(source, options));
     } catch (error) {
       showError(error);
       return [];

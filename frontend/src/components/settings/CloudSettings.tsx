@@ -4,23 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceTiles } from '@/components/ui/ChoiceTiles';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { useEncryptionCheck } from '@/hooks/use-cloud';
 import { useAppNavigation } from '@/navigation/routes';
 import { useCloud, useIsSignedIn } from '@/state/cloud';
-import { updateSettings, useSettings } from '@/state/settings';
+import { useSettings } from '@/state/settings';
+import { useStorageModeChoice } from './use-storage-mode-choice';
 
 export function CloudSettings(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const checkEncryption = useEncryptionCheck();
+  const chooseStorageMode = useStorageModeChoice();
   const isSignedIn = useIsSignedIn();
   const isUnlocked = useCloud((state) => state.isUnlocked);
   const email = useCloud((state) => state.email);
   const storageMode = useSettings((settings) => settings.storageMode);
-
-  const chooseStorageMode = (mode: StorageMode): void => {
-    if (mode === 'local' || checkEncryption()) updateSettings({ storageMode: mode });
-  };
 
   return (
     <Section isForm title={t('account:settings.title')}>

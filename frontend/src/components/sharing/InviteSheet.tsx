@@ -1,8 +1,5 @@
-import {
-  INVITATIONS_PATH,
-  INVITEE_SCHEMA,
-  type CollaboratorRole,
-} from '@kinbough/core/protocol/sharing';
+import { INVITATIONS_PATH } from '@kinbough/core/protocol/app-links';
+import { INVITEE_SCHEMA, type CollaboratorRole } from '@kinbough/core/protocol/sharing';
 import type { SentInvite } from '@kinbough/core/sync/invites';
 import { TreeSharing } from '@kinbough/core/sync/sharing';
 import { Formik } from 'formik';

@@ -1,10 +1,12 @@
 import { expect, it, jest } from '@jest/globals';
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { images } from './images';
 
 const mockFiles = new Map();
@@ -27,6 +29,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -66,6 +69,12 @@ it('names a converted photo by its new format', async () => {
   expect(await images.pickPhotos('library', { multiple: true })).toMatchObject([
     { name: 'IMG_7.jpg' },
   ]);
+});
+
+it('offers the pending result only on Android', async () => {
+  getPendingResultAsync.mockResolvedValue({ assets: [{ uri: 'file:///cache/1.jpg' }] });
+  const photos = await images.takePendingPhotos?.();
+  expect(photos?.map(({ name }) => name)).toEqual(Platform.select({ android: ['1.jpg'] }));
 });
 
 it('bounds the longer side of a picture', async () => {

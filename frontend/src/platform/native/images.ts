@@ -3,12 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { getBoundedSize, JPEG_QUALITY, type Images } from '../images';
 import type { PickedFile } from '../platform';
 import { openPickedFile } from './files';
@@ -17,6 +19,12 @@ import { openPickedFile } from './files';
 function openPickedPhoto({ uri, fileName, mimeType }: ImagePickerAsset): PickedFile {
   const stem = (fileName ?? Paths.basename(uri)).replace(/\.\w+$/, '');
   return openPickedFile({ uri, name: stem + Paths.extname(uri), mimeType });
+}
+
+async function takePendingPhotos(): Promise<PickedFile[]> {
+  const result = await getPendingResultAsync();
+  const assets = result && 'assets' in result ? result.assets : null;
+  return assets?.map(openPickedPhoto) ?? [];
 }
 
 async function saveBoundedCopy(
@@ -51,6 +59,8 @@ export const images: Images = {
     });
     return assets?.map(openPickedPhoto) ?? [];
   },
+
+  takePendingPhotos: Platform.OS === 'android' ? takePendingPhotos : undefined,
 
   async encodePicture(bytes, maxSize) {
     const mimeType = getEncodedMimeType(bytes);

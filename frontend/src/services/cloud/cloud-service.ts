@@ -2,25 +2,22 @@ import { UserError } from '@kinbough/core/i18n/user-error';
 import type { BackendClient } from '@kinbough/core/protocol/backend-client';
 import { createHttpTransport, type Transport } from '@kinbough/core/protocol/http-transport';
 import { SAMPLE_TREE_LABEL } from '@kinbough/core/sample/create-sample-tree';
+import type { Unsubscribe } from '@kinbough/core/store/emitter';
 import type { Store } from '@kinbough/core/store/store';
 import type { Tree } from '@kinbough/core/store/tree';
 import { Account } from '@kinbough/core/sync/account';
 import { moveTreeToCloud } from '@kinbough/core/sync/storage-mode';
 import type { SyncEngine } from '@kinbough/core/sync/sync-engine';
 import type { QueryClient } from '@tanstack/react-query';
-import { addEventListener, getInitialURL } from 'expo-linking';
 import type { Platform } from '@/platform/platform';
 import { useCloud, useUploadQueue } from '@/state/cloud';
 import { useSettings } from '@/state/settings';
 import { showError } from '../errors';
+import { trackLinkFragments } from './link-fragments';
+import { startSignOutSender } from './sign-out-sender';
 import { CLOUD_QUERY_KEY, SyncSession } from './sync-session';
 
 const rejectCall: Transport = () => Promise.reject(new UserError('sync:errors.noServer'));
-
-function storeLinkFragment(url: string | null): void {
-  const linkFragment = url?.split('#')[1];
-  if (linkFragment) useCloud.setState({ linkFragment });
-}
 
 /** The account and its sync. It makes no call until the user signs in. */
 export class CloudService {
@@ -28,6 +25,7 @@ export class CloudService {
   /** Present while the user is signed in. */
   session?: SyncSession;
   private isStopped = false;
+  private subscriptions: Unsubscribe[] = [];
 
   private constructor(
     readonly account: Account,
@@ -48,13 +46,14 @@ export class CloudService {
     const transport = backendUrl ? createHttpTransport(backendUrl) : rejectCall;
     const account = await Account.open({ transport, secrets, cipher, getRandomBytes, deviceName });
     // The iOS keychain outlives an uninstall, and a new install must start signed out.
-    if (account.getState().email && !useSettings.getState().hasSeenWelcome)
-      await account.clearSecrets();
+    if (account.getState().email && !useSettings.getState().hasSeenWelcome) await account.signOut();
     await useUploadQueue.persist.rehydrate();
-    storeLinkFragment(await getInitialURL());
-    addEventListener('url', ({ url }) => storeLinkFragment(url));
 
     const service = new CloudService(account, platform, store, queryClient);
+    service.subscriptions = [
+      await trackLinkFragments(secrets),
+      startSignOutSender(account, network),
+    ];
     account.changes.subscribe(() => service.restartSession());
     store.builtTrees.subscribe(({ tree, label }) => {
       if (label !== SAMPLE_TREE_LABEL) service.applyDefaultStorageMode(tree);
@@ -72,6 +71,7 @@ export class CloudService {
   stop(): void {
     this.isStopped = true;
     this.session?.stop();
+    for (const unsubscribe of this.subscriptions) unsubscribe();
   }
 
   private restartSession(): void {
