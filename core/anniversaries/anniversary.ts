@@ -1,14 +1,11 @@
 import { getDayNumber, getMonthEnd } from '../dates/calendars';
 import { convertDayToGregorian } from '../dates/day-range';
-import type { Job } from '../jobs/job';
 import { getPreferredEvent } from '../model/event';
 import { getPartnerIds, type Family } from '../model/family';
 import type { GenDate } from '../model/gen-date';
 import type { Person } from '../model/person';
-import { scanEventOwners } from '../store/scan-event-owners';
-import type { TreeReader } from '../store/tree-reader';
 
-export type AnniversaryType = 'birth' | 'marriage' | 'death';
+type AnniversaryType = 'birth' | 'marriage' | 'death';
 
 interface CalendarDay {
   y: number;
@@ -50,18 +47,4 @@ export function getAnniversaries(record: Person | Family): Anniversary[] {
 /** Returns which anniversary falls in `year`. There is no year 0. */
 export function countYearsElapsed({ y }: Anniversary, year: number): number {
   return year - y - (y < 0 ? 1 : 0);
-}
-
-/** Lists the anniversaries of the whole year by month, day and year. */
-export async function listAnniversaries(reader: TreeReader, job: Job): Promise<Anniversary[]> {
-  const anniversariesByDay: Anniversary[][] = [];
-  await scanEventOwners(reader, job, (record) => {
-    for (const anniversary of getAnniversaries(record))
-      (anniversariesByDay[anniversary.m * 31 + anniversary.d] ??= []).push(anniversary);
-  });
-  for (const anniversaries of anniversariesByDay) {
-    anniversaries?.sort((a, b) => a.y - b.y);
-    if (job.shouldYield()) await job.reportProgress(1);
-  }
-  return anniversariesByDay.flat();
 }

@@ -95,7 +95,7 @@ async function layOutChart(
   };
 }
 
-/** @throws UserError that names the chapter, when its report or chart is gone or cannot be exported. */
+/** @throws UserError that names the chapter, when its report or chart no longer exists or cannot be exported. */
 export async function layOutChapter(
   context: BookContext,
   chapter: BookChapter,

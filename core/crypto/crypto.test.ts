@@ -7,7 +7,7 @@ import { addRingKey, openRing, sealRing } from './key-ring';
 import { derivePassphraseKey, unwrapKeyPair, wrapKeyPair } from './passphrase';
 
 const getRandomBytes = (byteCount) => new Uint8Array(randomBytes(byteCount));
-const [owner, member, stranger] = [1, 2, 3].map(() => createKeyPair(getRandomBytes(32)));
+const [owner, member, otherUser] = [1, 2, 3].map(() => createKeyPair(getRandomBytes(32)));
 
 describe('a passphrase', () => {
   it('gives the PBKDF2 key of 200,000 iterations, however a keyboard composes its accents', async () => {
@@ -40,9 +40,9 @@ describe('a sealed ring', async () => {
   });
 
   it.each([
-    ['another recipient', 'tree', sealedRing, stranger],
+    ['another recipient', 'tree', sealedRing, otherUser],
     ['another tree', 'other', sealedRing, member],
-    ['another sender', 'tree', { ...sealedRing, senderPublicKey: stranger.publicKey }, member],
+    ['another sender', 'tree', { ...sealedRing, senderPublicKey: otherUser.publicKey }, member],
   ])('does not open for %s', async (_name, treeId, candidate, recipient) => {
     await expect(openRing(nodeCipher, treeId, candidate, recipient)).rejects.toThrow();
   });

@@ -37,7 +37,7 @@ export interface FamilyEditorValues extends NewRecordValues {
   pendingMember?: { role: MemberRole; person: PersonValues };
 }
 
-/** Returns null when the family is gone. */
+/** Returns null when the family no longer exists. */
 export async function loadFamilyEditorValues(
   tree: Tree,
   familyId: string,

@@ -33,7 +33,7 @@ export const personEditorSchema = object({
   relatives: array(relativeSchema),
 });
 
-/** Returns the values for a new person when `personId` is absent, and null when that person is gone. */
+/** Returns the values for a new person when `personId` is absent, and null when that person no longer exists. */
 export async function loadPersonEditorValues(
   tree: Tree,
   personId?: string,

@@ -4,7 +4,7 @@ export const CARD_WIDTH = 136;
 export const CARD_HEIGHT = 68;
 export const PARTNER_GAP = 16;
 export const SIBLING_GAP = 30;
-export const GENERATION_PITCH = 140;
+const GENERATION_PITCH = 140;
 
 /** One appearance of a person. An ancestor reached along two lines has two cards. */
 export interface TreeCard extends Rect {

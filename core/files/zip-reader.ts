@@ -13,9 +13,9 @@ import {
 } from './zip-directory';
 
 /** The largest entry that `readZipEntry` loads into memory. */
-export const MAX_ENTRY_BYTES = 500_000_000;
+const MAX_ENTRY_BYTES = 500_000_000;
 /** An archive may unpack to this many bytes more than its own size. */
-export const MAX_EXPANSION_BYTES = 2_000_000_000;
+const MAX_EXPANSION_BYTES = 2_000_000_000;
 
 const LOCAL_HEADER_SIGNATURE = 0x04034b50;
 const LOCAL_HEADER_BYTES = 30;

@@ -11,13 +11,13 @@ import { getFieldLabel, parseFieldPath, type FieldContext } from './field-labels
 import { formatFieldValue, isPointerPath } from './field-values';
 import { getRecordTitle, loadStatesForTitles, type StatesById } from './record-titles';
 
-export type EntryAction = 'added' | 'edited' | 'deleted' | 'restored' | 'merged';
+type EntryAction = 'added' | 'edited' | 'deleted' | 'restored' | 'merged';
 
-export interface DescribedValue {
+interface DescribedValue {
   /** `superseded` is a value that was never applied, because a later edit had set the field. */
   role: 'before' | 'after' | 'superseded';
   text: string;
-  /** Writes this value again. Absent when it is the current value, or its record or item is gone. */
+  /** Writes this value again. Absent when it is the current value, or its record or item no longer exists. */
   restoration?: Edit;
 }
 

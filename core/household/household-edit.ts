@@ -83,7 +83,7 @@ function buildRecordEvent(context: EditContext, row?: HouseholdRow): LifeEvent {
   });
 }
 
-/** Gives a birth that agrees with the known one its date, so that the two fold instead of becoming rivals. */
+/** Gives a birth that agrees with the known one its date, so that the two fold instead of becoming alternatives. */
 function alignBirth(event: LifeEvent, person: Person): LifeEvent {
   const knownBirth = getPreferredEvent(person, 'birth');
   if (event.type !== 'birth' || !knownBirth) return event;

@@ -103,11 +103,11 @@ function compareEvents(left: MatchSubject, right: MatchSubject, locale: Locale):
     ];
     return createCell(event, lines.some(Boolean) ? lines : [locale.t('matching:facts.noDetails')]);
   };
-  const areRivals = (a: LifeEvent, b: LifeEvent): boolean =>
+  const areAlternatives = (a: LifeEvent, b: LifeEvent): boolean =>
     a.type === b.type && isSingularEvent(a.type);
   const pairs = pairItems(listComparableEvents(left), listComparableEvents(right), [
     areEqualEvents,
-    areRivals,
+    areAlternatives,
   ]);
   return sortBy(pairs, ([a, b]) => getLifeOrder(a ?? b)).map(([a, b]) => {
     const label = getEventLabel((a ?? b) as LifeEvent, locale.t);

@@ -58,7 +58,7 @@ async function listSearchTexts(
 }
 
 /** Returns the ids of the persons whose indexed names and birth fit `person` best. */
-async function shortlistByName(
+async function findCandidatesByName(
   tree: Tree,
   nameLookup: NameLookup,
   person: Person,
@@ -92,7 +92,7 @@ async function shortlistByName(
 }
 
 /** Finds those whom a surname would miss, such as a wife recorded under her married name. */
-async function shortlistByRelatives(
+async function findCandidatesByRelatives(
   tree: Tree,
   nameLookup: NameLookup,
   candidate: MatchSubject,
@@ -101,7 +101,7 @@ async function shortlistByRelatives(
   const relativeIds = [...parents, ...partners, ...children].map(({ id }) => id);
   const personIds = (await tree.queries.getFamilies(relativeIds)).flatMap(getMemberIds);
   for (const partner of person.sex === 'm' ? [] : partners) {
-    const partnerIds = await shortlistByName(tree, nameLookup, partner);
+    const partnerIds = await findCandidatesByName(tree, nameLookup, partner);
     const unions = await tree.queries.getFamilies(partnerIds, ['partner']);
     personIds.push(...unions.flatMap(getPartnerIds));
   }
@@ -115,8 +115,8 @@ export async function findMatches(
   { limit = 5, minScore = WEAK_MATCH_SCORE, nameLookup = tree.names }: MatchOptions = {},
 ): Promise<TreeMatch[]> {
   const personIds = uniq([
-    ...(await shortlistByName(tree, nameLookup, candidate.person)),
-    ...(await shortlistByRelatives(tree, nameLookup, candidate)),
+    ...(await findCandidatesByName(tree, nameLookup, candidate.person)),
+    ...(await findCandidatesByRelatives(tree, nameLookup, candidate)),
   ]).filter((id) => id !== candidate.person.id);
   const builder = new ProfileBuilder();
   const profile = builder.buildSubjectProfile(candidate);

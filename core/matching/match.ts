@@ -17,7 +17,7 @@ export type MatchTopic =
   | 'generation'
   | 'couple';
 
-export type MatchOutcome = 'same' | 'similar' | 'different';
+type MatchOutcome = 'same' | 'similar' | 'different';
 
 export interface MatchReason {
   topic: MatchTopic;

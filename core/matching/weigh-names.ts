@@ -84,7 +84,7 @@ export function compareSurnames(
 }
 
 /** Tells whether `other` bears the surname of a partner of `wife`. */
-function bearsMarriedName(wife: MatchProfile, other: MatchProfile): boolean {
+function hasMarriedName(wife: MatchProfile, other: MatchProfile): boolean {
   return (
     wife.sex !== 'm' &&
     wife.partners.some(
@@ -95,7 +95,7 @@ function bearsMarriedName(wife: MatchProfile, other: MatchProfile): boolean {
 
 export function weighSurnames(a: MatchProfile, b: MatchProfile): MatchReason | undefined {
   const outcome = compareSurnames(a, b);
-  if (outcome === 'different' && (bearsMarriedName(a, b) || bearsMarriedName(b, a)))
+  if (outcome === 'different' && (hasMarriedName(a, b) || hasMarriedName(b, a)))
     return { topic: 'marriedName', outcome: 'similar', weight: SURNAME_WEIGHTS.married };
   return outcome && { topic: 'surname', outcome, weight: SURNAME_WEIGHTS[outcome] };
 }

@@ -22,7 +22,7 @@ function isLinked(person: Person, mediaId: string): boolean {
   return person.media?.some((link) => link.mediaId === mediaId) ?? false;
 }
 
-/** Returns null when the media record is gone. */
+/** Returns null when the media record no longer exists. */
 export async function loadMediaFormValues(
   tree: Tree,
   mediaId: string,

@@ -3,7 +3,7 @@ import type { EventType, LifeEvent } from '../model/event';
 import type { GenDate } from '../model/gen-date';
 import type { PersonName } from '../model/person';
 
-/** Events that happen once, so that two differing ones are rivals. */
+/** Events that happen once, so that two differing ones are alternatives. */
 const SINGULAR_EVENT_TYPES = new Set<EventType>([
   'birth',
   'baptism',

@@ -13,7 +13,7 @@ export function preferEvent<Owner extends EventOwner>(owner: Owner, event: LifeE
   };
 }
 
-/** The store sorts items by id, so a new rival could displace an event that was preferred by position. */
+/** The store sorts items by id, so a new alternative could displace an event that was preferred by position. */
 export function keepPreferredEvents<Owner extends EventOwner>(
   before: EventOwner,
   after: Owner,
@@ -27,7 +27,7 @@ export function keepPreferredEvents<Owner extends EventOwner>(
 
 /**
  * Returns `person` with the facts of `incoming`, or `person` itself when they add nothing. Equal facts
- * pool their citations; differing ones become rivals, and those of `person` stay preferred.
+ * pool their citations; differing ones become alternatives, and those of `person` stay preferred.
  */
 export function foldPerson(person: Person, incoming: Person): Person {
   let result = foldEntry(person, incoming, incoming.id);

@@ -3,8 +3,8 @@ import { CONTAINER_BASIS } from '../gedcom/mapping/basis';
 import { isRelationLine } from '../gedcom/mapping/child-relations';
 import type { UnreadNode } from '../model/entry';
 
-/** A program's bookkeeping, which GEDCOM allows once in a record. */
-const BOOKKEEPING_TAGS = new Set(['CHAN', 'CREA', 'RIN']);
+/** A program's metadata, which GEDCOM allows once in a record. */
+const METADATA_TAGS = new Set(['CHAN', 'CREA', 'RIN']);
 
 /** Tells whether `incoming` would only make export write the line of `node` a second time. */
 function isRepetition(node: UnreadNode, incoming: UnreadNode): boolean {
@@ -13,7 +13,7 @@ function isRepetition(node: UnreadNode, incoming: UnreadNode): boolean {
   // Export writes the standard PEDI beside a program's own relation lines.
   if (node.tag !== incoming.tag)
     return isRespelling && incoming.tag === 'PEDI' && isRelationLine({ tag: node.tag, value: '' });
-  return isRespelling || BOOKKEEPING_TAGS.has(node.tag) || isEqual(node, incoming);
+  return isRespelling || METADATA_TAGS.has(node.tag) || isEqual(node, incoming);
 }
 
 /** Returns `nodes` with what `incomingNodes` add, or `nodes` itself when that is nothing. */

@@ -192,7 +192,7 @@ describe('merging places', () => {
     ]);
   });
 
-  it('folds the rivals that differed only in those places', async () => {
+  it('folds the alternatives that differed only in those places', async () => {
     expect((await getRecord(await mergePlaces(), 'person', 'john')).events).toMatchObject([
       { placeId: 'leeds' },
       { placeId: 'a', citations: [{ sourceText: 'a' }, { sourceText: 'b' }] },

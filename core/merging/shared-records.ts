@@ -52,13 +52,18 @@ export function foldSharedRecords(
   for (const row of compareSharedRecords(left, right, t).filter(
     ({ status }) => status === 'different',
   )) {
-    const [chosen, rivalCell] = rightKeys.has(row.key) ? [right, row.left] : [left, row.right];
-    const value = rivalCell?.text ?? '';
-    const note: Note = { id: row.key, text: t('matching:rivalValue', { fact: row.label, value }) };
-    const rival =
+    const [chosen, alternativeCell] = rightKeys.has(row.key)
+      ? [right, row.left]
+      : [left, row.right];
+    const value = alternativeCell?.text ?? '';
+    const note: Note = {
+      id: row.key,
+      text: t('matching:alternativeValue', { fact: row.label, value }),
+    };
+    const alternative =
       row.key === 'name' ? { altNames: [{ id: row.key, name: value }] } : { notes: [note] };
     result = { ...result, [row.key]: chosen[row.key as keyof SharedRecord] };
-    result = foldEntry(result, { ...result, ...rival }, merged.id);
+    result = foldEntry(result, { ...result, ...alternative }, merged.id);
     if (row.key === 'coordinates' && result.kind === 'place' && chosen.kind === 'place')
       result = { ...result, countryCode: chosen.countryCode };
   }

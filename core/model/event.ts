@@ -90,7 +90,11 @@ export interface LifeEvent extends CitedEntry {
   participants?: Participant[];
 }
 
-/** Points to the preferred one among the rival events of the type named by `id`. */
+export function isFact({ type }: Pick<LifeEvent, 'type'>): boolean {
+  return FACT_TYPES.some((factType) => factType === type);
+}
+
+/** Points to the preferred one among the alternative events of the type named by `id`. */
 export interface EventPreference {
   id: EventType;
   eventId: string;

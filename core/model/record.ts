@@ -17,7 +17,7 @@ export interface UnreadRecord extends RecordBase<'unread'>, Entry {
 }
 
 /** The user's verdict that a warning is fine or that two persons differ. Its id derives from the finding. */
-export interface Dismissal extends RecordBase<'dismissal'> {
+interface Dismissal extends RecordBase<'dismissal'> {
   topic: 'plausibility' | 'duplicate';
   /** The values that were judged. The verdict lapses when they change. */
   fingerprint?: string;

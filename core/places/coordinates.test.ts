@@ -37,10 +37,10 @@ it.each([
 });
 
 it('reads back what it formats', () => {
-  const angle = (limit) =>
+  const createAngleArbitrary = (limit) =>
     fc.integer({ min: -limit * 1e4, max: limit * 1e4 }).map((value) => value / 1e4);
   fc.assert(
-    fc.property(angle(90), angle(180), (lat, lng) => {
+    fc.property(createAngleArbitrary(90), createAngleArbitrary(180), (lat, lng) => {
       expect(parseCoordinates(formatCoordinates({ lat, lng }))).toEqual({ lat, lng });
     }),
   );

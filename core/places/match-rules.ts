@@ -61,14 +61,17 @@ export function findCertainTown(
   const part = parts[partIndex];
   const isConfirmed = (candidate: Candidate): boolean =>
     candidate.partIndex === partIndex && candidate.mismatchCount === 0;
-  const [best, ...rivals] = sortBy(
+  const [best, ...otherCandidates] = sortBy(
     towns.filter(isConfirmed),
     ({ location }) => -location.population,
   );
   if (!best || part.isApproximate || part.countryCodes.length > 0) return undefined;
 
   const town = best.location;
-  if (isFormerUsName(town, part) || rivals.some(({ location }) => !isSameTown(town, location)))
+  if (
+    isFormerUsName(town, part) ||
+    otherCandidates.some(({ location }) => !isSameTown(town, location))
+  )
     return undefined;
   if (!best.hasDivisionMatch && town.population < MIN_POPULATION_WITHOUT_DIVISION) return undefined;
 

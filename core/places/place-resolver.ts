@@ -34,7 +34,7 @@ export async function suggestPlaces(tree: Tree, search: string): Promise<Place[]
 }
 
 /** Returns the place with that main name, or else the only place with that alternative name. */
-export async function findPlaceByName(tree: Tree, name: string): Promise<Place | undefined> {
+async function findPlaceByName(tree: Tree, name: string): Promise<Place | undefined> {
   const key = getComparisonKey(name);
   const hasName = (entry: { name: string }): boolean => getComparisonKey(entry.name) === key;
   const candidates = await tree.queries.listRecords('place', { search: name, limit: -1 });

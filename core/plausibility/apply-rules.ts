@@ -1,7 +1,7 @@
 import { DAYS_PER_YEAR } from '../dates/day-range';
 import type { DatedEvent, FactIndex, FamilyFacts, PersonFacts } from './facts';
 import { RULE_SEVERITIES, type Finding, type FindingEvent, type RuleId } from './finding';
-import type { Clash, Rule } from './rule';
+import type { Violation, Rule } from './rule';
 import { RULES } from './rules';
 
 type Subject = Pick<Finding, 'ownerId' | 'personIds' | 'familyIds'>;
@@ -19,7 +19,7 @@ export function createFinding(rule: RuleId, subject: Subject, events: FindingEve
 
 /** Returns a function that applies the rules which implement one check and appends their findings. */
 function createCollector<First, Second>(
-  getCheck: (rule: Rule) => ((first: First, second: Second) => Clash) | undefined,
+  getCheck: (rule: Rule) => ((first: First, second: Second) => Violation) | undefined,
 ): (findings: Finding[], subject: Subject, first: First, second: Second) => void {
   const checks = RULES.flatMap((rule) => {
     const check = getCheck(rule);

@@ -10,7 +10,7 @@ export interface DatedEvent extends FindingEvent {
   range: DayRange;
 }
 
-/** What the rules need of a person. Of rival events only the preferred one counts. */
+/** What the rules need of a person. Of alternative events only the preferred one counts. */
 export interface PersonFacts {
   id: string;
   sex: Sex;

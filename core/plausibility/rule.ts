@@ -5,21 +5,24 @@ import type { DatedEvent, PersonFacts } from './facts';
 import type { FindingEvent, RuleId } from './finding';
 
 /** The events that break a rule, or undefined when some reading of the dates fits. */
-export type Clash = FindingEvent[] | undefined;
+export type Violation = FindingEvent[] | undefined;
 
 /** A rule implements the one check that fits its subject. */
 export interface Rule {
   id: RuleId;
   /** `today` is a Julian day number. */
-  checkPerson?(person: PersonFacts, today: number): Clash;
-  checkBirthLink?(parent: PersonFacts, child: PersonFacts): Clash;
-  checkMarriage?(partner: PersonFacts, marriage: DatedEvent): Clash;
+  checkPerson?(person: PersonFacts, today: number): Violation;
+  checkBirthLink?(parent: PersonFacts, child: PersonFacts): Violation;
+  checkMarriage?(partner: PersonFacts, marriage: DatedEvent): Violation;
   /** Receives consecutive births of one mother. */
-  checkSiblingBirths?(earlier: DatedEvent, later: DatedEvent): Clash;
+  checkSiblingBirths?(earlier: DatedEvent, later: DatedEvent): Violation;
 }
 
 /** Reports both events when `first` certainly happened after `second`. */
-export function checkOrder(first: DatedEvent | undefined, second: DatedEvent | undefined): Clash {
+export function checkOrder(
+  first: DatedEvent | undefined,
+  second: DatedEvent | undefined,
+): Violation {
   return first && second && first.range[0] > second.range[1] ? [first, second] : undefined;
 }
 
@@ -28,7 +31,7 @@ export function checkAge(
   birth: DatedEvent | undefined,
   event: DatedEvent | undefined,
   isImplausible: (age: Age) => boolean,
-): Clash {
+): Violation {
   if (!birth || !event) return undefined;
   const age = getAgeFromRanges(birth.range, event.range);
   return age && isImplausible(age) ? [birth, event] : undefined;

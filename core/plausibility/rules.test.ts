@@ -131,7 +131,7 @@ it('does not compare the births of children who share only a father', async () =
   expect(await findRules(records)).toEqual([]);
 });
 
-it('checks only the preferred one of rival births', async () => {
+it('checks only the preferred one of alternative births', async () => {
   const person = buildPerson('ana', '', 'f', { birth: '1950', death: '1940' });
   person.events.push({ id: '3', type: 'birth', date: parseDate('1900') });
   expect(

@@ -98,7 +98,7 @@ describe('buildTimeline', () => {
     expect(marriage.age).toMatchObject({ minYears: 24, maxYears: 24 });
   });
 
-  it('marks the preferred one of rival events', () => {
+  it('marks the preferred one of alternative events', () => {
     const events = [
       { id: '1', type: 'birth' },
       { id: '2', type: 'birth' },

@@ -18,7 +18,7 @@ import { listSiblings, type Sibling } from './siblings';
 import { buildTimeline, type TimelineEntry } from './timeline';
 
 /** The person's part in someone else's event. */
-export interface Participation {
+interface Participation {
   owner: Person | Family;
   event: LifeEvent;
   participant: Participant;
@@ -50,7 +50,7 @@ function listParticipations(records: TreeRecord[], personId: string): Participat
     );
 }
 
-/** Loads a person's profile by indexed look-ups, without the graph. Returns null when the person is gone. */
+/** Loads a person's profile by indexed look-ups, without the graph. Returns null when the person no longer exists. */
 export async function loadPersonProfile(
   tree: Tree,
   personId: string,

@@ -19,7 +19,7 @@ export const MAX_SEARCH_OFFSET = 4999;
 /** Where the server sends the in-app browser of a phone after the user has signed in to the records database. */
 export const NATIVE_RETURN_URL = 'kinbough://records-authorized';
 
-export const CLIENT_KINDS = ['native', 'web'] as const;
+const CLIENT_KINDS = ['native', 'web'] as const;
 export type ClientKind = (typeof CLIENT_KINDS)[number];
 
 export interface RecordsAccount {

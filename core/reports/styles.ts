@@ -87,7 +87,7 @@ const MODERN: ReportStyle = {
   marginMm: 20,
 };
 
-export const STYLE_TEMPLATES = {
+const STYLE_TEMPLATES = {
   classic: CLASSIC,
   modern: MODERN,
   heirloom: {

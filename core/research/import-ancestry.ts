@@ -20,7 +20,7 @@ import type {
 import { convertParents, convertToPerson } from './remote-subject';
 
 /** A downloaded parent who contradicts the tree, and was skipped with their ancestors. */
-export interface ParentConflict {
+interface ParentConflict {
   child: Person;
   remoteParent: Person;
 }

@@ -6,7 +6,7 @@ import type { RecordsImporter } from './records-importer';
 import type { RemoteParent } from './remote-records';
 import { convertParents, createRemoteSubject } from './remote-subject';
 
-export interface PairedParent extends RemoteParent {
+interface PairedParent extends RemoteParent {
   /** The child's parent in the tree who is this person. */
   stored?: Person;
 }

@@ -47,7 +47,7 @@ export class RecordsImporter {
     return this.records.createRecord(this.linkPerson(await this.buildPerson(remote), remote));
   }
 
-  /** Links the person to `remote` and adds its facts. A differing fact becomes a rival and replaces nothing. */
+  /** Links the person to `remote` and adds its facts. A differing fact becomes an alternative and replaces nothing. */
   async mergePerson(personId: string, remote: RemotePerson): Promise<Person> {
     const person = await this.records.requireRecord('person', personId);
     const merged = foldPerson(person, await this.buildPerson(remote, person.events));

@@ -71,7 +71,7 @@ function describeUnion({ partner, events }: UnionDetails, locale: Locale): strin
   return [getDisplayName(partner, locale.t), ...eventLines].filter(Boolean).join('\n');
 }
 
-function hasRivalEvent(stored: UnionDetails, remote: UnionDetails): boolean {
+function hasConflictingEvent(stored: UnionDetails, remote: UnionDetails): boolean {
   const convertEvent = (event: RemoteEvent): LifeEvent => ({
     ...event,
     placeId: normalizeText(event.placeName),
@@ -103,7 +103,7 @@ async function compareUnions(
       locale.t('research:rows.partnership'),
       stored && { text: describeUnion(stored, locale) },
       { text: describeUnion(remote, locale) },
-      stored && !hasRivalEvent(stored, remote),
+      stored && !hasConflictingEvent(stored, remote),
     );
     return { row, union: { ...union, rowKey: row.key, storedPartnerId: partner?.id } };
   });

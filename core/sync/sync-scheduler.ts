@@ -5,7 +5,7 @@ import type { SyncEngine } from './sync-engine';
 import { connectStream, type StreamSocket } from './sync-stream';
 
 const FIRST_RETRY_DELAY_MS = 1000;
-export const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
+const MAX_RETRY_DELAY_MS = 5 * 60 * 1000;
 
 /** The name of the task that syncs the account. Tree tasks are named by their tree's id. */
 const ACCOUNT_TASK = 'account';
@@ -27,7 +27,7 @@ export interface SchedulerOptions {
 }
 
 /** Doubles with each attempt. The jitter keeps devices from returning to a server all at once. */
-export function getRetryDelayMs(attemptCount: number): number {
+function getRetryDelayMs(attemptCount: number): number {
   const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** attemptCount);
   return delayMs * (1 - Math.random() / 4);
 }

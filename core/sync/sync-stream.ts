@@ -1,7 +1,7 @@
 import { STREAM_HEARTBEAT_MS, STREAM_PATH, type StreamMessage } from '../protocol/sync';
 
 /** Two missed heartbeats mean that the connection died without closing. */
-const SILENCE_TIMEOUT_MS = STREAM_HEARTBEAT_MS * 2.5;
+const IDLE_TIMEOUT_MS = STREAM_HEARTBEAT_MS * 2.5;
 
 /** The part of `WebSocket` that the stream uses. */
 export interface StreamSocket {
@@ -28,11 +28,11 @@ export function connectStream(
   listener: StreamListener,
 ): () => void {
   let isClosed = false;
-  let silenceTimer = setTimeout(handleLoss, SILENCE_TIMEOUT_MS);
+  let idleTimer = setTimeout(handleLoss, IDLE_TIMEOUT_MS);
 
   function closeStream(): void {
     isClosed = true;
-    clearTimeout(silenceTimer);
+    clearTimeout(idleTimer);
     socket.close();
   }
 
@@ -47,8 +47,8 @@ export function connectStream(
   socket.addEventListener('error', handleLoss);
   socket.addEventListener('message', ({ data }) => {
     if (isClosed) return;
-    clearTimeout(silenceTimer);
-    silenceTimer = setTimeout(handleLoss, SILENCE_TIMEOUT_MS);
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(handleLoss, IDLE_TIMEOUT_MS);
     listener.onMessage(JSON.parse(String(data)) as StreamMessage);
   });
   return closeStream;

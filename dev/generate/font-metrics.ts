@@ -30,11 +30,14 @@ function listAdvanceRanges(font: Font): number[][] {
 }
 
 function groupKerningPairs(font: Font): Record<number, string> {
-  const measure = (text: string): number => font.layout(text, { calt: false }).advanceWidth;
+  const measureWidth = (text: string): number => font.layout(text, { calt: false }).advanceWidth;
   const pairsByKerning: Record<number, string> = {};
   for (const left of KERNED_CHARACTERS) {
     for (const right of KERNED_CHARACTERS) {
-      const kerning = toThousandths(font, measure(left + right) - measure(left) - measure(right));
+      const kerning = toThousandths(
+        font,
+        measureWidth(left + right) - measureWidth(left) - measureWidth(right),
+      );
       if (Math.abs(kerning) >= MIN_KERNING)
         pairsByKerning[kerning] = (pairsByKerning[kerning] ?? '') + left + right;
     }

@@ -7,7 +7,7 @@ import { getStreamUrl } from '@kinbough/core/sync/sync-stream';
 import { WebSocket } from 'ws';
 import { nodeCipher } from './node-cipher';
 
-export function createMemorySecrets(): SecretStore {
+function createMemorySecrets(): SecretStore {
   const valuesByName = new Map<string, string>();
   return {
     readSecret: async (name) => valuesByName.get(name),

@@ -7,7 +7,7 @@ import type { Population, StandInPerson } from './population';
 const DOCUMENT_TYPE = 'application/x-fs-v1+json';
 const FEED_TYPE = 'application/x-gedcomx-atom+json';
 
-export interface ScriptedReply {
+interface ScriptedReply {
   status: number;
   headers?: Record<string, string>;
   body?: string;

@@ -27,7 +27,7 @@ function writeFact([typeName, formal, place, value]: StandInFact): GedcomxFact {
   };
 }
 
-export function writePerson({ id, given, surname, gender, facts }: StandInPerson): GedcomxPerson {
+function writePerson({ id, given, surname, gender, facts }: StandInPerson): GedcomxPerson {
   const parts = [
     { type: `${GEDCOMX}Given`, value: given },
     { type: `${GEDCOMX}Surname`, value: surname },

@@ -30,7 +30,7 @@ function getTown(seed: number): string {
 }
 
 /** Adds a person whose other details derive from the population's size, so every run invents the same. */
-function inventPerson(
+function generatePerson(
   population: Population,
   birthYear: number,
   details: Pick<StandInPerson, 'gender'> & Partial<StandInPerson>,
@@ -49,7 +49,7 @@ function inventPerson(
 }
 
 /** Gives `child` every ancestor for `fullCount` generations, and the paternal line up to `paternalCount`. */
-export function inventAncestors(
+export function generateAncestors(
   population: Population,
   child: StandInPerson,
   fullCount: number,
@@ -59,16 +59,16 @@ export function inventAncestors(
   const seed = population.persons.size;
   const year = getFactYear(child, 'Birth') ?? 1900;
   const { surname } = child;
-  const father = inventPerson(population, year - 27 - (seed % 9), { gender: 'Male', surname });
-  const mother = inventPerson(population, year - 23 - (seed % 7), { gender: 'Female' });
+  const father = generatePerson(population, year - 27 - (seed % 9), { gender: 'Male', surname });
+  const mother = generatePerson(population, year - 23 - (seed % 7), { gender: 'Female' });
   Object.assign(child, { fatherId: father.id, motherId: mother.id });
   population.couples.push({
     husbandId: father.id,
     wifeId: mother.id,
     facts: [['Marriage', formatFormalDate(year - 2, seed), getTown(seed)]],
   });
-  inventAncestors(population, father, fullCount - 1, paternalCount - 1);
-  inventAncestors(population, mother, fullCount - 1);
+  generateAncestors(population, father, fullCount - 1, paternalCount - 1);
+  generateAncestors(population, mother, fullCount - 1);
 }
 
 /** Holds Arthur Alder and Nora Quinlan of the app's sample family, their ancestors, and namesakes. */
@@ -109,10 +109,10 @@ export function createSamplePopulation(): Population {
     wifeId: NORA_ID,
     facts: [['Marriage', '+1939-06-10', WHITBY]],
   });
-  inventAncestors(population, arthur, 4, 12);
-  inventAncestors(population, nora, 2);
+  generateAncestors(population, arthur, 4, 12);
+  generateAncestors(population, nora, 2);
   for (let index = 0; index < NAMESAKE_COUNT; index++)
-    inventPerson(population, 1850 + 3 * index, {
+    generatePerson(population, 1850 + 3 * index, {
       gender: 'Male',
       given: 'Arthur',
       surname: 'Alder',

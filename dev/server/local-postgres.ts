@@ -3,7 +3,7 @@ import { userInfo } from 'node:os';
 import { Client, escapeIdentifier, type QueryResult } from 'pg';
 
 /** Returns the address of the database `name` on the PostgreSQL server that `POSTGRES_URL` names. */
-export function getDatabaseUrl(name: string): string {
+function getDatabaseUrl(name: string): string {
   const defaultUrl = `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432`;
   const url = new URL(process.env.POSTGRES_URL ?? defaultUrl);
   url.pathname = `/${name}`;

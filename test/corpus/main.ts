@@ -49,9 +49,9 @@ async function checkFixedPoint(subject: string, firstExport: string): Promise<vo
 }
 
 function checkGrammar(subject: string, gedcomText: string): void {
-  const complaints = validateGrammar(gedcomText);
-  if (complaints !== undefined)
-    reportFailure(subject, `the export is not valid GEDCOM 5.5.1:\n${complaints}`);
+  const validationErrors = validateGrammar(gedcomText);
+  if (validationErrors !== undefined)
+    reportFailure(subject, `the export is not valid GEDCOM 5.5.1:\n${validationErrors}`);
 }
 
 /** Returns the kept statements of a GEDCOM 5 file. Those of GEDCOM 7 change form, so its export is validated. */

@@ -44,7 +44,7 @@ function runProgram(
   return { isSuccess: status === 0, output: stdout + stderr };
 }
 
-/** Checks `gedcomText` against the 5.5.1 grammar with Perl's Gedcom module. Returns its complaints, if any. */
+/** Checks `gedcomText` against the 5.5.1 grammar with Perl's Gedcom module. Returns its errors, if any. */
 export function validateGrammar(gedcomText: string): string | undefined {
   return withInputDirectory(gedcomText, (directory) => {
     const { output } = runProgram(directory, 'perl', [
@@ -53,10 +53,8 @@ export function validateGrammar(gedcomText: string): string | undefined {
       VALIDATOR_SCRIPT,
       INPUT_NAME,
     ]);
-    const complaints = output
-      .split('\n')
-      .filter((line) => line !== '' && !FALSE_COMPLAINT.test(line));
-    return complaints.join('\n') || undefined;
+    const errors = output.split('\n').filter((line) => line !== '' && !FALSE_COMPLAINT.test(line));
+    return errors.join('\n') || undefined;
   });
 }
 

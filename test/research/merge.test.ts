@@ -72,7 +72,7 @@ it('by default takes no differing fact and adds no person', async () => {
   expect(await tree.countRecords('person')).toBe(1);
 });
 
-it('keeps the user’s event preferred over a chosen rival', async () => {
+it('keeps the user’s event preferred over a chosen alternative', async () => {
   const tree = await createTree(ARTHUR);
   await mergeArthur(tree, ['Death']);
   const arthur = await getArthur(tree);

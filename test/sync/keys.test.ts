@@ -46,31 +46,31 @@ describe('the passphrase', () => {
   });
 });
 
-describe('a newcomer', () => {
-  async function inviteNewcomer() {
+describe('an invitee without a key', () => {
+  async function inviteNewUser() {
     const owner = await openOwner(server);
-    const newcomer = await Device.open(server, {
+    const invitee = await Device.open(server, {
       user: await seedUser(server, { hasKeys: false }),
     });
-    const { linkSecret } = await owner.sharing.inviteMember(newcomer.user.email, 'editor');
-    await replaceKeyPair(newcomer);
-    return { owner, newcomer, linkSecret };
+    const { linkSecret } = await owner.sharing.inviteMember(invitee.user.email, 'editor');
+    await replaceKeyPair(invitee);
+    return { owner, invitee, linkSecret };
   }
 
   it('opens the tree at once with the shared link', async () => {
-    const { newcomer, linkSecret } = await inviteNewcomer();
-    await newcomer.acceptInvite(linkSecret);
-    await newcomer.sync();
-    expect(await newcomer.getName()).toBe('Ana Silva');
+    const { invitee, linkSecret } = await inviteNewUser();
+    await invitee.acceptInvite(linkSecret);
+    await invitee.sync();
+    expect(await invitee.getName()).toBe('Ana Silva');
   });
 
   it('with only the e-mail waits until the owner is next online', async () => {
-    const { owner, newcomer } = await inviteNewcomer();
-    await newcomer.acceptInvite();
-    await newcomer.sync();
-    expect(newcomer.status.phase).toBe('waitingForKey');
-    await syncInTurn(owner, newcomer);
-    expect(await newcomer.getName()).toBe('Ana Silva');
+    const { owner, invitee } = await inviteNewUser();
+    await invitee.acceptInvite();
+    await invitee.sync();
+    expect(invitee.status.phase).toBe('waitingForKey');
+    await syncInTurn(owner, invitee);
+    expect(await invitee.getName()).toBe('Ana Silva');
   });
 });
 
@@ -142,16 +142,16 @@ describe('trust', () => {
 
   it('gives no ring to a member whom only the server lists', async () => {
     const owner = await openOwner(server);
-    const outsider = await Device.open(server);
+    const nonMember = await Device.open(server);
     const row = {
       treeId: owner.tree.id,
-      email: outsider.user.email,
+      email: nonMember.user.email,
       role: 'viewer',
       status: 'active',
     };
     await server.database.insertInto('members').values(row).execute();
-    await syncInTurn(owner, outsider);
-    expect(outsider.status.phase).toBe('waitingForKey');
+    await syncInTurn(owner, nonMember);
+    expect(nonMember.status.phase).toBe('waitingForKey');
   });
 
   it('sends nothing under a ring from an unknown sender', async () => {

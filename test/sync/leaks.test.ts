@@ -38,7 +38,7 @@ beforeAll(async () => {
   await owner.sync();
   await owner.editName('surname', 'Featherstonehaugh');
   await owner.addPhoto(new TextEncoder().encode(PHOTO_TEXT));
-  const { linkSecret } = await owner.sharing.inviteMember('newcomer@example.com', 'viewer');
+  const { linkSecret } = await owner.sharing.inviteMember('invitee@example.com', 'viewer');
   const position = {
     treeId: owner.tree.id,
     screen: 'Person',
@@ -48,7 +48,7 @@ beforeAll(async () => {
   await new Handoff(owner.engine.context).savePosition(position);
   await syncInTurn(owner);
 
-  const email = 'newcomer@example.com';
+  const email = 'invitee@example.com';
   const session = await logIn(server, {
     email,
     code: await requestCode(server, email),

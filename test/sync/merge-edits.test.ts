@@ -80,8 +80,8 @@ describe.each([
   });
 
   it('an edit to a folded event changes that event and the right citation', async () => {
-    const [event, ...rivals] = await getEvents('birth');
-    expect([event.description, rivals]).toEqual(['At home', []]);
+    const [event, ...alternatives] = await getEvents('birth');
+    expect([event.description, alternatives]).toEqual(['At home', []]);
     expect(event.citations.map(({ sourceText, page }) => [sourceText, page])).toEqual([
       ['Bible', undefined],
       ['Register', '7'],

@@ -40,12 +40,13 @@ async function openTree(content = OWN_FILE, storeOptions = {}) {
 
 /** Returns a job that is cancelled once its progress passes `limit`. */
 function createJobCancelledAt(limit, start = 0, end = 1) {
-  const scale = (fraction) => start + fraction * (end - start);
+  const scaleFraction = (fraction) => start + fraction * (end - start);
   return {
     shouldYield: () => false,
-    createSubJob: (subStart, subEnd) => createJobCancelledAt(limit, scale(subStart), scale(subEnd)),
+    createSubJob: (subStart, subEnd) =>
+      createJobCancelledAt(limit, scaleFraction(subStart), scaleFraction(subEnd)),
     async reportProgress(fraction) {
-      if (scale(fraction) > limit) throw new JobCancelledError();
+      if (scaleFraction(fraction) > limit) throw new JobCancelledError();
     },
   };
 }

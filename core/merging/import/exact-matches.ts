@@ -67,9 +67,9 @@ export function findExactPairs(pairs: ScoredPair[], copyIds: ReadonlySet<string>
   );
   const weakPairs = consistentPairs.filter((pair) => !certainPairs.has(pair));
   const dependentPairs = collectConnectedPairs(doubtfulPairs, weakPairs);
-  const undisputedPairs = weakPairs.filter(
+  const unambiguousPairs = weakPairs.filter(
     (pair) =>
       !dependentPairs.has(pair) && (sharesRelative(pair) || listRelativeIds(pair).length === 0),
   );
-  return new Set([...certainPairs, ...undisputedPairs]);
+  return new Set([...certainPairs, ...unambiguousPairs]);
 }

@@ -35,7 +35,7 @@ function formatRow(columns: TextColumn[], getText: (column: TextColumn) => strin
   return `${cells.join('  ').trimEnd()}\n`;
 }
 
-function underline(text: string, character: string): string {
+function underlineText(text: string, character: string): string {
   return `${text}\n${character.repeat(text.length)}\n`;
 }
 
@@ -45,13 +45,13 @@ function isListLine(block: Block | undefined): boolean {
 
 export function* formatTxt({ title, subtitle, blocks }: ReportDocument): Generator<string> {
   const getColumns = createColumnSizer(blocks, sizeColumns);
-  yield BYTE_ORDER_MARK + underline(title, '=') + (subtitle && `${subtitle}\n`);
+  yield BYTE_ORDER_MARK + underlineText(title, '=') + (subtitle && `${subtitle}\n`);
   for (const [index, block] of blocks.entries()) {
     if (block.type === 'figure') continue;
     if (!isListLine(block) || !isListLine(blocks[index - 1])) yield '\n';
     if (block.type === 'heading') {
       yield block.level === 1
-        ? underline(toPlainText(block.text), '-')
+        ? underlineText(toPlainText(block.text), '-')
         : `${toPlainText(block.text)}\n`;
     } else if (block.type === 'paragraph') {
       yield `${'  '.repeat(block.indent ?? 0)}${block.label ? `${block.label} ` : ''}${toPlainText(block.text)}\n`;

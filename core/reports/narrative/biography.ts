@@ -8,10 +8,10 @@ import {
   type RichText,
 } from '../document';
 import { makeBold } from '../rich-text';
-import { tellLife, tellProbate } from './life-sentences';
+import { narrateLife, narrateProbate } from './life-sentences';
 import type { Narrator } from './narrator';
-import { tellUnion, type UnionOptions } from './union-sentences';
-import { tellDeath, tellOrigin, tellOtherNames } from './vital-sentences';
+import { narrateUnion, type UnionOptions } from './union-sentences';
+import { narrateDeath, narrateOrigin, narrateOtherNames } from './vital-sentences';
 
 /** A union continues a paragraph that has fewer characters than this. */
 const MIN_PARAGRAPH_LENGTH = 240;
@@ -24,12 +24,12 @@ export function getOpeningName(narrator: Narrator, personId: string): Inline[] {
   return makeBold(typeof name === 'string' ? { text: upperFirst(name), personId } : name);
 }
 
-function tellOwnPart(narrator: Narrator, person: Person, part: string): void {
-  if (part === 'otherNames') tellOtherNames(narrator, person);
-  if (part === 'events') tellLife(narrator, person);
+function narrateOwnPart(narrator: Narrator, person: Person, part: string): void {
+  if (part === 'otherNames') narrateOtherNames(narrator, person);
+  if (part === 'events') narrateLife(narrator, person);
   if (part === 'death') {
-    tellDeath(narrator, person);
-    tellProbate(narrator, person);
+    narrateDeath(narrator, person);
+    narrateProbate(narrator, person);
   }
 }
 
@@ -48,18 +48,18 @@ export function writeBiography(
 
   narrator.places.resetMentions();
   narrator.introducePerson(person, getOpeningName(narrator, person.id));
-  tellOrigin(narrator, person);
+  narrateOrigin(narrator, person);
   for (const part of narrator.context.parts) {
     if (part === 'unions') {
       for (const family of narrator.graph.getPartnerFamilies(person.id)) {
         if (narrator.getParagraphLength() > MIN_PARAGRAPH_LENGTH) endParagraph();
-        tellUnion(narrator, person, family, options);
+        narrateUnion(narrator, person, family, options);
       }
     } else if (part === 'notes' && person.notes) {
       endParagraph();
       paragraphs.push(...createNoteParagraphs(person.notes));
     } else {
-      tellOwnPart(narrator, person, part);
+      narrateOwnPart(narrator, person, part);
     }
   }
   endParagraph();
@@ -75,16 +75,16 @@ export function writeChildSketch(
   options: UnionOptions,
 ): Inline[] {
   narrator.introducePerson(child, fullName);
-  tellOrigin(narrator, child, { omitsParents: true });
+  narrateOrigin(narrator, child, { omitsParents: true });
   for (const part of narrator.context.parts) {
     if (part === 'unions') {
       for (const family of narrator.graph.getPartnerFamilies(child.id))
-        tellUnion(narrator, child, family, options);
+        narrateUnion(narrator, child, family, options);
     } else if (part === 'notes') {
       for (const { text } of child.notes ?? [])
         if (text.trim()) narrator.addSentence(text.trim().replace(/\s+/g, ' '));
     } else {
-      tellOwnPart(narrator, child, part);
+      narrateOwnPart(narrator, child, part);
     }
   }
   return narrator.takeParagraph();

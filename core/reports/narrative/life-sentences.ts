@@ -56,7 +56,7 @@ function listDates({ sentences }: Narrator, events: LifeEvent[]): Inline[] {
 }
 
 /** Tells of a lasting state. It is in the present tense when the person is living and no date ends it. */
-function tellState(
+function narrateState(
   narrator: Narrator,
   person: Person,
   key: string,
@@ -81,7 +81,7 @@ function tellState(
 }
 
 /** Lists events that have no sentence of their own, such as custom ones, with all that they record. */
-export function tellOtherEvents(narrator: Narrator, events: LifeEvent[]): void {
+export function narrateOtherEvents(narrator: Narrator, events: LifeEvent[]): void {
   const { records, locale } = narrator.context;
   const items = events.map((event) => {
     const { placeName } = narrator.describeCircumstances(event);
@@ -98,18 +98,18 @@ export function tellOtherEvents(narrator: Narrator, events: LifeEvent[]): void {
     );
 }
 
-function tellEvents(narrator: Narrator, person: Person, events: LifeEvent[]): void {
+function narrateEvents(narrator: Narrator, person: Person, events: LifeEvent[]): void {
   const [event] = events;
   const { type, description = '' } = event;
   if (type === 'occupation' && isTradeName(description)) {
     const trade = narrator.sentences.grammar.capitalizesNouns
       ? description
       : lowerFirst(description);
-    tellState(narrator, person, 'trade', events, trade);
+    narrateState(narrator, person, 'trade', events, trade);
   } else if (type === 'occupation' || type === 'religion' || type === 'title') {
-    tellState(narrator, person, `fact.${type}`, events, description);
+    narrateState(narrator, person, `fact.${type}`, events, description);
   } else if (type === 'residence') {
-    tellState(narrator, person, 'residence', events);
+    narrateState(narrator, person, 'residence', events);
   } else {
     const values = narrator.describeCircumstances(event);
     const startsWithSubject = type !== 'probate';
@@ -123,21 +123,22 @@ function tellEvents(narrator: Narrator, person: Person, events: LifeEvent[]): vo
 }
 
 /** Tells of the events between birth and death, in the order of the person's life. */
-export function tellLife(narrator: Narrator, person: Person): void {
-  const isTold = ({ type }: LifeEvent): boolean => !OMITTED_TYPES.has(type) && type !== 'probate';
-  if (!person.events.some(isTold)) return;
+export function narrateLife(narrator: Narrator, person: Person): void {
+  const isNarrated = ({ type }: LifeEvent): boolean =>
+    !OMITTED_TYPES.has(type) && type !== 'probate';
+  if (!person.events.some(isNarrated)) return;
   const events = buildTimeline(person, [])
     .map(({ event }) => event)
-    .filter(isTold);
+    .filter(isNarrated);
   const { other = [], ...groups } = groupBy(events, (event) => getSentenceKey(narrator, event));
-  for (const group of Object.values(groups)) tellEvents(narrator, person, group);
-  tellOtherEvents(
+  for (const group of Object.values(groups)) narrateEvents(narrator, person, group);
+  narrateOtherEvents(
     narrator,
     other.filter(({ date, placeId, description }) => date ?? placeId ?? description),
   );
 }
 
-export function tellProbate(narrator: Narrator, person: Person): void {
+export function narrateProbate(narrator: Narrator, person: Person): void {
   for (const event of person.events)
-    if (event.type === 'probate') tellEvents(narrator, person, [event]);
+    if (event.type === 'probate') narrateEvents(narrator, person, [event]);
 }

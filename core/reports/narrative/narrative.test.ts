@@ -122,17 +122,17 @@ it('claims no marriage that is not recorded', async () => {
 });
 
 it('writes whole sentences in every language whichever facts are missing', async () => {
-  const optional = (...values) => fc.constantFrom(undefined, ...values);
+  const pickOptional = (...values) => fc.constantFrom(undefined, ...values);
   const createEvents = (types) =>
     fc
       .array(
         fc.record({
           type: fc.constantFrom(...types),
-          date: optional(
+          date: pickOptional(
             ...['3 MAR 1850', 'ABT 1880', 'FROM 1990 TO 2000'].map((text) => parseDate(text)),
           ),
-          placeId: optional('york', 'boston'),
-          description: optional('Weaver', 'Mayor of York'),
+          placeId: pickOptional('york', 'boston'),
+          description: pickOptional('Weaver', 'Mayor of York'),
         }),
         { maxLength: 6 },
       )

@@ -6,9 +6,9 @@ import { getPreferredEvent, type EventType, type LifeEvent } from '../../model/e
 import { getOtherPartnerId, getRelationToParent, type Family } from '../../model/family';
 import type { Person } from '../../model/person';
 import type { Inline } from '../document';
-import { tellOtherEvents } from './life-sentences';
+import { narrateOtherEvents } from './life-sentences';
 import type { Narrator } from './narrator';
-import { tellDeath, tellOrigin } from './vital-sentences';
+import { narrateDeath, narrateOrigin } from './vital-sentences';
 
 /** Each has a template `unionEvent.<type>`. */
 const OPENING_TYPES = new Set<EventType>([
@@ -22,8 +22,8 @@ const CLOSING_TYPES = new Set<EventType>(['separation', 'divorceFiling', 'divorc
 export interface UnionOptions {
   /** Returns the number of the person's own entry in the same narrative, if there is one. */
   getEntryNumber(personId: string): string | undefined;
-  /** The unions whose details an earlier entry has told. `tellUnion` adds to it. */
-  toldFamilyIds: Set<string>;
+  /** The unions whose details an earlier entry has told. `narrateUnion` adds to it. */
+  narratedFamilyIds: Set<string>;
   /** The children that a numbered list shows, and that prose therefore omits. */
   listedChildIds?: ReadonlySet<string>;
 }
@@ -35,7 +35,7 @@ function nameWithNumber(narrator: Narrator, personId: string, options: UnionOpti
   });
 }
 
-function tellPartnership(
+function narratePartnership(
   narrator: Narrator,
   person: Person,
   partner: Person | undefined,
@@ -69,7 +69,7 @@ function tellPartnership(
   }
 }
 
-function tellUnionEvents(narrator: Narrator, events: LifeEvent[]): void {
+function narrateUnionEvents(narrator: Narrator, events: LifeEvent[]): void {
   for (const event of events) {
     const text = narrator.sentences.fillTemplate(
       `unionEvent.${event.type}`,
@@ -81,7 +81,7 @@ function tellUnionEvents(narrator: Narrator, events: LifeEvent[]): void {
 }
 
 /** Names the children in one sentence for each relation. Only children born to both are "the couple's". */
-function tellChildren(
+function narrateChildren(
   narrator: Narrator,
   person: Person,
   partner: Person | undefined,
@@ -132,7 +132,7 @@ function tellChildren(
 }
 
 /** Tells of one union: the marriage, its other events, the children, and a partner who has no entry. */
-export function tellUnion(
+export function narrateUnion(
   narrator: Narrator,
   person: Person,
   node: FamilyNode,
@@ -142,13 +142,13 @@ export function tellUnion(
   const family = records.families.get(node.id);
   if (!family) return;
   const partner = records.getPerson(getOtherPartnerId(family, person.id));
-  tellPartnership(narrator, person, partner, family, options);
-  if (options.toldFamilyIds.has(family.id)) return;
-  options.toldFamilyIds.add(family.id);
+  narratePartnership(narrator, person, partner, family, options);
+  if (options.narratedFamilyIds.has(family.id)) return;
+  options.narratedFamilyIds.add(family.id);
 
   if (partner && !options.getEntryNumber(partner.id)) {
-    tellOrigin(narrator, partner, {});
-    tellDeath(narrator, partner);
+    narrateOrigin(narrator, partner, {});
+    narrateDeath(narrator, partner);
   }
   // A pronoun after the partner's name could mean either of the two.
   if (partner?.sex === person.sex) narrator.setTopic();
@@ -157,16 +157,16 @@ export function tellUnion(
     family.events.filter((event) => event !== marriage),
     ({ date }) => getSortDay(date),
   );
-  tellUnionEvents(
+  narrateUnionEvents(
     narrator,
     events.filter(({ type }) => OPENING_TYPES.has(type)),
   );
-  tellChildren(narrator, person, partner, node, options);
-  tellUnionEvents(
+  narrateChildren(narrator, person, partner, node, options);
+  narrateUnionEvents(
     narrator,
     events.filter(({ type }) => CLOSING_TYPES.has(type)),
   );
-  tellOtherEvents(
+  narrateOtherEvents(
     narrator,
     events.filter(({ type }) => !OPENING_TYPES.has(type) && !CLOSING_TYPES.has(type)),
   );

@@ -46,7 +46,7 @@ function listParentsByRelation(
 }
 
 /** Tells of the birth, the parents and the baptism. */
-export function tellOrigin(
+export function narrateOrigin(
   narrator: Narrator,
   person: Person,
   { omitsParents = false } = {},
@@ -83,7 +83,7 @@ export function tellOrigin(
   }
 }
 
-export function tellOtherNames(narrator: Narrator, person: Person): void {
+export function narrateOtherNames(narrator: Narrator, person: Person): void {
   const birthName = formatName(getBirthName(person));
   const otherNames = person.names.filter((name) => formatName(name) !== birthName);
   const names = narrator.sentences.joinList(
@@ -112,7 +112,7 @@ function writeAgeAtDeath({ sentences }: Narrator, person: Person, death: LifeEve
 }
 
 /** Tells of the death and the burial or cremation, in one sentence where no description intervenes. */
-export function tellDeath(narrator: Narrator, person: Person): void {
+export function narrateDeath(narrator: Narrator, person: Person): void {
   const { sentences } = narrator;
   const death = findDescribedEvent(narrator, person, 'death');
   const funeral = findDescribedEvent(narrator, person, 'burial', 'cremation');

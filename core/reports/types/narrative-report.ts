@@ -24,7 +24,7 @@ import {
 import { hasOwnEntry } from './descendancy/numbering';
 
 function createUnionOptions(entryNumbers: ReadonlyMap<string, string>): UnionOptions {
-  return { getEntryNumber: (personId) => entryNumbers.get(personId), toldFamilyIds: new Set() };
+  return { getEntryNumber: (personId) => entryNumbers.get(personId), narratedFamilyIds: new Set() };
 }
 
 async function narratePerson(context: ReportContext, job: Job): Promise<Block[]> {

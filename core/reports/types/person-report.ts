@@ -5,7 +5,7 @@ import type { FamilyNode } from '../../graph/nodes';
 import type { TreeGraph } from '../../graph/tree-graph';
 import { getMediaTitle } from '../../media/media-names';
 import { isPicture } from '../../media/pictures';
-import { FACT_TYPES, getBirthOrBaptism, getDeathOrBurial, type LifeEvent } from '../../model/event';
+import { getBirthOrBaptism, getDeathOrBurial, isFact } from '../../model/event';
 import { getOtherPartnerId } from '../../model/family';
 import type { Media } from '../../model/media';
 import { formatName, getBirthName } from '../../model/names';
@@ -31,10 +31,6 @@ import {
 import { buildSections, createColumns } from '../parts';
 import type { ReportContext, ReportType } from '../report-type';
 import { appendParenthesis, hasText, joinRichText, toPlainText } from '../rich-text';
-
-function isFact({ type }: LifeEvent): boolean {
-  return FACT_TYPES.some((factType) => factType === type);
-}
 
 function createLabelledItem(label: string, text: RichText): Paragraph {
   return createParagraph(joinRichText([{ text: label, bold: true }, text], '\u2002'), 'item');

@@ -46,7 +46,7 @@ export interface GedcomxRelationship {
   facts?: GedcomxFact[];
 }
 
-export interface ChildAndParentsRelationship {
+interface ChildAndParentsRelationship {
   child?: ResourceReference;
   parent1?: ResourceReference;
   parent2?: ResourceReference;
@@ -54,7 +54,7 @@ export interface ChildAndParentsRelationship {
   parent2Facts?: GedcomxFact[];
 }
 
-export interface SourceDescription {
+interface SourceDescription {
   id?: string;
   about?: string;
   titles?: TextValue[];

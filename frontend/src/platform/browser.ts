@@ -1,6 +1,6 @@
 import type { ClientKind } from '@kinbough/core/protocol/research';
 
-export interface AuthSessionRequest {
+interface AuthSessionRequest {
   /** Asks the backend for the address of the sign-in page. */
   getUrl(clientKind: ClientKind): Promise<string>;
   /** Shown in a browser tab that cannot close itself afterwards. */

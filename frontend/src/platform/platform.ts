@@ -16,7 +16,7 @@ export interface PickedFile extends InputFile {
   mimeType?: string;
 }
 
-export interface PickOptions {
+interface PickOptions {
   mimeTypes?: string[];
   multiple?: boolean;
 }

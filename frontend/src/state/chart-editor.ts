@@ -2,12 +2,12 @@ import type { ChartDoc } from '@kinbough/core/model/chart-doc';
 import isEqual from 'lodash/isEqual';
 import { createStore, type StoreApi } from 'zustand';
 
-export const MAX_UNDO_STEPS = 50;
+const MAX_UNDO_STEPS = 50;
 
 /** Successive changes with the same `mergeKey`, such as the keystrokes of a title, undo as one step. */
 export type ChangeDoc = (getNextDoc: (doc: ChartDoc) => ChartDoc, mergeKey?: string) => void;
 
-export interface ChartEditorState {
+interface ChartEditorState {
   doc: ChartDoc;
   /** Oldest first. */
   undoStack: ChartDoc[];

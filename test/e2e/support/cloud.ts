@@ -6,7 +6,7 @@ import { getButton, getField, getText, openMenuItem } from './app';
 import { test as baseTest, collectPageErrors, expect } from './fixtures';
 
 export const PASSWORD = 'a long test password';
-export const PASSPHRASE = 'oak river lantern seven bells';
+const PASSPHRASE = 'oak river lantern seven bells';
 
 /** The `test` of specs that need the backend. `openDevice()` gives a page with storage of its own. */
 export const test = baseTest.extend({

@@ -46,8 +46,8 @@ export function describeAccountContract(server) {
     });
 
     it("cannot sign out someone else's device", async () => {
-      const [client, stranger] = [await createClient(server), await createClient(server)];
-      await stranger.call(SIGN_OUT_DEVICE, { sessionId: client.sessionId });
+      const [client, otherUser] = [await createClient(server), await createClient(server)];
+      await otherUser.call(SIGN_OUT_DEVICE, { sessionId: client.sessionId });
       expect(await client.call(LIST_DEVICES)).toHaveLength(1);
     });
 

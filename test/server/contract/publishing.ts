@@ -192,11 +192,11 @@ function describeRemoval(server) {
 
   it("keeps a local tree's site from other users", async () => {
     const { treeId, settings, fetchFile } = await createLiveSite(server);
-    const stranger = await createClient(server);
-    await stranger.call(UNPUBLISH_WEBSITE, { treeId });
-    await stranger.call(DELETE_WEBSITE, { slug: settings.slug });
-    expect(await stranger.call(GET_WEBSITE, { treeId })).toEqual({});
-    expect(await stranger.call(LIST_WEBSITES)).toEqual([]);
+    const otherUser = await createClient(server);
+    await otherUser.call(UNPUBLISH_WEBSITE, { treeId });
+    await otherUser.call(DELETE_WEBSITE, { slug: settings.slug });
+    expect(await otherUser.call(GET_WEBSITE, { treeId })).toEqual({});
+    expect(await otherUser.call(LIST_WEBSITES)).toEqual([]);
     expect((await fetchFile()).status).toBe(200);
   });
 }

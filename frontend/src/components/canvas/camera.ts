@@ -15,7 +15,7 @@ export interface Camera extends Point {
   scale: number;
 }
 
-export const MAX_SCALE = 5;
+const MAX_SCALE = 5;
 
 const FIT_MARGIN = 16;
 

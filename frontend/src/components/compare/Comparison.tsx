@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { FactCellView, type CellControl } from './FactCellView';
 import { MatchSummary } from './MatchSummary';
 
-export interface FactChoice {
+interface FactChoice {
   /** `include` puts a checkbox on each right-hand fact; `prefer` puts radio buttons on differing facts. */
   mode: 'include' | 'prefer';
   /** The keys of the rows whose right-hand fact is chosen. */

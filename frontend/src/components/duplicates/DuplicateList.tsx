@@ -23,7 +23,7 @@ import { useTreeQuery, useTreeSnapshot } from '@/hooks/use-tree-query';
 import { SPACING } from '@/theme/theme';
 import { DuplicateRow } from './DuplicateRow';
 
-/** Searches once, then keeps the result in step with merges, verdicts and undos. */
+/** Searches once, then keeps the result in step with merges, dismissals and undos. */
 export function DuplicateList({ kind }: { kind: MergeableKind }): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
@@ -33,8 +33,8 @@ export function DuplicateList({ kind }: { kind: MergeableKind }): ReactElement {
     (tree, job) => findDuplicates(tree, kind, job),
     setFraction,
   );
-  const verdicts = useTreeQuery(
-    ['duplicateVerdicts', kind, search.dataUpdatedAt],
+  const currentPairs = useTreeQuery(
+    ['currentDuplicates', kind, search.dataUpdatedAt],
     async (tree, job) => partitionPairs(tree, await followMerges(tree, search.data ?? [], job)),
     { enabled: search.isSuccess },
   );
@@ -53,7 +53,7 @@ export function DuplicateList({ kind }: { kind: MergeableKind }): ReactElement {
     );
   }
   return (
-    <QueryContent query={search.error ? { ...search, data: undefined } : verdicts}>
+    <QueryContent query={search.error ? { ...search, data: undefined } : currentPairs}>
       {({ open, dismissed }) => (
         <FlatList
           data={open}

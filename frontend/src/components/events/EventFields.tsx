@@ -49,17 +49,17 @@ export function DateAndPlaceFields({ name, event }: EventFieldProps): ReactEleme
   );
 }
 
-/** Appears once the event has a rival of its type. */
+/** Appears once the event has an alternative of its type. */
 export function PreferredEventSwitch({ ownerName, event }: EventFieldProps): ReactElement | null {
   const { t } = useTranslation();
   const owner = buildEventOwner(useField<EventOwnerValues>(ownerName)[0].value);
   const preferences = useItemList<EventPreference>(`${ownerName}.preferredEvents`);
-  const rival = owner.events.find(({ id, type }) => type === event.type && id !== event.id);
-  if (!rival || isCustomType(event.type)) return null;
+  const alternative = owner.events.find(({ id, type }) => type === event.type && id !== event.id);
+  if (!alternative || isCustomType(event.type)) return null;
   const setPreferred = (isPreferred: boolean): void =>
     preferences.setItems([
       ...preferences.items.filter(({ id }) => id !== event.type),
-      { id: event.type, eventId: isPreferred ? event.id : rival.id },
+      { id: event.type, eventId: isPreferred ? event.id : alternative.id },
     ]);
   return (
     <SwitchRow

@@ -1,6 +1,6 @@
 import { formatDate } from '@kinbough/core/dates/format-date';
 import { isBlankEvent, type EventValues } from '@kinbough/core/editing/event-form';
-import { FACT_TYPES } from '@kinbough/core/model/event';
+import { isFact } from '@kinbough/core/model/event';
 import { getEventLabel, isCustomType } from '@kinbough/core/model/event-label';
 import { getPlaceValue } from '@kinbough/core/places/place-resolver';
 import { useState, type ReactElement } from 'react';
@@ -25,10 +25,6 @@ import {
 import { EventTypeSheet } from './EventTypeSheet';
 
 type OwnerProps = Pick<EventFieldProps, 'ownerName' | 'ownerKind'>;
-
-function isFact(event: EventValues): boolean {
-  return FACT_TYPES.some((type) => type === event.type);
-}
 
 function DescriptionField({ name, event }: EventFieldProps): ReactElement {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ interface RoleSheetProps extends SheetControl {
   onChange: (role: Role) => void;
 }
 
-/** Calls `onChange` once the sheet is gone, because a closing sheet takes the focus from a new row. */
+/** Calls `onChange` once the sheet has closed, because a closing sheet takes the focus from a new row. */
 export function RoleSheet({
   recordType,
   value,

@@ -23,7 +23,7 @@ interface SheetProps extends PropsWithChildren, SheetControl {
   hasList?: boolean;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
-  /** iOS only: called once the sheet is gone, when another modal can be presented. */
+  /** iOS only: called once the sheet has closed, when another modal can be presented. */
   onDismiss?: () => void;
 }
 

@@ -25,7 +25,7 @@ export function LoadingState(): ReactElement {
   );
 }
 
-/** Renders a query's data, or its loading or error state. Null data means the record is gone. */
+/** Renders a query's data, or its loading or error state. Null data means the record no longer exists. */
 export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
   const { t } = useTranslation();
   if (query.error) {

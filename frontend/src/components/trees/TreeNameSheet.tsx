@@ -14,7 +14,7 @@ interface TreeNameSheetProps extends SheetControl {
   onSubmit: (name: string) => Promise<void>;
 }
 
-export const TREE_NAME_SCHEMA = object({ name: string().trim().required('trees:nameRequired') });
+const TREE_NAME_SCHEMA = object({ name: string().trim().required('trees:nameRequired') });
 
 export function TreeNameSheet({
   title,

@@ -23,9 +23,9 @@ interface SelectionFrameProps {
 
 const NO_ADJUSTMENT: Adjustment = { dx: 0, dy: 0, factor: 1 };
 const MIN_RESIZE_FACTOR = 0.15;
-const KNOB_SIZE = 20;
+const HANDLE_SIZE = 20;
 
-/** Outlines the selected box or item. Dragging the outline moves it, and dragging its knob resizes it. */
+/** Outlines the selected box or item. Dragging the outline moves it, and dragging its handle resizes it. */
 export function SelectionFrame({
   bounds,
   camera,
@@ -51,9 +51,9 @@ export function SelectionFrame({
     };
   });
   const frameStyle = useAnimatedStyle(() => ({ ...frame.get() }));
-  const knobStyle = useAnimatedStyle(() => ({
-    left: frame.get().left + frame.get().width - KNOB_SIZE / 2,
-    top: frame.get().top + frame.get().height - KNOB_SIZE / 2,
+  const handleStyle = useAnimatedStyle(() => ({
+    left: frame.get().left + frame.get().width - HANDLE_SIZE / 2,
+    top: frame.get().top + frame.get().height - HANDLE_SIZE / 2,
   }));
 
   const move = Gesture.Pan()
@@ -88,9 +88,9 @@ export function SelectionFrame({
       </GestureDetector>
       {isResizable && (
         <GestureDetector gesture={resize}>
-          <Animated.View testID="chart-selection-knob" style={[styles.knobTarget, knobStyle]}>
+          <Animated.View testID="chart-selection-handle" style={[styles.handleTarget, handleStyle]}>
             <View
-              style={[styles.knob, { backgroundColor: colors.info, borderColor: colors.card }]}
+              style={[styles.handle, { backgroundColor: colors.info, borderColor: colors.card }]}
             />
           </Animated.View>
         </GestureDetector>
@@ -101,6 +101,11 @@ export function SelectionFrame({
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', borderWidth: 2, borderRadius: 4 },
-  knobTarget: { position: 'absolute', width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
-  knob: { width: KNOB_SIZE, height: KNOB_SIZE, borderRadius: KNOB_SIZE / 2, borderWidth: 2 },
+  handleTarget: { position: 'absolute', width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+  handle: {
+    width: HANDLE_SIZE,
+    height: HANDLE_SIZE,
+    borderRadius: HANDLE_SIZE / 2,
+    borderWidth: 2,
+  },
 });
