@@ -18,6 +18,27 @@ const getMarker = (index) => `Qz${'abcdef'[index]}qz`;
 const getName = (index) => `${getMarker(index)}ë ${getMarker(index)}son`;
 const getPointer = (index) => `@${getMarker(index)}@`;
 
+/** The shortened and inflected forms of a name that `formatPerson` writes. */
+const NAME_FORMS = [
+  (marker) => `Q. ${marker}son`,
+  (marker) => `Q. M. ${marker}son`,
+  (marker) => `${marker}son, Q.`,
+  (marker) => `Maria ${marker}son`,
+  (marker) => `${marker}ë ${marker}sons Haus`,
+  (marker) => `Q ${marker}son's house`,
+  (marker) => `Marii ${marker}sonovou`,
+  (marker) => `${marker}ae Mariae ${marker}son`,
+  (marker) => `q.${marker}son@@example.org`,
+];
+
+/** The fields that can hold such a form. */
+const FORM_FIELDS = [
+  (form) => `1 NOTE Heard from ${form} in May`,
+  (form) => `1 EVEN Met ${form}\n2 PLAC Near ${form}`,
+  (form) => `1 SOUR @S@\n2 PAGE Entry of ${form}`,
+  (form) => `1 _REMARK Ask ${form}`,
+];
+
 /** The ways in which a person or a family can refer to the person at `index`. */
 const MENTIONS = [
   (index) => `1 NOTE A friend of ${getName(index).toUpperCase()}.`,
@@ -40,8 +61,13 @@ const MENTIONS = [
 
 const indexArbitrary = fc.nat(PERSON_COUNT - 1);
 const mentionsArbitrary = fc.array(
-  fc.tuple(fc.constantFrom(...MENTIONS), indexArbitrary).map(([format, index]) => format(index)),
-  { maxLength: 5 },
+  fc.oneof(
+    fc.tuple(fc.constantFrom(...MENTIONS), indexArbitrary).map(([format, index]) => format(index)),
+    fc
+      .tuple(fc.constantFrom(...FORM_FIELDS), fc.constantFrom(...NAME_FORMS), indexArbitrary)
+      .map(([formatField, formatName, index]) => formatField(formatName(getMarker(index)))),
+  ),
+  { maxLength: 10 },
 );
 const personArbitrary = fc.record({
   isHidden: fc.boolean(),
@@ -62,7 +88,7 @@ const fileArbitrary = fc.record({
 function formatPerson({ isHidden, isLiving, hasHiddenEvent, mentions }, index) {
   const marker = getMarker(index);
   return [
-    `0 ${getPointer(index)} INDI\n1 NAME ${getName(index).replace(' ', ' /')}/\n1 _UID ${marker}`,
+    `0 ${getPointer(index)} INDI\n1 NAME ${getName(index).replace(' ', ' Maria /')}/\n1 _UID ${marker}`,
     `1 BIRT\n2 DATE ${isLiving ? 2020 : 1800}\n2 PLAC ${marker}ville`,
     hasHiddenEvent && '2 RESN privacy',
     isHidden && '1 RESN confidential',
@@ -128,6 +154,17 @@ test('exports no byte of a masked person', () =>
     fc.asyncProperty(fileArbitrary, async (file) => {
       const expected = file.persons.map(({ isHidden, isLiving }) => !isHidden && !isLiving);
       expect(await listExportedPersons(file, { maskLiving: true })).toEqual(expected);
+    }),
+    RUNS,
+  ));
+
+test('keeps every form of a visible name', () =>
+  fc.assert(
+    fc.asyncProperty(fileArbitrary, fc.constantFrom(...NAME_FORMS), async (file, formatName) => {
+      const note = `1 NOTE Heard from ${formatName(getMarker(0))}`;
+      const persons = file.persons.with(0, { mentions: [note] });
+      const tree = await importFile({ ...file, persons });
+      expect(await exportText(tree, { maskLiving: true })).toContain(note);
     }),
     RUNS,
   ));

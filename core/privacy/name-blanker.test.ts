@@ -1,6 +1,6 @@
 import { buildPerson, createTreeOf } from '@kinbough/test/support/awkward-families';
 import range from 'lodash/range';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createLocale } from '../i18n/locale';
 import { createExportableTree } from './exportable-tree';
 
@@ -58,6 +58,130 @@ test.each([
   [{ given: 'Ana', surname: 'García López' }, 'con Ana García', 'con [private]'],
 ])('blanks %o', async (name, text, expected) => {
   expect(await blankNames(text, [buildHiddenPerson(name)])).toBe(expected);
+});
+
+describe('with Anna Maria Berg hidden', () => {
+  const anna = buildHiddenPerson({ given: 'Anna Maria', surname: 'Berg' });
+
+  test.each([
+    ['Letter of A. Berg', 'Letter of [private]'],
+    ['Letter of A Berg', 'Letter of [private]'],
+    ['A Berg', '[private]'],
+    ['A. M. Berg and A.M.Berg', '[private] and [private]'],
+    ['A M Berg wrote', '[private] wrote'],
+    ['by AM Berg', 'by [private]'],
+    ['Berg, A. The family papers', '[private]. The family papers'],
+    ['BERG, A. M.', '[private].'],
+    ['M. A. Berg', 'M. [private]'],
+    ['P.S. A. Berg called', 'P.S. [private] called'],
+    ['a.berg@example.org', '[private]@example.org'],
+    ['berg_a.jpg', '[private].jpg'],
+    ['Maria Berg', '[private]'],
+    ['A. Maria Berg', '[private]'],
+    ['Berg, Maria', '[private]'],
+    ['Anna geb. Berg', '[private]'],
+    ['Maria Bergs Haus', '[private] Haus'],
+    ['A. Berg’s house', '[private]’s house'],
+    ['filia Annae Mariae Berg', 'filia [private]'],
+  ])('%j becomes %j', async (text, expected) => {
+    expect(await blankNames(text, [anna])).toBe(expected);
+  });
+
+  test.each([
+    'Anna Berger',
+    'Anna Berga',
+    'Mario Berg',
+    'Åberg',
+    'J. A. Berg',
+    'A. J. Berg',
+    'Berg, A. J.',
+    'John A. Berg',
+    'She married a Berg',
+    'A Berg family lived here',
+    'Mr Berg, a farmer',
+    'She m. Berg in 1900',
+    'Flat 12A Berg Street',
+    'He met Maria. Berg was far away.',
+    'They left Berg. Maria stayed.',
+  ])('%j stays', async (text) => {
+    expect(await blankNames(text, [anna])).toBe(text);
+  });
+
+  test.each([
+    ['Adam/Berg', 'A. Berg'],
+    ['Adam/Berg', 'Berg, A.'],
+    ['Eva Maria/Berg', 'Maria Berg'],
+    ['Eva Anna/Berg', 'Eva Anna Berg'],
+    ['Anna Sofia/Berg', 'Anna Berg'],
+    ['Anna/Berg Olsen', 'Anna Berg Olsen'],
+    ['Anna/Bergs', 'Anna Bergs'],
+    ['Anne/Berg', 'Anne Berg'],
+    ['Tom/Berg', 'Tom Berg, A. Smith'],
+    ['Tom/Berg', 'Tom Berg, Anna Smith'],
+  ])('the visible %s keeps %j', async (visibleName, text) => {
+    expect(await blankNames(text, [anna, buildPerson('visible', visibleName, 'u')])).toBe(text);
+  });
+
+  test.each([
+    ['Adam/Berg', 'A. M. Berg', '[private]'],
+    ['Eva Anna/Berg', 'Anna Berg', '[private]'],
+    ['Eva Anna/Berg', 'Eva, Anna Berg', 'Eva, [private]'],
+    ['Anna Maria Luise/Berg', 'Anna Maria Berg', '[private]'],
+    ['Tom/Berg', 'Berg, Tom\nBerg, A.', 'Berg, Tom\n[private].'],
+    ['Tom/Berg', 'Berg, Tom Berg, Anna', 'Berg, Tom [private]'],
+    ['Son of Anna/Berg', 'Son of Anna Berg', 'Son of [private]'],
+    ['Son of Anna/Berg', 'A. Berg', '[private]'],
+  ])('the visible %s does not keep %j', async (visibleName, text, expected) => {
+    expect(await blankNames(text, [anna, buildPerson('visible', visibleName, 'u')])).toBe(expected);
+  });
+});
+
+test.each([
+  ['Anna', 'Berg', ['Anna M. Berg', 'Anna, née Berg']],
+  ['Jean-Pierre', 'Roux', ['J.-P. Roux']],
+  ['Ana', 'Silva Santos', ['Ana Santos']],
+  ['Anna', 'Schulz', ['Anna Schulzens']],
+  ['Anna', 'Kowalska', ['Annę Kowalską', 'Anny Kowalskiej', 'Annie Kowalskiej', 'A. Kowalskiej']],
+  ['Olga', 'Kowalski', ['Olga Kowalska', 'Oldze Kowalskiej']],
+  ['Agnieszka', 'Nowak', ['Agnieszce Nowak', 'Agnieszki Nowakowej']],
+  ['Piotr', 'Kowalski', ['Piotra Kowalskiego', 'Piotrowi Kowalskiemu', 'Piotrze Kowalskim']],
+  ['Paweł', 'Nowak', ['Pawła Nowaka', 'Pawłem Nowakiem']],
+  ['Marie', 'Nováková', ['Marie Novákové', 'Marii Novákovou']],
+  ['Karel', 'Čapek', ['Karla Čapka', 'Karlu Čapkovi', 'Karlem Čapkem', 'K. Čapka']],
+  ['Jiří', 'Černý', ['Jiřího Černého', 'Jiřím Černým']],
+  ['Анна', 'Петрова', ['Анну Петрову', 'Анной Петровой', 'Петровой Анны', 'А. Петровой']],
+  ['Анна', 'Петрова', ['Анны Ивановны Петровой']],
+  ['Сергей Ильич', 'Петров', ['Сергея Ильича Петрова', 'Сергеем Петровым', 'С. И. Петрову']],
+  ['Лев', 'Толстой', ['Льва Толстого']],
+  ['Тарас', 'Шевченко', ['Тараса Шевченко', 'Тарасом Шевченком']],
+  ['Johannes', 'Müller', ['Johannis Müller', 'Johannem Müllerum']],
+  ['Peter', 'Berg', ['Petrus Berg', 'Petri Bergii']],
+  ['Anna', 'Müller', ['Annam Müller', 'Anna Müllerin', 'Annæ Müllerin']],
+])('blanks %s %s as %j', async (given, surname, forms) => {
+  const blanked = await blankNames(forms.join(' and '), [buildHiddenPerson({ given, surname })]);
+  expect(blanked.split(' and ')).toEqual(forms.map(() => '[private]'));
+});
+
+test.each([
+  ['Paul', 'Berg', 'Paula Berg'],
+  ['Paul', 'Martin', 'Paula Martini'],
+  ['Robert', 'William', 'Roberta Williams'],
+  ['John', 'Green', 'John Greene'],
+  ['John', 'Green', 'J. Greene'],
+  ['Sara', 'Berg', "BERG'S FARM"],
+  ['Ida', 'Berg', 'In Berg I met him'],
+  ['Sarah', 'George', 'George S. Patton'],
+  ['Living', 'Smith', 'L. Smith'],
+])('the hidden %s %s does not blank %j', async (given, surname, text) => {
+  expect(await blankNames(text, [buildHiddenPerson({ given, surname })])).toBe(text);
+});
+
+test('blanks a name with its suffix, though a visible person bears it without', async () => {
+  const records = [
+    buildHiddenPerson({ given: 'Tom', surname: 'Berg', suffix: 'Jr' }),
+    buildPerson('father', 'Tom/Berg', 'm'),
+  ];
+  expect(await blankNames('Tom Berg and Tom Berg Jr', records)).toBe('Tom Berg and [private]');
 });
 
 test('keeps a name that a visible person bears too', async () => {

@@ -2,7 +2,10 @@ import type { Job } from '../jobs/job';
 import type { Person } from '../model/person';
 import type { Tree } from '../store/tree';
 import type { Exclusions } from './exclusions';
-import { getFullNameKeys } from './name-matcher';
+import { createOffsetConverter, decodeEntities } from './html-entities';
+import type { NameMatch } from './name-matcher';
+import { locateWords } from './name-words';
+import { getNamesakeSearch, Namesakes } from './namesakes';
 
 /** Beyond this many searches for namesakes, one pass over all persons costs less. */
 const MAX_NAMESAKE_SEARCHES = 30;
@@ -11,11 +14,11 @@ const GEDCOM_POINTER = /@([^@\s]+)@/g;
 /** Without closing brackets, the rest of the text is private. */
 const BRACKETED_TEXT = /\[\[[^]*?(?:\]\]+|$)/g;
 
-/** Blanks the names of hidden and masked persons, except those that a visible person bears too. */
+/** Blanks the names of hidden and masked persons, except where the words can mean a visible person. */
 export class NameBlanker {
-  private readonly visibleKeys = new Set<string>();
-  private readonly searchedKeys = new Set<string>();
-  private unsearchedKeys = new Set<string>();
+  private readonly visibleNames = new Namesakes();
+  private readonly completedSearches = new Set<string>();
+  private pendingSearches = new Set<string>();
   private hasReadAllNames = false;
 
   constructor(
@@ -35,11 +38,11 @@ export class NameBlanker {
   ): Promise<Output> {
     for (;;) {
       const input = await load();
-      const keys = new Set<string>();
-      this.unsearchedKeys = keys;
+      const searches = new Set<string>();
+      this.pendingSearches = searches;
       const output = transform(input);
-      if (keys.size === 0) return output;
-      await this.findNamesakes(keys);
+      if (searches.size === 0) return output;
+      await this.findNamesakes(searches);
     }
   }
 
@@ -52,39 +55,60 @@ export class NameBlanker {
   blankText(storedText: string, minWordCount = 1): string {
     if (!this.exclusions.isRestricted) return storedText;
     const text = this.blankBracketedText(storedText);
-    let blanked = '';
-    let offset = 0;
-    for (const { key, start, end } of this.exclusions.privateNames.findMatches(text)) {
-      if (this.visibleKeys.has(key) || key.split(' ').length < minWordCount) continue;
-      if (!this.hasReadAllNames && !this.searchedKeys.has(key)) this.unsearchedKeys.add(key);
-      if (start >= offset) blanked += text.slice(offset, start) + this.placeholder;
-      offset = Math.max(offset, end);
-    }
-    return (blanked + text.slice(offset)).replace(GEDCOM_POINTER, (pointer, importedId: string) =>
-      this.exclusions.privateImportedIds.has(importedId) ? this.placeholder : pointer,
+    const matches = this.findPrivateNames(decodeEntities(text), minWordCount);
+    return this.replaceMatches(text, matches).replace(
+      GEDCOM_POINTER,
+      (pointer, importedId: string) =>
+        this.exclusions.privateImportedIds.has(importedId) ? this.placeholder : pointer,
     );
   }
 
-  private async findNamesakes(keys: ReadonlySet<string>): Promise<void> {
-    if (this.searchedKeys.size + keys.size > MAX_NAMESAKE_SEARCHES) {
+  private findPrivateNames(text: string, minWordCount: number): NameMatch[] {
+    const matches = this.exclusions.privateNames
+      .findMatches(text)
+      .filter(({ isSingleWord }) => !isSingleWord || minWordCount === 1);
+    if (matches.length === 0) return matches;
+    for (const search of this.hasReadAllNames ? [] : matches.map(getNamesakeSearch)) {
+      if (!this.completedSearches.has(search)) this.pendingSearches.add(search);
+    }
+    const words = locateWords(text);
+    return matches.filter((match) => !this.visibleNames.hasNamesake(words, match));
+  }
+
+  /** The offsets of `matches` refer to `decodeEntities(text)`. */
+  private replaceMatches(text: string, matches: readonly NameMatch[]): string {
+    if (matches.length === 0) return text;
+    const convertOffset = createOffsetConverter(text);
+    let blanked = '';
+    let offset = 0;
+    for (const match of matches) {
+      const start = convertOffset(match.start);
+      if (start >= offset) blanked += text.slice(offset, start) + this.placeholder;
+      offset = Math.max(offset, convertOffset(match.end));
+    }
+    return blanked + text.slice(offset);
+  }
+
+  private async findNamesakes(searches: ReadonlySet<string>): Promise<void> {
+    if (this.completedSearches.size + searches.size > MAX_NAMESAKE_SEARCHES) {
       for await (const page of this.tree.readPages('person')) await this.addVisibleNames(page);
       this.hasReadAllNames = true;
       return;
     }
-    for (const key of keys) {
+    for (const search of searches) {
       await this.addVisibleNames(
-        await this.tree.queries.listRecords('person', { search: key, limit: -1 }),
+        await this.tree.queries.listRecords('person', { search, limit: -1 }),
       );
-      this.searchedKeys.add(key);
+      this.completedSearches.add(search);
     }
   }
 
   private async addVisibleNames(persons: readonly Person[]): Promise<void> {
     for (const person of persons) {
       if (person.hiddenFromExport || this.exclusions.isWithheld(person.id)) continue;
-      const keys = person.names.filter((name) => !name.hiddenFromExport).flatMap(getFullNameKeys);
-      // A one-word name counts as borne by everyone who has that word in a name.
-      for (const key of [...keys, ...(keys[0]?.split(' ') ?? [])]) this.visibleKeys.add(key);
+      for (const name of person.names) {
+        if (!name.hiddenFromExport) this.visibleNames.addName(name);
+      }
     }
     await this.job.reportProgress(1);
   }

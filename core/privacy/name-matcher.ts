@@ -1,162 +1,164 @@
 import type { PersonName } from '../model/person';
 import { foldText } from '../text/fold';
-import { decodeEntities, findEncodedOffset } from './html-entities';
-
-/** A run of letters, a run of digits, or one character of a script that is written without spaces. */
-const WORD =
-  /[A-Za-z\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u02af\u02c0-\u1fff]+|\d+|[\u3040-\ud7af\uf900-\ufaff]/g;
-
-/** An escaped space, comma or quote, the name of a query parameter, or an HTML tag without attributes. */
-const ENCODED_SEPARATOR = /%2[02C]|&[\w.]+=|<\/?(?:[biup]|br|em|strong|span)\/?>/gi;
-
-/** A nickname inside the given names, as in `John "Jack"` or `John (Jack)`. */
-const INLINE_NICKNAME = /["“„«(]([^"“”»)]+)["“”»)]/;
-
-const UMLAUT = /[äöü]/gi;
-
-/** The first of several surnames, unless it is as short as a particle such as "Van". */
-const FIRST_SURNAME = /^[^\s-]{4,}(?=[\s-])/;
+import { FORM_RANKS } from './name-forms';
+import { NameIndex, NO_GIVEN_FORM, type IndexedName } from './name-index';
+import { haveMatchingInflections } from './name-inflections';
+import { endsClause, isInitial, isWrittenAsName } from './name-punctuation';
+import {
+  locateWords,
+  splitWords,
+  startsInLowerCase,
+  type Word,
+  type WordRange,
+} from './name-words';
+import type { Phrase } from './phrase-index';
 
 /** Shorter one-word names are initials or placeholders such as "NN". */
-const MIN_KEY_LENGTH = 3;
+const MIN_SINGLE_WORD_LENGTH = 3;
+const MAX_CACHED_TEXTS = 10_000;
 
-export interface NameMatch {
-  key: string;
+/** A word for "née", or a patronymic. Texts put these before a surname, though the record lacks them. */
+const INFIX = /^(?:nee|geb|geborene|nata|nacida|.{2,}(?:ич|[оеіє]вн|ичн)(?:[ауеыиі]|ем|ои)?)$/;
+
+export interface NameMatch extends IndexedName, WordRange {
   start: number;
   end: number;
+  isInflected: boolean;
+  isSurnameFirst: boolean;
+  /** Whether the recorded name is one word, such as "Virginia". */
+  isSingleWord: boolean;
 }
 
-interface Word {
-  folded: string;
-  start: number;
-  end: number;
+/** Words that spell an indexed name. Their case and punctuation are not yet checked. */
+type Candidate = { name: IndexedName; surname: Phrase } & (
+  | { layout: 'joined' | 'singlePart'; given?: undefined }
+  | { layout: 'adjacent' | 'aroundInfix'; given: Phrase }
+);
+
+function isSingleWord({ layout, name }: Candidate): boolean {
+  return layout === 'singlePart' && name.surname.wordKeys.length === 1;
 }
 
-/** Replaces each separator of a URL or of HTML with as many spaces, which keeps the offsets. */
-function decodeSpaces(text: string): string {
-  return text.replace(ENCODED_SEPARATOR, (separator) => ' '.repeat(separator.length));
+function isInflected({ given, surname }: Candidate): boolean {
+  return Boolean(given?.inflection ?? surname.inflection);
 }
 
-function splitWords(text: string): Word[] {
-  const spacedText = decodeSpaces(text);
-  let end = 0;
-  return (spacedText.match(WORD) ?? []).map((word) => {
-    const start = spacedText.indexOf(word, end);
-    end = start + word.length;
-    return { folded: foldText(word), start, end };
-  });
+/** A person recorded as "Son" or "Unknown" must not blank the ordinary word. */
+function isOrdinaryWord(words: readonly Word[], { key, inflection, firstIndex }: Phrase): boolean {
+  if (inflection || key.length < MIN_SINGLE_WORD_LENGTH) return true;
+  return startsInLowerCase(words[firstIndex].text);
 }
 
-function isLowerCase(character: string): boolean {
-  return character !== character.toUpperCase();
+/** Accepts "Anna née Berg" and, for a person recorded without a middle name, "Anna M. Berg". */
+function isInfix(words: readonly Word[], index: number, { rank }: IndexedName): boolean {
+  if (INFIX.test(foldText(words[index].text))) return true;
+  const isOneClause = !endsClause(words[index - 1]) && !endsClause(words[index]);
+  return rank === FORM_RANKS.full && isOneClause && isInitial(words, index);
 }
 
-/** Returns `text` and, if it has umlauts, its spelling with "ae", "oe" and "ue". */
-function listTransliterations(text: string): string[] {
-  const transliteration = text.replace(UMLAUT, '$&e');
-  return transliteration === text ? [text] : [text, transliteration];
-}
-
-function createKeys(spellings: (string | undefined)[][]): string[] {
-  return [...new Set(spellings.map((parts) => parts.filter(Boolean).join(' ')))]
-    .map(decodeEntities)
-    .flatMap(listTransliterations)
-    .map((text) => foldText((text.match(WORD) ?? []).join(' ')))
-    .filter((key) => key.length >= MIN_KEY_LENGTH);
-}
-
-/** Returns the keys of a complete name in both orders. A key is folded words joined by spaces. */
-export function getFullNameKeys({ given, surnamePrefix, surname, suffix }: PersonName): string[] {
-  if (!given && !surname) return [];
-  return createKeys([
-    [given, surnamePrefix, surname],
-    [surnamePrefix, surname, given],
-    ...(suffix ? [[given, surnamePrefix, surname, suffix]] : []),
-  ]);
-}
-
-/** Returns the keys of everyday forms, which shorten the given names or the surnames or add the nickname. */
-function getShortNameKeys(name: PersonName): string[] {
-  const { surnamePrefix, surname } = name;
-  if (!surname) return [];
-  const nickname = name.nickname ?? name.given?.match(INLINE_NICKNAME)?.[1];
-  const given = name.given?.replace(INLINE_NICKNAME, '').trim() ?? '';
-  const [firstName, ...middleNames] = given.split(/\s+/);
-  const initials = middleNames.map((middleName) => middleName[0]).join(' ');
-  const firstSurname = FIRST_SURNAME.exec(surname)?.[0] ?? surname;
-  const spellings = [firstName, nickname].filter(Boolean).flatMap((shortName) => [
-    [shortName, surnamePrefix, surname],
-    [shortName, surnamePrefix, firstSurname],
-    [surnamePrefix, surname, shortName],
-  ]);
-  if (given) {
-    spellings.push(
-      [given, surnamePrefix, surname],
-      [given, surnamePrefix, firstSurname],
-      [given, nickname, surnamePrefix, surname],
-      [firstName, nickname, surnamePrefix, surname],
-      [firstName, initials, surnamePrefix, surname],
-    );
+function isMention(words: readonly Word[], candidate: Candidate): boolean {
+  const { layout, name, given, surname } = candidate;
+  switch (layout) {
+    case 'joined':
+      return true;
+    case 'singlePart':
+      return !isSingleWord(candidate) || !isOrdinaryWord(words, surname);
+    case 'aroundInfix':
+      return isInfix(words, given.lastIndex + 1, name);
+    case 'adjacent': {
+      const isUnmistakable = name.rank > FORM_RANKS.partial && !isInflected(candidate);
+      return isUnmistakable || isWrittenAsName(words, given, surname);
+    }
   }
-  return createKeys(spellings);
 }
 
-/** Finds names in free text, ignoring case, accents, HTML escaping and the punctuation between words. */
-export class NameMatcher {
-  private readonly keys = new Set<string>();
-  /** Every leading word sequence of every key, the keys included. */
-  private readonly keyPrefixes = new Set<string>();
-  /** Maps "annaberg", as in a file name or an e-mail address, to the key "anna berg". */
-  private readonly keysByJoinedForm = new Map<string, string>();
+function createMatch(words: readonly Word[], candidate: Candidate): NameMatch {
+  const { layout, name, surname, given = surname } = candidate;
+  const firstIndex = Math.min(given.firstIndex, surname.firstIndex);
+  const lastIndex = Math.max(given.lastIndex, surname.lastIndex);
+  return {
+    surname: name.surname,
+    rank: layout === 'aroundInfix' ? FORM_RANKS.partial : name.rank,
+    firstIndex,
+    lastIndex,
+    start: words[firstIndex].start,
+    end: words[lastIndex].end,
+    isInflected: isInflected(candidate),
+    isSurnameFirst: surname.firstIndex < given.firstIndex,
+    isSingleWord: isSingleWord(candidate),
+  };
+}
 
-  /** The words with which a match can start: first words and joined forms. */
-  private readonly firstWords = new Set<string>();
+function listMatches(words: readonly Word[], candidates: Candidate[]): NameMatch[] {
+  return candidates
+    .filter((candidate) => isMention(words, candidate))
+    .map((candidate) => createMatch(words, candidate))
+    .sort((a, b) => a.start - b.start);
+}
+
+/**
+ * Finds names in free text, ignoring case and accents. A match is a form of the given names beside a
+ * form of the surname, in either order. The time per word does not depend on the number of names.
+ */
+export class NameMatcher {
+  private readonly index = new NameIndex();
+  /** Citations and imported details repeat, and an export filters a record more than once. */
+  private readonly textsWithoutNames = new Set<string>();
 
   addName(name: PersonName): void {
-    for (const key of [...getFullNameKeys(name), ...getShortNameKeys(name)]) {
-      if (this.keys.has(key)) continue;
-      this.keys.add(key);
-      const words = key.split(' ');
-      this.keysByJoinedForm.set(words.join(''), key);
-      this.firstWords.add(words[0]).add(words.join(''));
-      words.forEach((_, index) => this.keyPrefixes.add(words.slice(0, index + 1).join(' ')));
-    }
+    if (this.textsWithoutNames.size > 0) this.textsWithoutNames.clear();
+    this.index.addName(name);
+  }
+
+  /** Tells whether any name has the word `foldedWord`. */
+  hasWord(foldedWord: string): boolean {
+    return this.index.hasWord(foldedWord);
   }
 
   /** Returns every occurrence, ordered by `start`. Occurrences can overlap. */
   findMatches(text: string): NameMatch[] {
-    if (this.keys.size === 0) return [];
-    return this.findDecodedMatches(decodeEntities(text)).map(({ key, start, end }) => ({
-      key,
-      start: findEncodedOffset(text, start),
-      end: findEncodedOffset(text, end),
-    }));
+    if (this.index.isEmpty || this.textsWithoutNames.has(text)) return [];
+    const candidates = this.findCandidates(splitWords(text));
+    if (candidates.length > 0) return listMatches(locateWords(text), candidates);
+    if (this.textsWithoutNames.size >= MAX_CACHED_TEXTS) this.textsWithoutNames.clear();
+    this.textsWithoutNames.add(text);
+    return [];
   }
 
-  private findDecodedMatches(text: string): NameMatch[] {
-    const matches: NameMatch[] = [];
-    if (!this.hasFirstWord(text)) return matches;
-    const words = splitWords(text);
-    words.forEach(({ folded, start, end }, firstIndex) => {
-      const joinedKey = this.keysByJoinedForm.get(folded);
-      // A person recorded as "Son" or "Unknown" must not blank the ordinary word.
-      if (joinedKey && (joinedKey !== folded || !isLowerCase(text[start])))
-        matches.push({ key: joinedKey, start, end });
-      let key = folded;
-      for (let index = firstIndex + 1; index < words.length && this.keyPrefixes.has(key); index++) {
-        key += ` ${words[index].folded}`;
-        // German and Dutch write the possessive as a bare "s".
-        const nameKey = this.keys.has(key) ? key : key.replace(/s$/, '');
-        if (this.keys.has(nameKey)) matches.push({ key: nameKey, start, end: words[index].end });
+  findMatchesInWords(words: readonly Word[]): NameMatch[] {
+    return listMatches(words, this.findCandidates(words.map(({ text }) => text)));
+  }
+
+  private findCandidates(words: readonly string[]): Candidate[] {
+    const candidates: Candidate[] = [];
+    for (let index = 0; index < words.length; index++) {
+      const { joinedName, startsSurname } = this.index.getAnalysis(words[index]);
+      if (joinedName) {
+        const surname = { key: joinedName.surname.key, firstIndex: index, lastIndex: index };
+        candidates.push({ layout: 'joined', name: joinedName, surname });
       }
-    });
-    return matches;
+      if (!startsSurname) continue;
+      for (const surname of this.index.findSurnames(words, index))
+        candidates.push(...this.findCandidatesOfSurname(words, surname));
+    }
+    return candidates;
   }
 
-  /** Rules out most texts without locating their words. */
-  private hasFirstWord(text: string): boolean {
-    return (decodeSpaces(text).match(WORD) ?? []).some((word) =>
-      this.firstWords.has(foldText(word)),
-    );
+  private findCandidatesOfSurname(words: readonly string[], surname: Phrase): Candidate[] {
+    const candidates: Candidate[] = [];
+    const singlePartName = this.index.findName(NO_GIVEN_FORM.key, surname.key);
+    if (singlePartName) candidates.push({ layout: 'singlePart', name: singlePartName, surname });
+    const givenPhrases = [
+      ...this.index.findGivenNamesEndingAt(words, surname.firstIndex - 2),
+      ...this.index.findGivenNamesEndingAt(words, surname.firstIndex - 1),
+      ...this.index.findGivenNames(words, surname.lastIndex + 1),
+    ];
+    for (const given of givenPhrases) {
+      const name = this.index.findName(given.key, surname.key);
+      if (!name || !haveMatchingInflections(given, surname)) continue;
+      const layout = given.lastIndex === surname.firstIndex - 2 ? 'aroundInfix' : 'adjacent';
+      candidates.push({ layout, name, given, surname });
+    }
+    return candidates;
   }
 }
