@@ -103,7 +103,7 @@ export class Database implements SqlReader {
 
 /**
  * Runs a query whose column `json` holds JSON text and returns the parsed values in row order.
- * One concatenated string crosses the native bridge several times faster than many rows.
+ * One concatenated string crosses the native bridge several times faster than many short rows.
  */
 export async function selectJson<Value>(
   reader: SqlReader,
@@ -115,4 +115,17 @@ export async function selectJson<Value>(
     params,
   );
   return JSON.parse(`[${joined ?? ''}]`) as Value[];
+}
+
+/**
+ * Does what `selectJson` does, for whole records. They stay separate strings, because one non-ASCII
+ * character takes a whole string off the fast paths for decoding and parsing.
+ */
+export async function selectLargeJson<Value>(
+  reader: SqlReader,
+  sql: string,
+  params: SqlValue[],
+): Promise<Value[]> {
+  const rows = await reader.selectRows<{ json: string }>(sql, params);
+  return rows.map(({ json }) => JSON.parse(json) as Value);
 }

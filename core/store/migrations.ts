@@ -34,6 +34,8 @@ const MIGRATIONS: string[] = [
     trashed_at INTEGER,
     imported_id TEXT,
     pointer_keys TEXT NOT NULL,
+    has_hidden_entry INTEGER NOT NULL,
+    has_private_pointer INTEGER NOT NULL,
     stamp TEXT NOT NULL,
     stamps TEXT,
     fields TEXT,
@@ -42,10 +44,8 @@ const MIGRATIONS: string[] = [
   CREATE UNIQUE INDEX records_by_id ON records (tree_key, id);
   CREATE INDEX records_by_kind ON records (tree_key, kind, id, imported_id, pointer_keys)
     WHERE is_visible;
-  CREATE INDEX records_with_hidden_entries ON records (tree_key, id)
-    WHERE record GLOB '*FromExport":true*';
-  CREATE INDEX records_with_private_pointers ON records (tree_key, id)
-    WHERE record LIKE '%dna%' OR record GLOB '*recordId*';
+  CREATE INDEX records_with_hidden_entries ON records (tree_key, id) WHERE has_hidden_entry;
+  CREATE INDEX records_with_private_pointers ON records (tree_key, id) WHERE has_private_pointer;
   CREATE INDEX records_in_trash ON records (tree_key, trashed_at) WHERE trashed_at IS NOT NULL;
 
   CREATE TABLE record_index (

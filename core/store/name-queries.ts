@@ -1,6 +1,6 @@
 import { MAX_DAY, MIN_DAY, type DayRange } from '../dates/day-range';
 import { selectJson, type SqlReader } from './database';
-import { READ_PAGE_SIZE, selectPages } from './record-pages';
+import { selectIndexPages } from './record-pages';
 
 export interface IndexedName {
   id: string;
@@ -34,13 +34,12 @@ export class NameQueries {
 
   /** Yields the indexed name of every person. */
   readNamePages(): AsyncIterable<IndexedName[]> {
-    return selectPages<IndexedName>(
+    return selectIndexPages<IndexedName>(
       this.reader,
       `SELECT (SELECT json_object('id', records.id, 'searchText', search_text, 'birthDay', birth_day)
                FROM record_index WHERE row_id = records.row_id) AS json
        FROM records WHERE tree_key = ? AND kind = 'person' AND is_visible`,
       [this.treeKey],
-      READ_PAGE_SIZE,
     );
   }
 

@@ -1,6 +1,6 @@
 import type { Entry } from '../model/entry';
 import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
-import { selectJson, type SqlReader, type SqlValue } from './database';
+import { selectJson, selectLargeJson, type SqlReader, type SqlValue } from './database';
 import { STATE_JSON } from './record-rows';
 import type { RecordState } from './record-state';
 
@@ -15,14 +15,15 @@ export type RecordIds = Pick<Entry, 'id' | 'importedId'>;
  * Pages through `sql`, a query on `records` that ends in a WHERE clause, in id order. SQLite's own
  * thread reads the next page while the caller handles the current one.
  */
-export async function* selectPages<Value extends { id: string }>(
+async function* selectPages<Value extends { id: string }>(
   reader: SqlReader,
   sql: string,
   params: SqlValue[],
   pageSize = SCAN_PAGE_SIZE,
+  selectValues = selectLargeJson,
 ): AsyncGenerator<Value[]> {
   const selectPageAfter = (lastId: string): Promise<Value[]> =>
-    selectJson(reader, `${sql} AND id > ? ORDER BY id LIMIT ${pageSize}`, [...params, lastId]);
+    selectValues(reader, `${sql} AND id > ? ORDER BY id LIMIT ${pageSize}`, [...params, lastId]);
   let page = await selectPageAfter('');
   while (page.length === pageSize) {
     const nextPage = selectPageAfter(page[pageSize - 1].id);
@@ -32,6 +33,15 @@ export async function* selectPages<Value extends { id: string }>(
     page = await nextPage;
   }
   if (page.length > 0) yield page;
+}
+
+/** Does what `selectPages` does, for the short values that indexes hold. */
+export function selectIndexPages<Value extends { id: string }>(
+  reader: SqlReader,
+  sql: string,
+  params: SqlValue[],
+): AsyncGenerator<Value[]> {
+  return selectPages(reader, sql, params, READ_PAGE_SIZE, selectJson);
 }
 
 export function readRecordPages<Kind extends RecordKind>(
@@ -53,7 +63,7 @@ export function readPagesWithHiddenEntries(
   return selectPages<TreeRecord>(
     reader,
     `SELECT record AS json FROM records INDEXED BY records_with_hidden_entries
-     WHERE tree_key = ? AND is_visible AND record GLOB '*FromExport":true*'`,
+     WHERE tree_key = ? AND is_visible AND has_hidden_entry`,
     [treeKey],
   );
 }
@@ -65,18 +75,17 @@ export function readPagesWithPrivatePointers(
   return selectPages<TreeRecord>(
     reader,
     `SELECT record AS json FROM records INDEXED BY records_with_private_pointers
-     WHERE tree_key = ? AND is_visible AND (record LIKE '%dna%' OR record GLOB '*recordId*')`,
+     WHERE tree_key = ? AND is_visible AND has_private_pointer`,
     [treeKey],
   );
 }
 
 export function readPersonIdPages(reader: SqlReader, treeKey: number): AsyncIterable<RecordIds[]> {
-  return selectPages<RecordIds>(
+  return selectIndexPages<RecordIds>(
     reader,
     `SELECT '{"id":' || json_quote(id) || iif(imported_id IS NULL, '', ',"importedId":' || json_quote(imported_id)) || '}' AS json
      FROM records WHERE tree_key = ? AND kind = 'person' AND is_visible`,
     [treeKey],
-    READ_PAGE_SIZE,
   );
 }
 
@@ -98,12 +107,11 @@ export function readNodePages<Node extends { id: string }>(
   treeKey: number,
   kind: 'person' | 'family',
 ): AsyncIterable<Node[]> {
-  return selectPages<Node>(
+  return selectIndexPages<Node>(
     reader,
     `SELECT (SELECT node FROM record_index WHERE row_id = records.row_id) AS json
      FROM records WHERE tree_key = ? AND kind = ? AND is_visible`,
     [treeKey, kind],
-    READ_PAGE_SIZE,
   );
 }
 

@@ -10,6 +10,10 @@ import { getLatestStamp, getVisibleRecord, type RecordState } from './record-sta
 /** Larger reads and writes yield to the screen between steps. */
 const ROWS_PER_STEP = 500;
 
+const HIDDEN_ENTRY_JSON = 'FromExport":true';
+/** Matches every record that holds DNA or an unread structure with a pointer, and a few others. */
+const PRIVATE_POINTER_JSON = /dna|recordId/i;
+
 export interface RecordRow {
   rowId: number;
   state: RecordState;
@@ -24,8 +28,10 @@ export const STATE_JSON = `
 /** Each statement takes the tree key and its rows as JSON, and they run in this order. */
 const WRITE_STATEMENTS = {
   records: `
-    INSERT OR REPLACE INTO records (row_id, tree_key, id, kind, is_visible, trashed_at, imported_id, pointer_keys, stamp, stamps, fields, record)
-    SELECT key->>0, ?1, key->>1, key->>2, key->>3, key->>4, key->>5, key->>6, key->>7, key->>8, key->>9, value
+    INSERT OR REPLACE INTO records (row_id, tree_key, id, kind, is_visible, trashed_at, imported_id, pointer_keys,
+                                    has_hidden_entry, has_private_pointer, stamp, stamps, fields, record)
+    SELECT key->>0, ?1, key->>1, key->>2, key->>3, key->>4, key->>5, key->>6,
+           key->>7, key->>8, key->>9, key->>10, key->>11, value
     FROM json_each(?2)`,
   staleIndexRows: `DELETE FROM record_index WHERE +tree_key = ?1 AND row_id IN (SELECT value FROM json_each(?2))`,
   indexRows: `
@@ -92,6 +98,8 @@ function serializeRecordRow(rowId: number, state: RecordState): string {
       trashedAt,
       importedId,
       getPointerKeys(json),
+      json.includes(HIDDEN_ENTRY_JSON),
+      PRIVATE_POINTER_JSON.test(json),
       stamp,
       stamps,
       fields,

@@ -5,7 +5,7 @@ import type { IdGenerator } from '../model/ids';
 import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
 import type { Edit } from './changes';
 import { assertCanEdit, writeSteps, type SteppedEdit } from './commit-steps';
-import { selectJson, type SqlConnection, type WriteBatch } from './database';
+import { selectLargeJson, type SqlConnection, type WriteBatch } from './database';
 import { Emitter } from './emitter';
 import { GraphCache } from './graph-cache';
 import { TreeHistory } from './history';
@@ -67,7 +67,7 @@ export class Tree implements TreeReader {
   ): Promise<Map<string, RecordOfKind<Kind>>> {
     const recordsById = new Map<string, RecordOfKind<Kind>>();
     for (const idPage of chunk([...new Set(ids)], READ_PAGE_SIZE)) {
-      const records = await selectJson<RecordOfKind<Kind>>(
+      const records = await selectLargeJson<RecordOfKind<Kind>>(
         this.context.database,
         `SELECT record AS json FROM records
          WHERE tree_key = ? AND kind = ? AND is_visible AND id IN (SELECT value FROM json_each(?))`,
