@@ -1,4 +1,4 @@
-import { openAsBlob } from 'node:fs';
+import { appendFileSync, openAsBlob } from 'node:fs';
 import { open, rm, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import type { ByteSink, InputFile } from '@kinbough/core/files/byte-streams';
@@ -21,7 +21,8 @@ export async function writeOutputFile<Result>(
 ): Promise<Result> {
   const handle = await open(path, 'w');
   try {
-    return await write({ writeBytes: (bytes) => handle.appendFile(bytes) });
+    // Synchronous, as expo-file-system's writes are on phones.
+    return await write({ writeBytes: async (bytes) => appendFileSync(handle.fd, bytes) });
   } catch (error) {
     if ((await handle.stat()).isFile()) await rm(path);
     throw error;

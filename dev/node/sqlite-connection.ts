@@ -1,5 +1,6 @@
 import { PAGE_SIZE_PRAGMA, type SqlConnection, type SqlValue } from '@kinbough/core/store/database';
 import Sqlite from 'better-sqlite3';
+import memoize from 'lodash/memoize';
 
 export interface NodeSqlConnection extends SqlConnection {
   close(): void;
@@ -15,15 +16,16 @@ function createBindings(sql: string, params: SqlValue[]): unknown[] {
 export function openSqliteConnection(path: string): NodeSqlConnection {
   const database = new Sqlite(path);
   database.exec(`${PAGE_SIZE_PRAGMA}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL`);
+  const prepareStatement = memoize((sql: string) => database.prepare(sql));
   return {
     async executeScript(sql) {
       database.exec(sql);
     },
     async executeStatement(sql, params) {
-      database.prepare(sql).run(...createBindings(sql, params));
+      prepareStatement(sql).run(...createBindings(sql, params));
     },
     async selectRows<Row>(sql: string, params: SqlValue[]) {
-      return database.prepare(sql).all(...createBindings(sql, params)) as Row[];
+      return prepareStatement(sql).all(...createBindings(sql, params)) as Row[];
     },
     close() {
       database.close();
