@@ -29,6 +29,9 @@ function findBreakIndex(text: string, start: number, maxBytes: number): number {
 /** Collects GEDCOM 5.5.1 lines. It escapes values and splits them into CONT and CONC lines. */
 export class LineWriter {
   private text = '';
+  /** The level and tag that start a line, by tag and then level. */
+  private readonly headsByTag = new Map<string, string[]>();
+  private readonly cachedTexts = new Map<object, string>();
 
   get length(): number {
     return this.text.length;
@@ -41,16 +44,38 @@ export class LineWriter {
     return text;
   }
 
+  /** Writes the lines of `write`, which runs only the first time that `key` is given. */
+  writeCachedLines(key: object, write: () => void): void {
+    let cachedText = this.cachedTexts.get(key);
+    if (cachedText === undefined) {
+      const precedingText = this.takeText();
+      write();
+      cachedText = this.text;
+      this.cachedTexts.set(key, cachedText);
+      this.text = precedingText;
+    }
+    this.text += cachedText;
+  }
+
   writeLine(level: number, tag: string, value?: string): void {
-    this.writeValue(`${level} ${tag}`, level, tag, value);
+    this.writeValue(this.getHead(level, tag), level, tag, value);
   }
 
   writePointer(level: number, tag: string, xref: string): void {
-    this.text += `${level} ${tag} @${xref}@\n`;
+    this.text += `${this.getHead(level, tag)} @${xref}@\n`;
   }
 
   writeRecordLine(xref: string | undefined, tag: string, value?: string): void {
     this.writeValue(xref === undefined ? `0 ${tag}` : `0 @${xref}@ ${tag}`, 0, tag, value);
+  }
+
+  private getHead(level: number, tag: string): string {
+    let heads = this.headsByTag.get(tag);
+    if (!heads) {
+      heads = [];
+      this.headsByTag.set(tag, heads);
+    }
+    return (heads[level] ??= `${level} ${tag}`);
   }
 
   private writeValue(head: string, level: number, tag: string, value: string | undefined): void {

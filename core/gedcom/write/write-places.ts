@@ -41,11 +41,18 @@ function writePlaceNotes(context: ExportContext, place: Place): void {
     lines.writeLine(3, 'NOTE', formatLabelledNote('Place number', String(placeNumber)));
 }
 
-export function writeEventPlace(context: ExportContext, event: LifeEvent, place: Place): void {
+function writePlaceStructure(context: ExportContext, event: LifeEvent, place: Place): void {
   context.lines.writeLine(2, 'PLAC', place.name);
   writeMap(context, 3, event, place);
   if (!context.writePointer(3, '_LOC', place.id)) writePlaceNotes(context, place);
   writeNodes(context, 3, findOriginals(event, 'PLAC', place.name));
+}
+
+export function writeEventPlace(context: ExportContext, event: LifeEvent, place: Place): void {
+  // Only the first use of a place and the event's unread structures make the lines differ.
+  if (event.unread || !context.describedPlaceIds.has(place.id))
+    writePlaceStructure(context, event, place);
+  else context.lines.writeCachedLines(place, () => writePlaceStructure(context, event, place));
 }
 
 /**
