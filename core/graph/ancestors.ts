@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy';
 import { getOtherPartnerId, type ChildRelation } from '../model/family';
 import type { FamilyNode, PersonNode } from './nodes';
 import { getLineParents, type ParentLine } from './parent-line';
@@ -60,17 +61,27 @@ function compareNumbers(a: Ancestor, b: Ancestor): number {
   return a.number - b.number;
 }
 
-function createParents(graph: TreeGraph, child: Ancestor, line: ParentLine): Ancestor[] {
-  const edges = getLineParents(graph, child.person.id, line).sort(
-    (a, b) => RELATION_PRIORITY[a.relation] - RELATION_PRIORITY[b.relation],
+/** Lists each parent once, by the closest relation. */
+function listDistinctParents(edges: ParentEdge[]): ParentEdge[] {
+  const isOrdinaryCouple =
+    edges.length === 2 &&
+    edges[0].relation === edges[1].relation &&
+    edges[0].parent !== edges[1].parent;
+  if (edges.length < 2 || isOrdinaryCouple) return edges;
+  return uniqBy(
+    edges.sort((a, b) => RELATION_PRIORITY[a.relation] - RELATION_PRIORITY[b.relation]),
+    ({ parent }) => parent,
   );
+}
+
+function createParents(graph: TreeGraph, child: Ancestor, options: AncestorOptions): Ancestor[] {
   const parents: Ancestor[] = [];
   const additionalParents: Ancestor[] = [];
-  edges.forEach((edge, index) => {
-    if (edges.findIndex(({ parent }) => parent === edge.parent) < index) return;
-    const number = 2 * child.number + getParentSlot(graph, edge);
-    const isSlotTaken = parents.some((parent) => parent.number === number);
-    (isSlotTaken ? additionalParents : parents).push({
+  for (const edge of listDistinctParents(getLineParents(graph, child.person.id, options.line))) {
+    const slot = getParentSlot(graph, edge);
+    const number = 2 * child.number + slot;
+    const isSlotTaken = parents.length === 2 || parents[0]?.number === number;
+    const parent: Ancestor = {
       person: edge.parent,
       number,
       generation: child.generation + 1,
@@ -79,9 +90,14 @@ function createParents(graph: TreeGraph, child: Ancestor, line: ParentLine): Anc
       relation: edge.relation,
       parents: [],
       isAdditional: isSlotTaken || child.isAdditional,
-    });
-  });
-  return parents.sort(compareNumbers).concat(additionalParents.sort(compareNumbers));
+      repeatOf: undefined,
+    };
+    if (isSlotTaken) additionalParents.push(parent);
+    else if (slot === 0 && parents.length > 0) parents.unshift(parent);
+    else parents.push(parent);
+  }
+  if (additionalParents.length === 0 || options.omitsAdditionalParents) return parents;
+  return parents.concat(additionalParents.sort(compareNumbers));
 }
 
 function expandRoots(
@@ -104,9 +120,7 @@ function expandRoots(
     if (!ancestor.repeatOf) firstAppearances.set(ancestor.person, ancestor);
     if (ancestor.generation >= generations || (ancestor.repeatOf && !options.expandsRepeats))
       continue;
-    ancestor.parents = createParents(graph, ancestor, options.line).filter(
-      ({ isAdditional }) => !(isAdditional && options.omitsAdditionalParents),
-    );
+    ancestor.parents = createParents(graph, ancestor, options);
     ancestors.push(...ancestor.parents);
   }
   return ancestors;

@@ -35,8 +35,9 @@ export interface Family extends RecordBase<'family'>, CitedEntry, EventOwner, Pa
   children: ChildLink[];
 }
 
-export function getPartnerIds(family: Partners): string[] {
-  return [family.partner1Id, family.partner2Id].filter((id) => id !== undefined);
+export function getPartnerIds({ partner1Id, partner2Id }: Partners): string[] {
+  if (partner1Id === undefined) return partner2Id === undefined ? [] : [partner2Id];
+  return partner2Id === undefined ? [partner1Id] : [partner1Id, partner2Id];
 }
 
 export function getChildIds(family: FamilyLinks): string[] {

@@ -11,12 +11,12 @@ export function containsPoint(rect: Rect, { x, y }: { x: number; y: number }): b
 /** Returns the smallest rectangle around `rects`, or an empty one at the origin for none. */
 export function getBoundingRect(rects: readonly Rect[]): Rect {
   if (rects.length === 0) return { x: 0, y: 0, width: 0, height: 0 };
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  let { x: left, y: top, x: right, y: bottom } = rects[0];
   for (const { x, y, width, height } of rects) {
-    left = Math.min(left, x);
-    top = Math.min(top, y);
-    right = Math.max(right, x + width);
-    bottom = Math.max(bottom, y + height);
+    if (x < left) left = x;
+    if (y < top) top = y;
+    if (x + width > right) right = x + width;
+    if (y + height > bottom) bottom = y + height;
   }
   return { x: left, y: top, width: right - left, height: bottom - top };
 }

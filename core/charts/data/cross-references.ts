@@ -14,11 +14,13 @@ export class CrossReferences {
     appearances: readonly Appearance[],
     private readonly t: Translate,
   ) {
+    const addNumber = ({ repeatOf }: Appearance): void => {
+      if (repeatOf && !this.numbers.has(repeatOf))
+        this.numbers.set(repeatOf, this.numbers.size + 1);
+    };
     for (const appearance of appearances) {
-      for (const { repeatOf } of [appearance, ...(appearance.unions ?? [])]) {
-        if (repeatOf && !this.numbers.has(repeatOf))
-          this.numbers.set(repeatOf, this.numbers.size + 1);
-      }
+      addNumber(appearance);
+      appearance.unions?.forEach(addNumber);
     }
   }
 

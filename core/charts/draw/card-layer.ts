@@ -26,6 +26,9 @@ export interface CardRequest extends Point {
   isPartner?: boolean;
 }
 
+const NO_NUDGE: Point = { x: 0, y: 0 };
+const PALE_PARTNER_MODES = ['line', 'generation', 'single'];
+
 /** Collects the person cards of a chart. */
 export class CardLayer {
   readonly size: PageSize;
@@ -34,6 +37,7 @@ export class CardLayer {
   private readonly colorScheme: ColorScheme;
   private readonly appearanceCounts = new Map<string, number>();
   private readonly partnerColors = new Map<string, BoxColors>();
+  private readonly nudges: Map<string, Point>;
 
   constructor(
     private readonly context: ChartContext,
@@ -42,6 +46,9 @@ export class CardLayer {
   ) {
     this.size = getCardSize(context, format);
     this.colorScheme = new ColorScheme(context, labels.persons);
+    this.nudges = new Map(
+      Object.entries(context.settings.nudges).map(([boxKey, [x, y]]) => [boxKey, { x, y }]),
+    );
   }
 
   get personCount(): number {
@@ -66,17 +73,17 @@ export class CardLayer {
     const appearanceCount = this.appearanceCounts.get(personId) ?? 0;
     this.appearanceCounts.set(personId, appearanceCount + 1);
     const boxKey = appearanceCount === 0 ? personId : `${personId}#${appearanceCount}`;
-    const [dx, dy] = settings.nudges[boxKey] ?? [0, 0];
+    const nudge = this.nudges.get(boxKey) ?? NO_NUDGE;
     const label = getLabel(labels, personId);
     const color = this.colorScheme.getColor(label, lineage);
-    const isPale = isPartner && ['line', 'generation', 'single'].includes(settings.colorMode);
+    const isPale = isPartner && PALE_PARTNER_MODES.includes(settings.colorMode);
     const colors = isPale ? this.getPartnerColors(color) : style.getBoxColors(color);
     const outline = isEmphasized
       ? { boxShape: style.boxShape, outlineWidth: style.outlineWidth + 1.3 }
       : style;
     const card: ChartElement = {
-      x: x + dx,
-      y: y + dy,
+      x: x + nudge.x,
+      y: y + nudge.y,
       width,
       height,
       overviewColor: colors.stroke,

@@ -1,7 +1,7 @@
 import type { PathShape, Rect } from '../../paper/scene';
 import type { ChartElement } from '../chart';
 import type { ChartStyle } from '../style/chart-style';
-import { buildPolylinePath, formatPath, NON_BIRTH_DASH, type Point } from './paths';
+import { buildPolylinePath, formatPath, inflateRect, NON_BIRTH_DASH, type Point } from './paths';
 
 const CORNER_RADII = { elbow: 0, rounded: 6, curve: 16 };
 
@@ -12,11 +12,14 @@ export interface Route {
 }
 
 export function getPointBounds(points: readonly Point[], margin = 3): Rect {
-  const xs = points.map(({ x }) => x);
-  const ys = points.map(({ y }) => y);
-  const x = Math.min(...xs) - margin;
-  const y = Math.min(...ys) - margin;
-  return { x, y, width: Math.max(...xs) + margin - x, height: Math.max(...ys) + margin - y };
+  let { x: left, y: top, x: right, y: bottom } = points[0];
+  for (const { x, y } of points) {
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (y < top) top = y;
+    if (y > bottom) bottom = y;
+  }
+  return inflateRect({ x: left, y: top, width: right - left, height: bottom - top }, margin);
 }
 
 function buildRoutePath(points: Point[], { connector }: ChartStyle): string {

@@ -36,7 +36,8 @@ export function getJunction({ partners, bracketLevel, isVertical }: PlacedUnion)
   const last = partners[partners.length - 1];
   if (partners.length === 1 || bracketLevel || isVertical)
     return { x: getCenter(last).x, y: last.y + last.height };
-  const [a, b] = partners.map(getCenter);
+  const a = getCenter(partners[0]);
+  const b = getCenter(last);
   return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
 }
 
@@ -118,7 +119,8 @@ function createUnionElement(
   laneFraction: number,
   style: ChartStyle,
 ): ChartElement {
-  const boxes = union.partners.concat(union.children.map(({ box }) => box));
+  const boxes = [...union.partners];
+  for (const { box } of union.children) boxes.push(box);
   const { x, y, width, height } = inflateRect(getBoundingRect(boxes), MAX_BRACKET_HEIGHT);
   return {
     x,
@@ -149,11 +151,17 @@ export function createFamilyLines(
   style: ChartStyle,
 ): ChartElement[] {
   const spans = unions.map((union) =>
-    createSpan(getJunction(union).x, union.children.map(getEntryX)),
+    union.children.length > 0
+      ? createSpan(getJunction(union).x, union.children.map(getEntryX))
+      : undefined,
   );
-  const lanes = assignLanes(spans.filter((_, index) => unions[index].children.length > 0));
-  return unions.map((union, unionIndex) => {
-    const { index, count } = lanes.get(spans[unionIndex]) ?? { index: 0, count: 1 };
-    return createUnionElement(union, (index + 1) / (count + 1), style);
+  const lanes = assignLanes(spans.filter((span) => span !== undefined));
+  return spans.map((span, index) => {
+    const lane = span && lanes.get(span);
+    return createUnionElement(
+      unions[index],
+      lane ? (lane.index + 1) / (lane.count + 1) : 0.5,
+      style,
+    );
   });
 }

@@ -14,16 +14,18 @@ export interface CoupleOptions {
 }
 
 export function countBoxes({ unions }: Descendant): number {
-  return 1 + unions.filter(({ partner }) => partner).length;
+  return unions.reduce((count, { partner }) => (partner ? count + 1 : count), 1);
 }
 
 /** The descendant comes first, except that a parent with several partners comes after the first one. */
 export function getOwnIndex(descendant: Descendant): number {
+  if (descendant.unions.length < 2) return 0;
   const isParent = descendant.unions.some(({ children }) => children.length > 0);
   return isParent && countBoxes(descendant) > 2 ? 1 : 0;
 }
 
 function getPartnerIndex(descendant: Descendant, union: DescendantUnion): number {
+  if (descendant.unions.length === 1) return union.partner ? 1 : 0;
   const ownIndex = getOwnIndex(descendant);
   const index = descendant.unions.filter(({ partner }) => partner).indexOf(union);
   if (index === -1) return ownIndex;
@@ -32,7 +34,8 @@ function getPartnerIndex(descendant: Descendant, union: DescendantUnion): number
 
 /** Returns the position among the boxes, possibly between two, from which the children of `union` hang. */
 export function getJunctionIndex(descendant: Descendant, union: DescendantUnion): number {
-  const [own, partner] = [getOwnIndex(descendant), getPartnerIndex(descendant, union)];
+  const own = getOwnIndex(descendant);
+  const partner = getPartnerIndex(descendant, union);
   return Math.abs(own - partner) > 1 ? partner : (own + partner) / 2;
 }
 
@@ -44,15 +47,14 @@ export function addCouples(
   { cards, references, getLineage }: CoupleOptions,
 ): { box: Rect; unions: PlacedUnion[] } {
   const { width, height } = cards.size;
-  const getCorner = (index: number): Point =>
-    isVertical
-      ? { x, y: y + index * (height + STACKED_PARTNER_GAP) }
-      : { x: x + index * (width + PARTNER_GAP), y };
+  const stepX = isVertical ? 0 : width + PARTNER_GAP;
+  const stepY = isVertical ? height + STACKED_PARTNER_GAP : 0;
   const ownIndex = getOwnIndex(descendant);
   const lineage = getLineage(descendant);
   const box = cards.addCard({
     personId: descendant.person.id,
-    ...getCorner(ownIndex),
+    x: x + ownIndex * stepX,
+    y: y + ownIndex * stepY,
     lineage,
     number: references.getNumber(descendant),
     marker: references.getMarker(descendant),
@@ -63,7 +65,8 @@ export function addCouples(
     const index = getPartnerIndex(descendant, union);
     const partnerBox = cards.addCard({
       personId: union.partner.id,
-      ...getCorner(index),
+      x: x + index * stepX,
+      y: y + index * stepY,
       lineage,
       familyId: union.family.id,
       marker: references.getMarker(union),

@@ -31,7 +31,8 @@ function findClusters(spans: readonly Span[]): { spans: Span[]; depth: number }[
   const clusters: { spans: Span[]; depth: number }[] = [];
   let active: Span[] = [];
   for (const span of [...spans].sort((a, b) => a.left - b.left)) {
-    active = [...active.filter(({ right }) => right + CLEARANCE > span.left), span];
+    active = active.filter(({ right }) => right + CLEARANCE > span.left);
+    active.push(span);
     if (active.length === 1) clusters.push({ spans: [], depth: 0 });
     const cluster = clusters[clusters.length - 1];
     cluster.spans.push(span);

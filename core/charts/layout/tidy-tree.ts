@@ -21,58 +21,67 @@ export interface Extent {
   high: number;
 }
 
-/** The extent of a subtree at each level, relative to the start of its root. */
-type Contour = Extent[];
-
-function mergeContour(merged: Contour, contour: Contour, offset: number): void {
-  contour.forEach(({ low, high }, level) => {
-    merged[level] = { low: merged[level]?.low ?? low + offset, high: high + offset };
-  });
+/** The edges of a subtree at each level, relative to the start of its root. */
+interface Contour {
+  lows: number[];
+  highs: number[];
 }
 
-/** Returns the smallest offsets at which each contour clears all earlier ones. */
-function packContours(contours: Contour[], gaps: TidyGaps): number[] {
-  const merged: Contour = [];
-  return contours.map((contour) => {
-    let offset = merged.length === 0 ? 0 : -Infinity;
-    for (let level = 0; level < Math.min(merged.length, contour.length); level++) {
-      const gap = level === 0 ? gaps.sibling : gaps.cousin;
-      offset = Math.max(offset, merged[level].high + gap - contour[level].low);
-    }
-    mergeContour(merged, contour, offset);
-    return offset;
-  });
+/** Overwrites `target`, from `firstLevel` on, with `edges` moved by `offset`. */
+function copyEdges(target: number[], firstLevel: number, edges: number[], offset: number): void {
+  for (let level = 0; level < edges.length; level++)
+    target[firstLevel + level] = edges[level] + offset;
 }
 
-function mirrorContour(contour: Contour): Contour {
-  return contour.map(({ low, high }) => ({ low: -high, high: -low }));
+/** Returns the smallest offset at which `lows` clear `highs` on every level that both have. */
+function getClearance(highs: number[], lows: number[], gaps: TidyGaps): number {
+  let offset = highs[0] + gaps.sibling - lows[0];
+  for (let level = 1; level < highs.length && level < lows.length; level++)
+    offset = Math.max(offset, highs[level] + gaps.cousin - lows[level]);
+  return offset;
 }
 
 /** Averages the packings from both ends, which centres small subtrees between large ones. */
 function spreadContours(contours: Contour[], gaps: TidyGaps): number[] {
-  const fromStart = packContours(contours, gaps);
-  if (contours.length <= 2) return fromStart;
-  const fromEnd = packContours(contours.map(mirrorContour).reverse(), gaps).reverse();
-  return fromStart.map((offset, index) => (offset - fromEnd[index]) / 2);
+  if (contours.length === 1) return [0];
+  if (contours.length === 2) return [0, getClearance(contours[0].highs, contours[1].lows, gaps)];
+  const fromStart = [0];
+  const fromEnd = [0];
+  const highs: number[] = [];
+  const lows: number[] = [];
+  const lastIndex = contours.length - 1;
+  for (let step = 0; step < lastIndex; step++) {
+    copyEdges(highs, 0, contours[step].highs, fromStart[step]);
+    fromStart.push(getClearance(highs, contours[step + 1].lows, gaps));
+    copyEdges(lows, 0, contours[lastIndex - step].lows, fromEnd[step]);
+    fromEnd.push(-getClearance(contours[lastIndex - step - 1].highs, lows, gaps));
+  }
+  return fromStart.map((offset, index) => (offset + fromEnd[lastIndex - index]) / 2);
+}
+
+function getEntry({ entry, breadth }: TidyNode): number {
+  return entry ?? breadth / 2;
 }
 
 /** Sets the `start` of each child relative to `node`, and returns the contour of the subtree. */
 function layOutSubtree(node: TidyNode, gaps: TidyGaps): Contour {
   const { children, breadth, exit = breadth / 2 } = node;
-  const levels: Contour = [];
-  if (children.length > 0) {
-    const contours = children.map((child) => layOutSubtree(child, gaps));
-    const offsets = spreadContours(contours, gaps);
-    const entries = children.map(
-      (child, index) => offsets[index] + (child.entry ?? child.breadth / 2),
-    );
-    const shift = exit - (entries[0] + entries[entries.length - 1]) / 2;
-    children.forEach((child, index) => {
-      child.start = offsets[index] + shift;
-      mergeContour(levels, contours[index], child.start);
-    });
+  const contour = { lows: [0], highs: [breadth] };
+  if (children.length === 0) return contour;
+  const contours = children.map((child) => layOutSubtree(child, gaps));
+  const offsets = spreadContours(contours, gaps);
+  const lastIndex = children.length - 1;
+  const firstEntry = offsets[0] + getEntry(children[0]);
+  const lastEntry = offsets[lastIndex] + getEntry(children[lastIndex]);
+  const shift = exit - (firstEntry + lastEntry) / 2;
+  // On each level, the last child to reach it gives the high edge, and the first one the low edge.
+  for (let index = 0; index <= lastIndex; index++) {
+    children[index].start = offsets[index] + shift;
+    copyEdges(contour.highs, 1, contours[index].highs, children[index].start);
   }
-  return [{ low: 0, high: breadth }, ...levels];
+  for (let index = lastIndex; index >= 0; index--)
+    copyEdges(contour.lows, 1, contours[index].lows, children[index].start);
+  return contour;
 }
 
 function makeStartsAbsolute(node: TidyNode): void {
@@ -87,10 +96,7 @@ function makeStartsAbsolute(node: TidyNode): void {
  * extent of the whole tree, relative to that start.
  */
 export function layOutTidyTree(root: TidyNode, gaps: TidyGaps): Extent {
-  const contour = layOutSubtree(root, gaps);
+  const { lows, highs } = layOutSubtree(root, gaps);
   makeStartsAbsolute(root);
-  return {
-    low: Math.min(...contour.map(({ low }) => low)),
-    high: Math.max(...contour.map(({ high }) => high)),
-  };
+  return { low: Math.min(...lows), high: Math.max(...highs) };
 }
