@@ -11,7 +11,8 @@ import type { Tree } from './tree';
 import { writeEdits } from './write-edits';
 
 const RECORDS_PER_STEP = 2000;
-const RECORDS_PER_COMMIT = 10_000;
+/** Each commit writes nearly every page of the name index again, so commits are far apart. */
+const RECORDS_PER_COMMIT = 50_000;
 
 /** Fills a new tree in small steps whose ChangeLog rows hold ids only. It notifies no subscriber. */
 export class BulkWriter {

@@ -16,6 +16,10 @@ export type SqlReader = Pick<SqlConnection, 'selectRows'>;
  */
 export const PAGE_SIZE_PRAGMA = 'PRAGMA page_size = 16384';
 
+/** FULL makes a committed edit survive a power loss. The limit shrinks the log again after an import. */
+export const WAL_PRAGMAS =
+  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA journal_size_limit = 33554432';
+
 type Work<Result> = (connection: SqlConnection) => Promise<Result>;
 
 /** Identifies writes that may share a transaction. */

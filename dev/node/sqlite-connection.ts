@@ -1,4 +1,9 @@
-import { PAGE_SIZE_PRAGMA, type SqlConnection, type SqlValue } from '@kinbough/core/store/database';
+import {
+  PAGE_SIZE_PRAGMA,
+  WAL_PRAGMAS,
+  type SqlConnection,
+  type SqlValue,
+} from '@kinbough/core/store/database';
 import Sqlite from 'better-sqlite3';
 import memoize from 'lodash/memoize';
 
@@ -15,7 +20,7 @@ function createBindings(sql: string, params: SqlValue[]): unknown[] {
 /** Opens SQLite under Node with the journal settings that phones use. `path` may be `:memory:`. */
 export function openSqliteConnection(path: string): NodeSqlConnection {
   const database = new Sqlite(path);
-  database.exec(`${PAGE_SIZE_PRAGMA}; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL`);
+  database.exec(`${PAGE_SIZE_PRAGMA}; ${WAL_PRAGMAS}`);
   const prepareStatement = memoize((sql: string) => database.prepare(sql));
   return {
     async executeScript(sql) {
