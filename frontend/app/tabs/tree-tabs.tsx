@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { useContentMargin } from '@/components/screen/content-style';
@@ -19,6 +19,7 @@ const TAB_BAR_HEIGHT = 56;
 
 /** Lets "Relatórios" and "Personnes" extend into a tab's padding, which has no option. */
 const MIN_LABEL_WIDTH = 62;
+const MAX_NARROW_WINDOW_WIDTH = 440;
 
 /** A browser's back button retraces every step, while Android's returns to the first tab. */
 const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
@@ -39,6 +40,7 @@ export function TreeTabs(): ReactElement {
   const { colors } = useTheme();
   const { bottom, left, right } = useSafeAreaInsets();
   const paddingHorizontal = useContentMargin() + Math.max(left, right);
+  const isNarrow = useWindowDimensions().width <= MAX_NARROW_WINDOW_WIDTH;
   const tree = useTree();
 
   useEffect(() => () => tree.releaseGraph(), [tree]);
@@ -58,7 +60,7 @@ export function TreeTabs(): ReactElement {
           fontSize: 11,
           lineHeight: 14,
           fontWeight: '500',
-          minWidth: MIN_LABEL_WIDTH,
+          minWidth: isNarrow ? MIN_LABEL_WIDTH : undefined,
         },
         tabBarIcon: ({ focused }) => (
           <Icon

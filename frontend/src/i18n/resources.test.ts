@@ -49,6 +49,10 @@ describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s', (language
     expect(checkedKeys.filter(losesParameter)).toEqual([]);
   });
 
+  it('names the Reports tab as the gallery names reports', () => {
+    expect(texts.get('common:tabs.Reports')).toBe(texts.get('reportViewer:gallery.reports'));
+  });
+
   it('has every plural form that the language needs', () => {
     const keys = listTexts(APP_RESOURCES[language], '').map(([key]) => key);
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
