@@ -1,6 +1,7 @@
 import { createJob, type Job } from '@kinbough/core/jobs/job';
 import { useOverlays } from '@/state/overlays';
 import { showError } from './errors';
+import { keepScreenAwake } from './keep-awake';
 
 /** A smaller change of the progress bar is not worth a render. */
 const MIN_PROGRESS_CHANGE = 0.005;
@@ -21,12 +22,14 @@ export async function runJob<Result>(
     useOverlays.setState({ progress: { title, fraction, cancel: () => controller.abort() } });
   };
   showProgress(0);
+  const releaseScreen = keepScreenAwake();
   try {
     return await work(createJob({ signal: controller.signal, onProgress: showProgress }));
   } catch (error) {
     showError(error);
     return undefined;
   } finally {
+    releaseScreen();
     useOverlays.setState({ progress: undefined });
   }
 }
