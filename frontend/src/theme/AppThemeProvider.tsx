@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { useSettings } from '@/state/settings';
 import { DARK_THEME, LIGHT_THEME } from './theme';
@@ -15,6 +15,12 @@ export function AppThemeProvider({ children }: PropsWithChildren): ReactElement 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.page);
   }, [theme]);
+
+  // The keyboard, text menus, pickers and the share sheet follow the native appearance.
+  useEffect(() => {
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   return (
     <ThemeProvider theme={theme}>
