@@ -90,3 +90,18 @@ test('the back button asks before it discards changes', async ({ page }) => {
   await getButton(page, 'Discard').click();
   await expect(page).toHaveURL(/\/person\//);
 });
+
+test("after a reload, the header's back button leads through the parent screens", async ({
+  page,
+}) => {
+  await openSampleTree(page);
+  await openPerson(page, 'Arthur Alder');
+  await getButton(page, 'Edit').click();
+  await expect(page).toHaveURL(/\/edit-person\//);
+  await page.reload();
+
+  await getButton(page, 'Close').click();
+  await expect(page).toHaveURL(/\/person\/[\w-]+$/);
+  await getButton(page, 'Back').click();
+  await expect(page).toHaveURL(/\/people$/);
+});

@@ -11,7 +11,7 @@ declare module '@/navigation/routes' {
 
 export const checksFeature: Feature = {
   screens: {
-    Checks: { component: ChecksScreen, path: 'tree/:treeId/plausibility', parent: 'More' },
+    Checks: { component: ChecksScreen, path: 'tree/:treeId/plausibility' },
     Anniversaries: { component: AnniversariesScreen, path: 'tree/:treeId/anniversaries' },
   },
   menuItems: [

@@ -11,7 +11,11 @@ jest.mock('expo-file-system', () => {
     create() {}
     delete() {}
   }
-  return { Paths: { document: 'file:///old-container' }, File: Entry, Directory: Entry };
+  return {
+    Paths: { cache: 'file:///cache', document: 'file:///old-container' },
+    File: Entry,
+    Directory: Entry,
+  };
 });
 
 it('resolves a file in the current container after an app update', async () => {
