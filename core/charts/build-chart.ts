@@ -33,9 +33,11 @@ export async function createChartContext(
   assertSupported(doc);
 
   const rootId = doc.rootPersonId ?? '';
-  const graph = await reader.getGraph(job.createSubJob(0, 0.2));
-  if (hasOption(doc, 'rootPersonId') && !graph.persons.has(rootId))
-    throw new UserError('charts:errors.rootMissing');
+  if (!getChartDefinition(doc.type).skipsGraph) {
+    const graph = await reader.getGraph(job.createSubJob(0, 0.2));
+    if (hasOption(doc, 'rootPersonId') && !graph.persons.has(rootId))
+      throw new UserError('charts:errors.rootMissing');
+  }
   const settings = getChartSettings(doc);
   const crestId = settings.showsCrest ? (await getTreeSettings(reader)).crestMediaId : undefined;
   return {

@@ -141,5 +141,7 @@ export interface ChartDefinition {
   personDisplay: 'cards' | 'labels' | 'bars' | 'none';
   /** The symbols cannot be read without the legend. */
   requiresLegend?: boolean;
+  /** The chart follows no family links, so the tree's graph is not loaded for it. */
+  skipsGraph?: boolean;
   drawChart(context: ChartContext): Promise<Drawing>;
 }

@@ -1,9 +1,15 @@
 import { geoContains, type GeoProjection } from 'd3-geo';
 import clamp from 'lodash/clamp';
+import { mapInJob } from '../../../jobs/job-collections';
 import { containsPoint } from '../../../paper/geometry';
 import type { Shape } from '../../../paper/scene';
 import type { CountryOutline } from '../../../places/outlines';
-import { fitProjection, projectOutlines, projectPoint } from '../../../places/projection';
+import {
+  fitProjection,
+  projectOutlines,
+  projectPoint,
+  type ProjectedOutline,
+} from '../../../places/projection';
 import type { ChartContext, ChartDefinition, ChartElement, LegendEntry } from '../../chart';
 import { formatPeriod, getYearRange } from '../../data/years';
 import { createSwatchEntry } from '../../draw/legend-entries';
@@ -173,6 +179,19 @@ async function createCircleLayer(
   };
 }
 
+async function loadOutlines(
+  { geoData, job }: ChartContext,
+  projection: GeoProjection,
+): Promise<ProjectedOutline[]> {
+  const countries = await geoData.loadOutlines(
+    projection.scale() >= MIN_FINE_SCALE ? 'fine' : 'coarse',
+  );
+  const outlinesByCountry = await mapInJob(countries, job.createSubJob(0.9, 0.9), (country) =>
+    projectOutlines([country], projection),
+  );
+  return outlinesByCountry.flat();
+}
+
 export const statisticMapChart: ChartDefinition = {
   type: 'statistic-map',
   defaultGenerations: 1,
@@ -180,8 +199,9 @@ export const statisticMapChart: ChartDefinition = {
   otherOptions: ['showsOutliers', 'period'],
   personDisplay: 'none',
   requiresLegend: true,
+  skipsGraph: true,
   async drawChart(context) {
-    const { settings, style, locale, geoData, cache } = context;
+    const { settings, style, locale, cache } = context;
     const { measure, period } = settings;
     const geography = await loadGeography(context);
     const surname =
@@ -202,11 +222,8 @@ export const statisticMapChart: ChartDefinition = {
       padding: 56,
       minSpanDegrees: isShaded ? 20 : 4,
     });
-    const outlines = await cache.getValue('outlines', extent, async () =>
-      projectOutlines(
-        await geoData.loadOutlines(projection.scale() >= MIN_FINE_SCALE ? 'fine' : 'coarse'),
-        projection,
-      ),
+    const outlines = await cache.getValue('outlines', extent, () =>
+      loadOutlines(context, projection),
     );
     const { getCountryFill, legend, usedCount, omittedCount, outsideCount, ...layer } =
       await (isShaded

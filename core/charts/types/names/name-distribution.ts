@@ -71,6 +71,7 @@ export const nameDistributionChart: ChartDefinition = {
   requiredOptions: ['namePart', 'nameDisplay'],
   otherOptions: ['nameCount', 'sex', 'groupsSpellings', 'period'],
   personDisplay: 'none',
+  skipsGraph: true,
   async drawChart(context) {
     const { settings, locale } = context;
     const { t } = locale;
