@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
@@ -9,6 +9,7 @@ import { CrashMessage } from '@/components/screen/CrashMessage';
 import { FullScreenMessage } from '@/components/screen/FullScreenMessage';
 import { LoadingState } from '@/components/screen/QueryContent';
 import { Button } from '@/components/ui/Button';
+import { i18n } from '@/i18n';
 import type { Platform } from '@/platform/platform';
 import {
   ServicesContext,
@@ -17,6 +18,7 @@ import {
   type AppServices,
 } from '@/services/app-services';
 import { describeError } from '@/services/errors';
+import { applyPreferredLanguage, subscribeToPreferredLanguage } from '@/services/language';
 import { useSettings } from '@/state/settings';
 import { AppThemeProvider } from '@/theme/AppThemeProvider';
 import { RootNavigator } from './root-navigator';
@@ -33,7 +35,10 @@ function useStartup(platform: Platform): StartupState {
     let services: AppServices | undefined;
     const startApp = async (): Promise<void> => {
       await useSettings.persist.rehydrate();
-      services = await startServices(platform, () => setState({ status: 'suspended' }));
+      [services] = await Promise.all([
+        startServices(platform, () => setState({ status: 'suspended' })),
+        applyPreferredLanguage(),
+      ]);
       setState({ status: 'ready', services });
     };
     startApp().catch((error: unknown) => setState({ status: 'failed', error }));
@@ -46,6 +51,7 @@ function useStartup(platform: Platform): StartupState {
 function AppContent({ platform }: { platform: Platform }): ReactElement {
   const { t } = useTranslation();
   const state = useStartup(platform);
+  useEffect(subscribeToPreferredLanguage, []);
   switch (state.status) {
     case 'starting':
       return <LoadingState />;
@@ -92,7 +98,9 @@ export function createApp(platform: Platform): ComponentType {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <AppThemeProvider>
-            <AppContent platform={platform} />
+            <I18nextProvider i18n={i18n}>
+              <AppContent platform={platform} />
+            </I18nextProvider>
           </AppThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -4,7 +4,10 @@ import { LANGUAGES } from '@kinbough/core/i18n/languages';
 import { CORE_RESOURCES } from '@kinbough/core/i18n/resources';
 import difference from 'lodash/difference';
 import { describe, expect, it } from 'vitest';
-import { APP_RESOURCES } from './resources';
+import { loadTexts } from './resources';
+
+const APP_RESOURCES = {};
+for (const language of LANGUAGES) APP_RESOURCES[language] = await loadTexts(language);
 
 const SOURCE_DIRECTORIES = ['core', 'backend/src', 'frontend/app', 'frontend/src'];
 

@@ -1,17 +1,18 @@
-import { CORE_RESOURCES } from '@kinbough/core/i18n/resources';
-import { de } from './locales/de';
+import type { Language } from '@kinbough/core/i18n/languages';
+import type { ResourceLanguage } from 'i18next';
 import { en } from './locales/en';
-import { es } from './locales/es';
-import { fr } from './locales/fr';
-import { it } from './locales/it';
-import { pt } from './locales/pt';
 
-/** The texts of the screens together with those of `core`. Namespaces do not overlap. */
-export const APP_RESOURCES = {
-  en: { ...CORE_RESOURCES.en, ...en },
-  fr: { ...CORE_RESOURCES.fr, ...fr },
-  es: { ...CORE_RESOURCES.es, ...es },
-  pt: { ...CORE_RESOURCES.pt, ...pt },
-  de: { ...CORE_RESOURCES.de, ...de },
-  it: { ...CORE_RESOURCES.it, ...it },
+/** English is the fallback, so it is part of the main bundle. */
+const TEXT_LOADERS: Record<Language, () => Promise<ResourceLanguage>> = {
+  en: async () => en,
+  fr: async () => (await import('./locales/fr')).fr,
+  es: async () => (await import('./locales/es')).es,
+  pt: async () => (await import('./locales/pt')).pt,
+  de: async () => (await import('./locales/de')).de,
+  it: async () => (await import('./locales/it')).it,
 };
+
+/** Loads the texts of the screens together with those of `core`. Namespaces do not overlap. */
+export function loadTexts(language: Language): Promise<ResourceLanguage> {
+  return TEXT_LOADERS[language]();
+}

@@ -1,3 +1,4 @@
+import { de as coreTexts } from '@kinbough/core/i18n/locales/de/index';
 import account from './account.json';
 import books from './books.json';
 import chartEditor from './chartEditor.json';
@@ -24,6 +25,7 @@ import trees from './trees.json';
 import welcome from './welcome.json';
 
 export const de = {
+  ...coreTexts,
   account,
   books,
   chartEditor,

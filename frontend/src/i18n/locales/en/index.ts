@@ -1,3 +1,4 @@
+import { en as coreTexts } from '@kinbough/core/i18n/locales/en/index';
 import account from './account.json';
 import books from './books.json';
 import chartEditor from './chartEditor.json';
@@ -24,6 +25,7 @@ import trees from './trees.json';
 import welcome from './welcome.json';
 
 export const en = {
+  ...coreTexts,
   account,
   books,
   chartEditor,
