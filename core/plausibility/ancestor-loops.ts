@@ -1,7 +1,7 @@
 import type { TreeGraph } from '../graph/tree-graph';
 import type { Job } from '../jobs/job';
-import type { ChildRelation } from '../model/family';
 import { createFinding } from './apply-rules';
+import { isAncestralRelation } from './facts';
 import type { Finding } from './finding';
 
 interface Visit {
@@ -11,11 +11,6 @@ interface Visit {
   isOnStack: boolean;
   parentIds: readonly string[];
   nextParentIndex: number;
-}
-
-/** Step and foster links can form a loop in a real family, so they are not followed. */
-export function isAncestralRelation(relation: ChildRelation): boolean {
-  return relation === 'birth' || relation === 'adopted';
 }
 
 export function getAncestralParentIds(graph: TreeGraph, personId: string): string[] {

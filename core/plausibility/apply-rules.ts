@@ -1,5 +1,6 @@
+import flatMap from 'lodash/flatMap';
 import { DAYS_PER_YEAR } from '../dates/day-range';
-import type { DatedEvent, FactIndex, FamilyFacts, PersonFacts } from './facts';
+import type { DatedEvent, FamilyFacts, PersonFacts } from './facts';
 import { RULE_SEVERITIES, type Finding, type FindingEvent, type RuleId } from './finding';
 import type { Violation, Rule } from './rule';
 import { RULES } from './rules';
@@ -38,17 +39,19 @@ const collectForBirthLink = createCollector((rule) => rule.checkBirthLink);
 const collectForMarriage = createCollector((rule) => rule.checkMarriage);
 const collectForSiblingBirths = createCollector((rule) => rule.checkSiblingBirths);
 
+/** A vague date between two precise ones would keep them from being compared. */
+function isPrecise(birth: DatedEvent | undefined): birth is DatedEvent {
+  return birth !== undefined && birth.range[1] - birth.range[0] < DAYS_PER_YEAR / 2;
+}
+
 function collectSiblingFindings(
   findings: Finding[],
-  { ownerId, personIds: childIds, familyIds }: Subject,
-  index: FactIndex,
+  { ownerId, familyIds }: Omit<Subject, 'personIds'>,
+  children: PersonFacts[],
 ): void {
-  if (childIds.length < 2) return;
-  // A vague date between two precise ones would otherwise keep them from being compared.
-  const isPrecise = (birth: DatedEvent | undefined): birth is DatedEvent =>
-    birth !== undefined && birth.range[1] - birth.range[0] < DAYS_PER_YEAR / 2;
-  const births = childIds
-    .map((childId) => index.persons.get(childId)?.birth)
+  if (children.length < 2) return;
+  const births = children
+    .map(({ birth }) => birth)
     .filter(isPrecise)
     .sort((a, b) => a.range[0] - b.range[0] || (a.ownerId < b.ownerId ? -1 : 1));
   births.slice(1).forEach((later, earlierIndex) => {
@@ -58,47 +61,41 @@ function collectSiblingFindings(
   });
 }
 
-/** Checks a person's own dates and, for a mother, the spacing of her children across all unions. */
-export function checkPerson(person: PersonFacts, index: FactIndex): Finding[] {
-  const subject = { ownerId: person.id, personIds: [person.id], familyIds: [] };
+/**
+ * Checks a person's own dates and, for a mother, the spacing of her children across all unions.
+ * `today` is a Julian day number.
+ */
+export function checkPerson(person: PersonFacts, today: number): Finding[] {
+  const { id: ownerId, unions } = person;
+  const subject = { ownerId, personIds: [ownerId], familyIds: [] };
   const findings = person.invalidEvents.map((event) =>
     createFinding('invalidDay', subject, [event]),
   );
-  collectForPerson(findings, subject, person, index.today);
-  if (person.sex !== 'f') return findings;
-  const unions = index.getUnions(person.id);
-  const personIds: string[] = [];
-  for (const { partners } of unions) {
-    for (const partner of partners)
-      if (partner.id === person.id) personIds.push(...partner.birthChildIds);
-  }
-  const familyIds = unions.map(({ id }) => id);
-  collectSiblingFindings(findings, { ownerId: person.id, personIds, familyIds }, index);
+  collectForPerson(findings, subject, person, today);
+  if (person.sex !== 'f' || unions.length === 0) return findings;
+  const familyIds = unions.map(({ familyId }) => familyId);
+  const children = flatMap(unions, ({ birthChildren }) => birthChildren);
+  collectSiblingFindings(findings, { ownerId, familyIds }, children);
   return findings;
 }
 
 /** Checks a family's own dates, and each partner against the marriage and their birth children. */
-export function checkFamily(family: FamilyFacts, index: FactIndex): Finding[] {
-  const { id: ownerId, marriage } = family;
+export function checkFamily(family: FamilyFacts): Finding[] {
+  const { id: ownerId, unions, marriage } = family;
   const familyIds = [ownerId];
   const createSubject = (personIds: string[]): Subject => ({ ownerId, personIds, familyIds });
-  const partnerIds = family.partners.map(({ id }) => id).filter((id) => index.persons.has(id));
   const findings = family.invalidEvents.map((event) =>
-    createFinding('invalidDay', createSubject(partnerIds), [event]),
+    createFinding('invalidDay', createSubject(unions.map(({ partner }) => partner.id)), [event]),
   );
-  for (const { id, birthChildIds } of family.partners) {
-    const partner = index.persons.get(id);
-    if (!partner) continue;
-    if (marriage) collectForMarriage(findings, createSubject([id]), partner, marriage);
-    for (const childId of birthChildIds) {
-      const child = index.persons.get(childId);
-      if (!child?.birth || childId === id) continue;
-      const subject = createSubject([id, childId]);
-      collectForBirthLink(findings, subject, partner, child);
+  for (const { partner, birthChildren } of unions) {
+    if (marriage) collectForMarriage(findings, createSubject([partner.id]), partner, marriage);
+    for (const child of birthChildren) {
+      if (!child.birth || child === partner) continue;
+      collectForBirthLink(findings, createSubject([partner.id, child.id]), partner, child);
     }
   }
   // Children listed under a father alone can have different mothers, so they are not compared.
-  if (partnerIds.length === 0)
-    collectSiblingFindings(findings, createSubject(family.birthChildIds), index);
+  if (unions.length === 0)
+    collectSiblingFindings(findings, { ownerId, familyIds }, family.birthChildren);
   return findings;
 }

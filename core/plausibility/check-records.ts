@@ -53,9 +53,9 @@ export async function checkRecords(
   const ownerIds = new Set([...recordIds, ...partnerIds, ...affectedFamilies.map(({ id }) => id)]);
   const findings = [...ownerIds].flatMap((id) => {
     const person = index.persons.get(id);
-    if (person) return checkPerson(person, index);
+    if (person) return checkPerson(person, index.today);
     const family = index.families.get(id);
-    return family ? checkFamily(family, index) : [];
+    return family ? checkFamily(family) : [];
   });
   return { ownerIds, findings };
 }

@@ -1,10 +1,10 @@
 import { convertTimeToDay } from '../dates/day-range';
 import type { Job } from '../jobs/job';
-import { getPartnerIds, getRelationToParent, type Family } from '../model/family';
+import type { Family } from '../model/family';
 import type { Person } from '../model/person';
 import { scanEventOwners } from '../store/scan-event-owners';
 import type { TreeReader } from '../store/tree-reader';
-import { findAncestorLoops, isAncestralRelation } from './ancestor-loops';
+import { findAncestorLoops } from './ancestor-loops';
 import { checkFamily, checkPerson } from './apply-rules';
 import { partitionFindings } from './dismissals';
 import { FactIndex } from './facts';
@@ -13,7 +13,6 @@ import { compareFindings, type Finding } from './finding';
 /** Collects a whole tree, all persons before any family, and then applies every rule. */
 export class TreeChecker {
   private readonly index: FactIndex;
-  private readonly parentIdsByChild = new Map<string, string[]>();
 
   /** `today` is a Julian day number. */
   constructor(today: number) {
@@ -21,32 +20,26 @@ export class TreeChecker {
   }
 
   addRecord(record: Person | Family): void {
-    if (record.kind === 'person') return this.index.addPerson(record);
-    this.index.addFamily(record);
-    const partnerIds = getPartnerIds(record).filter((id) => this.index.persons.has(id));
-    for (const link of record.children) {
-      const parentIds = partnerIds.filter((id) =>
-        isAncestralRelation(getRelationToParent(record, link, id)),
-      );
-      const knownIds = this.parentIdsByChild.get(link.childId);
-      this.parentIdsByChild.set(link.childId, knownIds?.concat(parentIds) ?? parentIds);
-    }
+    if (record.kind === 'person') this.index.addPerson(record);
+    else this.index.addFamily(record);
   }
 
   /** Returns all findings, dismissed ones included, in the order of `compareFindings`. */
   async getFindings(job: Job): Promise<Finding[]> {
-    const { index, parentIdsByChild } = this;
+    const { index } = this;
     const findings: Finding[] = [];
+    const partnerIds: string[] = [];
     for (const person of index.persons.values()) {
-      findings.push(...checkPerson(person, index));
+      findings.push(...checkPerson(person, index.today));
+      if (person.unions.length > 0) partnerIds.push(person.id);
       if (job.shouldYield()) await job.reportProgress(0);
     }
     for (const family of index.families.values()) {
-      findings.push(...checkFamily(family, index));
+      findings.push(...checkFamily(family));
       if (job.shouldYield()) await job.reportProgress(0.5);
     }
-    const getParentIds = (id: string): string[] => parentIdsByChild.get(id) ?? [];
-    const loops = await findAncestorLoops(index.getPartnerIds(), getParentIds, job);
+    const getParentIds = (id: string): string[] => index.persons.get(id)?.parentIds ?? [];
+    const loops = await findAncestorLoops(partnerIds, getParentIds, job);
     return findings.concat(loops).sort(compareFindings);
   }
 }

@@ -1,7 +1,12 @@
 import { getDayNumber, getMonthEnd } from '../dates/calendars';
 import { getDayRange, MIN_DAY, type DayRange } from '../dates/day-range';
 import { getPreferredEvent, type EventType, type LifeEvent } from '../model/event';
-import { getPartnerIds, getRelationToParent, type Family } from '../model/family';
+import {
+  getPartnerIds,
+  getRelationToParent,
+  type ChildRelation,
+  type Family,
+} from '../model/family';
 import type { Calendar } from '../model/gen-date';
 import type { Person, Sex } from '../model/person';
 import type { FindingEvent } from './finding';
@@ -22,15 +27,30 @@ export interface PersonFacts {
   death?: DatedEvent;
   burial?: DatedEvent;
   invalidEvents: FindingEvent[];
+  unions: UnionFacts[];
+  /** The parents by birth or adoption. */
+  parentIds: string[];
+}
+
+/** A family as one of its partners has it. */
+export interface UnionFacts {
+  familyId: string;
+  partner: PersonFacts;
+  birthChildren: PersonFacts[];
 }
 
 export interface FamilyFacts {
   id: string;
-  partners: { id: string; birthChildIds: string[] }[];
+  unions: UnionFacts[];
   /** The children with no link other than birth. */
-  birthChildIds: string[];
+  birthChildren: PersonFacts[];
   marriage?: DatedEvent;
   invalidEvents: FindingEvent[];
+}
+
+/** Step and foster links can form a loop in a real family, so they are not followed. */
+export function isAncestralRelation(relation: ChildRelation): boolean {
+  return relation === 'birth' || relation === 'adopted';
 }
 
 function findDatedEvent(owner: Person | Family, type: EventType): DatedEvent | undefined {
@@ -78,7 +98,6 @@ function findInvalidEvents(owner: Person | Family): FindingEvent[] {
 export class FactIndex {
   readonly persons = new Map<string, PersonFacts>();
   readonly families = new Map<string, FamilyFacts>();
-  private readonly unionsByPartner = new Map<string, FamilyFacts[]>();
 
   /** `today` is a Julian day number. */
   constructor(readonly today: number) {}
@@ -96,36 +115,39 @@ export class FactIndex {
       death: findDatedEvent(person, 'death') ?? stillbirth ?? convertToUpperBound(burial),
       burial,
       invalidEvents: findInvalidEvents(person),
+      unions: [],
+      parentIds: [],
     });
   }
 
+  /** Links only the members that have been added before. */
   addFamily(family: Family): void {
-    const facts: FamilyFacts = {
+    const unions: UnionFacts[] = [];
+    for (const partnerId of getPartnerIds(family)) {
+      const partner = this.persons.get(partnerId);
+      if (!partner || partner === unions[0]?.partner) continue;
+      const union = { familyId: family.id, partner, birthChildren: [] };
+      unions.push(union);
+      partner.unions.push(union);
+    }
+    const birthChildren: PersonFacts[] = [];
+    for (const link of family.children) {
+      const child = this.persons.get(link.childId);
+      if (!child) continue;
+      const { relToP1 = 'birth', relToP2 = 'birth' } = link;
+      if (relToP1 === 'birth' && relToP2 === 'birth') birthChildren.push(child);
+      for (const union of unions) {
+        const relation = getRelationToParent(family, link, union.partner.id);
+        if (relation === 'birth') union.birthChildren.push(child);
+        if (isAncestralRelation(relation)) child.parentIds.push(union.partner.id);
+      }
+    }
+    this.families.set(family.id, {
       id: family.id,
-      partners: [...new Set(getPartnerIds(family))].map((id) => ({
-        id,
-        birthChildIds: family.children
-          .filter((link) => getRelationToParent(family, link, id) === 'birth')
-          .map(({ childId }) => childId),
-      })),
-      birthChildIds: family.children
-        .filter(
-          ({ relToP1 = 'birth', relToP2 = 'birth' }) => relToP1 === 'birth' && relToP2 === 'birth',
-        )
-        .map(({ childId }) => childId),
+      unions,
+      birthChildren,
       marriage: findDatedEvent(family, 'marriage'),
       invalidEvents: findInvalidEvents(family),
-    };
-    this.families.set(family.id, facts);
-    for (const { id } of facts.partners)
-      this.unionsByPartner.set(id, [...this.getUnions(id), facts]);
-  }
-
-  getPartnerIds(): Iterable<string> {
-    return this.unionsByPartner.keys();
-  }
-
-  getUnions(personId: string): FamilyFacts[] {
-    return this.unionsByPartner.get(personId) ?? [];
+    });
   }
 }
