@@ -45,7 +45,9 @@ function getPartRange(
 /** Returns the days that `date` can stand for, or undefined when it is absent or unreadable. */
 export function getDayRange(date: GenDate | undefined): DayRange | undefined {
   if (date?.y === undefined) return undefined;
-  const [start, end] = getPartRange(date.y, date.m, date.d, date.dualYear, date.calendar);
+  const range = getPartRange(date.y, date.m, date.d, date.dualYear, date.calendar);
+  if (date.qualifier === 'exact' && date.y2 === undefined) return range;
+  const [start, end] = range;
   if (date.qualifier === 'before' || date.qualifier === 'to') return [MIN_DAY, end];
   if (date.qualifier === 'after' || date.qualifier === 'from') return [start, MAX_DAY];
   if (date.y2 !== undefined) {

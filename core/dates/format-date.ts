@@ -28,6 +28,7 @@ function formatYearNumber(
 /** Partial, non-Gregorian and non-existent days use month names in every format. */
 function formatPart(part: DatePart, locale: DateLocale): string {
   const { y, m, d, calendar = 'gregorian' } = part;
+  if (!m && !d && calendar === 'gregorian') return formatYearNumber(part, locale);
   const pattern = NUMERIC_PATTERNS[locale.dateFormat];
   const isCommonEra = y > 0 && calendar === 'gregorian' && !part.dualYear;
   if (pattern && m && d && isCommonEra && isExists(y, m - 1, d)) {
@@ -51,7 +52,8 @@ function addKeyword(keyword: DateKeyword, text: string, { language }: DateLocale
 /** Formats `date` so that the parser reads it back. An unreadable date gives its text. */
 export function formatDate(date: GenDate | undefined, locale: DateLocale): string {
   if (date?.y === undefined) return date?.raw ?? '';
-  const start = formatPart({ ...date, y: date.y }, locale);
+  const { y, m, d, calendar, dualYear } = date;
+  const start = formatPart({ y, m, d, calendar, dualYear }, locale);
   if (date.season) return addKeyword(date.season, start, locale);
   if (date.qualifier === 'exact') return start;
   const qualifiedStart = addKeyword(date.qualifier, start, locale);

@@ -19,7 +19,9 @@ function getCommonEraYear({ y, m = 6, d = 1, calendar }: DatePart): number {
 
 /** Returns the year in which `date` starts, converting Hebrew and French Republican years. */
 export function getYear(date: GenDate | undefined): number | undefined {
-  return date?.y === undefined ? undefined : getCommonEraYear({ ...date, y: date.y });
+  if (date?.y === undefined) return undefined;
+  const { y, m, d, calendar } = date;
+  return getCommonEraYear({ y, m, d, calendar });
 }
 
 /** Formats only the year, with its qualifier: "abt 1850", "1850…1855". Empty when there is none. */

@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import { getAge, type Age } from '../dates/age';
 import { getSortDay } from '../dates/day-range';
 import {
@@ -40,10 +39,8 @@ function getLifeStage(event: LifeEvent): LifeStage {
 }
 
 /** Keeps undated and vaguely dated events in their stage of life: a burial in "1901" follows a death in May 1901. */
-function getTimelineDay(event: LifeEvent, person: Person): number {
+function getTimelineDay(event: LifeEvent, birthDay: number, deathDay: number): number {
   const day = getSortDay(event.date);
-  const birthDay = getSortDay(getBirthOrBaptism(person)?.date) ?? -Infinity;
-  const deathDay = getSortDay(getDeathOrBurial(person)?.date) ?? Infinity;
   switch (getLifeStage(event)) {
     case 'birth':
       return day ?? -Infinity;
@@ -76,12 +73,18 @@ export function buildTimeline(person: Person, unions: Family[]): TimelineEntry[]
       rivalry: getRivalry(union ?? person, event),
     };
   };
-  const entries = [
-    ...person.events.map((event) => createEntry(event)),
-    ...unions.flatMap((union) => union.events.map((event) => createEntry(event, union))),
-  ];
-  return sortBy(entries, [
-    ({ event }) => getTimelineDay(event, person),
-    ({ event }) => LIFE_STAGES.indexOf(getLifeStage(event)),
-  ]);
+  const entries = person.events.map((event) => createEntry(event));
+  for (const union of unions) {
+    for (const event of union.events) entries.push(createEntry(event, union));
+  }
+  const birthDay = getSortDay(birth?.date) ?? -Infinity;
+  const deathDay = getSortDay(getDeathOrBurial(person)?.date) ?? Infinity;
+  return entries
+    .map((entry) => ({
+      entry,
+      day: getTimelineDay(entry.event, birthDay, deathDay),
+      stageIndex: LIFE_STAGES.indexOf(getLifeStage(entry.event)),
+    }))
+    .sort((a, b) => (a.day === b.day ? a.stageIndex - b.stageIndex : a.day - b.day))
+    .map(({ entry }) => entry);
 }

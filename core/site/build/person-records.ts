@@ -44,11 +44,26 @@ function getMediaIds({ person, entries }: Profile): string[] {
 async function loadMissingRecords<Kind extends 'place' | 'source'>(
   { tree }: BuildContext,
   kind: Kind,
-  ids: (string | undefined)[],
+  ids: ReadonlySet<string | undefined>,
   recordsById: Map<string, RecordOfKind<Kind>>,
 ): Promise<void> {
-  const missingIds = ids.filter((id): id is string => id !== undefined && !recordsById.has(id));
+  const missingIds = [...ids].filter(
+    (id): id is string => id !== undefined && !recordsById.has(id),
+  );
   for (const [id, record] of await tree.getRecords(kind, missingIds)) recordsById.set(id, record);
+}
+
+async function loadPlacesAndSources(profiles: Profile[], context: BuildContext): Promise<void> {
+  const placeIds = new Set<string | undefined>();
+  const sourceIds = new Set<string | undefined>();
+  for (const { timeline, entries } of profiles) {
+    for (const { event } of timeline) placeIds.add(event.placeId);
+    for (const { citations } of entries)
+      citations?.forEach(({ sourceId }) => sourceIds.add(sourceId));
+  }
+  await loadMissingRecords(context, 'place', placeIds, context.places);
+  if (context.sections.has('sources'))
+    await loadMissingRecords(context, 'source', sourceIds, context.sources);
 }
 
 function getNotes({ notes }: AnnotatedEntry, { sections }: BuildContext): string[] | undefined {
@@ -160,23 +175,13 @@ export async function createPersonRecords(
   const profiles = await mapInJob(persons, job.createSubJob(0, 0.1), (person) =>
     createProfile(
       person,
-      getUnionIds(person).flatMap((id) => unionsById.get(id) ?? []),
+      getUnionIds(person)
+        .map((id) => unionsById.get(id))
+        .filter((union) => union !== undefined),
     ),
   );
 
-  const placeIds = profiles.flatMap(({ timeline }) => timeline.map(({ event }) => event.placeId));
-  await loadMissingRecords(context, 'place', placeIds, context.places);
-  if (sections.has('sources')) {
-    const citations = profiles.flatMap(({ entries }) =>
-      entries.flatMap((entry) => entry.citations ?? []),
-    );
-    await loadMissingRecords(
-      context,
-      'source',
-      citations.map(({ sourceId }) => sourceId),
-      context.sources,
-    );
-  }
+  await loadPlacesAndSources(profiles, context);
   const picturedProfiles = sections.has('photos') ? profiles : [];
   await context.pictures.writePictures(
     picturedProfiles.flatMap(getMediaIds),

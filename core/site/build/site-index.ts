@@ -131,8 +131,11 @@ export class SiteIndex {
 
   private getList(kind: IndexEntry['kind'] | 'picture', id: string): string[] {
     const listName = `${kind}-${id}`;
-    const personIds = this.personIdsByList.get(listName) ?? [];
-    this.personIdsByList.set(listName, personIds);
+    let personIds = this.personIdsByList.get(listName);
+    if (!personIds) {
+      personIds = [];
+      this.personIdsByList.set(listName, personIds);
+    }
     return personIds;
   }
 

@@ -47,12 +47,25 @@ export function renderAvatar({ name, isMasked, portraitFile }: SitePerson): Html
   return html`<span class="avatar" aria-hidden="true">${initial}</span>`;
 }
 
-export function renderPersonCard(person: SitePerson, remark?: string): Html {
+function createPersonCard(person: SitePerson, remark?: string): Html {
   const { id, sex, name, years } = person;
   const details = [years, remark].map((text) => text && html`<small>${text}</small>`);
   return html`<a class="person sex-${sex}" href="person-${id}.html"
     >${renderAvatar(person)}<span><b>${name}</b>${details}</span></a
   >`;
+}
+
+/** A person's card is on the pages of all their relatives, places and sources. */
+const plainCards = new WeakMap<SitePerson, Html>();
+
+export function renderPersonCard(person: SitePerson, remark?: string): Html {
+  if (remark) return createPersonCard(person, remark);
+  let card = plainCards.get(person);
+  if (!card) {
+    card = createPersonCard(person);
+    plainCards.set(person, card);
+  }
+  return card;
 }
 
 export function renderPersonGrid(

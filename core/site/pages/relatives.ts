@@ -1,3 +1,4 @@
+import flatMap from 'lodash/flatMap';
 import { getMemberIds, getPartnerIds } from '../../model/family';
 import type { SiteReader } from '../site-reader';
 import type { SiteFamily, SitePerson } from '../site-records';
@@ -15,22 +16,23 @@ export interface Relatives {
 export async function loadRelatives(reader: SiteReader, person: SitePerson): Promise<Relatives> {
   const unions = await reader.getRecords('family', person.unionIds ?? []);
   const parentFamilies = await reader.getRecords('family', person.parentFamilyIds ?? []);
-  const parents = await reader.getRecords('person', parentFamilies.flatMap(getPartnerIds));
+  const parents = await reader.getRecords('person', flatMap(parentFamilies, getPartnerIds));
   const parentUnions = await reader.getRecords(
     'family',
-    parents
-      .flatMap(({ unionIds = [] }) => unionIds)
-      .filter((id) => !person.parentFamilyIds?.includes(id)),
+    flatMap(parents, ({ unionIds = [] }) => unionIds).filter(
+      (id) => !person.parentFamilyIds?.includes(id),
+    ),
   );
   const grandparentFamilies = await reader.getRecords(
     'family',
-    parents.flatMap(({ parentFamilyIds = [] }) => parentFamilyIds),
+    flatMap(parents, ({ parentFamilyIds = [] }) => parentFamilyIds),
   );
   const personIds = new Set([
-    ...[...unions, ...parentFamilies, ...parentUnions].flatMap(getMemberIds),
-    ...grandparentFamilies.flatMap(getPartnerIds),
+    ...flatMap([...unions, ...parentFamilies, ...parentUnions], getMemberIds),
+    ...flatMap(grandparentFamilies, getPartnerIds),
   ]);
-  const persons = await reader.getRecords('person', [...personIds]);
-  const personsById = new Map(persons.map((relative) => [relative.id, relative]));
+  const personsById = new Map<string, SitePerson>();
+  for (const relative of await reader.getRecords('person', [...personIds]))
+    personsById.set(relative.id, relative);
   return { unions, parentFamilies, parentUnions, grandparentFamilies, personsById };
 }
