@@ -9,6 +9,7 @@ import { ScreenBoundary } from '@/components/screen/ScreenBoundary';
 import { Icon } from '@/components/ui/Icon';
 import { useTree } from '@/hooks/use-tree';
 import type { TabParamList } from '@/navigation/routes';
+import { TEXT_STYLES } from '@/theme/theme';
 import { FEATURES } from '../features';
 import { MoreScreen } from './more';
 import { TAB_DEFINITIONS } from './tab-definitions';
@@ -39,7 +40,8 @@ export function TreeTabs(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom, left, right } = useSafeAreaInsets();
-  const paddingHorizontal = useContentMargin() + Math.max(left, right);
+  const contentMargin = useContentMargin();
+  const paddingHorizontal = contentMargin + Math.max(left, right);
   const isNarrow = useWindowDimensions().width <= MAX_NARROW_WINDOW_WIDTH;
   const tree = useTree();
 
@@ -57,8 +59,7 @@ export function TreeTabs(): ReactElement {
         // Six larger labels would not fit a phone's width.
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
-          fontSize: 11,
-          lineHeight: 14,
+          ...(contentMargin > 0 ? TEXT_STYLES.label : { fontSize: 11, lineHeight: 14 }),
           fontWeight: '500',
           minWidth: isNarrow ? MIN_LABEL_WIDTH : undefined,
         },
