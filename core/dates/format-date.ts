@@ -2,8 +2,7 @@ import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
 import { contractWords } from '../i18n/contractions';
 import type { DateFormat, Locale } from '../i18n/locale';
-import type { GenDate } from '../model/gen-date';
-import type { DatePart } from './parse-date-part';
+import { getEndPart, type DatePart, type GenDate } from '../model/gen-date';
 import { CALENDAR_MARKS, CALENDAR_MONTHS, DATE_VOCABULARIES, type DateKeyword } from './vocabulary';
 
 export type DateLocale = Pick<Locale, 'language' | 'dateFormat'>;
@@ -57,10 +56,8 @@ export function formatDate(date: GenDate | undefined, locale: DateLocale): strin
   if (date.season) return addKeyword(date.season, start, locale);
   if (date.qualifier === 'exact') return start;
   const qualifiedStart = addKeyword(date.qualifier, start, locale);
-  if (date.y2 === undefined) return qualifiedStart;
-  const end = formatPart(
-    { y: date.y2, m: date.m2, d: date.d2, calendar: date.calendar2, dualYear: date.dualYear2 },
-    locale,
-  );
+  const endPart = getEndPart(date);
+  if (!endPart) return qualifiedStart;
+  const end = formatPart(endPart, locale);
   return `${qualifiedStart} ${addKeyword(date.qualifier === 'between' ? 'and' : 'to', end, locale)}`;
 }

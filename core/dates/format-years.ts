@@ -6,11 +6,10 @@ import {
   type LifeEvent,
 } from '../model/event';
 import type { Locale } from '../i18n/locale';
-import type { GenDate } from '../model/gen-date';
+import { getEndPart, type DatePart, type GenDate } from '../model/gen-date';
 import { getDayNumber } from './calendars';
 import { convertDayToGregorian } from './day-range';
 import { formatDate, type DateLocale } from './format-date';
-import type { DatePart } from './parse-date-part';
 
 function getCommonEraYear({ y, m = 6, d = 1, calendar }: DatePart): number {
   if (calendar !== 'hebrew' && calendar !== 'french') return y;
@@ -33,14 +32,9 @@ export function formatYear(date: GenDate | undefined, locale: DateLocale): strin
     dualYear: date.dualYear,
     raw: '',
   };
-  if (date.y2 === undefined) return formatDate(start, locale);
-  const endYear = getCommonEraYear({
-    y: date.y2,
-    m: date.m2,
-    d: date.d2,
-    calendar: date.calendar2,
-  });
-  const years = new Set([start.y, endYear]);
+  const endPart = getEndPart(date);
+  if (!endPart) return formatDate(start, locale);
+  const years = new Set([start.y, getCommonEraYear(endPart)]);
   return Array.from(years, (y) => formatDate({ qualifier: 'exact', y, raw: '' }, locale)).join('…');
 }
 

@@ -1,14 +1,5 @@
-import type { Calendar } from '../model/gen-date';
+import type { Calendar, DatePart } from '../model/gen-date';
 import { buildKeywordPattern, CALENDAR_WORDS, MONTH_WORDS } from './date-words';
-
-/** One year, month or day, without a qualifier. */
-export interface DatePart {
-  y: number;
-  m?: number;
-  d?: number;
-  calendar?: Calendar;
-  dualYear?: number;
-}
 
 export type NumericOrder = 'dmy' | 'mdy';
 

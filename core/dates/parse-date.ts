@@ -1,12 +1,7 @@
 import type { DateFormat } from '../i18n/locale';
-import type { DateQualifier, GenDate } from '../model/gen-date';
+import type { DatePart, DateQualifier, GenDate } from '../model/gen-date';
 import { buildKeywordPattern, normalizeDateText } from './date-words';
-import {
-  parseDatePart,
-  type DatePart,
-  type DateProblem,
-  type NumericOrder,
-} from './parse-date-part';
+import { parseDatePart, type DateProblem, type NumericOrder } from './parse-date-part';
 import { parseSpan } from './parse-span';
 import { MONTH_CODES } from './vocabulary';
 

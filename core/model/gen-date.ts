@@ -41,3 +41,18 @@ export interface GenDate {
   /** The text as it was typed or imported. */
   raw: string;
 }
+
+/** One year, month or day, without a qualifier. */
+export interface DatePart {
+  y: number;
+  m?: number;
+  d?: number;
+  calendar?: Calendar;
+  dualYear?: number;
+}
+
+/** Returns the end of a `between` or `fromTo` date. */
+export function getEndPart({ y2, m2, d2, calendar2, dualYear2 }: GenDate): DatePart | undefined {
+  if (y2 === undefined) return undefined;
+  return { y: y2, m: m2, d: d2, calendar: calendar2, dualYear: dualYear2 };
+}

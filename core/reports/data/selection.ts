@@ -8,6 +8,7 @@ import { forEachInJob } from '../../jobs/job-collections';
 import { listRelatives } from '../../kinship/list-relatives';
 import type { EventOwner, LifeEvent } from '../../model/event';
 import { getPartnerIds, type Family } from '../../model/family';
+import { getEndPart } from '../../model/gen-date';
 import type { Person } from '../../model/person';
 import { scanEventOwners } from '../../store/scan-event-owners';
 import { readRecordsInPages } from '../../store/tree-reader';
@@ -38,13 +39,7 @@ export function createEventFilter({ params, records }: ReportContext): EventFilt
     const date = event?.date;
     const startYear = getYear(date);
     if (!date || startYear === undefined) return false;
-    const endYear = getYear({
-      ...date,
-      y: date.y2,
-      m: date.m2,
-      d: date.d2,
-      calendar: date.calendar2,
-    });
+    const endYear = getYear({ ...date, ...getEndPart(date) });
     return startYear <= toYear && (endYear ?? startYear) >= fromYear;
   };
 }

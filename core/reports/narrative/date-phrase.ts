@@ -1,7 +1,6 @@
 import { formatDate } from '../../dates/format-date';
-import type { DatePart } from '../../dates/parse-date-part';
 import { DATE_VOCABULARIES } from '../../dates/vocabulary';
-import type { DateQualifier, GenDate } from '../../model/gen-date';
+import { getEndPart, type DatePart, type DateQualifier, type GenDate } from '../../model/gen-date';
 import type { SentenceWriter } from './sentence-writer';
 
 /** The phrase of each qualifier when the date has no second part. */
@@ -46,6 +45,13 @@ function writePhrase(writer: SentenceWriter, phraseKey: string, part: DatePart):
   });
 }
 
+function areMonthsOfOneYear(start: DatePart, end: DatePart): boolean {
+  return (
+    start.y === end.y &&
+    [start, end].every(({ m, d, calendar, dualYear }) => m && !d && !calendar && !dualYear)
+  );
+}
+
 /** Writes "on 3 March 1901", "in 1901", "about 1850" and so on. An unreadable date is quoted as it was entered. */
 export function writeDatePhrase(writer: SentenceWriter, date: GenDate | undefined): string {
   if (!date) return '';
@@ -57,25 +63,10 @@ export function writeDatePhrase(writer: SentenceWriter, date: GenDate | undefine
   if (date.season)
     return writer.fillPlainTemplate(`date.season.${date.season}`, { year: String(y) });
   const start = { y, m, d, calendar, dualYear };
-  if (date.y2 === undefined) return writePhrase(writer, PHRASE_KEYS[qualifier], start);
+  const end = getEndPart(date);
+  if (!end) return writePhrase(writer, PHRASE_KEYS[qualifier], start);
 
-  const end = {
-    y: date.y2,
-    m: date.m2,
-    d: date.d2,
-    calendar: date.calendar2,
-    dualYear: date.dualYear2,
-  };
-  if (
-    qualifier === 'between' &&
-    y === end.y &&
-    m &&
-    end.m &&
-    !d &&
-    !end.d &&
-    !calendar &&
-    !dualYear
-  )
+  if (qualifier === 'between' && m && areMonthsOfOneYear(start, end))
     return writer.fillPlainTemplate('date.between', {
       start: writer.fillPlainTemplate('date.bound.month', { date: getMonthName(writer, m) }),
       end: writePhrase(writer, 'bound', end),

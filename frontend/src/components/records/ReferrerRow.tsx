@@ -47,7 +47,11 @@ function FamilyRow({ family, detail }: { family: Family; detail: string }): Reac
   return (
     <ListRow
       leading={<IconDisc name="people-outline" size={LEADING_SIZE} />}
-      title={second ? t('library:couple', { first, second }) : (first ?? t('model:kind.family'))}
+      title={
+        second
+          ? t('kinship:couple', { name: first, otherName: second })
+          : (first ?? t('model:kind.family'))
+      }
       detail={detail}
       disabled={!personId}
       onPress={() => personId && navigation.push('Person', { treeId, personId })}
