@@ -3,7 +3,7 @@ import type { Job } from '../jobs/job';
 import { forEachInJob, sortInJob } from '../jobs/job-collections';
 import { formatName, formatSurname, getBirthName } from '../model/names';
 import { drawFlowedPage, type FlowedPage } from '../pages/slices';
-import { splitPlaceName } from '../places/place-names';
+import { formatPlaceName } from '../places/place-names';
 import { readRecordsInPages } from '../store/tree-reader';
 import { foldText } from '../text/fold';
 import { normalizeName } from '../text/normalize-name';
@@ -81,7 +81,7 @@ export async function listPlaceEntries(
   const entries: IndexEntry[] = [];
   for await (const places of readRecordsInPages(tree, 'place', [...mentions.keys()], job)) {
     for (const { id, name } of places) {
-      const text = splitPlaceName(name).join(', ');
+      const text = formatPlaceName(name);
       const sortKey = foldText(text);
       const [initial = ''] = sortKey;
       entries.push({

@@ -14,6 +14,7 @@ import { getPreferredEvent, type LifeEvent } from '../model/event';
 import { getEventLabel } from '../model/event-label';
 import { formatName, getDisplayName, getPrimaryName } from '../model/names';
 import type { Person, PersonName } from '../model/person';
+import { formatPlaceName } from '../places/place-names';
 import { createFactRow, type FactCell, type FactRow } from './fact-row';
 import { RELATIVE_KINDS } from './match-profile';
 import type { MatchSubject } from './match-subject';
@@ -97,7 +98,7 @@ function compareEvents(left: MatchSubject, right: MatchSubject, locale: Locale):
     const lines = [
       event.description,
       formatDate(event.date, locale),
-      event.placeName,
+      event.placeName && formatPlaceName(event.placeName),
       event.age,
       event.cause,
     ];

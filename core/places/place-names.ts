@@ -16,6 +16,11 @@ export function splitPlaceName(name: string): string[] {
     .filter(Boolean);
 }
 
+/** Returns `name` for display: without empty parts, and with a space after each comma so that it wraps there. */
+export function formatPlaceName(name: string): string {
+  return splitPlaceName(name).join(', ');
+}
+
 /** Reduces one part of a name to the form in which spellings compare: "St. John's" is "st johns". */
 export function getNameKey(part: string): string {
   return foldText(part)

@@ -69,6 +69,12 @@ describe('loadPersonProfile', () => {
     const profile = await loadRootProfile([root, place]);
     expect(getEventPlaceName(profile, profile.timeline[0].event)).toBe('Christiania');
   });
+
+  it('omits the empty parts of a place name', async () => {
+    const place = { kind: 'place', id: 'york', name: 'Dallas, , TX,USA' };
+    const profile = await loadRootProfile([root, place]);
+    expect(getEventPlaceName(profile, profile.timeline[0].event)).toBe('Dallas, TX, USA');
+  });
 });
 
 describe('buildTimeline', () => {

@@ -12,6 +12,7 @@ import { getDisplayName } from '../model/names';
 import type { Person } from '../model/person';
 import { getPlaceNameInYear, type Place } from '../model/place';
 import type { TreeRecord } from '../model/record';
+import { formatPlaceName } from '../places/place-names';
 import type { Tree } from '../store/tree';
 import { getRecord } from '../store/tree-reader';
 import { listSiblings, type Sibling } from './siblings';
@@ -119,8 +120,8 @@ export function joinNames(profile: PersonProfile, personIds: string[], t: Transl
     .join(' & ');
 }
 
-/** Returns the name that the event's place had at the time, with a space after each comma so that it wraps there. */
+/** Returns the name that the event's place had at the time. */
 export function getEventPlaceName(profile: PersonProfile, event: LifeEvent): string | undefined {
   const place = event.placeId === undefined ? undefined : profile.places.get(event.placeId);
-  return place && getPlaceNameInYear(place, getYear(event.date)).replace(/,(?=\S)/g, ', ');
+  return place && formatPlaceName(getPlaceNameInYear(place, getYear(event.date)));
 }

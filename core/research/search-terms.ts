@@ -4,6 +4,7 @@ import type { Entry } from '../model/entry';
 import { getBirthOrBaptism, getDeathOrBurial, type LifeEvent } from '../model/event';
 import { formatSurname, getBirthName } from '../model/names';
 import { SEXES, type Person } from '../model/person';
+import { formatPlaceName } from '../places/place-names';
 import { isPersonLiving } from '../privacy/living';
 import { getRecord, type TreeReader } from '../store/tree-reader';
 import { isPlaceholderName } from '../text/placeholder-name';
@@ -73,7 +74,9 @@ async function getPlaceTerm(
   event: LifeEvent | undefined,
 ): Promise<string | undefined> {
   const place = await getRecord(reader, 'place', event?.placeId);
-  return place && isVisible(place) ? place.name.slice(0, MAX_TERM_LENGTH) : undefined;
+  return place && isVisible(place)
+    ? formatPlaceName(place.name).slice(0, MAX_TERM_LENGTH)
+    : undefined;
 }
 
 /** Builds the terms from the birth name and vital events. Hidden names, events and places are omitted. */

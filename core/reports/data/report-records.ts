@@ -10,7 +10,7 @@ import { getPartnerIds, type Family } from '../../model/family';
 import { formatName, formatSurname, getBirthName } from '../../model/names';
 import type { Person } from '../../model/person';
 import { getPlaceNameInYear, type Place } from '../../model/place';
-import { splitPlaceName } from '../../places/place-names';
+import { formatPlaceName } from '../../places/place-names';
 import { readRecordsInPages, type TreeReader } from '../../store/tree-reader';
 import { foldText } from '../../text/fold';
 import { normalizeName } from '../../text/normalize-name';
@@ -137,7 +137,7 @@ export class ReportRecords {
     const name = place.altNames ? getPlaceNameInYear(place, getYear(event?.date)) : place.name;
     const key = name === place.name ? place.id : place.id + name;
     const span = this.placeSpans.get(key) ?? {
-      text: splitPlaceName(name).join(', '),
+      text: formatPlaceName(name),
       placeId: place.id,
     };
     this.placeSpans.set(key, span);

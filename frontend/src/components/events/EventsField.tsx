@@ -2,6 +2,7 @@ import { formatDate } from '@kinbough/core/dates/format-date';
 import { isBlankEvent, type EventValues } from '@kinbough/core/editing/event-form';
 import { isFact } from '@kinbough/core/model/event';
 import { getEventLabel, isCustomType } from '@kinbough/core/model/event-label';
+import { formatPlaceName } from '@kinbough/core/places/place-names';
 import { getPlaceValue } from '@kinbough/core/places/place-resolver';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +75,11 @@ function FoldedEvent(props: EventFieldProps): ReactElement {
   const { name, event } = props;
   const locale = useLocale();
   const [showsDetails, setShowsDetails] = useState(false);
-  const summary = [event.description, formatDate(event.date, locale), event.place.name]
+  const summary = [
+    event.description,
+    formatDate(event.date, locale),
+    formatPlaceName(event.place.name),
+  ]
     .filter(Boolean)
     .join(' · ');
   return (

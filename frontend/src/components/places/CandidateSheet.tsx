@@ -1,7 +1,7 @@
 import { isTown, type Region, type Town } from '@kinbough/core/places/gazetteer';
 import { getLocationNames } from '@kinbough/core/places/locate-places';
 import { PlaceMatcher } from '@kinbough/core/places/match-place';
-import { splitPlaceName } from '@kinbough/core/places/place-names';
+import { formatPlaceName } from '@kinbough/core/places/place-names';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Sheet } from '@/components/overlays/Sheet';
@@ -109,7 +109,7 @@ export function CandidateSheet({
       footer={footer}
       onClose={onClose}
     >
-      <Text variant="strong">{splitPlaceName(placeName).join(', ')}</Text>
+      <Text variant="strong">{formatPlaceName(placeName)}</Text>
       <CandidateSearch candidates={candidates ?? []} onPick={pickLocation} />
       <Text variant="caption" color="muted">
         {t('places:lookup.credit')}

@@ -4,7 +4,7 @@ import {
   setPlaceLocation,
   type PlaceLookup,
 } from '@kinbough/core/places/locate-places';
-import { splitPlaceName } from '@kinbough/core/places/place-names';
+import { formatPlaceName, splitPlaceName } from '@kinbough/core/places/place-names';
 import type { RecordChange } from '@kinbough/core/store/changes';
 import groupBy from 'lodash/groupBy';
 import xor from 'lodash/xor';
@@ -74,7 +74,7 @@ export function LookupResults({ lookups }: { lookups: PlaceLookup[] }): ReactEle
 
   const renderRow = (lookup: PlaceLookup): ReactElement => {
     const { place, certainTown, candidates } = lookup;
-    const title = splitPlaceName(place.name).join(', ');
+    const title = formatPlaceName(place.name);
     if (outcome === 'notFound')
       return <ListRow title={title} onPress={() => setOpenLookup(lookup)} />;
     if (!certainTown)

@@ -1,4 +1,4 @@
-import { splitPlaceName } from '@kinbough/core/places/place-names';
+import { formatPlaceName } from '@kinbough/core/places/place-names';
 import {
   getPlaceValue,
   suggestPlaces,
@@ -57,7 +57,7 @@ export function PlaceField({
           onPress={() => void setValue(getPlaceValue(place))}
         >
           <Text variant="label" color="accent">
-            {splitPlaceName(place.name).join(', ')}
+            {formatPlaceName(place.name)}
           </Text>
         </TouchableCard>
       ))}
