@@ -2,15 +2,17 @@ import { getButton, getField, openSampleTree } from './support/app';
 import { fillFields, saveForm } from './support/editors';
 import { expect, test } from './support/fixtures';
 
-const getCanvas = (page, name) => page.getByRole('img', { name: `family tree around ${name}` });
+const getCanvas = (page, name = '') => page.getByLabel(`family tree around ${name}`);
 
 /** Returns the middle of a card's text once the camera has stopped. The canvas takes all pointer events. */
 async function getCardCenter(page, text) {
-  const card = page.getByRole('img').getByText(text, { exact: true });
+  const card = getCanvas(page).getByText(text, { exact: true });
   await (await card.elementHandle()).waitForElementState('stable');
   const { x, y, width, height } = await card.boundingBox();
   return { x: x + width / 2, y: y + height / 2, width };
 }
+
+const getCardButton = (page, name) => page.getByRole('button', { name });
 
 async function dragCanvas(page, distance) {
   await page.mouse.move(20, 600);
@@ -46,6 +48,34 @@ test('holding a card opens the person', async ({ page }) => {
   await page.mouse.move(x, y);
   await page.mouse.down();
   await expect(page.getByRole('heading', { name: 'Thomas Alder' }).first()).toBeVisible();
+});
+
+test('the Tab key reaches the focus card first', async ({ page }) => {
+  await getCanvas(page).waitFor();
+  await page.getByRole('radio', { name: '3D' }).press('Tab');
+  await expect(getCardButton(page, 'Clara Alder')).toBeFocused();
+});
+
+test('Enter on a card refocuses the tree', async ({ page }) => {
+  await getCardButton(page, 'Thomas Alder, father').press('Enter');
+  await expect(getCanvas(page, 'Thomas Alder')).toBeVisible();
+  await expect(getCardButton(page, 'Thomas Alder')).toBeFocused();
+});
+
+test('Enter on the focus card opens the person', async ({ page }) => {
+  await getCardButton(page, 'Clara Alder').press('Enter');
+  await expect(page).toHaveURL(/\/person\//);
+});
+
+test('the camera follows the keyboard focus', async ({ page }) => {
+  await getCardButton(page, 'Arthur Alder').focus();
+  await expect.poll(async () => (await getCardCenter(page, 'Arthur')).x).toBeCloseTo(195, -1);
+});
+
+test('the focus card stays centred when the window is resized', async ({ page }) => {
+  await getCanvas(page).waitFor();
+  await page.setViewportSize({ width: 1000, height: 700 });
+  await expect.poll(async () => (await getCardCenter(page, 'Clara')).x).toBeCloseTo(500, -1);
 });
 
 test('dragging pans the tree', async ({ page }) => {
@@ -85,7 +115,7 @@ test('the plus on the focus card adds a relative', async ({ page }) => {
 test('finding a person centres the tree on them', async ({ page }) => {
   await getButton(page, 'Find in the tree').click();
   await getField(page, 'Search').fill('helene');
-  await page.getByRole('button', { name: 'Hélène Dufresne' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Hélène Dufresne' }).click();
   await expect(getCanvas(page, 'Hélène Dufresne')).toBeVisible();
 });
 

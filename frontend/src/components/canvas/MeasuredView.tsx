@@ -1,6 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { Platform, View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import type { Size } from './camera';
+
+/** A browser scrolls an `overflow: hidden` element to a focused child, which would offset the camera. */
+const OVERFLOW = (Platform.OS === 'web' ? 'clip' : 'hidden') as ViewStyle['overflow'];
 
 /** Fills its parent and renders `children` once its size is known. */
 export function MeasuredView({ children }: { children: (size: Size) => ReactNode }): ReactElement {
@@ -12,7 +15,7 @@ export function MeasuredView({ children }: { children: (size: Size) => ReactNode
     if (isShown && (width !== size?.width || height !== size.height)) setSize({ width, height });
   };
   return (
-    <View style={{ flex: 1, overflow: 'hidden' }} onLayout={handleLayout}>
+    <View style={{ flex: 1, overflow: OVERFLOW }} onLayout={handleLayout}>
       {size && children(size)}
     </View>
   );

@@ -2,7 +2,7 @@ import type { Rect } from '@kinbough/core/paper/scene';
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, { withTiming, type SharedValue } from 'react-native-reanimated';
 import Svg, { G } from 'react-native-svg';
 import {
   centerCamera,
@@ -14,8 +14,8 @@ import {
 } from './camera';
 import { useCanvasGesture, type CanvasHandlers } from './canvas-gesture';
 import { MeasuredView } from './MeasuredView';
-import { OVERSCAN, useCamera } from './use-camera';
-import { useKeepFitted } from './use-keep-fitted';
+import { OVERSCAN, useCamera, useCameraStyle } from './use-camera';
+import { useKeepFramed } from './use-keep-framed';
 import { useWheelZoom } from './use-wheel-zoom';
 import { ZoomPill } from './ZoomPill';
 
@@ -75,17 +75,14 @@ function SizedCanvas({
     getVisibleRect: () => getVisibleRect(camera.get(), view, 0),
   }));
   const gesture = useCanvasGesture(camera, minScale, handlers);
-  useKeepFitted(camera, fitCamera, focus === undefined);
+  useKeepFramed(camera, view, fitCamera, focus === undefined);
   useWheelZoom(surfaceRef, (factor, anchor) =>
     camera.set(zoomCamera(camera.get(), anchor, factor, minScale)),
   );
 
   // The outer view applies the live camera and the inner one undoes the drawn camera. Only the inner
   // one changes on a redraw, in the same commit as the drawing, so the picture never jumps.
-  const cameraStyle = useAnimatedStyle(() => {
-    const { x, y, scale } = camera.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-  });
+  const cameraStyle = useCameraStyle(camera);
   const layerSize = {
     width: viewport.width * viewport.scale,
     height: viewport.height * viewport.scale,

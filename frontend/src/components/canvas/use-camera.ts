@@ -1,6 +1,13 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
-import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import type { ViewStyle } from 'react-native';
+import {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  type AnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { containsRect, getVisibleRect, type Camera, type Size } from './camera';
 
@@ -54,4 +61,12 @@ export function useCamera(initialCamera: Camera, view: Size): CameraState {
   );
 
   return { camera, drawnCamera };
+}
+
+/** Returns the transform that applies `camera` to a view whose `transformOrigin` is its top left corner. */
+export function useCameraStyle(camera: SharedValue<Camera>): AnimatedStyle<ViewStyle> {
+  return useAnimatedStyle(() => {
+    const { x, y, scale } = camera.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
 }

@@ -12,6 +12,7 @@ import { ZoomableCanvas, type CanvasHandle } from '@/components/canvas/ZoomableC
 import { useMediaUris } from '@/components/media/use-media-uri';
 import { useLocale } from '@/hooks/use-locale';
 import { CONNECTOR_STROKES } from './connector-strokes';
+import { FlatTreeTargets } from './FlatTreeTargets';
 import { ADD_BADGE_TARGET, FocusMarker } from './FocusMarker';
 import { TreeCardDefinitions, TreeCardShape } from './TreeCardShape';
 import type { PicturedNeighborhood } from './use-neighborhood';
@@ -80,6 +81,11 @@ export function FlatTree({
   const findCard = (point: Point): TreeCard | undefined =>
     layout.cards.find((card) => containsPoint(moveRect(card, origin), point));
 
+  const focusCard = (card: TreeCard): void => {
+    anchorCard(card);
+    onFocus(card.personId);
+  };
+
   const handleTap = (point: Point): void => {
     const card = findCard(point);
     if (onAddRelative && containsPoint(moveRect(ADD_BADGE_TARGET, origin), point)) {
@@ -87,8 +93,7 @@ export function FlatTree({
     } else if (card?.personId === focusId) {
       canvasRef.current?.centerOn(focusRect);
     } else if (card) {
-      anchorCard(card);
-      onFocus(card.personId);
+      focusCard(card);
     }
   };
 
@@ -123,6 +128,16 @@ export function FlatTree({
       focusScale={0.85}
       onTap={handleTap}
       onLongPress={handleLongPress}
+      renderOverlay={(camera) => (
+        <FlatTreeTargets
+          cards={layout.cards}
+          neighborhood={neighborhood}
+          origin={origin}
+          camera={camera}
+          onKeyboardFocus={(card) => canvasRef.current?.centerOn(moveRect(card, origin))}
+          onActivate={(card) => (card.personId === focusId ? onOpen(focusId) : focusCard(card))}
+        />
+      )}
       renderContent={(viewport) => (
         <G transform={`translate(${origin.x} ${origin.y})`}>
           <TreeCardDefinitions />

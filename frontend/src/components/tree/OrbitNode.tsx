@@ -2,7 +2,7 @@ import { formatLifeYears } from '@kinbough/core/dates/format-years';
 import type { Point3d } from '@kinbough/core/explorer/layout-layers';
 import { getDisplayName } from '@kinbough/core/model/names';
 import type { Person } from '@kinbough/core/model/person';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
@@ -13,7 +13,7 @@ import { projectPoint, type Framing, type Orbit } from './orbit';
 
 export const NODE_SIZE = { width: 96, height: 58 };
 
-interface OrbitNodeProps {
+interface OrbitNodeProps extends PropsWithChildren {
   person: Person;
   point: Point3d;
   isFocus: boolean;
@@ -42,6 +42,7 @@ export function OrbitNode({
   isFocus,
   orbit,
   framing,
+  children,
 }: OrbitNodeProps): ReactElement {
   const locale = useLocale();
   const { colors } = useTheme();
@@ -59,6 +60,7 @@ export function OrbitNode({
   return (
     <Animated.View style={[styles.node, colorStyle, positionStyle]}>
       <Text
+        aria-hidden
         variant="caption"
         color={isFocus ? 'onGold' : 'text'}
         align="center"
@@ -69,6 +71,7 @@ export function OrbitNode({
         {getDisplayName(person, locale.t)}
       </Text>
       <Text
+        aria-hidden
         variant="caption"
         color={isFocus ? 'onGold' : 'secondary'}
         align="center"
@@ -78,6 +81,7 @@ export function OrbitNode({
       >
         {formatLifeYears(person, locale)}
       </Text>
+      {children}
     </Animated.View>
   );
 }

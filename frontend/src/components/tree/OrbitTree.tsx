@@ -9,6 +9,7 @@ import type { Point, Size } from '@/components/canvas/camera';
 import { MeasuredView } from '@/components/canvas/MeasuredView';
 import { useWheelZoom } from '@/components/canvas/use-wheel-zoom';
 import { ZoomPill } from '@/components/canvas/ZoomPill';
+import { CardTarget } from './CardTarget';
 import {
   getFraming,
   INITIAL_ORBIT,
@@ -84,8 +85,7 @@ function SizedOrbitTree({
       <GestureDetector gesture={gesture}>
         <View
           ref={surfaceRef}
-          accessible
-          role="img"
+          role="group"
           aria-label={label}
           collapsable={false}
           style={StyleSheet.absoluteFill}
@@ -93,16 +93,24 @@ function SizedOrbitTree({
           <OrbitLines layeredTree={layeredTree} orbit={orbit} framing={framing} />
           {layeredTree.nodes.map((node) => {
             const person = neighborhood.persons.get(node.personId);
+            const isFocus = node.personId === neighborhood.focusId;
             return (
               person && (
                 <OrbitNode
                   key={person.id}
                   person={person}
                   point={node}
-                  isFocus={person.id === neighborhood.focusId}
+                  isFocus={isFocus}
                   orbit={orbit}
                   framing={framing}
-                />
+                >
+                  <CardTarget
+                    person={person}
+                    neighborhood={neighborhood}
+                    style={StyleSheet.absoluteFill}
+                    onActivate={() => (isFocus ? onOpen(person.id) : onFocus(person.id))}
+                  />
+                </OrbitNode>
               )
             );
           })}
