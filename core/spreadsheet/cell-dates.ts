@@ -1,20 +1,22 @@
 import once from 'lodash/once';
 import { formatDate } from '../dates/format-date';
+import { hasInvalidDay } from '../dates/invalid-day';
 import { parseDate, readDate } from '../dates/parse-date';
 import type { NumericOrder } from '../dates/parse-date-part';
+import { getAllLocales } from '../i18n/all-locales';
 import type { Language } from '../i18n/languages';
 import type { Job } from '../jobs/job';
 import { forEachInJob } from '../jobs/job-collections';
 import type { EventType } from '../model/event';
 import type { GenDate } from '../model/gen-date';
-import { getAllLocales } from './headings';
 import type { Spreadsheet } from './read-spreadsheet';
 import type { RowProblemKind } from './row-problem';
-import { listDataRows, type SheetLayout } from './sheet-layout';
+import { getMaxYear } from './serial-dates';
+import { listDataRows, listDateColumnIndexes, type SheetLayout } from './sheet-layout';
 
 export interface CellDate {
   date: GenDate;
-  /** Why `date` holds only its text. */
+  /** With any problem but `invalidDay`, `date` holds only its text. */
   problem?: RowProblemKind;
   /** The event that the cell names in place of its column's, as in "bap. 1801". */
   eventType?: EventType;
@@ -25,8 +27,6 @@ export interface DateOrderEvidence {
   ambiguousDate?: { text: string; rowNumber: number };
   /** The order that the file's other numeric dates prove, when they all agree. */
   provenOrder?: NumericOrder;
-  /** Whether dates were saved as serial numbers, so that 1850 can mean 23 January 1905. */
-  hasSerialDates: boolean;
 }
 
 const SUBSTITUTE_TYPES = ['baptism', 'burial', 'christening', 'cremation'] as const;
@@ -37,9 +37,6 @@ const FORMATTED_YEAR = /^([12])[.,' ]?(\d{3})(?:[.,]00?)?$/;
 const FULLWIDTH_DIGITS = /[０-９]+/g;
 const COMPACT_DATE = /^(1\d{3}|20\d\d)(0\d|1[0-2])([0-3]\d)$/;
 const SERIAL_NUMBER = /^\d{5}$/;
-const YEAR_OR_SERIAL_NUMBER = /^\d{3,5}$/;
-/** Below this share of a file's bare numbers, those too large for a year are typing errors. */
-const MIN_SERIAL_SHARE = 0.1;
 const SHORT_NUMERIC_DATE = /^\d{1,2}[./-]\d{1,2}[./-]\d\d$/;
 const NUMERIC_DATE = /(?:^|\D)((\d{1,2})[ ./-] ?(\d{1,2})[ ./-] ?\d{3,4})/g;
 
@@ -51,14 +48,6 @@ const listEventPrefixes = once((): { prefix: string; eventType: EventType }[] =>
     })),
   ).filter(({ prefix }) => prefix.trim()),
 );
-
-function getMaxYear(): number {
-  return new Date().getFullYear() + 1;
-}
-
-export function isYearOrSerialNumber(cell: string): boolean {
-  return YEAR_OR_SERIAL_NUMBER.test(cell);
-}
 
 function findDateProblem({ y, calendar, raw }: GenDate): RowProblemKind | undefined {
   if (SHORT_NUMERIC_DATE.test(raw)) return 'shortYear';
@@ -80,7 +69,8 @@ export function readCellDate(cell: string, order: NumericOrder | undefined): Cel
     .replace(COMPACT_DATE, '$1-$2-$3');
   const date = parseDate(raw, order);
   const problem = findDateProblem(date);
-  return { date: problem ? { qualifier: 'exact', raw } : date, problem, eventType };
+  if (problem) return { date: { qualifier: 'exact', raw }, problem, eventType };
+  return { date, problem: hasInvalidDay(date) ? 'invalidDay' : undefined, eventType };
 }
 
 /** Spells out how `text` reads in `order`, with the month's name. */
@@ -93,19 +83,11 @@ export async function findDateOrder(
   layout: SheetLayout,
   job: Job,
 ): Promise<DateOrderEvidence> {
-  const columnIndexes = layout.columns.flatMap((field, index) =>
-    field.endsWith('Date') ? index : [],
-  );
+  const columnIndexes = listDateColumnIndexes(layout);
   const provenOrders = new Set<NumericOrder>();
   let ambiguousDate: DateOrderEvidence['ambiguousDate'];
-  const maxYear = getMaxYear();
-  let numberCount = 0;
-  let serialCount = 0;
   await forEachInJob(listDataRows(sheet, layout), job, ({ cells, rowNumber }) => {
     const dateCells = columnIndexes.map((index) => cells[index]);
-    const numbers = dateCells.filter(isYearOrSerialNumber).map(Number);
-    numberCount += numbers.length;
-    serialCount += numbers.filter((number) => number > maxYear).length;
     for (const [, text, first, second] of dateCells.join('|').matchAll(NUMERIC_DATE)) {
       const [isFirstDay, isSecondDay] = [Number(first) > 12, Number(second) > 12];
       if (isFirstDay !== isSecondDay) provenOrders.add(isFirstDay ? 'dmy' : 'mdy');
@@ -116,6 +98,5 @@ export async function findDateOrder(
   return {
     ambiguousDate,
     provenOrder: provenOrders.size === 1 ? [...provenOrders][0] : undefined,
-    hasSerialDates: serialCount > MIN_SERIAL_SHARE * numberCount,
   };
 }

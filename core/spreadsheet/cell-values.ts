@@ -1,7 +1,7 @@
 import once from 'lodash/once';
+import { getAllLocales } from '../i18n/all-locales';
 import { SEXES, type PersonName, type Sex } from '../model/person';
 import { foldText } from '../text/fold';
-import { getAllLocales } from './headings';
 
 type NameParts = Pick<PersonName, 'given' | 'surname' | 'suffix'>;
 

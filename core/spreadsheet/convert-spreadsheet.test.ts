@@ -115,17 +115,48 @@ describe('dates', () => {
     ['3-Apr-01', 'shortYear'],
     ['14/3/01', 'shortYear'],
     ['4523', 'futureDate'],
-    ['18336', 'futureDate'],
+    ['98336', 'futureDate'],
     ['Easter 18x0', 'unreadableDate'],
   ])('keeps %s as text and reports %s', async (raw, kind) => {
-    const { persons, problems } = await convertCsv(`Name,Born\nTom,${raw}`);
+    const { persons, problems } = await convertCsv(`Name,Born\nTom,${raw}`, {
+      numberReading: 'years',
+    });
     expect(persons[0].events[0].date).toEqual({ qualifier: 'exact', raw });
     expect(problems).toMatchObject([{ kind, line: 2 }]);
   });
 
-  it('reports a year that could be a serial date like the others', async () => {
-    const { problems } = await convertCsv('Name,Born\nTom,1850\nAnn,4523');
-    expect(problems[0]).toMatchObject({ kind: 'possibleSerialDate', line: 2 });
+  it.each(['31/02/1870', '29 Feb 1900', '1870-04-31'])(
+    'reports the invalid day of %s',
+    async (cell) => {
+      const { problems } = await convertCsv(`Name,Born\nTom,${cell}`);
+      expect(problems).toMatchObject([{ kind: 'invalidDay', line: 2, text: cell }]);
+    },
+  );
+
+  it.each([
+    ['18336 4523 -18260', undefined, ['1950-03-14', '1912-05-19', '1850-01-01']],
+    ['1850 18336', 'years', ['1850', '1950-03-14']],
+    ['1850 18336', 'days', ['1905-01-23', '1950-03-14']],
+    ['1850 1901', undefined, ['1850', '1901']],
+  ])('reads the numbers %s with the reading %s', async (numbers, numberReading, expected) => {
+    const rows = numbers.split(' ').map((number) => `Tom,${number}`);
+    const { persons } = await convertCsv(['Name,Born', ...rows].join('\n'), { numberReading });
+    expect(persons.map(({ events }) => events[0].date.raw)).toEqual(expected);
+  });
+
+  it.each([
+    ['a year beside a serial date', 'Tom,1850\nAnn,4523', '23 Jan 1905'],
+    ['a Hebrew year', 'Tom,5620', '21 May 1915'],
+  ])('asks how to read a number that can be %s', async (_title, rows, date) => {
+    await expect(convertCsv(`Name,Born\n${rows}`)).rejects.toMatchObject({
+      textKey: 'intake:errors.ambiguousNumber',
+      params: { row: 2, date },
+    });
+  });
+
+  it('does not take one mistyped year among full dates for a serial date', async () => {
+    const { problems } = await convertCsv(`Name,Born\n${'Tom,3 May 1850\n'.repeat(20)}Ann,18500`);
+    expect(problems).toMatchObject([{ kind: 'futureDate' }]);
   });
 
   it('does not take one mistyped year for a serial date', async () => {

@@ -13,6 +13,7 @@ import { readFamilies } from './read-families';
 import { readPersons } from './read-persons';
 import type { Spreadsheet } from './read-spreadsheet';
 import type { RowProblem } from './row-problem';
+import { findSerialDates, formatSerialDate } from './serial-dates';
 import { SheetContext } from './sheet-context';
 import { listDataRows, listHeadings, type SheetLayout } from './sheet-layout';
 
@@ -36,21 +37,21 @@ export interface ConversionOptions {
 
 const NAME_FIELDS: ColumnField[] = ['name', 'given', 'surname', 'birthSurname', 'marriedSurname'];
 
-/** @throws UserError when no column holds names, no row holds a person, or `layout.dateOrder` is needed. */
+/** @throws UserError when no column holds names, no row holds a person, or `layout` lacks a needed `dateOrder` or `numberReading`. */
 export async function convertSpreadsheet(
   sheet: Spreadsheet,
   layout: SheetLayout,
   { ids, locale: { t, language }, job }: ConversionOptions,
 ): Promise<SheetRecords> {
-  const { columns } = layout;
+  const { columns, numberReading } = layout;
   if (!NAME_FIELDS.some((field) => columns.includes(field)))
     throw new UserError('intake:errors.noNameColumn');
   const dataRows = listDataRows(sheet, layout);
   if (dataRows.length === 0) throw new UserError('intake:errors.emptySpreadsheet');
-  const { ambiguousDate, provenOrder, hasSerialDates } = await findDateOrder(
+  const { ambiguousDate, provenOrder } = await findDateOrder(
     sheet,
     layout,
-    job.createSubJob(0, 0.1),
+    job.createSubJob(0, 0.05),
   );
   const dateOrder = layout.dateOrder ?? provenOrder;
   if (ambiguousDate && !dateOrder) {
@@ -62,13 +63,20 @@ export async function convertSpreadsheet(
       monthFirst: formatDateReading(text, 'mdy', language),
     });
   }
+  const serialDates = await findSerialDates(sheet, layout, job.createSubJob(0.05, 0.1));
+  if (serialDates.ambiguousNumber && !numberReading) {
+    const { text, rowNumber } = serialDates.ambiguousNumber;
+    const date = formatDateReading(formatSerialDate(text), 'dmy', language);
+    throw new UserError('intake:errors.ambiguousNumber', { text, row: rowNumber, date });
+  }
 
   const headings = listHeadings(sheet, layout, t);
   const context = new SheetContext({
     columns,
     headings,
     dateOrder,
-    hasSerialDates,
+    numberReading,
+    serialDates,
     createId: ids.createUuidSequence(),
     t,
   });

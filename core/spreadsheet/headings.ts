@@ -1,6 +1,5 @@
 import once from 'lodash/once';
-import { LANGUAGES } from '../i18n/languages';
-import { createLocale, type Locale } from '../i18n/locale';
+import { getAllLocales } from '../i18n/all-locales';
 import { foldText } from '../text/fold';
 
 /** Usual headings in our six languages, besides each field's label. They are compared by `getHeadingKey`. */
@@ -99,10 +98,6 @@ const REPEATABLE_FIELDS = new Set<ColumnField>([
 const REMARK = /\([^()]*\)|\[[^[\]]*\]/g;
 const SEPARATORS = /[\s!-@[-`{-~’°º–]+/;
 const FILLER_WORDS = new Set('of the d de du la del della di do da'.split(' '));
-
-export const getAllLocales = once((): Locale[] =>
-  LANGUAGES.map((language) => createLocale(language)),
-);
 
 /** Ignores case, accents, spacing, digits, filler words and a remark in brackets. */
 function getHeadingKey(heading: string): string {

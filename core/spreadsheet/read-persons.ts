@@ -1,10 +1,10 @@
+import { getAllLocales } from '../i18n/all-locales';
 import { compactItem } from '../editing/form-values';
 import type { Job } from '../jobs/job';
 import { forEachInJob } from '../jobs/job-collections';
 import type { LifeEvent } from '../model/event';
 import type { PersonName } from '../model/person';
 import { createSexParser, isEmptyCell, isTicked, splitFullName } from './cell-values';
-import { getAllLocales } from './headings';
 import type { SheetRow } from './read-spreadsheet';
 import { getNextItemId, type PersonRow, type SheetContext } from './sheet-context';
 

@@ -4,7 +4,7 @@ export type RowProblemKind =
   | 'unreadableDate'
   | 'shortYear'
   | 'futureDate'
-  | 'possibleSerialDate'
+  | 'invalidDay'
   | 'notADate'
   | 'unreadableSex'
   | 'duplicateId'

@@ -7,11 +7,13 @@ import type { Person } from '../model/person';
 import type { Place } from '../model/place';
 import type { Source } from '../model/source';
 import { isPlaceholderName } from '../text/placeholder-name';
-import { isYearOrSerialNumber, readCellDate, type CellDate } from './cell-dates';
+import { readCellDate, type CellDate } from './cell-dates';
 import { isEmptyCell } from './cell-values';
 import type { ColumnField } from './headings';
 import type { SheetRow } from './read-spreadsheet';
 import type { RowProblem, RowProblemKind } from './row-problem';
+import { formatSerialDate, isSerialDate, type SerialDateEvidence } from './serial-dates';
+import type { NumberReading } from './sheet-layout';
 
 export interface PersonRow extends SheetRow {
   person: Person;
@@ -21,7 +23,8 @@ interface SheetOptions {
   columns: readonly ColumnField[];
   headings: readonly string[];
   dateOrder?: NumericOrder;
-  hasSerialDates: boolean;
+  numberReading?: NumberReading;
+  serialDates: SerialDateEvidence;
   createId: () => string;
   t: Translate;
 }
@@ -44,9 +47,11 @@ export class SheetContext {
     (text: string): boolean => !/[1-9]/.test(text) && isPlaceholderName(text),
   );
   private readonly getTextKey = memoize(normalizeText);
-  private readonly readDate = memoize((cell: string): CellDate =>
-    readCellDate(cell, this.options.dateOrder),
-  );
+  private readonly readDate = memoize((cell: string): CellDate => {
+    const { dateOrder, numberReading, serialDates } = this.options;
+    const isSerial = isSerialDate(cell, serialDates, numberReading);
+    return readCellDate(isSerial ? formatSerialDate(cell) : cell, dateOrder);
+  });
 
   constructor(readonly options: SheetOptions) {
     for (const [index, field] of options.columns.entries())
@@ -132,8 +137,6 @@ export class SheetContext {
         this.addNote(row.person, dateText, this.options.t(`model:eventType.${type}`));
       } else {
         if (problem) this.reportProblem(row, problem, dateText);
-        else if (this.options.hasSerialDates && isYearOrSerialNumber(dateText))
-          this.reportProblem(row, 'possibleSerialDate', dateText);
         event.type = eventType;
         event.date = date;
       }

@@ -6,6 +6,10 @@ import { findHeadingIndex, type SheetRow, type Spreadsheet } from './read-spread
 /** The `headingIndex` of a spreadsheet whose first row already holds a person. */
 export const NO_HEADINGS = -1;
 
+/** A number such as 1850 is a year, or a serial date: the count of days to 23 January 1905. */
+export const NUMBER_READINGS = ['years', 'days'] as const;
+export type NumberReading = (typeof NUMBER_READINGS)[number];
+
 /** How to read a spreadsheet. The user can change every part. */
 export interface SheetLayout {
   /** An index into `Spreadsheet.rows`. The rows above it are a title. */
@@ -13,6 +17,8 @@ export interface SheetLayout {
   columns: ColumnField[];
   /** When absent, the file's own dates have to show whether the day or the month comes first. */
   dateOrder?: NumericOrder;
+  /** Needed only where the file has serial dates and a number that can be a year. */
+  numberReading?: NumberReading;
 }
 
 export function createLayout(
@@ -30,6 +36,10 @@ export function listHeadings({ rows }: Spreadsheet, layout: SheetLayout, t: Tran
     (_, index) =>
       rows[layout.headingIndex]?.cells[index] || t('intake:unnamedColumn', { number: index + 1 }),
   );
+}
+
+export function listDateColumnIndexes({ columns }: SheetLayout): number[] {
+  return columns.flatMap((field, index) => (field.endsWith('Date') ? index : []));
 }
 
 /** Returns the rows beneath the headings, less those that repeat the headings. */

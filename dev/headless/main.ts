@@ -6,13 +6,20 @@ import { isLanguage, LANGUAGES } from '@kinbough/core/i18n/languages';
 import { createLocale } from '@kinbough/core/i18n/locale';
 import { UserError } from '@kinbough/core/i18n/user-error';
 import { createJob } from '@kinbough/core/jobs/job';
+import type { NumberReading } from '@kinbough/core/spreadsheet/sheet-layout';
 import { openInputFile } from '../node/node-files';
 import { openNodeStore } from '../node/node-store';
 import type { HeadlessJob } from './headless-job';
 import { importFile } from './import-file';
 
 const USAGE =
-  'Usage: headless FILE JOB [ARGUMENTS] [--out PATH] [--generations N] [--mask-living] [--include-hidden] [--language CODE] [--encoding NAME] [--date-order dmy|mdy]';
+  'Usage: headless FILE JOB [ARGUMENTS] [--out PATH] [--generations N] [--mask-living] [--include-hidden] [--language CODE] [--encoding NAME] [--date-order dmy|mdy] [--numbers years|days]';
+
+/** The option that answers each question which a screen would ask. */
+const OPTIONS_BY_TEXT_KEY: Partial<Record<string, string>> = {
+  'intake:errors.ambiguousDate': '--date-order dmy|mdy',
+  'intake:errors.ambiguousNumber': '--numbers years|days',
+};
 
 async function loadJob(jobName: string): Promise<HeadlessJob> {
   const fileNames = await readdir(join(import.meta.dirname, 'jobs'));
@@ -35,6 +42,11 @@ function parseDateOrder(text: string | undefined): NumericOrder | undefined {
   throw new Error(`--date-order must be dmy or mdy, not "${text}".`);
 }
 
+function parseNumberReading(text: string | undefined): NumberReading | undefined {
+  if (text === undefined || text === 'years' || text === 'days') return text;
+  throw new Error(`--numbers must be years or days, not "${text}".`);
+}
+
 async function runCommand(): Promise<unknown> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -46,6 +58,7 @@ async function runCommand(): Promise<unknown> {
       language: { type: 'string', default: 'en' },
       encoding: { type: 'string' },
       'date-order': { type: 'string' },
+      numbers: { type: 'string' },
     },
   });
   const [path, jobName, ...args] = positionals;
@@ -68,6 +81,7 @@ async function runCommand(): Promise<unknown> {
     locale,
     encoding: values.encoding,
     dateOrder: parseDateOrder(values['date-order']),
+    numberReading: parseNumberReading(values.numbers),
   });
   return runJob({ tree, args, options, locale, job });
 }
@@ -75,9 +89,8 @@ async function runCommand(): Promise<unknown> {
 function describeError(error: unknown): string {
   if (error instanceof UserError) {
     const message = createLocale().t(error.textKey, error.params);
-    return error.textKey === 'intake:errors.ambiguousDate'
-      ? `${message} Use --date-order dmy|mdy.`
-      : message;
+    const option = OPTIONS_BY_TEXT_KEY[error.textKey];
+    return option ? `${message} Use ${option}.` : message;
   }
   return error instanceof Error ? error.message : String(error);
 }

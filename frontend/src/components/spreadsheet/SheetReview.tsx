@@ -5,6 +5,7 @@ import {
   type SheetRecords,
 } from '@kinbough/core/spreadsheet/convert-spreadsheet';
 import type { Spreadsheet } from '@kinbough/core/spreadsheet/read-spreadsheet';
+import { findSerialDates } from '@kinbough/core/spreadsheet/serial-dates';
 import { createLayout } from '@kinbough/core/spreadsheet/sheet-layout';
 import { useQuery } from '@tanstack/react-query';
 import { useId, useState, type ReactElement } from 'react';
@@ -18,6 +19,7 @@ import { useServices } from '@/services/app-services';
 import { describeError } from '@/services/errors';
 import { ColumnMatching } from './ColumnMatching';
 import { DateOrderChoice } from './DateOrderChoice';
+import { NumberReadingChoice } from './NumberReadingChoice';
 import { PickAnotherButton } from './PickAnotherButton';
 import { SheetPreview } from './SheetPreview';
 
@@ -44,6 +46,11 @@ export function SheetReview({
     queryFn: ({ signal }) => findDateOrder(sheet, layout, createJob({ signal })),
     gcTime: 0,
   });
+  const { data: serialDates } = useQuery({
+    queryKey: ['sheetSerialDates', reviewId, layout.headingIndex, layout.columns],
+    queryFn: ({ signal }) => findSerialDates(sheet, layout, createJob({ signal })),
+    gcTime: 0,
+  });
   const { data: records, error } = useQuery({
     queryKey: ['sheetRecords', reviewId, layout],
     queryFn: ({ signal }) =>
@@ -62,6 +69,11 @@ export function SheetReview({
           {...dateEvidence}
           value={layout.dateOrder}
           onChange={(dateOrder) => setLayout({ ...layout, dateOrder })}
+        />
+        <NumberReadingChoice
+          ambiguousNumber={serialDates?.ambiguousNumber}
+          value={layout.numberReading}
+          onChange={(numberReading) => setLayout({ ...layout, numberReading })}
         />
         {error && <Banner color="warning" icon="warning-outline" message={describeError(error)} />}
         <ColumnMatching sheet={sheet} layout={layout} onChange={setLayout} />
