@@ -28,9 +28,22 @@ async function listSeriousFindings(page, colorScheme, ruleIds) {
     );
 }
 
+/** Returns the names of the controls that are less than 44 points wide or high. */
+function listSmallTargets(page) {
+  return page
+    .locator('a, button, input, textarea, [tabindex="0"]')
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+        .map(({ ariaLabel, textContent }) => `small target: ${ariaLabel ?? textContent}`),
+    );
+}
+
 /** The themes differ only in colour, so the dark one gets only the contrast rule. */
 async function expectAccessibleScreen(page, name) {
   const findings = [
+    ...(await listSmallTargets(page)),
     ...(await listSeriousFindings(page, 'light')),
     ...(await listSeriousFindings(page, 'dark', ['color-contrast'])),
   ];
@@ -45,14 +58,18 @@ async function expectAccessibleScreens(page, pathsByName) {
   }
 }
 
-test('Welcome and the sign-in screens have no serious axe finding', async ({ page }) => {
+test('Welcome and the sign-in screens have no small target or serious axe finding', async ({
+  page,
+}) => {
   await page.goto('/');
   await getButton(page, 'Use offline only').waitFor();
   await expectAccessibleScreen(page, 'Welcome');
   await expectAccessibleScreens(page, SIGN_IN_PATHS);
 });
 
-test('the screens of a signed-in user have no serious axe finding', async ({ page }) => {
+test('the screens of a signed-in user have no small target or serious axe finding', async ({
+  page,
+}) => {
   test.slow();
   await signIn(page);
   const paths = getScreenPaths(await restoreScreenTree(page));

@@ -49,8 +49,15 @@ test('a warning leaves the plausibility report once it is marked as checked', as
 test('a name in a narrative opens the person', async ({ page }) => {
   await openSampleTree(page);
   await openReport(page, 'Narrative');
-  await page.getByRole('link', { name: 'Samuel Okafor' }).click();
+  await page.getByRole('link').getByText('Samuel Okafor', { exact: true }).click();
   await expect(page).toHaveURL(/\/person\//);
+});
+
+test('a paragraph of a narrative lists the persons that it names', async ({ page }) => {
+  await openSampleTree(page);
+  await openReport(page, 'Narrative');
+  await page.getByRole('link', { name: 'Thomas Alder' }).press('Enter');
+  await expect(page.getByRole('dialog').getByText('Thomas Alder')).toBeVisible();
 });
 
 test('a saved report keeps its parameters, columns and style after a restart', async ({ page }) => {

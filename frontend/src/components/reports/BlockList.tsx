@@ -4,11 +4,10 @@ import { createColumnSizer } from '@kinbough/core/reports/table-columns';
 import sortedLastIndex from 'lodash/sortedLastIndex';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useWindowDimensions, VirtualizedList } from 'react-native';
-import { CONTENT_COLUMN_STYLE } from '@/components/screen/content-style';
+import { CONTENT_COLUMN_STYLE, useContentWidth } from '@/components/screen/content-style';
 import { SPACING, TEXT_STYLES } from '@/theme/theme';
 import { BlockView } from './BlockView';
 import { TableHeaderView, TableRowView, type TableLayout } from './TableRowView';
-import { useContentWidth } from './use-content-width';
 
 const MIN_COLUMN_WIDTH = 104;
 const CONTENT_STYLE = [CONTENT_COLUMN_STYLE, { flexGrow: 1, paddingVertical: SPACING.gutter }];
@@ -64,24 +63,20 @@ export function BlockList({
       }),
     [blocks, width, fontScale],
   );
-  const openPerson = useCallback(
-    (personId: string) => onOpenLink({ type: 'persons', personIds: [personId] }),
-    [onOpenLink],
-  );
 
   const renderItem = useCallback(
     ({ index }: { index: number }): ReactElement | null => {
       const blockIndex = sortedLastIndex(startIndices, index) - 1;
       const block = blocks[blockIndex];
       if (block.type !== 'table')
-        return <BlockView block={block} width={width} onOpenPerson={openPerson} />;
+        return <BlockView block={block} width={width} onOpenLink={onOpenLink} />;
       const layout = getTableLayout(block);
       const rowIndex = index - startIndices[blockIndex] - 1;
       if (rowIndex >= 0)
         return <TableRowView row={block.rows[rowIndex]} layout={layout} onOpenLink={onOpenLink} />;
       return layout.isStacked || block.hidesHeader ? null : <TableHeaderView {...layout} />;
     },
-    [blocks, startIndices, getTableLayout, width, openPerson, onOpenLink],
+    [blocks, startIndices, getTableLayout, width, onOpenLink],
   );
 
   return (

@@ -1,4 +1,4 @@
-import type { Block, Gallery, Paragraph, Table } from '@kinbough/core/reports/document';
+import type { Block, Gallery, Paragraph, RowLink, Table } from '@kinbough/core/reports/document';
 import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ImageStyle } from 'react-native';
@@ -7,6 +7,7 @@ import { useMediaUri } from '@/components/media/use-media-uri';
 import { Column } from '@/components/ui/layout';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { RADII, SPACING } from '@/theme/theme';
+import { LinkedText } from './LinkedText';
 import { RichTextSpans } from './RichTextSpans';
 
 /** Deeper levels of an outline stay at this one, and their numbers show the depth. */
@@ -32,7 +33,7 @@ const ROLE_TEXT_PROPS: Record<Paragraph['role'], TextProps> = {
 interface BlockViewProps<BlockType> {
   block: BlockType;
   width: number;
-  onOpenPerson: (personId: string) => void;
+  onOpenLink: (link: RowLink) => void;
 }
 
 function Picture({
@@ -48,11 +49,14 @@ function Picture({
   return <Image accessibilityLabel="" source={uri} contentFit={fit} style={style} />;
 }
 
-function ParagraphView({ block, onOpenPerson }: BlockViewProps<Paragraph>): ReactElement {
+function ParagraphView({ block, onOpenLink }: BlockViewProps<Paragraph>): ReactElement {
   const { text, role, label, indent = 0, startsEntry, portraitFileKey } = block;
   const textProps = ROLE_TEXT_PROPS[role];
+  const openLink = role === 'lead' ? undefined : onOpenLink;
   return (
-    <View
+    <LinkedText
+      text={text}
+      onOpenLink={openLink}
       style={[
         styles.paragraph,
         { paddingLeft: Math.min(indent, MAX_INDENT) * SPACING.md },
@@ -69,10 +73,10 @@ function ParagraphView({ block, onOpenPerson }: BlockViewProps<Paragraph>): Reac
           <Picture fileKey={portraitFileKey} fit="cover" style={styles.portrait} />
         ) : null}
         <Text {...textProps}>
-          <RichTextSpans text={text} onOpenPerson={role === 'lead' ? undefined : onOpenPerson} />
+          <RichTextSpans text={text} onOpenLink={openLink} />
         </Text>
       </View>
-    </View>
+    </LinkedText>
   );
 }
 
@@ -93,20 +97,22 @@ function GalleryView({ pictures }: Gallery): ReactElement[] {
 export const BlockView = memo(function BlockView(
   props: BlockViewProps<Exclude<Block, Table>>,
 ): ReactElement {
-  const { block, width, onOpenPerson } = props;
+  const { block, width, onOpenLink } = props;
   switch (block.type) {
     case 'heading':
       return (
-        <Text
-          role="heading"
-          variant={block.level === 1 ? 'title' : 'heading'}
+        <LinkedText
+          text={block.text}
+          onOpenLink={onOpenLink}
           style={{
             paddingTop: block.level === 1 ? SPACING.section : SPACING.lg,
             paddingBottom: SPACING.xs,
           }}
         >
-          <RichTextSpans text={block.text} onOpenPerson={onOpenPerson} />
-        </Text>
+          <Text role="heading" variant={block.level === 1 ? 'title' : 'heading'}>
+            <RichTextSpans text={block.text} onOpenLink={onOpenLink} />
+          </Text>
+        </LinkedText>
       );
     case 'paragraph':
       return <ParagraphView {...props} block={block} />;

@@ -1,24 +1,26 @@
-import type { Cell } from '@kinbough/core/reports/document';
+import type { Cell, RowLink } from '@kinbough/core/reports/document';
 import { toInlines, toPlainText } from '@kinbough/core/reports/rich-text';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { KEY_ACTIVATION_PROPS } from '@/components/ui/key-activation';
 import { TEXT_STYLES } from '@/theme/theme';
 
 interface RichTextSpansProps {
   text: Cell;
-  /** Turns names into links. */
-  onOpenPerson?: (personId: string) => void;
+  /** Underlines names, and lets a tap on one skip the list that its `LinkedText` would open. */
+  onOpenLink?: (link: RowLink) => void;
 }
 
 /** The children of a `Text` element. */
-export function RichTextSpans({ text, onOpenPerson }: RichTextSpansProps): ReactNode {
+export function RichTextSpans({ text, onOpenLink }: RichTextSpansProps): ReactNode {
   const { colors } = useTheme();
   return toInlines(text).map((inline, index) => {
     if (typeof inline === 'string') return inline;
     const { personId, bold, italic, isNoteMark } = inline;
-    const openPerson = onOpenPerson && personId ? (): void => onOpenPerson(personId) : undefined;
+    const openPerson =
+      onOpenLink && personId
+        ? (): void => onOpenLink({ type: 'persons', personIds: [personId] })
+        : undefined;
     if (!personId && !bold && !italic && !isNoteMark) return inline.text;
     const style: TextStyle = {
       ...(bold && { fontWeight: '700' }),
@@ -32,13 +34,7 @@ export function RichTextSpans({ text, onOpenPerson }: RichTextSpansProps): React
       }),
     };
     return (
-      <NativeText
-        key={index}
-        role={openPerson && 'link'}
-        style={style}
-        onPress={openPerson}
-        {...KEY_ACTIVATION_PROPS}
-      >
+      <NativeText key={index} style={style} onPress={openPerson}>
         {toPlainText(inline)}
       </NativeText>
     );

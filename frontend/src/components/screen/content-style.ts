@@ -21,6 +21,13 @@ export function useContentMargin(): number {
   return Math.max(0, (width - left - right - MAX_CONTENT_WIDTH) / 2);
 }
 
+/** Returns the width between the gutters of a screen's content column. */
+export function useContentWidth(): number {
+  const { width } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return Math.min(width - left - right, MAX_CONTENT_WIDTH) - 2 * SPACING.gutter;
+}
+
 /** Returns the height of the home indicator, or 0 where the tab bar already covers it. */
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();

@@ -16,6 +16,6 @@ function clickOnActivationKey(event: KeyboardEvent<HTMLElement>): void {
   if (!event.repeat) control.click();
 }
 
-/** Spread into a Pressable or Text, so that the keyboard operates it like the browser's own controls. */
+/** Spread into a Pressable, so that the keyboard operates it like the browser's own controls. */
 export const KEY_ACTIVATION_PROPS: object =
   Platform.OS === 'web' ? { onKeyDown: clickOnActivationKey } : {};
