@@ -24,7 +24,7 @@ export function OverlayHost({
       >
         {children}
       </View>
-      {isActive && toast && <Toast toast={toast} />}
+      {isActive && toast && <Toast toast={toast} isInSheet={sheetId !== undefined} />}
       {isActive && progress && !dialog && <ProgressDialog progress={progress} />}
       {isActive && dialog && <Dialog dialog={dialog} />}
     </>

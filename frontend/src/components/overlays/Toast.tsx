@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { hideToast, type ToastRequest } from '@/state/overlays';
 import { RADII, SPACING, tintColor } from '@/theme/theme';
 import { SlideIn } from './SlideIn';
@@ -13,8 +14,11 @@ import { SlideIn } from './SlideIn';
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
 
-/** The toast sits below the header, so Back and Save stay within reach. */
-const HEADER_CLEARANCE = 66;
+/** Clears the tab bar and the floating button or row of actions above it. */
+const BOTTOM_CLEARANCE = 140;
+
+/** Clears the header. The toast moves there while a sheet or the keyboard takes the bottom. */
+const TOP_CLEARANCE = 66;
 
 const styles = StyleSheet.create({
   layer: {
@@ -52,15 +56,23 @@ export function useToastTimeout(toast: ToastRequest | undefined): void {
   }, [toast]);
 }
 
-export function Toast({ toast }: { toast: ToastRequest }): ReactElement {
+export function Toast({
+  toast,
+  isInSheet,
+}: {
+  toast: ToastRequest;
+  isInSheet: boolean;
+}): ReactElement {
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const isAtTop = useIsKeyboardVisible() || isInSheet;
+  const position = isAtTop ? { top: top + TOP_CLEARANCE } : { bottom: bottom + BOTTOM_CLEARANCE };
   const { message, action } = toast;
 
   return (
-    <View role="status" style={[styles.layer, { top: top + HEADER_CLEARANCE }]}>
+    <View role="status" style={[styles.layer, position]}>
       <SlideIn
-        fromY={-24}
+        fromY={isAtTop ? -24 : 24}
         style={[
           styles.toast,
           {
