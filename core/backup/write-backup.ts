@@ -48,13 +48,9 @@ export async function writeBackup(
   const getFraction = (recordCount: number): number =>
     Math.min(recordCount, estimatedRecordCount) / totalWeight;
 
-  const namedFileKeys = new Set<string>();
   let pageCount = 0;
   let recordCount = 0;
   for await (const states of tree.readStatePages()) {
-    for (const { record } of states) {
-      if (record?.kind === 'media' && record.fileKey) namedFileKeys.add(record.fileKey);
-    }
     const pageJob = job.createSubJob(
       getFraction(recordCount),
       getFraction(recordCount + states.length),
@@ -64,9 +60,10 @@ export async function writeBackup(
   }
 
   const mediaJob = job.createSubJob(getFraction(recordCount), 1);
+  const namedFileKeys = await tree.fileReferences.listMediaFileKeys();
   const fileKeys: string[] = [];
   for (const fileKey of namedFileKeys) {
-    await mediaJob.reportProgress(fileKeys.length / namedFileKeys.size);
+    await mediaJob.reportProgress(fileKeys.length / namedFileKeys.length);
     const bytes = await tree.readMediaFile(fileKey);
     if (!bytes) continue;
     await zip.addStoredEntry(getMediaPath(fileKey), bytes);
@@ -90,6 +87,6 @@ export async function writeBackup(
   await zip.finish();
   return {
     mediaFileCount: fileKeys.length,
-    missingMediaCount: namedFileKeys.size - fileKeys.length,
+    missingMediaCount: namedFileKeys.length - fileKeys.length,
   };
 }

@@ -99,24 +99,6 @@ export class RecordQueries {
     );
   }
 
-  /** Tells whether a media record, a draft, a deleted record or the history names `fileKey`. */
-  async isFileKeyInUse(fileKey: string): Promise<boolean> {
-    const selections = [
-      `records WHERE tree_key = ? AND kind = 'media' AND is_visible AND instr(record, ?)`,
-      `tree_values WHERE tree_key = ? AND name LIKE 'draft/%' AND instr(value, ?)`,
-      'records WHERE tree_key = ? AND instr(record, ?)',
-      'change_log WHERE tree_key = ? AND instr(entries, ?)',
-    ];
-    for (const selection of selections) {
-      const rows = await this.reader.selectRows(`SELECT 1 FROM ${selection} LIMIT 1`, [
-        this.treeKey,
-        fileKey,
-      ]);
-      if (rows.length > 0) return true;
-    }
-    return false;
-  }
-
   /** Returns the media records whose content is `fileKey`. */
   findMediaByFileKey(fileKey: string): Promise<Media[]> {
     return selectJson(

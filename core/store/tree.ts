@@ -7,6 +7,7 @@ import type { Edit } from './changes';
 import { assertCanEdit, writeSteps, type SteppedEdit } from './commit-steps';
 import { selectLargeJson, type SqlConnection, type WriteBatch } from './database';
 import { Emitter } from './emitter';
+import { FileReferences } from './file-references';
 import { GraphCache } from './graph-cache';
 import { TreeHistory } from './history';
 import { LocalValues } from './local-values';
@@ -35,6 +36,7 @@ export class Tree implements TreeReader {
   readonly queries: RecordQueries;
   readonly names: NameQueries;
   readonly history: TreeHistory;
+  readonly fileReferences: FileReferences;
   readonly localValues: LocalValues;
   /** Emits the changed records after each committed write. */
   readonly changes = new Emitter<RecordTransition[]>();
@@ -52,6 +54,7 @@ export class Tree implements TreeReader {
     this.queries = new RecordQueries(context.database, key);
     this.names = new NameQueries(context.database, key);
     this.history = new TreeHistory(context, key);
+    this.fileReferences = new FileReferences(context, key);
     this.localValues = new LocalValues(context.database, key);
     this.partialGraph = new PartialGraph(context.database, key);
     this.graphCache = new GraphCache(

@@ -22,14 +22,8 @@ export async function listMediaFileKeys({
   context,
   tree,
 }: CloudTree): Promise<{ presentKeys: string[]; absentKeys: string[] }> {
-  const { database, mediaFiles } = context.store.context;
-  const selection = `SELECT record->>'fileKey' AS fileKey FROM records WHERE tree_key = ? AND kind = 'media'`;
-  const rows = await database.selectRows<{ fileKey: string | null }>(
-    `${selection} AND is_visible UNION ${selection} AND trashed_at IS NOT NULL`,
-    [tree.key, tree.key],
-  );
-  const fileKeys = rows.flatMap(({ fileKey }) => fileKey ?? []);
-  const storedKeys = new Set(await mediaFiles.listFileKeys(tree.id));
+  const fileKeys = await tree.fileReferences.listMediaFileKeys();
+  const storedKeys = new Set(await context.store.context.mediaFiles.listFileKeys(tree.id));
   return {
     presentKeys: fileKeys.filter((fileKey) => storedKeys.has(fileKey)),
     absentKeys: fileKeys.filter((fileKey) => !storedKeys.has(fileKey)),

@@ -26,7 +26,7 @@ export async function resumePhotoRequest(
   if (photos.length === 0 && Date.now() - request.startedAt > MAX_REQUEST_AGE_MS) return;
 
   navigation.resetRoot({ routes: addParentRoutes(request.route) });
-  const records = await stageMedia(platform, tree, photos);
+  const records = await stageMedia(tree, photos);
   const count = records.length;
   if (count > 0) await tree.commitEdit(createAddMediaEdit(records));
   // Expo stores a running request only in `onDestroy`, so it has no result after a killed process.

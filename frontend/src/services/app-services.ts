@@ -1,3 +1,4 @@
+import { deleteUnusedFiles } from '@kinbough/core/media/unused-files';
 import { Store } from '@kinbough/core/store/store';
 import { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
@@ -10,7 +11,11 @@ export interface AppServices {
   store: Store;
   queryClient: QueryClient;
   cloud: CloudService;
+  fileCleanupTimer: ReturnType<typeof setTimeout>;
 }
+
+/** Keeps the cleanup out of the way of the first screens. */
+const FILE_CLEANUP_DELAY_MS = 20_000;
 
 export const TREE_LIST_QUERY_KEY = ['trees'];
 
@@ -46,10 +51,16 @@ export async function startServices(
       void queryClient.invalidateQueries({ queryKey: getTreeQueryKey(treeId) });
   });
   cloud = await CloudService.start(platform, store, queryClient);
-  return { platform, store, queryClient, cloud };
+  // If the cleanup fails, the next start repeats it.
+  const fileCleanupTimer = setTimeout(
+    () => void deleteUnusedFiles(store).catch(() => undefined),
+    FILE_CLEANUP_DELAY_MS,
+  );
+  return { platform, store, queryClient, cloud, fileCleanupTimer };
 }
 
-export function stopServices({ cloud, queryClient }: AppServices): void {
+export function stopServices({ cloud, queryClient, fileCleanupTimer }: AppServices): void {
+  clearTimeout(fileCleanupTimer);
   cloud.stop();
   queryClient.clear();
 }

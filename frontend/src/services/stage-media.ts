@@ -1,10 +1,10 @@
 import { UserError } from '@kinbough/core/i18n/user-error';
 import type { StoredMedia } from '@kinbough/core/media/pictures';
-import { deleteAbandonedFiles, stageMediaFile } from '@kinbough/core/media/staged-files';
+import { stageMediaFile } from '@kinbough/core/media/staged-files';
 import { createRecord, type Edit } from '@kinbough/core/store/changes';
 import type { Tree } from '@kinbough/core/store/tree';
 import { i18n } from '@/i18n';
-import type { PickedFile, Platform } from '@/platform/platform';
+import type { PickedFile } from '@/platform/platform';
 import { runJob } from './run-job';
 
 /** A file is held in memory while it is copied, encrypted or backed up. */
@@ -17,15 +17,10 @@ function assertStorable({ name, size }: PickedFile): void {
 }
 
 /** Copies `files` into app storage. Resolves to their uncommitted records, or to none after a cancellation. */
-export async function stageMedia(
-  platform: Platform,
-  tree: Tree,
-  files: PickedFile[],
-): Promise<StoredMedia[]> {
+export async function stageMedia(tree: Tree, files: PickedFile[]): Promise<StoredMedia[]> {
   if (files.length === 0) return [];
   files.forEach(assertStorable);
   const records = await runJob(i18n.t('media:copying'), async (job) => {
-    await deleteAbandonedFiles(tree, platform.mediaFiles);
     const stagedMedia: StoredMedia[] = [];
     for (const file of files) {
       await job.reportProgress(stagedMedia.length / files.length);

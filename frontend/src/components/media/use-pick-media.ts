@@ -58,7 +58,7 @@ export function usePickMedia(): (
 
   return async (source, options = {}) => {
     try {
-      return await stageMedia(platform, tree, await pickFiles(source, options));
+      return await stageMedia(tree, await pickFiles(source, options));
     } catch (error) {
       showError(error);
       return [];
