@@ -45,3 +45,10 @@ test('a second tab takes over, and the first can take the trees back', async ({
   await expect(getText(page, 'Silva')).toBeVisible();
   await expect(getText(secondTab, 'Kinbough is open in another tab')).toBeVisible();
 });
+
+test('the sheet for a new tree returns the keyboard focus', async ({ page }) => {
+  await startOffline(page);
+  await getButton(page, 'New tree').press('Enter');
+  await getField(page.getByRole('dialog'), 'Tree name').press('Escape');
+  await expect(getButton(page, 'New tree')).toBeFocused();
+});

@@ -1,16 +1,24 @@
 import { useEffect, useId, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useOverlays } from '@/state/overlays';
-import { RADII, SPACING } from '@/theme/theme';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/theme/theme';
 import { OverlayHost } from './OverlayHost';
 import { Scrim } from './Scrim';
 import { SlideIn } from './SlideIn';
+import { useRestoreFocus } from './use-restore-focus';
 
 export interface SheetControl {
   isOpen: boolean;
@@ -39,6 +47,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: 0,
   },
+  centeredContainer: { justifyContent: 'center' },
+  centeredPanel: {
+    borderRadius: RADII.sheet,
+    borderBottomWidth: 1,
+    paddingBottom: 0,
+    overflow: 'hidden',
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -54,6 +69,8 @@ function SheetContent({ title, hasList, footer, onClose, children }: SheetProps)
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetId = useId();
+  const isCentered = useWindowDimensions().width > MAX_CONTENT_WIDTH;
+  useRestoreFocus();
 
   useEffect(() => {
     useOverlays.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
@@ -68,7 +85,11 @@ function SheetContent({ title, hasList, footer, onClose, children }: SheetProps)
       <OverlayHost sheetId={sheetId}>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.container, { paddingTop: insets.top }]}
+          style={[
+            styles.container,
+            isCentered && styles.centeredContainer,
+            { paddingTop: insets.top },
+          ]}
         >
           <Scrim onPress={onClose} />
           <SlideIn
@@ -81,6 +102,7 @@ function SheetContent({ title, hasList, footer, onClose, children }: SheetProps)
                 borderColor: colors.border,
                 paddingBottom: insets.bottom,
               },
+              isCentered && styles.centeredPanel,
             ]}
           >
             <View style={styles.header}>
@@ -109,7 +131,7 @@ function SheetContent({ title, hasList, footer, onClose, children }: SheetProps)
   );
 }
 
-/** A bottom sheet. On iOS a second sheet can open only from inside the first one's children. */
+/** A bottom sheet, centred in a wide window. On iOS a second sheet can open only from inside the first one's children. */
 export function Sheet(props: SheetProps): ReactElement {
   // Android sends its back button to the modal, never to the `BackHandler` of a dialog inside it.
   const closeTopmostOverlay = (): void => {
