@@ -1,4 +1,11 @@
-import { getButton, getText, openMenuItem, openPerson, startOffline } from './support/app';
+import {
+  getButton,
+  getText,
+  openMenuItem,
+  openPerson,
+  openSampleTree,
+  startOffline,
+} from './support/app';
 import { expect, test } from './support/fixtures';
 import { chooseFile, importFile } from './support/import';
 
@@ -62,4 +69,16 @@ test('a reviewed file adds its new people once', async ({ page }) => {
   await chooseFile(page, 'Choose a file', file);
   await getButton(page, 'Import').click();
   await expect(getText(page, 'Nothing new in this file')).toBeVisible();
+});
+
+test('the list of places to merge with scrolls', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 500 });
+  await openSampleTree(page);
+  await openMenuItem(page, 'Places');
+  await page.getByRole('button', { name: 'Whitby' }).click();
+  await getButton(page, 'Merge with another place').click();
+  const rows = page.getByRole('dialog').getByRole('button');
+  await rows.nth(1).hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(rows.last()).toBeInViewport();
 });

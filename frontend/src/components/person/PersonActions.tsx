@@ -1,11 +1,11 @@
 import { createEditLabel } from '@kinbough/core/editing/edit-labels';
 import { updateRecord } from '@kinbough/core/store/changes';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MergeWithRow } from '@/components/duplicates/MergeWithRow';
-import { FieldRow } from '@/components/form/FieldRow';
+import { MergePicker } from '@/components/duplicates/MergePicker';
 import { openResearchTab } from '@/components/research/open-research-tab';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useCommitEdit } from '@/hooks/use-commit-edit';
@@ -21,7 +21,7 @@ export function MainPersonActions({ profile: { person } }: ProfileProps): ReactE
   const treeId = useTree().id;
   const canEdit = useCanEdit();
   return (
-    <FieldRow>
+    <ButtonRow>
       <Button
         variant="secondary"
         icon="git-network-outline"
@@ -36,7 +36,7 @@ export function MainPersonActions({ profile: { person } }: ProfileProps): ReactE
           onPress={() => navigation.navigate('AddRelative', { treeId, personId: person.id })}
         />
       )}
-    </FieldRow>
+    </ButtonRow>
   );
 }
 
@@ -48,6 +48,7 @@ export function MorePersonActions({ profile: { person } }: ProfileProps): ReactE
   const settings = useTreeSettings().data;
   const commitEdit = useCommitEdit();
   const deletePerson = useDeletePerson(person);
+  const [isMerging, setIsMerging] = useState(false);
   return (
     <Section title={t('person:sections.actions')}>
       {canEdit && settings && settings.homePersonId !== person.id && (
@@ -78,7 +79,13 @@ export function MorePersonActions({ profile: { person } }: ProfileProps): ReactE
         title={t('person:history')}
         onPress={() => navigation.push('History', { treeId, recordId: person.id })}
       />
-      {canEdit && <MergeWithRow kind="person" id={person.id} />}
+      {canEdit && (
+        <ListRow
+          icon="git-merge-outline"
+          title={t('duplicates:mergeWith.person')}
+          onPress={() => setIsMerging(true)}
+        />
+      )}
       {canEdit && (
         <ListRow
           isDestructive
@@ -88,6 +95,12 @@ export function MorePersonActions({ profile: { person } }: ProfileProps): ReactE
           onPress={deletePerson}
         />
       )}
+      <MergePicker
+        kind="person"
+        id={person.id}
+        isOpen={isMerging}
+        onClose={() => setIsMerging(false)}
+      />
     </Section>
   );
 }

@@ -4,10 +4,10 @@ import type { RecordOfKind } from '@kinbough/core/model/record';
 import { describeReferrer, type Referrer } from '@kinbough/core/records/record-uses';
 import { LIST_PAGE_SIZE } from '@kinbough/core/store/record-queries';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { MergeWithRow } from '@/components/duplicates/MergeWithRow';
+import { MergePicker } from '@/components/duplicates/MergePicker';
 import { MediaStrip } from '@/components/media/MediaStrip';
 import { NoteList } from '@/components/notes/NoteList';
 import { useContentStyle } from '@/components/screen/content-style';
@@ -16,8 +16,8 @@ import { Screen } from '@/components/screen/Screen';
 import { CitationList } from '@/components/sources/CitationList';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useRecord } from '@/hooks/use-record';
@@ -87,27 +87,19 @@ export function RecordPage<Kind extends SharedRecordKind>({
   const canEdit = useCanEdit();
   const deleteRecord = useDeleteRecord();
   const contentStyle = useContentStyle();
+  const [isMerging, setIsMerging] = useState(false);
 
   const loadMoreReferrers = (): void => {
     if ('hasNextPage' in referrers && referrers.hasNextPage)
       void referrers.fetchNextPage({ cancelRefetch: false });
   };
-  // The list of uses can be endless, so deleting sits in the header and not at the page's end.
   const actions = canEdit && record && (
-    <>
-      <IconButton
-        icon="trash-outline"
-        color="danger"
-        label={t(getTextKey(kind, 'delete'))}
-        onPress={() => deleteRecord(record, getName(record))}
-      />
-      <Button
-        isPill
-        label={t('common:edit')}
-        aria-label={t(getTextKey(kind, 'edit'))}
-        onPress={onEdit}
-      />
-    </>
+    <Button
+      isPill
+      label={t('common:edit')}
+      aria-label={t(getTextKey(kind, 'edit'))}
+      onPress={onEdit}
+    />
   );
 
   return (
@@ -128,7 +120,25 @@ export function RecordPage<Kind extends SharedRecordKind>({
               <Column $gap="section">
                 {renderDetails(loadedRecord)}
                 <Annotations entry={loadedRecord as CitedEntry} />
-                {canEdit && kind !== 'media' && <MergeWithRow kind={kind} id={id} />}
+                {/* The list of uses can be endless, so these come before it. */}
+                {canEdit && (
+                  <Column $gap="sm">
+                    {kind !== 'media' && (
+                      <ListRow
+                        icon="git-merge-outline"
+                        title={t(`duplicates:mergeWith.${kind}`)}
+                        onPress={() => setIsMerging(true)}
+                      />
+                    )}
+                    <ListRow
+                      isDestructive
+                      icon="trash-outline"
+                      title={t(getTextKey(kind, 'delete'))}
+                      trailing={null}
+                      onPress={() => deleteRecord(loadedRecord, getName(loadedRecord))}
+                    />
+                  </Column>
+                )}
                 <Section title={t(getTextKey(kind, 'uses'))} />
               </Column>
             }
@@ -142,6 +152,10 @@ export function RecordPage<Kind extends SharedRecordKind>({
           />
         )}
       </QueryContent>
+      {/* Inside the FlatList, react-native-web would not let the picker's own list scroll. */}
+      {kind !== 'media' && (
+        <MergePicker kind={kind} id={id} isOpen={isMerging} onClose={() => setIsMerging(false)} />
+      )}
     </Screen>
   );
 }
