@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import type { InputFile } from '../files/byte-streams';
+import { getFileFingerprint } from '../files/file-fingerprint';
 import type { Job } from '../jobs/job';
 import type { BulkWriter } from '../store/bulk-write';
 import type { Store } from '../store/store';
@@ -7,6 +8,7 @@ import type { Tree } from '../store/tree';
 import { EncodingMismatchError, findEncoding, type GedcomEncoding } from './encodings';
 import { openGedcomSource, type GedcomSource } from './gedcom-source';
 import { getImportReceipt, saveImportReceipt, type ImportReceipt } from './import-receipt';
+import { formatSample, NameSampler } from './name-samples';
 import { FileIndex } from './read/file-index';
 import { ImportContext } from './read/import-context';
 import { RecordReader } from './read/record-reader';
@@ -25,6 +27,10 @@ export interface ImportOptions {
   replacesInvalidBytes?: boolean;
   /** Reads the file into a staging tree, for merging into another tree. */
   isStaging?: boolean;
+  /** Repeats the record ids of the earlier import that had this seed. */
+  seedUuid?: string;
+  /** Leaves the pictures and documents of an archive unread. */
+  skipsAttachments?: boolean;
 }
 
 export interface ImportResult {
@@ -61,12 +67,20 @@ async function populateTree(
   writer: BulkWriter,
   source: GedcomSource,
   encoding: GedcomEncoding,
-  { store, file, job, replacesInvalidBytes }: ImportOptions,
+  options: ImportOptions,
 ): Promise<void> {
+  const {
+    store,
+    file,
+    job,
+    replacesInvalidBytes,
+    seedUuid = writer.tree.ids.createUuid(),
+  } = options;
+  const attachments = options.skipsAttachments ? [] : source.attachments;
   const gedcomWeight = source.size * GEDCOM_BYTE_WEIGHT;
-  const gedcomShare = gedcomWeight / (gedcomWeight + sumBy(source.attachments, 'size'));
+  const gedcomShare = gedcomWeight / (gedcomWeight + sumBy(attachments, 'size'));
   const indexShare = gedcomShare * INDEX_PROGRESS_SHARE;
-  const createId = writer.tree.ids.createUuidSequence();
+  const createId = writer.tree.ids.createUuidSequence(seedUuid);
   const readBatches = (): AsyncIterable<RecordTextBatch> =>
     readRecordTexts(source, encoding, replacesInvalidBytes);
   const index = await FileIndex.build(
@@ -79,7 +93,9 @@ async function populateTree(
   const context = new ImportContext(index, createId);
   const { pendingRecords } = context;
   const reader = new RecordReader(context, getDefaultTreeName(file.name));
-  const saver = new RecordSaver(writer, source.attachments);
+  const saver = new RecordSaver(writer, attachments);
+  const nameSampler = new NameSampler<string>();
+  const createSample = (value: string): string => formatSample(value, encoding);
   const readJob = job.createSubJob(indexShare, gedcomShare);
   const needsCheckpoint = (): boolean =>
     pendingRecords.length >= RECORDS_PER_WRITE || job.shouldYield();
@@ -92,6 +108,7 @@ async function populateTree(
   for await (const { texts, fraction } of readBatches()) {
     for (const text of texts) {
       reader.readText(text);
+      nameSampler.addText(text, createSample);
       if (needsCheckpoint()) await runCheckpoint(fraction);
     }
   }
@@ -108,6 +125,8 @@ async function populateTree(
     fileName: file.name,
     importedAt: store.context.getTime(),
     encoding,
+    nameSamples: nameSampler.getSamples(),
+    origin: { fingerprint: await getFileFingerprint(file), seedUuid },
     gedcomVersion: index.gedcomVersion,
     program: getChildText(system, 'NAME') ?? getChildText(index.header, 'SOUR'),
     counts: await countRecords(writer.tree),

@@ -1,5 +1,6 @@
 import type { RowProblem } from '../spreadsheet/row-problem';
 import type { Tree } from '../store/tree';
+import { getTreeSettings } from '../store/tree-reader';
 import type { GedcomEncoding } from './encodings';
 
 const RECEIPT_KEY = 'importReceipt';
@@ -39,6 +40,10 @@ export interface ImportReceipt {
   /** Epoch milliseconds. */
   importedAt: number;
   encoding: GedcomEncoding;
+  /** A few names with letters outside ASCII, as `encoding` read them. */
+  nameSamples?: string[];
+  /** What reading a GEDCOM file again needs: the result of `getFileFingerprint`, and the seed of the record ids. */
+  origin?: { fingerprint: string; seedUuid: string };
   gedcomVersion?: string;
   /** The program that wrote the file. */
   program?: string;
@@ -56,9 +61,17 @@ export function saveImportReceipt(tree: Tree, receipt: ImportReceipt): Promise<v
   return tree.localValues.setValue(RECEIPT_KEY, receipt);
 }
 
+/** Stores the receipt that applies while the settings' hint `rereadEncoding` names its encoding, so that undo reverts it too. */
+export function saveRereadReceipt(tree: Tree, receipt: ImportReceipt): Promise<void> {
+  return tree.localValues.setValue(`${RECEIPT_KEY}/${receipt.encoding}`, receipt);
+}
+
 /** Returns the receipt of a tree imported on this device. Media relinked or deleted since are no longer listed. */
 export async function getImportReceipt(tree: Tree): Promise<ImportReceipt | undefined> {
-  const receipt = await tree.localValues.getValue<ImportReceipt>(RECEIPT_KEY);
+  const { rereadEncoding } = (await getTreeSettings(tree)).gedcomHints ?? {};
+  const receipt = await tree.localValues.getValue<ImportReceipt>(
+    rereadEncoding ? `${RECEIPT_KEY}/${rereadEncoding}` : RECEIPT_KEY,
+  );
   if (!receipt) return undefined;
   const mediaById = await tree.getRecords(
     'media',

@@ -2,7 +2,8 @@ import type { InputFile } from '../files/byte-streams';
 import { createJob, type Job } from '../jobs/job';
 import { createChunkDecoder, GEDCOM_ENCODINGS, type GedcomEncoding } from './encodings';
 import { openGedcomSource } from './gedcom-source';
-import { composeAnselMarks, REPLACEMENT_CHARACTER } from './syntax/character-tables';
+import { formatSample, NameSampler } from './name-samples';
+import { REPLACEMENT_CHARACTER } from './syntax/character-tables';
 import type { ByteSource } from './syntax/record-texts';
 
 export interface EncodingPreview {
@@ -11,42 +12,24 @@ export interface EncodingPreview {
   names: string[];
 }
 
-const SAMPLE_COUNT = 5;
-const MAX_SAMPLE_LENGTH = 60;
-const NON_ASCII = /[^\0-\x7f]/;
-const VALUE_LINE = /^([ \t]*\d+ (?:@[^@\r\n]+@ )?(\w+) )([^\r\n]+)(?=[\r\n])/gm;
-
-/** Collects the bytes of distinct values that hold non-ASCII bytes, names first. */
 async function collectSamples(source: ByteSource, job: Job): Promise<Uint8Array[]> {
   // One character for each byte keeps text offsets equal to byte offsets.
   const decodeChunk = createChunkDecoder('windows-1252');
-  const names = new Map<string, Uint8Array>();
-  const otherValues = new Map<string, Uint8Array>();
+  const sampler = new NameSampler<Uint8Array>();
   let byteCount = 0;
   for await (const chunk of source.readChunks()) {
-    for (const match of decodeChunk(chunk, false).matchAll(VALUE_LINE)) {
-      const [line, prefix, tag, value] = match;
-      const samples = tag.toUpperCase() === 'NAME' ? names : otherValues;
-      if (samples.size < SAMPLE_COUNT && NON_ASCII.test(value))
-        samples.set(value, chunk.slice(match.index + prefix.length, match.index + line.length));
-    }
-    if (names.size === SAMPLE_COUNT) break;
+    sampler.addText(decodeChunk(chunk, false), (value, offset) =>
+      chunk.slice(offset, offset + value.length),
+    );
+    if (sampler.isComplete) break;
     byteCount += chunk.length;
     await job.reportProgress(byteCount / source.size);
   }
-  return [...names.values(), ...otherValues.values()].slice(0, SAMPLE_COUNT);
+  return sampler.getSamples();
 }
 
 function decodeSample(bytes: Uint8Array, encoding: GedcomEncoding): string {
-  const decodedText = createChunkDecoder(encoding, true)(bytes, true);
-  const text = (encoding === 'ansel' ? composeAnselMarks(decodedText) : decodedText)
-    .replace(/[/ ]+/g, ' ')
-    .trim();
-  const start =
-    text.length > MAX_SAMPLE_LENGTH
-      ? Math.max(0, text.search(NON_ASCII) - MAX_SAMPLE_LENGTH / 2)
-      : 0;
-  return text.slice(start, start + MAX_SAMPLE_LENGTH);
+  return formatSample(createChunkDecoder(encoding, true)(bytes, true), encoding);
 }
 
 function createPreview(samples: Uint8Array[], encoding: GedcomEncoding): EncodingPreview {

@@ -25,9 +25,9 @@ export class IdGenerator {
     return this.lastItemTime.toString(36).padStart(9, '0') + bytesToHex(this.getRandomBytes(4));
   }
 
-  /** Returns a generator of UUIDs that share one random prefix, so that an import compresses well. */
-  createUuidSequence(): () => string {
-    const prefix = this.createUuid().slice(0, UUID_PREFIX_LENGTH);
+  /** Returns a generator of UUIDs that share the prefix of `seedUuid`, so that an import compresses well. */
+  createUuidSequence(seedUuid = this.createUuid()): () => string {
+    const prefix = seedUuid.slice(0, UUID_PREFIX_LENGTH);
     let counter = 0;
     return () => prefix + (counter++).toString(16).padStart(8, '0');
   }

@@ -5,15 +5,17 @@ import { QueryContent } from '@/components/screen/QueryContent';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { CountsCard } from '@/components/transfer/CountsCard';
+import { ReceiptEncoding } from '@/components/transfer/ReceiptEncoding';
 import { ReceiptMissingMedia } from '@/components/transfer/ReceiptMissingMedia';
 import { ReceiptProblems } from '@/components/transfer/ReceiptProblems';
 import { ReceiptUnreadTags } from '@/components/transfer/ReceiptUnreadTags';
 import { ResultHeader } from '@/components/transfer/ResultHeader';
+import { useRereadActions } from '@/components/transfer/use-reread-actions';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/layout';
-import { useTree } from '@/hooks/use-tree';
+import { useCanEdit, useTree } from '@/hooks/use-tree';
 import { useTreeQuery } from '@/hooks/use-tree-query';
 import { useAppNavigation } from '@/navigation/routes';
 
@@ -22,6 +24,8 @@ function ReceiptContent({ receipt }: { receipt: ImportReceipt }): ReactElement {
   const tree = useTree();
   const navigation = useAppNavigation();
   const { counts, problemCount, fileName, program, gedcomVersion } = receipt;
+  const canEdit = useCanEdit();
+  const rereadActions = useRereadActions(fileName);
   const isTruncated = receipt.problems.some(({ kind }) => kind === 'missingTrailer');
   return (
     <ScrollContent>
@@ -58,6 +62,7 @@ function ReceiptContent({ receipt }: { receipt: ImportReceipt }): ReactElement {
           onPress={() => navigation.popTo('TreeTabs', { treeId: tree.id, screen: 'Tree' })}
         />
       </Column>
+      <ReceiptEncoding receipt={receipt} actions={canEdit ? rereadActions : undefined} />
       <ReceiptProblems receipt={receipt} />
       <ReceiptMissingMedia receipt={receipt} />
       <ReceiptUnreadTags receipt={receipt} />

@@ -16,6 +16,13 @@ export async function undoEditWithToast(tree: Tree, editId: string): Promise<voi
   }
 }
 
+export function showUndoToast(tree: Tree, editId: string, message: string): void {
+  showToast({
+    message,
+    action: { label: i18n.t('common:undo'), onPress: () => void undoEditWithToast(tree, editId) },
+  });
+}
+
 /**
  * Returns a function that commits an edit and shows its label in a toast with Undo.
  * The function resolves to false when the save failed, after showing why.
@@ -26,15 +33,8 @@ export function useCommitEdit(): (edit: Edit) => Promise<boolean> {
     async (edit) => {
       try {
         const editId = await tree.commitEdit(edit);
-        if (editId) {
-          showToast({
-            message: i18n.t(edit.label.textKey, edit.label.params ?? {}),
-            action: {
-              label: i18n.t('common:undo'),
-              onPress: () => void undoEditWithToast(tree, editId),
-            },
-          });
-        }
+        if (editId)
+          showUndoToast(tree, editId, i18n.t(edit.label.textKey, edit.label.params ?? {}));
         return true;
       } catch (error) {
         showError(error, i18n.t('common:errors.notSaved'));
