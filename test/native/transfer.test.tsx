@@ -1,4 +1,4 @@
-import { expect, it } from '@jest/globals';
+import { describe, expect, it } from '@jest/globals';
 import { collectBytes, createMemoryFile } from '@kinbough/core/files/byte-streams';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateSettings } from '@/state/settings';
@@ -43,3 +43,28 @@ it.each([
     expect(await screen.findByText(expectedText, {}, QUERY_OPTIONS)).toBeTruthy();
   },
 );
+
+describe('a UTF-8 file that is labelled ANSI', () => {
+  const text = '0 HEAD\n1 CHAR ANSI\n0 @I1@ INDI\n1 NAME José /Müller/\n0 TRLR\n';
+
+  async function createDeviceWithFile() {
+    const device = await createDeviceWithShareSheet();
+    device.sharedFiles.push(createMemoryFile('family.ged', new TextEncoder().encode(text)));
+    updateSettings({ hasSeenWelcome: true });
+    return device;
+  }
+
+  it.each([
+    ['its receipt', () => '', 'Import GEDCOM'],
+    ['the review before a merge', (treeId) => `tree/${treeId}/import`, 'Choose a file'],
+  ])('is read again from %s', async (_title, getPath, pickLabel) => {
+    const { platform, tree } = await createDeviceWithFile();
+    renderApp(platform, getPath(tree.id));
+    await pressButton(pickLabel);
+    await screen.findByText('JosÃ© MÃ¼ller', {}, QUERY_OPTIONS);
+    await pressButton('Read in another encoding');
+    await pressButton('Unicode (UTF-8)');
+    await screen.findByText('Encoding used: Unicode (UTF-8)', {}, QUERY_OPTIONS);
+    expect(screen.getByText('José Müller')).toBeTruthy();
+  });
+});

@@ -11,6 +11,7 @@ import { foldEntry } from '../fold-entries';
 import { foldFamily } from '../fold-family';
 import { foldPerson } from '../fold-person';
 import { listRecordIds } from '../remap-ids';
+import { restoreBlankedTexts } from './blanked-text';
 import { assertNoNewLoop } from './check-loops';
 import { planImport, translateRecord, type ImportDecisions, type ImportPlan } from './import-plan';
 import { CONTENT_KINDS } from './match-records';
@@ -56,7 +57,7 @@ class ImportWriter {
       addedCounts: {},
       mergedPersonCount: 0,
       extendedPersonCount: 0,
-      skippedPersonCount: plan.skippedIds.size,
+      skippedPersonCount: [...plan.skippedIds].filter((id) => !staged.masked.ids.has(id)).length,
     };
   }
 
@@ -116,8 +117,10 @@ class ImportWriter {
     if (this.plan.skippedIds.size > 0) {
       for (const id of listRecordIds(record)) (incoming ? this.usedIds : this.orphanedIds).add(id);
     }
-    if (!incoming) return;
-    const result = existing ? foldRecord(existing, incoming) : incoming;
+    if (!incoming || (existing && this.staged.masked.ids.has(record.id))) return;
+    const result = existing
+      ? foldRecord(existing, restoreBlankedTexts(incoming, existing))
+      : incoming;
     if (
       result.kind === 'media' &&
       incoming.kind === 'media' &&

@@ -6,6 +6,7 @@ import { getChildIds, getMemberIds, getPartnerIds, type Family } from '../../mod
 import type { TreeRecord } from '../../model/record';
 import { areEqualFamilies, foldFamily } from '../fold-family';
 import { remapIds } from '../remap-ids';
+import { matchMaskedPersons } from './match-masked-persons';
 import { matchContentRecords, type IdMap } from './match-records';
 import type { StagedImport } from './staged-import';
 
@@ -128,6 +129,22 @@ async function matchFamilies(
   }
 }
 
+/** Adds to `plan` the masked persons who were not reviewed. The decisions on their relatives settle them. */
+async function planMaskedPersons(staged: StagedImport, plan: ImportPlan, job: Job): Promise<void> {
+  const [ids, requiredIds] = [new Set(staged.masked.ids), new Set(staged.masked.requiredIds)];
+  for (const { incomingId } of staged.matches) {
+    ids.delete(incomingId);
+    requiredIds.delete(incomingId);
+  }
+  const { knownPairs, extendedPairs, skippedIds } = await matchMaskedPersons(
+    { ...staged, masked: { ids, requiredIds } },
+    plan.idMap,
+    job,
+  );
+  for (const pair of [...knownPairs, ...extendedPairs]) plan.idMap.set(...pair);
+  for (const id of skippedIds) plan.skippedIds.add(id);
+}
+
 /** Derives from the decisions on persons which families, places, sources and media the tree already has. */
 export async function planImport(
   staged: StagedImport,
@@ -143,12 +160,8 @@ export async function planImport(
     if (decision === 'merge' && graph.persons.has(existingId))
       plan.idMap.set(incomingId, existingId);
   }
-  await matchContentRecords(
-    staged.tree,
-    staged.stagingTree,
-    plan.idMap,
-    job.createSubJob(0.3, 0.5),
-  );
+  await planMaskedPersons(staged, plan, job.createSubJob(0.3, 0.3));
+  await matchContentRecords(staged, plan.idMap, job.createSubJob(0.3, 0.5));
   await matchFamilies(staged, graph, plan, job.createSubJob(0.5, 1));
   return plan;
 }

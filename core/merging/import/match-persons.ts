@@ -16,7 +16,7 @@ export interface ImportMatch {
   existingId: string;
   /** The tree has all of the person's names and events, and nothing speaks against the match. */
   isExact: boolean;
-  /** Absent when the two are copies of each other, relatives included. */
+  /** Absent when the two are copies of each other, relatives included, and for a masked person. */
   match?: Match;
 }
 
@@ -129,14 +129,31 @@ async function pairByScore(matcher: PersonMatcher, job: Job): Promise<void> {
   }
 }
 
-/** Finds the persons of `stagingTree` who may be in `tree` already. Others are new. */
+/** Removes the masked persons, also from the relatives of the others. They are no evidence for or against a match. */
+function removeMaskedPersons(
+  persons: IndexedPerson[],
+  maskedIds: ReadonlySet<string>,
+): IndexedPerson[] {
+  if (maskedIds.size === 0) return persons;
+  const isNamed = ({ id }: { id: string }): boolean => !maskedIds.has(id);
+  for (const { profile } of persons) {
+    for (const kind of RELATIVE_KINDS) profile[kind] = profile[kind].filter(isNamed);
+  }
+  return persons.filter(isNamed);
+}
+
+/** Finds the named persons of `stagingTree` who may be in `tree` already. Others are new. */
 export async function matchImportedPersons(
   tree: Tree,
   stagingTree: Tree,
+  maskedIds: ReadonlySet<string>,
   job: Job,
 ): Promise<ImportMatch[]> {
   const existingPersons = await indexPersons(tree, job.createSubJob(0, 0.3));
-  const incomingPersons = await indexPersons(stagingTree, job.createSubJob(0.3, 0.6));
+  const incomingPersons = removeMaskedPersons(
+    await indexPersons(stagingTree, job.createSubJob(0.3, 0.6)),
+    maskedIds,
+  );
   const matcher = new PersonMatcher(existingPersons, incomingPersons);
 
   const copyIds = await pairByContent(

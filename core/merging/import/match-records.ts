@@ -3,9 +3,12 @@ import type { Job } from '../../jobs/job';
 import { mapInJob } from '../../jobs/job-collections';
 import type { Media } from '../../model/media';
 import type { RecordOfKind } from '../../model/record';
+import { createExportableTree } from '../../privacy/exportable-tree';
 import type { Tree } from '../../store/tree';
-import { readAllRecords } from '../../store/tree-reader';
+import { readAllRecords, type TreeReader } from '../../store/tree-reader';
 import { normalizeText } from '../equal-facts';
+import { findPlaceholder } from './blanked-text';
+import type { MaskedPersons } from './masked-persons';
 import { pairByContent, type KeyedRecord } from './pair-by-content';
 
 /** The existing record's id for each incoming record that folds into one. */
@@ -93,20 +96,33 @@ async function refineMediaPairs(
 
 /** Adds to `idMap` the places, sources, media, to-dos and unread records that `tree` already has. */
 export async function matchContentRecords(
-  tree: Tree,
-  stagingTree: Tree,
+  { tree, stagingTree, masked }: { tree: Tree; stagingTree: Tree; masked: MaskedPersons },
   idMap: IdMap,
   job: Job,
 ): Promise<void> {
+  let exportedTree: TreeReader | undefined;
   for (const [index, kind] of CONTENT_KINDS.entries()) {
     if ((await stagingTree.countRecords(kind)) === 0) continue;
     const kindJob = job.createSubJob(index / CONTENT_KINDS.length, index / CONTENT_KINDS.length);
-    const readKeys = async (reader: Tree): Promise<KeyedRecord[]> =>
+    const readKeys = async (reader: TreeReader): Promise<KeyedRecord[]> =>
       mapInJob(await readAllRecords(reader, kind), kindJob, (record) =>
         createKeyedRecord(record, idMap),
       );
-    let pairs = await pairByContent(await readKeys(tree), await readKeys(stagingTree), kindJob);
+    const incomingKeys = await readKeys(stagingTree);
+    let pairs = await pairByContent(await readKeys(tree), incomingKeys, kindJob);
     if (kind === 'media') pairs = await refineMediaPairs(tree, stagingTree, pairs, kindJob);
     for (const [incomingId, existingId] of pairs) idMap.set(incomingId, existingId);
+
+    // "Letter of [private]" is a copy of the record that this tree would export under that title.
+    const blankedKeys = incomingKeys.filter(
+      ({ id, contentKey }) => !pairs.has(id) && findPlaceholder(contentKey),
+    );
+    const locale = findPlaceholder(blankedKeys[0]?.contentKey ?? '')?.locale;
+    if (!locale) continue;
+    const options = { locale, maskLiving: masked.ids.size > 0, includeUnread: true };
+    exportedTree ??= await createExportableTree(tree, options, kindJob);
+    const pairedIds = new Set(pairs.values());
+    const exportedKeys = (await readKeys(exportedTree)).filter(({ id }) => !pairedIds.has(id));
+    for (const pair of await pairByContent(exportedKeys, blankedKeys, kindJob)) idMap.set(...pair);
   }
 }

@@ -7,12 +7,13 @@ import type { MatchSubject } from '../../matching/match-subject';
 import { formatName } from '../../model/names';
 import type { Tree } from '../../store/tree';
 import { getDateKey } from '../equal-facts';
+import { findPlaceholder } from './blanked-text';
 import type { KeyedRecord } from './pair-by-content';
 
 /** `contentKey` covers the person's facts and those of their parents, partners and children. */
 export interface IndexedPerson extends KeyedRecord {
   profile: MatchProfile;
-  /** One checksum for each name and event, joined by spaces. */
+  /** One checksum for each name and event without blanked text, joined by spaces. */
   factKey: string;
 }
 
@@ -24,6 +25,7 @@ function getFactKey({ person, placeNames }: MatchSubject): string {
     ),
   ];
   return facts
+    .filter((fact) => !findPlaceholder(fact))
     .map((fact) => createBasis('', fact.toLowerCase()))
     .sort()
     .join(' ');

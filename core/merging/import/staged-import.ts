@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import type { InputFile } from '../../files/byte-streams';
 import { importGedcom, type ImportOptions } from '../../gedcom/import-gedcom';
 import type { ImportReceipt } from '../../gedcom/import-receipt';
 import type { Job } from '../../jobs/job';
@@ -6,6 +7,8 @@ import type { TreeRecord } from '../../model/record';
 import { normalizeRecord } from '../../store/changes';
 import type { Store } from '../../store/store';
 import type { Tree } from '../../store/tree';
+import { findMaskedPersons, type MaskedPersons } from './masked-persons';
+import { matchMaskedPersons } from './match-masked-persons';
 import { matchImportedPersons, type ImportMatch } from './match-persons';
 
 /** A file that has been read and matched, and awaits review. `tree` is unchanged so far. */
@@ -16,6 +19,11 @@ export interface StagedImport {
   stagingTree: Tree;
   personCount: number;
   matches: ImportMatch[];
+  masked: MaskedPersons;
+  /** How many of the `masked` persons add nothing to `tree`, if all `matches` are merged. */
+  omittedMaskedCount: number;
+  /** `file` and `receipt` are absent unless the records come from a GEDCOM file. */
+  file?: InputFile;
   receipt?: ImportReceipt;
 }
 
@@ -29,12 +37,22 @@ async function matchStagingTree(
   job: Job,
 ): Promise<StagedImport> {
   try {
-    const matches = await matchImportedPersons(tree, stagingTree, job);
+    const masked = await findMaskedPersons(stagingTree);
+    const matches = await matchImportedPersons(tree, stagingTree, masked.ids, job);
+    const { knownPairs, extendedPairs, skippedIds } = await matchMaskedPersons(
+      { tree, stagingTree, masked },
+      new Map(matches.map(({ incomingId, existingId }) => [incomingId, existingId])),
+      job.createSubJob(1, 1),
+    );
+    for (const [incomingId, existingId] of extendedPairs)
+      matches.push({ incomingId, existingId, isExact: false });
     return {
       fileName,
       tree,
       stagingTree,
       matches,
+      masked,
+      omittedMaskedCount: knownPairs.size + skippedIds.length,
       personCount: await stagingTree.countRecords('person'),
     };
   } catch (error) {
@@ -56,7 +74,7 @@ export async function stageGedcom(
     options.file.name,
     job.createSubJob(0.5, 1),
   );
-  return { ...staged, receipt: result.receipt };
+  return { ...staged, file: options.file, receipt: result.receipt };
 }
 
 /** Prepares `records` for import into `tree`. They must have new ids and point only to each other. */

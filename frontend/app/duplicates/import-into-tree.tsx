@@ -74,7 +74,7 @@ export function ImportIntoTreeScreen(): ReactElement {
       setResult({ fileName: staged.fileName, totals });
       setStagedImport(store, undefined);
     };
-    return <ImportReview staged={staged} onImported={showTotals} />;
+    return <ImportReview key={staged.stagingTree.id} staged={staged} onImported={showTotals} />;
   };
 
   return (

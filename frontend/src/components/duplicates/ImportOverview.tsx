@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Disclosure } from '@/components/form/Disclosure';
 import { CountsCard } from '@/components/transfer/CountsCard';
+import { ReceiptEncoding } from '@/components/transfer/ReceiptEncoding';
 import { ReceiptProblems } from '@/components/transfer/ReceiptProblems';
+import { Banner } from '@/components/ui/Banner';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useRestageActions } from './use-restage-actions';
 
 interface ImportOverviewProps {
   staged: StagedImport;
@@ -21,20 +24,25 @@ export function ImportOverview({
   onChangeMergesExact,
 }: ImportOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const { personCount, matches, receipt } = staged;
+  const { personCount, matches, omittedMaskedCount, receipt } = staged;
+  const restageActions = useRestageActions(staged);
   return (
     <>
       <CountsCard
         counts={[
           {
             labelKey: 'duplicates:import.counts.new',
-            count: personCount - matches.length,
+            count: personCount - matches.length - omittedMaskedCount,
             color: 'accent',
           },
           { labelKey: 'duplicates:import.counts.exact', count: exactCount },
           { labelKey: 'duplicates:import.counts.possible', count: matches.length - exactCount },
         ]}
       />
+      {omittedMaskedCount > 0 && (
+        <Banner message={t('duplicates:import.omittedMasked', { count: omittedMaskedCount })} />
+      )}
+      {receipt && <ReceiptEncoding receipt={receipt} actions={restageActions} />}
       {receipt && receipt.problemCount > 0 && (
         <Disclosure
           icon="warning-outline"
