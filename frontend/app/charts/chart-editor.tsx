@@ -11,7 +11,7 @@ export function ChartEditorScreen({ route }: ScreenProps<'ChartEditor'>): ReactE
   const query = useOpenChart(route.params.chartId);
   if (query.data) return <ChartEditor key={query.data.doc.id} openedChart={query.data} />;
   return (
-    <Screen title={t('model:kind.chart')} helpKey="chartEditor:help">
+    <Screen isFullWidth title={t('model:kind.chart')} helpKey="chartEditor:help">
       <QueryContent query={query}>{() => null}</QueryContent>
     </Screen>
   );

@@ -10,7 +10,7 @@ export function ChartExportScreen({ route }: ScreenProps<'ChartExport'>): ReactE
   const { t } = useTranslation();
   const query = useOpenChart(route.params.chartId);
   return (
-    <Screen title={t('chartEditor:export.title')} helpKey="chartEditor:export.help">
+    <Screen isFullWidth title={t('chartEditor:export.title')} helpKey="chartEditor:export.help">
       <QueryContent query={query}>{({ doc }) => <ChartExport doc={doc} />}</QueryContent>
     </Screen>
   );

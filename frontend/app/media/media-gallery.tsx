@@ -1,19 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { MeasuredView } from '@/components/canvas/MeasuredView';
 import { AddMediaSheet } from '@/components/media/AddMediaSheet';
 import { MediaTile } from '@/components/media/MediaTile';
 import { RecordList, RecordListScreen } from '@/components/records/RecordList';
 import { useCommitEdit } from '@/hooks/use-commit-edit';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { createAddMediaEdit } from '@/services/stage-media';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/theme';
 
 const PREFERRED_TILE_SIZE = 140;
-const MIN_COLUMN_COUNT = 3;
 
 function Grid({ width, onAdd }: { width: number; onAdd: () => void }): ReactElement {
   const contentWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.gutter;
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / PREFERRED_TILE_SIZE));
+  const preferredSize = PREFERRED_TILE_SIZE * useWindowDimensions().fontScale;
+  const minColumnCount = useIsTextLarge() ? 2 : 3;
+  const columnCount = Math.max(minColumnCount, Math.floor(contentWidth / preferredSize));
   const tileSize = Math.floor((contentWidth - (columnCount - 1) * SPACING.sm) / columnCount);
   return (
     <RecordList

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollContent } from '@/components/screen/ScrollContent';
+import { Grid } from '@/components/ui/Grid';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useCanEdit, useIsOwner, useTree, useTreeSummary } from '@/hooks/use-tree';
@@ -30,15 +31,18 @@ export function MoreScreen(): ReactElement {
           if (items.length === 0) return null;
           return (
             <Section key={group} title={t(`common:more.groups.${group}`)}>
-              {items.map((item) => (
-                <ListRow
-                  key={item.titleKey}
-                  title={t(item.titleKey)}
-                  icon={item.icon}
-                  iconColor={item.color}
-                  onPress={() => item.openScreen(navigation, tree.id)}
-                />
-              ))}
+              <Grid>
+                {items.map((item) => (
+                  <ListRow
+                    key={item.titleKey}
+                    title={t(item.titleKey)}
+                    icon={item.icon}
+                    iconColor={item.color}
+                    style={{ flexGrow: 1 }}
+                    onPress={() => item.openScreen(navigation, tree.id)}
+                  />
+                ))}
+              </Grid>
             </Section>
           );
         })}

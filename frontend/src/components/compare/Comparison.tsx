@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Card, Column, Divider, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { FactCellView, type CellControl } from './FactCellView';
 import { MatchSummary } from './MatchSummary';
 
@@ -56,22 +57,25 @@ export function Comparison({
   choice,
 }: ComparisonProps): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsTextLarge();
   return (
     <Column>
       {match && <MatchSummary match={match} />}
       <Card>
-        <Row $gap="sm" $align="flex-start">
-          {[leftTitle, rightTitle].map((title, index) => (
-            <Text key={index} variant="section" color="accent" style={{ flex: 1 }}>
-              {title}
-            </Text>
-          ))}
-        </Row>
-        {rows.map((row) => {
+        {!isStacked && (
+          <Row $align="flex-start">
+            {[leftTitle, rightTitle].map((title, index) => (
+              <Text key={index} variant="section" color="accent" style={{ flex: 1 }}>
+                {title}
+              </Text>
+            ))}
+          </Row>
+        )}
+        {rows.map((row, rowIndex) => {
           const controls = getControls(row, choice);
           return (
             <Fragment key={row.key}>
-              <Divider />
+              {(rowIndex > 0 || !isStacked) && <Divider />}
               <Column $gap="xs">
                 <Row $gap="sm">
                   <Text variant="strongLabel" color="secondary" style={{ flex: 1 }}>
@@ -84,18 +88,20 @@ export function Comparison({
                     />
                   )}
                 </Row>
-                <Row $gap="sm" $align="stretch">
+                <Row $align="stretch" $wrap={isStacked}>
                   <FactCellView
                     cell={row.left}
                     factLabel={row.label}
                     sideTitle={leftTitle}
                     control={controls.left}
+                    isStacked={isStacked}
                   />
                   <FactCellView
                     cell={row.right}
                     factLabel={row.label}
                     sideTitle={rightTitle}
                     control={controls.right}
+                    isStacked={isStacked}
                   />
                 </Row>
               </Column>

@@ -20,6 +20,8 @@ interface FactCellViewProps {
   factLabel: string;
   sideTitle: string;
   control?: CellControl;
+  /** Takes the whole width and shows `sideTitle`, as there are no columns to head. */
+  isStacked: boolean;
 }
 
 const CONTROL_ICONS = {
@@ -29,6 +31,7 @@ const CONTROL_ICONS = {
 
 const styles = StyleSheet.create({
   side: { flex: 1, minWidth: 0 },
+  stackedSide: { width: '100%' },
   control: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -46,12 +49,19 @@ export function FactCellView({
   factLabel,
   sideTitle,
   control,
+  isStacked,
 }: FactCellViewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const value = cell?.text ?? t('duplicates:compare.notRecorded');
+  const sideStyle = isStacked ? styles.stackedSide : styles.side;
   const content = (
     <Column $gap="none" style={{ flexShrink: 1, flexGrow: 1 }}>
+      {isStacked && (
+        <Text variant="caption" color="accent">
+          {sideTitle}
+        </Text>
+      )}
       <Text variant="label" color={cell ? 'text' : 'muted'}>
         {value}
       </Text>
@@ -62,11 +72,11 @@ export function FactCellView({
       ) : null}
     </Column>
   );
-  if (!control) return <View style={styles.side}>{content}</View>;
+  if (!control) return <View style={sideStyle}>{content}</View>;
   const { role, isChecked, onPress } = control;
   const checkedStyle = { borderColor: colors.accent, backgroundColor: tintColor(colors.gold) };
   return (
-    <View style={styles.side}>
+    <View style={sideStyle}>
       <Touchable
         role={role}
         aria-checked={isChecked}

@@ -29,7 +29,9 @@ export function ScoreDisc({ score }: { score: number }): ReactElement {
       aria-label={t('duplicates:compare.score', { score })}
       $color={GRADE_COLORS[getMatchGrade(score)]}
     >
-      <Text variant="strong">{score}</Text>
+      <Text variant="strong" maxFontSizeMultiplier={1.3}>
+        {score}
+      </Text>
     </Disc>
   );
 }

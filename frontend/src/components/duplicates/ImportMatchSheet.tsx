@@ -7,11 +7,11 @@ import type { Tree } from '@kinbough/core/store/tree';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Comparison } from '@/components/compare/Comparison';
-import { FieldRow } from '@/components/form/FieldRow';
 import { Sheet } from '@/components/overlays/Sheet';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useLocale } from '@/hooks/use-locale';
 import { useTreeSnapshot } from '@/hooks/use-tree-query';
 
@@ -70,7 +70,7 @@ export function ImportMatchSheet({
         label={t('duplicates:import.decisions.merge')}
         onPress={() => onDecide('merge')}
       />
-      <FieldRow>
+      <ButtonRow>
         <Button
           variant="secondary"
           label={t('duplicates:import.decisions.add')}
@@ -81,7 +81,7 @@ export function ImportMatchSheet({
           label={t('duplicates:import.decisions.skip')}
           onPress={() => onDecide('skip')}
         />
-      </FieldRow>
+      </ButtonRow>
     </>
   );
   return (

@@ -2,10 +2,10 @@ import type { MergePreview } from '@kinbough/core/merging/merge-preview';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Comparison } from '@/components/compare/Comparison';
-import { FieldRow } from '@/components/form/FieldRow';
 import { ScrollContent } from '@/components/screen/ScrollContent';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useCanEdit, useTree } from '@/hooks/use-tree';
@@ -58,7 +58,7 @@ export function MergeReview({ preview }: { preview: MergePreview }): ReactElemen
               {t(`duplicates:merge.hint.${kind}`)}
             </Text>
           )}
-          <FieldRow>
+          <ButtonRow>
             <Button
               variant="link"
               label={t('duplicates:merge.openLeft')}
@@ -69,12 +69,12 @@ export function MergeReview({ preview }: { preview: MergePreview }): ReactElemen
               label={t('duplicates:merge.openRight')}
               onPress={() => openRecord(ids[1])}
             />
-          </FieldRow>
+          </ButtonRow>
         </Column>
       </ScrollContent>
       {canEdit && (
         <FooterBar>
-          <FieldRow>
+          <ButtonRow>
             <Button
               variant="secondary"
               label={t(
@@ -89,7 +89,7 @@ export function MergeReview({ preview }: { preview: MergePreview }): ReactElemen
                 onPress={() => mergePair(rightKeys)}
               />
             )}
-          </FieldRow>
+          </ButtonRow>
         </FooterBar>
       )}
     </>

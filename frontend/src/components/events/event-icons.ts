@@ -8,7 +8,7 @@ const EVENT_ICONS: Partial<Record<EventType, IconName>> = {
   adultChristening: 'water-outline',
   death: 'moon-outline',
   stillbirth: 'moon-outline',
-  burial: 'flower-outline',
+  burial: 'rose-outline',
   cremation: 'flame-outline',
   adoption: 'people-outline',
   residence: 'home-outline',

@@ -2,9 +2,9 @@ import type { MemberRole } from '@kinbough/core/editing/family-edit';
 import { getMemberIds } from '@kinbough/core/model/family';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldRow } from '@/components/form/FieldRow';
 import { PersonPicker } from '@/components/people/PersonPicker';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useFamilyForm } from './use-family-form';
 
 /** Adds a new or an existing person to the family. */
@@ -15,7 +15,7 @@ export function AddMemberButtons({ role }: { role: MemberRole }): ReactElement {
   const kind = role === 'child' ? 'child' : 'partner';
   return (
     <>
-      <FieldRow>
+      <ButtonRow>
         <Button
           variant="secondary"
           icon="add"
@@ -28,7 +28,7 @@ export function AddMemberButtons({ role }: { role: MemberRole }): ReactElement {
           label={t(`family:link.${kind}`)}
           onPress={() => setIsPicking(true)}
         />
-      </FieldRow>
+      </ButtonRow>
       <PersonPicker
         title={t(`family:link.${kind}`)}
         excludedIds={getMemberIds(family)}

@@ -5,9 +5,9 @@ import { getDisplayName } from '@kinbough/core/model/names';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { ItemAnnotationFields } from '@/components/form/AnnotationFields';
-import { FieldRow } from '@/components/form/FieldRow';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/use-locale';
 import { RelationField } from './RelationField';
@@ -62,7 +62,7 @@ export function ChildLinkSheet({
           <Text aria-live="polite" variant="label" color="secondary">
             {t('family:position', { position: index + 1, total: count })}
           </Text>
-          <FieldRow>
+          <ButtonRow>
             <Button
               variant="neutral"
               icon="arrow-up"
@@ -77,7 +77,7 @@ export function ChildLinkSheet({
               disabled={index === count - 1}
               onPress={() => moveTo(index + 1)}
             />
-          </FieldRow>
+          </ButtonRow>
         </>
       )}
       <ItemAnnotationFields name={name} />

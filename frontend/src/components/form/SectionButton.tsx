@@ -9,7 +9,7 @@ export function SectionButton(props: ButtonProps): ReactElement {
       {...props}
       isPill
       variant="link"
-      style={{ marginVertical: -SPACING.sm, paddingHorizontal: 0, gap: SPACING.xs }}
+      style={{ margin: -SPACING.sm, paddingHorizontal: SPACING.sm, gap: SPACING.xs }}
     />
   );
 }

@@ -3,6 +3,7 @@ import { createRestoreEdit, type TitledTrashItem } from '@kinbough/core/history/
 import { useMutation } from '@tanstack/react-query';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Avatar } from '@/components/people/Avatar';
 import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/Icon';
@@ -14,6 +15,9 @@ import { useCanEdit, useTree } from '@/hooks/use-tree';
 import { showError } from '@/services/errors';
 import { RECORD_ICONS } from './record-icons';
 
+/** The button moves to its own line when less than this is left for the name. */
+const MIN_NAME_WIDTH = 100;
+
 export function TrashRow({
   item: { record, title, expiresAt },
 }: {
@@ -24,6 +28,7 @@ export function TrashRow({
   const tree = useTree();
   const canEdit = useCanEdit();
   const commitEdit = useCommitEdit();
+  const { fontScale } = useWindowDimensions();
   const restoration = useMutation({
     mutationFn: async () => commitEdit(await createRestoreEdit(tree, record.id, title)),
     onError: (error) => showError(error),
@@ -32,13 +37,16 @@ export function TrashRow({
   const daysLeft = differenceInCalendarDays(expiresAt, new Date());
   return (
     <Card>
-      <Row>
+      <Row $wrap style={{ justifyContent: 'flex-end' }}>
         {record.kind === 'person' ? (
           <Avatar person={record} />
         ) : (
           <IconDisc name={RECORD_ICONS[record.kind]} size={48} color="muted" />
         )}
-        <Column $fill $gap="none">
+        <Column
+          $gap="none"
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}
+        >
           <Text variant="heading">{title}</Text>
           <Text variant="detail" color="muted">
             {lifeYears || t(`model:kind.${record.kind}`)}

@@ -8,11 +8,11 @@ import { describeLink, getRowLink, listLinkOptions } from '@kinbough/core/househ
 import type { TreeMatch } from '@kinbough/core/matching/find-matches';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { NestedFields } from '@/components/form/Disclosure';
-import { FieldRow } from '@/components/form/FieldRow';
 import { RemoveButton } from '@/components/form/RemoveButton';
 import { useItemList } from '@/components/form/use-item-list';
 import { PersonPicker } from '@/components/people/PersonPicker';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
@@ -56,7 +56,7 @@ export function HouseholdRowView({
           {isOpen && children}
           <RowMatches row={row} matches={matches} onMatch={matchPerson} />
           {isOpen && (
-            <FieldRow>
+            <ButtonRow>
               <Button
                 variant="secondary"
                 icon="search-outline"
@@ -68,7 +68,7 @@ export function HouseholdRowView({
                 isBlank={isBlankRow(row)}
                 onRemove={() => removeItem(row.id)}
               />
-            </FieldRow>
+            </ButtonRow>
           )}
         </NestedFields>
       )}

@@ -18,11 +18,20 @@ export function NoPeopleState(): ReactElement {
       message={t(canEdit ? 'people:empty.message' : 'people:empty.viewerMessage')}
     >
       {canEdit && (
-        <Button
-          icon="person-add-outline"
-          label={t('people:empty.add')}
-          onPress={() => navigation.navigate('PersonEditor', { treeId: tree.id })}
-        />
+        <>
+          {' '}
+          <Button
+            icon="person-add-outline"
+            label={t('people:empty.add')}
+            onPress={() => navigation.navigate('PersonEditor', { treeId: tree.id })}
+          />
+          <Button
+            variant="secondary"
+            icon="download-outline"
+            label={t('duplicates:import.title')}
+            onPress={() => navigation.navigate('ImportIntoTree', { treeId: tree.id })}
+          />
+        </>
       )}
     </EmptyState>
   );

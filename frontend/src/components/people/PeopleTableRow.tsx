@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TouchableCard } from '@/components/ui/Touchable';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { useLocale } from '@/hooks/use-locale';
 import { SPACING } from '@/theme/theme';
 import { Avatar } from './Avatar';
@@ -26,7 +27,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     gap: SPACING.xs,
   },
-  name: { flex: 1, marginLeft: SPACING.sm },
+  name: { flex: 1, marginLeft: SPACING.sm, marginRight: SPACING.xs },
 });
 
 export const PeopleTableRow = memo(function PeopleTableRow({
@@ -36,11 +37,9 @@ export const PeopleTableRow = memo(function PeopleTableRow({
   const locale = useLocale();
   const columns = usePeopleColumns();
   const name = getDisplayName(person, locale.t);
-  const label = [
-    name,
-    formatLifeYears(person, locale),
-    person.hiddenFromExport && locale.t('people:columns.hidden'),
-  ];
+  const lifeYears = formatLifeYears(person, locale);
+  const hasDateColumns = !useIsTextLarge() || columns.isWide;
+  const label = [name, lifeYears, person.hiddenFromExport && locale.t('people:columns.hidden')];
   return (
     <TouchableCard
       aria-label={label.filter(Boolean).join(', ')}
@@ -48,26 +47,32 @@ export const PeopleTableRow = memo(function PeopleTableRow({
       onPress={() => onOpen(person.id)}
     >
       <Avatar person={person} size={44} />
-      <Text variant="strong" numberOfLines={3} style={styles.name}>
-        {name}
-      </Text>
+      <View style={styles.name}>
+        <Text variant="strong">{name}</Text>
+        {!hasDateColumns && lifeYears ? (
+          <Text variant="detail" color="secondary">
+            {lifeYears}
+          </Text>
+        ) : null}
+      </View>
       {person.hiddenFromExport && (
         <View style={columns.styles.hidden}>
           <Icon name="eye-off-outline" size={18} color="warning" />
         </View>
       )}
-      {[getBirthOrBaptism(person), getDeathOrBurial(person)].map((event, index) => (
-        <Text
-          key={index}
-          variant="detail"
-          color="secondary"
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.5}
-          style={columns.styles.birth}
-        >
-          {formatVitalDate(event, locale, columns.isWide ? formatDate : formatYear)}
-        </Text>
-      ))}
+      {hasDateColumns &&
+        [getBirthOrBaptism(person), getDeathOrBurial(person)].map((event, index) => (
+          <Text
+            key={index}
+            variant="detail"
+            color="secondary"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.5}
+            style={columns.styles.birth}
+          >
+            {formatVitalDate(event, locale, columns.isWide ? formatDate : formatYear)}
+          </Text>
+        ))}
     </TouchableCard>
   );
 });

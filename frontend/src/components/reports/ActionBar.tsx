@@ -5,6 +5,7 @@ import { CONTENT_COLUMN_STYLE, useBottomInset } from '@/components/screen/conten
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useBarFontScale } from '@/hooks/use-bar-font-scale';
 import { SPACING } from '@/theme/theme';
 
 interface BarAction {
@@ -27,6 +28,7 @@ const styles = StyleSheet.create({
 /** A row of labelled icons at the foot of a screen. False entries of `actions` are skipped. */
 export function ActionBar({ actions }: { actions: (BarAction | false)[] }): ReactElement {
   const { colors } = useTheme();
+  const barFontScale = useBarFontScale();
   return (
     <View
       style={{
@@ -42,7 +44,7 @@ export function ActionBar({ actions }: { actions: (BarAction | false)[] }): Reac
           .map(({ label, icon, onPress }) => (
             <Touchable key={label} aria-label={label} style={styles.action} onPress={onPress}>
               <Icon name={icon} color="accent" />
-              <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
+              <Text variant="caption" align="center" maxFontSizeMultiplier={barFontScale}>
                 {label}
               </Text>
             </Touchable>

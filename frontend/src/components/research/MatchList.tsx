@@ -4,9 +4,9 @@ import type { MatchPage } from '@kinbough/core/research/remote-records';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldRow } from '@/components/form/FieldRow';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { useTree } from '@/hooks/use-tree';
@@ -67,7 +67,7 @@ export function MatchList({ personId, query: { terms, isStrict } }: MatchListPro
               })}
           </Section>
         )}
-        <FieldRow>
+        <ButtonRow>
           {previousOffsets.length > 0 && (
             <Button
               variant="secondary"
@@ -82,7 +82,7 @@ export function MatchList({ personId, query: { terms, isStrict } }: MatchListPro
               onPress={() => setOffsets([nextOffset, offset, ...previousOffsets])}
             />
           )}
-        </FieldRow>
+        </ButtonRow>
       </>
     );
   }

@@ -3,6 +3,7 @@ import { PORTALS } from '@kinbough/core/research/portals';
 import type { SearchSubject } from '@kinbough/core/research/search-terms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Grid } from '@/components/ui/Grid';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -33,20 +34,25 @@ export function PortalList({ subject, hasNetwork }: PortalListProps): ReactEleme
 
   return (
     <Section title={t('records:portals.title')}>
-      {PORTALS.map(({ id, name, buildUrl }) => {
-        const url = buildUrl(subject.terms);
-        return (
-          <ListRow
-            key={id}
-            role="link"
-            title={name}
-            detail={t(url ? `records:portals.descriptions.${id}` : 'records:portals.needsSurname')}
-            trailing={<Icon name="open-outline" size={20} color="accent" />}
-            disabled={!url}
-            onPress={() => url && openPortal(name, url).catch(showError)}
-          />
-        );
-      })}
+      <Grid>
+        {PORTALS.map(({ id, name, buildUrl }) => {
+          const url = buildUrl(subject.terms);
+          return (
+            <ListRow
+              key={id}
+              role="link"
+              title={name}
+              detail={t(
+                url ? `records:portals.descriptions.${id}` : 'records:portals.needsSurname',
+              )}
+              trailing={<Icon name="open-outline" size={20} color="accent" />}
+              disabled={!url}
+              style={{ flexGrow: 1 }}
+              onPress={() => url && openPortal(name, url).catch(showError)}
+            />
+          );
+        })}
+      </Grid>
     </Section>
   );
 }

@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,9 +8,7 @@ export function FullScreenMessage(props: ComponentProps<typeof EmptyState>): Rea
   const { colors } = useTheme();
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: colors.page }}>
-      <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-        <EmptyState {...props} />
-      </ScrollView>
+      <EmptyState {...props} />
     </SafeAreaView>
   );
 }

@@ -4,6 +4,7 @@ import { styled } from 'styled-components/native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useBarFontScale } from '@/hooks/use-bar-font-scale';
 import { useGoBack } from '@/navigation/use-go-back';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/theme';
 import { HelpButton } from './HelpButton';
@@ -18,6 +19,8 @@ export interface ScreenHeaderProps {
   /** Replaces the back arrow or close cross. */
   leading?: ReactNode;
   actions?: ReactNode;
+  /** Spans the window, above a canvas that does. */
+  isFullWidth?: boolean;
   /** Replaces going back. */
   onClose?: () => void;
 }
@@ -45,10 +48,12 @@ export function ScreenHeader({
   variant = 'detail',
   leading,
   actions,
+  isFullWidth,
   onClose,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const barFontScale = useBarFontScale();
   const isRoot = variant === 'root';
   const isEditor = variant === 'editor';
   const align = isEditor ? 'center' : 'left';
@@ -62,7 +67,7 @@ export function ScreenHeader({
   );
   return (
     <Bar>
-      <BarContent $isRoot={isRoot}>
+      <BarContent $isRoot={isRoot} style={isFullWidth && { maxWidth: '100%' }}>
         {leading ?? (!isRoot && closeButton)}
         {isEditor && <HelpButton helpKey={helpKey} />}
         <Column $fill $gap="none">
@@ -71,7 +76,7 @@ export function ScreenHeader({
             variant={isRoot ? 'screenTitle' : 'heading'}
             align={align}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={barFontScale}
           >
             {title}
           </Text>
@@ -81,7 +86,7 @@ export function ScreenHeader({
               color="muted"
               align={align}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={barFontScale}
             >
               {subtitle}
             </Text>

@@ -4,10 +4,10 @@ import { acceptInvite } from '@kinbough/core/sync/sharing';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldRow } from '@/components/form/FieldRow';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconDisc } from '@/components/ui/Icon';
 import { Card, Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
@@ -68,7 +68,7 @@ export function InviteCard({ invite }: { invite: ReceivedInvite }): ReactElement
       {!isUnlocked && (
         <Banner icon="key-outline" message={t('sharing:invitations.needsPassphrase')} />
       )}
-      <FieldRow>
+      <ButtonRow>
         <Button
           variant="neutral"
           label={t('sharing:invitations.decline')}
@@ -80,7 +80,7 @@ export function InviteCard({ invite }: { invite: ReceivedInvite }): ReactElement
           isBusy={acceptance.isPending}
           onPress={() => checkEncryption() && acceptance.mutate()}
         />
-      </FieldRow>
+      </ButtonRow>
     </Card>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import type { ColorName } from '@/theme/theme';
 
 export interface LabelledCount {
@@ -13,11 +14,10 @@ export interface LabelledCount {
   color?: ColorName;
 }
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: '28%' } });
-
 /** Shows a few large numbers side by side, each above its label. */
 export function CountsCard({ counts }: { counts: LabelledCount[] }): ReactElement {
   const { t } = useTranslation();
+  const cellStyle = { flexGrow: 1, flexBasis: useIsTextLarge() ? '45%' : '28%' } as const;
   return (
     <Card>
       <Row $wrap $align="flex-start">
@@ -30,7 +30,7 @@ export function CountsCard({ counts }: { counts: LabelledCount[] }): ReactElemen
               accessible
               role="group"
               aria-label={`${valueText} ${label}`}
-              style={styles.cell}
+              style={cellStyle}
             >
               <Text variant="title" color={color} align="center">
                 {valueText}

@@ -7,6 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { useBarFontScale } from '@/hooks/use-bar-font-scale';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 import { useLocale } from '@/hooks/use-locale';
 import { useCanEdit, useTree } from '@/hooks/use-tree';
 import { useAppNavigation } from '@/navigation/routes';
@@ -31,6 +33,8 @@ function LoadedExplorer({
   const navigation = useAppNavigation();
   const treeId = useTree().id;
   const canEdit = useCanEdit();
+  const isTextLarge = useIsTextLarge();
+  const barFontScale = useBarFontScale();
   const focusPerson = neighborhood.persons.get(neighborhood.focusId);
   const label = t(is3d ? 'treeView:label3d' : 'treeView:label', {
     name: focusPerson && getDisplayName(focusPerson, t),
@@ -49,7 +53,7 @@ function LoadedExplorer({
         <FlatTree {...treeProps} onAddRelative={canEdit ? addRelative : undefined} />
       )}
       <Column $gap="sm" style={[CONTENT_COLUMN_STYLE, { paddingVertical: SPACING.sm }]}>
-        <Text variant="caption" color="muted" align="center">
+        <Text variant="caption" color="muted" align="center" maxFontSizeMultiplier={barFontScale}>
           {t(is3d ? 'treeView:hint3d' : 'treeView:hint')}
         </Text>
         <Row $gap="sm" $align="stretch">
@@ -58,7 +62,14 @@ function LoadedExplorer({
             style={{ flexGrow: 1 }}
             onPress={() => openPerson(neighborhood.focusId)}
           />
-          {canEdit && (
+          {canEdit && isTextLarge && (
+            <IconButton
+              icon="person-add-outline"
+              label={t('treeView:addRelative')}
+              onPress={addRelative}
+            />
+          )}
+          {canEdit && !isTextLarge && (
             <Button
               variant="secondary"
               icon="person-add-outline"

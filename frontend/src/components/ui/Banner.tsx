@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { CONTENT_COLUMN_STYLE } from '@/components/screen/content-style';
+import { useBarFontScale } from '@/hooks/use-bar-font-scale';
 import { RADII, SPACING, tintColor, type ColorName } from '@/theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
@@ -27,6 +28,7 @@ export function Banner({
   action,
   isFullWidth,
 }: BannerProps): ReactElement {
+  const barFontScale = useBarFontScale();
   return (
     <Frame $color={color} $isFullWidth={isFullWidth}>
       <Row $gap="sm" style={isFullWidth ? CONTENT_COLUMN_STYLE : { paddingHorizontal: SPACING.md }}>
@@ -34,6 +36,7 @@ export function Banner({
         <Text
           aria-live="polite"
           variant="detail"
+          maxFontSizeMultiplier={isFullWidth ? barFontScale : undefined}
           color={color === 'accent' ? 'accent' : 'text'}
           style={{ flex: 1, paddingVertical: 10 }}
         >

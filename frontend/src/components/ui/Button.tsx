@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { useBarFontScale } from '@/hooks/use-bar-font-scale';
 import { RADII, SPACING, tintColor, type ColorName, type Theme } from '@/theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -16,9 +17,6 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   isPill?: boolean;
   isBusy?: boolean;
 }
-
-/** A pill shares its row with a title, which a larger label would crowd out. */
-const MAX_PILL_FONT_SCALE = 1.3;
 
 const styles = StyleSheet.create({
   button: {
@@ -69,6 +67,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const theme = useTheme();
+  const barFontScale = useBarFontScale();
   const {
     fill = 'transparent',
     outline = 'transparent',
@@ -92,7 +91,7 @@ export function Button({
         variant={isPill ? 'strongLabel' : 'strong'}
         color={content}
         align="center"
-        maxFontSizeMultiplier={isPill ? MAX_PILL_FONT_SCALE : undefined}
+        maxFontSizeMultiplier={isPill ? barFontScale : undefined}
       >
         {label}
       </Text>

@@ -17,10 +17,14 @@ export interface ChoiceTilesProps<Value> extends ChoiceProps<Value> {
 /** Fits a word of about eleven letters at the regular text size. */
 const MIN_TILE_WIDTH = 80;
 
+/** A tile with a detail line has a larger, bold label. */
+const MIN_DETAILED_TILE_WIDTH = 105;
+
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: SPACING.xs,
     borderWidth: 2,
     paddingHorizontal: SPACING.xs,
@@ -28,9 +32,9 @@ const styles = StyleSheet.create({
 });
 
 /** Returns at most `columnCount` columns: as many as fit the user's text size, in even rows. */
-function useFittingColumnCount(columnCount: number): number {
+function useFittingColumnCount(columnCount: number, minTileWidth: number): number {
   const { width, fontScale } = useWindowDimensions();
-  const maxCount = Math.floor((width - 2 * SPACING.gutter) / (MIN_TILE_WIDTH * fontScale));
+  const maxCount = Math.floor((width - 2 * SPACING.gutter) / (minTileWidth * fontScale));
   const rowCount = Math.ceil(columnCount / Math.max(1, maxCount));
   return Math.ceil(columnCount / rowCount);
 }
@@ -44,7 +48,8 @@ export function ChoiceTiles<Value>({
   columnCount = choices.length,
 }: ChoiceTilesProps<Value>): ReactElement {
   const { colors } = useTheme();
-  const rows = chunk(choices, useFittingColumnCount(columnCount));
+  const minTileWidth = choices[0]?.detail ? MIN_DETAILED_TILE_WIDTH : MIN_TILE_WIDTH;
+  const rows = chunk(choices, useFittingColumnCount(columnCount, minTileWidth));
   const selectedStyle = { borderColor: colors.accent, backgroundColor: tintColor(colors.gold) };
   return (
     <Column $gap="sm" role="radiogroup" aria-label={label}>

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { SPACING } from '@/theme/theme';
 import { Icon, type IconName } from './Icon';
@@ -30,17 +31,24 @@ const Actions = styled.View`
 /** Says why there is nothing to show. `children` are the buttons for what to do next. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   return (
-    <Frame>
-      <Icon name={icon} size={68} color="connector" />
-      <Text role="heading" variant="title" align="center">
-        {title}
-      </Text>
-      {message ? (
-        <Text color="muted" align="center">
-          {message}
+    // Large text and landscape phones make it taller than the screen.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <Frame>
+        <Icon name={icon} size={68} color="connector" />
+        <Text role="heading" variant="title" align="center">
+          {title}
         </Text>
-      ) : null}
-      {children ? <Actions>{children}</Actions> : null}
-    </Frame>
+        {message ? (
+          <Text color="muted" align="center">
+            {message}
+          </Text>
+        ) : null}
+        {children ? <Actions>{children}</Actions> : null}
+      </Frame>
+    </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ColorName } from '@/theme/theme';
+import { RADII, type ColorName } from '@/theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -20,7 +20,11 @@ export function IconButton({
   ...props
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} {...props} style={[{ alignItems: 'center' }, style]}>
+    <Touchable
+      aria-label={label}
+      {...props}
+      style={[{ alignItems: 'center', borderRadius: RADII.pill }, style]}
+    >
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );

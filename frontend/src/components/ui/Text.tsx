@@ -11,6 +11,13 @@ export interface TextProps extends NativeTextProps {
 
 const variantStyles = StyleSheet.create(TEXT_STYLES);
 
+/** The largest styles grow less, as the systems' own titles do, so that long words stay whole. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_STYLES, number>> = {
+  display: 1.3,
+  screenTitle: 1.4,
+  title: 1.7,
+};
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -21,6 +28,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         variantStyles[variant],

@@ -46,8 +46,9 @@ export function ChartEditor({ openedChart }: { openedChart: OpenChart }): ReactE
   const chart = chartQuery.query.data;
   const saving = useChartSaving(store, openedChart, chart);
   const canvasRef = useRef<CanvasHandle>(null);
+  const hasSidebar = useHasSidebar();
   const [openPanel, setOpenPanel] = useState<PanelName | undefined>(
-    useHasSidebar() ? 'template' : undefined,
+    hasSidebar ? 'template' : undefined,
   );
   const [selectionKey, setSelectionKey] = useState<string>();
   const selection = useMemo(
@@ -71,7 +72,7 @@ export function ChartEditor({ openedChart }: { openedChart: OpenChart }): ReactE
   };
   const switchPanel = (panel: PanelName | undefined): void => {
     setSelectionKey(undefined);
-    setOpenPanel(panel);
+    if (panel || !hasSidebar) setOpenPanel(panel);
   };
   const panels: Record<PanelName, ReactNode> = {
     content: <ContentPanel definition={definition} facts={chart} onFindPerson={showPerson} />,
@@ -86,6 +87,7 @@ export function ChartEditor({ openedChart }: { openedChart: OpenChart }): ReactE
 
   return (
     <Screen
+      isFullWidth
       title={t(`charts:type.${doc.type}`)}
       subtitle={chart && describePaper(chart, t)}
       helpKey="chartEditor:help"

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useBarFontScale } from '@/hooks/use-bar-font-scale';
 
 const PANEL_ICONS = {
   content: 'options-outline',
@@ -26,6 +27,7 @@ export function Toolbar({
   onChange: (panel: PanelName | undefined) => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const barFontScale = useBarFontScale();
   return (
     <Row $gap="none">
       {(Object.keys(PANEL_ICONS) as PanelName[]).map((name) => {
@@ -41,7 +43,13 @@ export function Toolbar({
             onPress={() => onChange(isOpen ? undefined : name)}
           >
             <Icon name={PANEL_ICONS[name]} color={color} />
-            <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={barFontScale}
+            >
               {label}
             </Text>
           </Touchable>
@@ -52,5 +60,12 @@ export function Toolbar({
 }
 
 const styles = StyleSheet.create({
-  tool: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tool: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });
