@@ -1,5 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import { UserError } from '../i18n/user-error';
+import type { Job } from '../jobs/job';
+import { mapInJob } from '../jobs/job-collections';
 import type { IdGenerator } from '../model/ids';
 import { getChildIds, getMemberIds, getPartnerIds, type Family } from '../model/family';
 import type { RecordKind, RecordOfKind, TreeRecord } from '../model/record';
@@ -12,6 +14,13 @@ export type FamilyRole = 'partner' | 'child';
 interface PendingRecord {
   before?: TreeRecord;
   after?: TreeRecord;
+}
+
+/** Returns the record's change, or none when it has stayed the same. */
+function listChanges({ before, after }: PendingRecord): RecordChange[] {
+  if (!after) return before ? [deleteRecord(before)] : [];
+  const change = before ? updateRecord(before, after) : createRecord(after);
+  return isEmpty(change.fields) ? [] : [change];
 }
 
 /**
@@ -85,13 +94,12 @@ export class WorkingSet {
 
   /** Returns the `changes` of the edit. */
   getChanges(): RecordChange[] {
-    const changes: RecordChange[] = [];
-    for (const { before, after } of this.pendingRecords.values()) {
-      if (before && after) changes.push(updateRecord(before, after));
-      else if (after) changes.push(createRecord(after));
-      else if (before) changes.push(deleteRecord(before));
-    }
-    return changes.filter(({ fields }) => !isEmpty(fields));
+    return [...this.pendingRecords.values()].flatMap(listChanges);
+  }
+
+  /** Does what `getChanges` does, for an edit of thousands of records. */
+  async collectChanges(job: Job): Promise<RecordChange[]> {
+    return (await mapInJob([...this.pendingRecords.values()], job, listChanges)).flat();
   }
 
   private indexMembers(record: TreeRecord): void {

@@ -1,5 +1,6 @@
 import type { TreeGraph } from '../graph/tree-graph';
 import type { Job } from '../jobs/job';
+import { sortInSteps } from '../jobs/sort-in-steps';
 import { getKinshipDistance, type Kinship, type KinshipStep, type Lineage } from './kinship';
 import { compareLineages, createLineage, getSiblinghood } from './lineage';
 import {
@@ -115,7 +116,9 @@ export async function listRelatives(
       addRelative(lineage, partnership);
     if (job.shouldYield()) await job.reportProgress(1);
   }
-  return [...relativesById.values()].sort(
+  return sortInSteps(
+    [...relativesById.values()],
     (a, b) => getKinshipDistance(a.kinship) - getKinshipDistance(b.kinship),
+    job.createSubJob(1, 1),
   );
 }

@@ -48,7 +48,7 @@ export class SvgWriter {
   }
 
   /** Returns the `@font-face` rules and text classes for all that was written so far. */
-  async writeFontStyles(readFont: ReadFont): Promise<string> {
+  async writeFontStyles(readFont: ReadFont, job: Job): Promise<string> {
     const rules = ['text{white-space:pre;text-rendering:geometricPrecision}'];
     for (const [faceId, characters] of this.charactersByFace) {
       const tables = readFontTables(await readFont(faceId));
@@ -66,6 +66,7 @@ export class SvgWriter {
         `@font-face{${face};src:${source}}`,
         `.${faceId}{${face},${GENERIC_FAMILIES[family]}}`,
       );
+      await job.reportProgress(1);
     }
     return rules.join('\n');
   }

@@ -26,7 +26,7 @@ export async function writeSvg(
   return `<?xml version="1.0" encoding="UTF-8"?>
 <svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" width="${width}pt" height="${height}pt" viewBox="0 0 ${width} ${height}">
 <title>${escape(normalizeLine(title))}</title>
-<style>${await writer.writeFontStyles(readFont)}</style>
+<style>${await writer.writeFontStyles(readFont, job)}</style>
 ${content}
 </svg>
 `;
@@ -56,6 +56,6 @@ html,body{margin:0;-webkit-print-color-adjust:exact;print-color-adjust:exact;-we
 section{overflow:hidden;page-break-inside:avoid}
 section+section{page-break-before:always}
 svg{display:block;width:100%;height:auto}
-${await writer.writeFontStyles(readFont)}
+${await writer.writeFontStyles(readFont, job)}
 </style></head><body>${sections.join('')}</body></html>`;
 }

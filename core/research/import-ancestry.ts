@@ -91,7 +91,7 @@ class AncestryImporter {
     return {
       edit: {
         label: createResearchLabel('downloaded', root, this.importer.provider),
-        changes: this.importer.getChanges(),
+        changes: await this.importer.collectChanges(job.createSubJob(1, 1)),
       },
       addedPersonCount: this.addedIds.size,
       reusedPersonCount: this.visitedIds.size - this.addedIds.size - 1,

@@ -53,6 +53,6 @@ export async function buildMergeEdit(
   }
   return {
     label: createResearchLabel('merged', person, importer.provider),
-    changes: importer.getChanges(),
+    changes: await importer.collectChanges(),
   };
 }

@@ -1,6 +1,7 @@
 import once from 'lodash/once';
 import { inferFamilyType } from '../editing/family-members';
 import { WorkingSet } from '../editing/working-set';
+import { createJob, type Job } from '../jobs/job';
 import { normalizeText } from '../merging/equal-facts';
 import { foldEntry } from '../merging/fold-entries';
 import { foldPerson, keepPreferredEvents } from '../merging/fold-person';
@@ -34,8 +35,8 @@ export class RecordsImporter {
     this.places = new PlaceResolver(tree);
   }
 
-  getChanges(): RecordChange[] {
-    return [...this.places.changes, ...this.records.getChanges()];
+  async collectChanges(job: Job = createJob()): Promise<RecordChange[]> {
+    return [...this.places.changes, ...(await this.records.collectChanges(job))];
   }
 
   async findLinkedPerson(externalId: string): Promise<Person | undefined> {

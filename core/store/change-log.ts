@@ -59,12 +59,17 @@ export async function appendEdits(
   treeKey: number,
   edits: LoggedEdit[],
 ): Promise<void> {
+  // Each header is a key and its entries the value, so that SQLite parses large entries only once.
+  const members = edits.map(
+    ({ entries, ...header }) =>
+      `${JSON.stringify(JSON.stringify(header))}:${JSON.stringify(entries)}`,
+  );
   await connection.executeStatement(
     `INSERT OR IGNORE INTO change_log (tree_key, id, label, author, client_time, stamp, status, settled_at, entries, record_ids)
-     SELECT ?, value->>'id', value->>'label', value->>'author', value->>'clientTime', value->>'stamp',
-            value->>'status', value->>'settledAt', value->>'entries', value->>'recordIds'
+     SELECT ?, key->>'id', key->>'label', key->>'author', key->>'clientTime', key->>'stamp',
+            key->>'status', key->>'settledAt', value, key->>'recordIds'
      FROM json_each(?)`,
-    [treeKey, JSON.stringify(edits)],
+    [treeKey, `{${members.join()}}`],
   );
 }
 

@@ -7,7 +7,7 @@ import type { RecordState } from './record-state';
 export const READ_PAGE_SIZE = 1000;
 
 /** Small enough that a phone parses and handles a page within one time slice. */
-const SCAN_PAGE_SIZE = 400;
+export const SCAN_PAGE_SIZE = 400;
 
 export type RecordIds = Pick<Entry, 'id' | 'importedId'>;
 

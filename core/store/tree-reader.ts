@@ -2,7 +2,7 @@ import type { TreeGraph } from '../graph/tree-graph';
 import type { Job } from '../jobs/job';
 import type { RecordKind, RecordOfKind } from '../model/record';
 import { TREE_SETTINGS_ID, type TreeSettings } from '../model/tree-settings';
-import { READ_PAGE_SIZE } from './record-pages';
+import { SCAN_PAGE_SIZE } from './record-pages';
 
 /** What jobs read a tree through. The stored tree and the exportable tree both implement it. */
 export interface TreeReader {
@@ -51,8 +51,8 @@ export async function* readRecordsInPages<Kind extends RecordKind>(
   ids: readonly string[],
   job: Job,
 ): AsyncIterable<RecordOfKind<Kind>[]> {
-  for (let start = 0; start < ids.length; start += READ_PAGE_SIZE) {
-    const pageIds = ids.slice(start, start + READ_PAGE_SIZE);
+  for (let start = 0; start < ids.length; start += SCAN_PAGE_SIZE) {
+    const pageIds = ids.slice(start, start + SCAN_PAGE_SIZE);
     yield [...(await reader.getRecords(kind, pageIds)).values()];
     await job.reportProgress((start + pageIds.length) / ids.length);
   }

@@ -70,6 +70,7 @@ export async function writeEdits(
 
   await writeRows(connection, treeKey, statesById.values(), previousRows);
   await appendEdits(connection, treeKey, loggedEdits);
+  await job.reportProgress(1);
   await saveClock(connection, context.clock);
   await connection.executeStatement(
     'UPDATE trees SET version = version + 1, updated_at = ? WHERE tree_key = ?',
