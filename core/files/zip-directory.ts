@@ -1,5 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { strFromU8, strToU8 } from 'fflate';
+import { createChunkDecoder } from '../gedcom/encodings';
 import { UserError } from '../i18n/user-error';
 import type { InputFile } from './byte-streams';
 
@@ -23,6 +24,8 @@ export interface DirectoryEntry {
 type IntegerField = [byteCount: number, value: number];
 
 export const END_SIGNATURE = 0x06054b50;
+const MS_DOS_HOST_SYSTEM = 0;
+const UTF8_FLAG = 0x800;
 const ENTRY_SIGNATURE = 0x02014b50;
 const ZIP64_END_SIGNATURE = 0x06064b50;
 const ZIP64_LOCATOR_SIGNATURE = 0x07064b50;
@@ -92,6 +95,12 @@ function applyZip64Fields(entry: DirectoryEntry, extraFields: Uint8Array): void 
     entry[key] = readInteger(extraFields, start + 4 + 8 * index, 8);
 }
 
+/** Without the UTF-8 flag, Windows writes code page 437, as the format says, and other systems UTF-8. */
+function decodeName(bytes: Uint8Array, hostSystem: number, flags: number): string {
+  const isCodePage437 = hostSystem === MS_DOS_HOST_SYSTEM && !(flags & UTF8_FLAG);
+  return isCodePage437 ? createChunkDecoder('ibmpc')(bytes, true) : strFromU8(bytes);
+}
+
 export async function readDirectory(file: InputFile): Promise<DirectoryEntry[]> {
   const entries: DirectoryEntry[] = [];
   let bytes = await readDirectoryBytes(file);
@@ -99,9 +108,10 @@ export async function readDirectory(file: InputFile): Promise<DirectoryEntry[]> 
     assertIntact(readInteger(bytes, 0, 4) === ENTRY_SIGNATURE);
     const nameEnd = ENTRY_BYTES + readInteger(bytes, 28, 2);
     const extraEnd = nameEnd + readInteger(bytes, 30, 2);
+    const flags = readInteger(bytes, 8, 2);
     const entry: DirectoryEntry = {
-      name: strFromU8(bytes.subarray(ENTRY_BYTES, nameEnd)),
-      flags: readInteger(bytes, 8, 2),
+      name: decodeName(bytes.subarray(ENTRY_BYTES, nameEnd), readInteger(bytes, 4, 2) >> 8, flags),
+      flags,
       method: readInteger(bytes, 10, 2),
       timestamp: readInteger(bytes, 12, 4),
       crc: readInteger(bytes, 16, 4),

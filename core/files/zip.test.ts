@@ -33,6 +33,16 @@ it.each([0, 6])('reads an entry of compression level %i', async (level) => {
   expect(Buffer.compare(await readZipEntry(entry), TEXT)).toBe(0);
 });
 
+it.each([
+  ['Windows', 0, 'M\x81ller.jpg'],
+  ['macOS', 3, 'M\xc3\xbcller.jpg'],
+])('reads a name that %s wrote without the UTF-8 flag', async (_title, hostSystem, nameBytes) => {
+  const asciiName = 'x'.repeat(nameBytes.length);
+  const text = Buffer.from(zipSync({ [asciiName]: PHOTO }, { os: hostSystem })).toString('latin1');
+  const [entry] = await listEntries(Buffer.from(text.replaceAll(asciiName, nameBytes), 'latin1'));
+  expect(entry.path).toBe('Müller.jpg');
+});
+
 it.each(['../a.jpg', '/a.jpg', 'C:/a.jpg', 'media\\..\\a.jpg'])(
   'refuses to write the path %s',
   async (path) => {

@@ -11,6 +11,7 @@ export const GEDZIP_ENTRY_PATH = 'gedcom.ged';
 const CHUNK_BYTES = 256 * 1024;
 const HEADER_BYTES = 128 * 1024;
 const FIRST_RECORD = /^[ \t\ufeff]*0[ \t]+(HEAD|@[^@\r\n]+@[ \t]+(INDI|FAM))\b/im;
+const RTF_SIGNATURE = '{\\rtf';
 /** How far into a file its first record may start. A mail or download header can precede it. */
 const MAX_PREAMBLE_LENGTH = 2000;
 /** macOS adds a "._name" metadata file beside each file that it archives. */
@@ -46,6 +47,7 @@ async function readDeclaredEncoding(source: ByteSource): Promise<string> {
   }
   const encoding = getEncodingOfFirstBytes(bytes.subarray(0, 3));
   const headerText = new TextDecoder(encoding ?? 'windows-1252').decode(bytes);
+  if (headerText.startsWith(RTF_SIGNATURE)) throw new UserError('gedcom:richText');
   if (!FIRST_RECORD.test(headerText.trimStart().slice(0, MAX_PREAMBLE_LENGTH)))
     throw new UserError('gedcom:notGedcom');
   return encoding ?? getDeclaredEncodingName(headerText);

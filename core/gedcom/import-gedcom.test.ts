@@ -139,6 +139,7 @@ describe('family links', () => {
 describe('vendor data', () => {
   it.each([
     ['RESN privacy', true],
+    ['RESN Private', true],
     ['RESN CONFIDENTIAL, LOCKED', true],
     ['_PRIV Y', true],
     ['RESN locked', undefined],
@@ -227,6 +228,7 @@ describe('refusals', () => {
   it.each([
     ['gedcom:notGedcom', ''],
     ['gedcom:notGedcom', 'Name,Born\nAnna,1901\n'],
+    ['gedcom:richText', '{\\rtf1\\ansi 0 HEAD\\par\n0 @I1@ INDI\\par\n0 TRLR}'],
     ['gedcom:nestingTooDeep', buildGedcom(`0 @I1@ INDI\n${deepLines}`)],
     ['gedcom:lineTooLong', buildGedcom(`0 @I1@ INDI | 1 NOTE ${'a'.repeat(MAX_LINE_LENGTH)}`)],
     [

@@ -19,7 +19,8 @@ export function formatSample(value: string, encoding: GedcomEncoding): string {
     text.length > MAX_SAMPLE_LENGTH
       ? Math.max(0, text.search(NON_ASCII) - MAX_SAMPLE_LENGTH / 2)
       : 0;
-  return text.slice(start, start + MAX_SAMPLE_LENGTH);
+  const end = start + MAX_SAMPLE_LENGTH;
+  return (start > 0 ? '…' : '') + text.slice(start, end) + (end < text.length ? '…' : '');
 }
 
 /** Collects a few distinct values with non-ASCII characters from GEDCOM text: names, or else other values. */

@@ -17,7 +17,7 @@ const FLAG_TAGS = new Set(['_PRIV', '_PRIVATE', '_PRIVACY', '_HID']);
 
 /** `RESN locked` only forbids editing, and `RESN none` means public. */
 export function isPrivacyMark({ tag, value = '' }: { tag: string; value?: string }): boolean {
-  if (tag === 'RESN' || tag === '_RESN') return /confidential|privacy/i.test(value);
+  if (tag === 'RESN' || tag === '_RESN') return /confidential|privacy|private/i.test(value);
   return FLAG_TAGS.has(tag) && parseFlag(value) !== false;
 }
 
