@@ -1,5 +1,5 @@
-import { getDayNumber, getMonthEnd } from '../dates/calendars';
 import { getDayRange, MIN_DAY, type DayRange } from '../dates/day-range';
+import { hasInvalidDay } from '../dates/invalid-day';
 import { getPreferredEvent, type EventType, type LifeEvent } from '../model/event';
 import {
   getPartnerIds,
@@ -7,7 +7,6 @@ import {
   type ChildRelation,
   type Family,
 } from '../model/family';
-import type { Calendar } from '../model/gen-date';
 import type { Person, Sex } from '../model/person';
 import type { FindingEvent } from './finding';
 
@@ -66,31 +65,13 @@ function convertToUpperBound(event: DatedEvent | undefined): DatedEvent | undefi
   return event && { ...event, range: [MIN_DAY, event.range[1]] };
 }
 
-function isInvalidDay(
-  y?: number,
-  m?: number,
-  d?: number,
-  calendar: Calendar = 'gregorian',
-): boolean {
-  if (y === undefined || m === undefined || d === undefined) return false;
-  // Only the French complementary days form a month of fewer than 28 days.
-  if (d >= 1 && d <= 28 && calendar !== 'french') return false;
-  return d < 1 || getDayNumber(calendar, y, m, 1) + d - 1 > getMonthEnd(calendar, y, m);
-}
-
-function hasInvalidDay(event: LifeEvent): event is LifeEvent & Pick<FindingEvent, 'date'> {
-  if (!event.date) return false;
-  const { y, m, d, dualYear, calendar, y2, m2, d2, dualYear2, calendar2 } = event.date;
-  // Dual years were written only while the Julian calendar was in use.
-  return (
-    isInvalidDay(dualYear ?? y, m, d, dualYear ? 'julian' : calendar) ||
-    isInvalidDay(dualYear2 ?? y2, m2, d2, dualYear2 ? 'julian' : calendar2)
-  );
+function hasInvalidDate(event: LifeEvent): event is LifeEvent & Pick<FindingEvent, 'date'> {
+  return event.date !== undefined && hasInvalidDay(event.date);
 }
 
 function findInvalidEvents(owner: Person | Family): FindingEvent[] {
   return owner.events
-    .filter(hasInvalidDay)
+    .filter(hasInvalidDate)
     .map(({ id, type, date }) => ({ ownerId: owner.id, eventId: id, type, date }));
 }
 

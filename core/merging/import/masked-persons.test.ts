@@ -64,6 +64,13 @@ describe("a tree's own masked export", () => {
     expect((await importFile(await exportText(tree, { maskLiving: true }))).editId).toBeUndefined();
   });
 
+  it("does not fold another program's link record into that of a masked person", async () => {
+    const { tree, importFile } = await openTree(
+      buildGedcom(`${JOHN_AND_TOM} | 0 _LINK | 1 _PERSON @T@ | 0 _LINK | 1 _PERSON @J@`),
+    );
+    expect((await importFile(await exportText(tree, { maskLiving: true }))).editId).toBeUndefined();
+  });
+
   it.each([
     ['note', '1 NOTE Told by Tom Smith in May | 1 NOTE Told by T. Smith in May'],
     ['place', '1 RESI | 2 PLAC House of Tom Smith, York'],

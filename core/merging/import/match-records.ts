@@ -18,8 +18,11 @@ export const CONTENT_KINDS = ['todo', 'unread', 'place', 'source', 'media'] as c
 
 type ContentRecord = RecordOfKind<(typeof CONTENT_KINDS)[number]>;
 
+/** Returns the tree's id of a person whom both the tree and the file have, given either id. */
+type FindPersonId = (recordId?: string) => string | undefined;
+
 /** Lists the fields that make a record the same as another. Its other fields fold. */
-function listIdentityFields(record: ContentRecord, idMap: IdMap): unknown[] {
+function listIdentityFields(record: ContentRecord, findPersonId: FindPersonId): unknown[] {
   switch (record.kind) {
     case 'place':
       return [normalizeText(record.name)?.replace(/ ?, ?/g, ',')];
@@ -35,15 +38,20 @@ function listIdentityFields(record: ContentRecord, idMap: IdMap): unknown[] {
     case 'media':
       return [record.originalPath, record.caption];
     case 'todo':
-      return [record.title, idMap.get(record.personId ?? '') ?? record.personId];
+      return [record.title, findPersonId(record.personId) ?? record.personId];
     case 'unread':
-      // An export omits the pointers to hidden records.
-      return [record.tag, record.value, record.unread?.filter(({ recordId }) => !recordId)];
+      // An export omits the pointers to hidden records, and a whole record without an id that has one.
+      return [
+        record.tag,
+        record.value,
+        record.unread?.filter(({ recordId }) => !recordId),
+        !record.importedId && record.unread?.map(({ recordId }) => findPersonId(recordId)),
+      ];
   }
 }
 
-function createKeyedRecord(record: ContentRecord, idMap: IdMap): KeyedRecord {
-  const fields = listIdentityFields(record, idMap);
+function createKeyedRecord(record: ContentRecord, findPersonId: FindPersonId): KeyedRecord {
+  const fields = listIdentityFields(record, findPersonId);
   // A record without any of those fields, such as an untitled source, is known by the rest.
   if (!fields.some(Boolean))
     fields.push(record.unread, 'notes' in record && record.notes?.map(({ text }) => text));
@@ -100,13 +108,16 @@ export async function matchContentRecords(
   idMap: IdMap,
   job: Job,
 ): Promise<void> {
+  const personIds = new Set(idMap.values());
+  const findPersonId: FindPersonId = (recordId = '') =>
+    [recordId, idMap.get(recordId) ?? ''].find((id) => personIds.has(id));
   let exportedTree: TreeReader | undefined;
   for (const [index, kind] of CONTENT_KINDS.entries()) {
     if ((await stagingTree.countRecords(kind)) === 0) continue;
     const kindJob = job.createSubJob(index / CONTENT_KINDS.length, index / CONTENT_KINDS.length);
     const readKeys = async (reader: TreeReader): Promise<KeyedRecord[]> =>
       mapInJob(await readAllRecords(reader, kind), kindJob, (record) =>
-        createKeyedRecord(record, idMap),
+        createKeyedRecord(record, findPersonId),
       );
     const incomingKeys = await readKeys(stagingTree);
     let pairs = await pairByContent(await readKeys(tree), incomingKeys, kindJob);
