@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import { formatDate } from '../../dates/format-date';
 import { formatLifeYears, formatVitalDate, getYear } from '../../dates/format-years';
 import type { Locale } from '../../i18n/locale';
@@ -39,7 +38,7 @@ export class ReportRecords {
   readonly persons = new Map<string, Person>();
   readonly families = new Map<string, Family>();
   readonly places = new Map<string, Place>();
-  /** Translates a key without parameters. Lists call it for every row, so it is cached. */
+  /** Translates a key without parameters. */
   readonly getLabel: (key: string) => string;
   private readonly names = new Map<string, Span>();
   private readonly placeSpans = new Map<string, Span>();
@@ -48,7 +47,7 @@ export class ReportRecords {
     private readonly reader: TreeReader,
     private readonly locale: Locale,
   ) {
-    this.getLabel = memoize((key: string) => locale.t(key));
+    this.getLabel = locale.t;
   }
 
   async loadPersons(ids: Iterable<string>, job: Job): Promise<void> {

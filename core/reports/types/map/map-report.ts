@@ -1,4 +1,5 @@
-import countBy from 'lodash/countBy';
+import compact from 'lodash/compact';
+import flatten from 'lodash/flatten';
 import { getSortDay } from '../../../dates/day-range';
 import { formatDate } from '../../../dates/format-date';
 import type { Translate } from '../../../i18n/locale';
@@ -86,8 +87,11 @@ export const mapReport: ReportType = {
     const { records, params, parts, geoData, locale } = context;
     const { t } = locale;
     const mapEvents = await listMapEvents(context, job.createSubJob(0, 0.5));
-    const eventCounts = countBy(mapEvents, ({ placeId }) => placeId);
-    const places = Object.keys(eventCounts).flatMap((id) => records.places.get(id) ?? []);
+    const eventCounts = new Map<string, number>();
+    await forEachInJob(mapEvents, job.createSubJob(0.5, 0.5), ({ placeId }) =>
+      eventCounts.set(placeId, (eventCounts.get(placeId) ?? 0) + 1),
+    );
+    const places = [...eventCounts.keys()].flatMap((id) => records.places.get(id) ?? []);
     const positions = await locatePlaces(places, geoData, job.createSubJob(0.5, 0.7));
     const map = new MarkerMap(Array.from(positions.values(), ({ coordinates }) => coordinates));
 
@@ -125,9 +129,7 @@ export const mapReport: ReportType = {
         createParagraph(description, 'remark'),
       );
     }
-    const unplottedCounts = Object.entries(eventCounts).filter(
-      ([placeId]) => !positions.has(placeId),
-    );
+    const unplottedCounts = [...eventCounts].filter(([placeId]) => !positions.has(placeId));
     const unplottedRows = await buildUnplottedRows(
       context,
       unplottedCounts,
@@ -139,7 +141,7 @@ export const mapReport: ReportType = {
         t('reports:part.key'),
         createTable(
           createColumns(['number', 'place', 'date', 'event', 'people'], t),
-          rowsByMarker.flat(),
+          flatten(compact(rowsByMarker)),
         ),
       ),
       unplotted: createSection(
