@@ -9,9 +9,7 @@ import { useTheme } from 'styled-components/native';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/use-locale';
 import { RADII, SEX_COLORS, SPACING } from '@/theme/theme';
-import { projectPoint, type Framing, type Orbit } from './orbit';
-
-export const NODE_SIZE = { width: 96, height: 58 };
+import { NODE_SIZE, projectPoint, type Framing, type Orbit } from './orbit';
 
 interface OrbitNodeProps extends PropsWithChildren {
   person: Person;

@@ -1,6 +1,5 @@
-import { layoutLayers, type LayeredTree } from '@kinbough/core/explorer/layout-layers';
+import { layoutLayers } from '@kinbough/core/explorer/layout-layers';
 import type { Neighborhood } from '@kinbough/core/explorer/neighborhood';
-import maxBy from 'lodash/maxBy';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -10,40 +9,23 @@ import { MeasuredView } from '@/components/canvas/MeasuredView';
 import { useWheelZoom } from '@/components/canvas/use-wheel-zoom';
 import { ZoomPill } from '@/components/canvas/ZoomPill';
 import { CardTarget } from './CardTarget';
+import { findPersonAt } from './find-person-at';
 import {
   getFraming,
   INITIAL_ORBIT,
   projectPoint,
   rotateOrbit,
   zoomOrbit,
-  type Framing,
   type Orbit,
 } from './orbit';
 import { OrbitLines } from './OrbitLines';
-import { NODE_SIZE, OrbitNode } from './OrbitNode';
+import { OrbitNode } from './OrbitNode';
 
 interface OrbitTreeProps {
   label: string;
   neighborhood: Neighborhood;
   onFocus: (personId: string) => void;
   onOpen: (personId: string) => void;
-}
-
-/** Returns the id of the nearest person whose card covers the screen point `point`. */
-function findPersonAt(
-  { nodes }: LayeredTree,
-  point: Point,
-  orbit: Orbit,
-  framing: Framing,
-): string | undefined {
-  const hits = nodes
-    .map((node) => ({ personId: node.personId, ...projectPoint(node, orbit, framing) }))
-    .filter(
-      ({ x, y, scale }) =>
-        Math.abs(point.x - x) <= (NODE_SIZE.width * scale) / 2 &&
-        Math.abs(point.y - y) <= (NODE_SIZE.height * scale) / 2,
-    );
-  return maxBy(hits, 'depth')?.personId;
 }
 
 function SizedOrbitTree({
@@ -62,7 +44,11 @@ function SizedOrbitTree({
   const glideTo = ({ yaw, pitch, zoom }: Orbit): void =>
     orbit.set(withTiming({ yaw, pitch, zoom }));
   const selectPerson = (point: Point, onSelect: (personId: string) => void): void => {
-    const personId = findPersonAt(layeredTree, point, orbit.get(), framing);
+    const nodes = layeredTree.nodes.map((node) => ({
+      personId: node.personId,
+      ...projectPoint(node, orbit.get(), framing),
+    }));
+    const personId = findPersonAt(nodes, point);
     if (personId) onSelect(personId);
   };
   const gesture = Gesture.Race(

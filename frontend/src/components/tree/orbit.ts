@@ -25,6 +25,8 @@ export interface ProjectedPoint {
 
 export const INITIAL_ORBIT: Orbit = { yaw: 0.42, pitch: 0.42, zoom: 1 };
 
+export const NODE_SIZE = { width: 96, height: 58 };
+
 /** Room for the node cards that overhang the rings. */
 const MARGIN = 64;
 const MAX_FIT_SCALE = 1.3;
