@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import { useWindowDimensions } from 'react-native';
 
 /** The width that a title and its buttons need at the regular text size. */
-const MIN_BAR_WIDTH = 300;
+const MIN_BAR_WIDTH = 320;
 
 const MAX_BAR_FONT_SCALE = 1.3;
 

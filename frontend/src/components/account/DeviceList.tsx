@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { formatTime } from '@/components/history/format-time';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { Badge } from '@/components/ui/Badge';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Card, Column, Row } from '@/components/ui/layout';
+import { Card } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useCloudQuery } from '@/hooks/use-cloud';
@@ -52,25 +53,26 @@ export function DeviceList(): ReactElement {
         {(list) =>
           sortBy(list, ({ sessionId }) => sessionId !== currentSessionId).map((device) => (
             <Card key={device.sessionId}>
-              <Row>
-                <Icon name="phone-portrait-outline" color="info" />
-                <Column $fill $gap="none">
-                  <Text>{device.deviceName}</Text>
-                  <Text variant="detail" color="muted">
-                    {t('account:devices.lastSeen', { time: formatTime(device.lastSeenAt, locale) })}
-                  </Text>
-                </Column>
-                {device.sessionId === currentSessionId ? (
-                  <Badge label={t('account:devices.current')} />
-                ) : (
-                  <IconButton
-                    icon="log-out-outline"
-                    color="danger"
-                    label={t('account:devices.signOut', { name: device.deviceName })}
-                    onPress={() => signOutDevice(device).catch(showError)}
-                  />
-                )}
-              </Row>
+              <FigureRow
+                leading={<Icon name="phone-portrait-outline" color="info" />}
+                trailing={
+                  device.sessionId === currentSessionId ? (
+                    <Badge label={t('account:devices.current')} />
+                  ) : (
+                    <IconButton
+                      icon="log-out-outline"
+                      color="danger"
+                      label={t('account:devices.signOut', { name: device.deviceName })}
+                      onPress={() => signOutDevice(device).catch(showError)}
+                    />
+                  )
+                }
+              >
+                <Text>{device.deviceName}</Text>
+                <Text variant="detail" color="muted">
+                  {t('account:devices.lastSeen', { time: formatTime(device.lastSeenAt, locale) })}
+                </Text>
+              </FigureRow>
             </Card>
           ))
         }

@@ -5,8 +5,9 @@ import { useState, type ReactElement } from 'react';
 import { PersonField } from '@/components/people/PersonField';
 import { getRegionalStyle } from '@/components/reports/regional-style';
 import { Button } from '@/components/ui/Button';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { IconDisc } from '@/components/ui/Icon';
-import { Card, Column, Row } from '@/components/ui/layout';
+import { Card } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useCommitEdit } from '@/hooks/use-commit-edit';
 import { useLocale } from '@/hooks/use-locale';
@@ -45,15 +46,12 @@ export function FamilyBookCard({ homePersonId }: { homePersonId: string }): Reac
 
   return (
     <Card>
-      <Row>
-        <IconDisc name="book-outline" color="accent" size={52} />
-        <Column $fill $gap="none">
-          <Text variant="heading">{t('books:familyBook.title')}</Text>
-          <Text variant="detail" color="muted">
-            {t('books:familyBook.detail')}
-          </Text>
-        </Column>
-      </Row>
+      <FigureRow leading={<IconDisc name="book-outline" color="accent" size={52} />}>
+        <Text variant="heading">{t('books:familyBook.title')}</Text>
+        <Text variant="detail" color="muted">
+          {t('books:familyBook.detail')}
+        </Text>
+      </FigureRow>
       <PersonField
         label={t('books:familyBook.person')}
         personId={personId}

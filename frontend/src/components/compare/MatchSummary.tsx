@@ -1,5 +1,6 @@
 import { describeReason, getMatchGrade, type Match } from '@kinbough/core/matching/match';
 import type { ReactElement } from 'react';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { Icon } from '@/components/ui/Icon';
 import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
@@ -18,10 +19,9 @@ export function MatchSummary({ match }: { match: Match }): ReactElement {
   const { t } = useLocale();
   return (
     <Card>
-      <Row>
-        <ScoreDisc score={match.score} />
+      <FigureRow leading={<ScoreDisc score={match.score} />}>
         <Text variant="heading">{t(`matching:grades.${getMatchGrade(match.score)}`)}</Text>
-      </Row>
+      </FigureRow>
       <Row $wrap style={{ rowGap: SPACING.xs }}>
         {match.reasons.map((reason) => (
           <Row key={reason.topic} $gap="xs" style={{ flexShrink: 1 }}>

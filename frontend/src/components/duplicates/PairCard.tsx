@@ -4,6 +4,7 @@ import { describeReason, type Match } from '@kinbough/core/matching/match';
 import { getMergeableName, type MergeableRecord } from '@kinbough/core/merging/merge-edit';
 import type { ReactElement, ReactNode } from 'react';
 import { ScoreDisc } from '@/components/compare/ScoreDisc';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
@@ -43,9 +44,11 @@ export function PairCard({ records, match, badge, onPress }: PairCardProps): Rea
   const locale = useLocale();
   return (
     <TouchableCard onPress={onPress}>
-      <Row>
-        {match && <ScoreDisc score={match.score} />}
-        <Column $fill $gap="xs">
+      <FigureRow
+        leading={match && <ScoreDisc score={match.score} />}
+        trailing={<Icon name="chevron-forward" size={20} color="muted" />}
+      >
+        <Column $gap="xs">
           {records.map((record, index) => (
             <Row key={index} $wrap $gap="sm" style={{ rowGap: 0 }}>
               <Text variant="strong">{record ? getMergeableName(record, locale.t) : '…'}</Text>
@@ -61,8 +64,7 @@ export function PairCard({ records, match, badge, onPress }: PairCardProps): Rea
           )}
           {badge && <Row>{badge}</Row>}
         </Column>
-        <Icon name="chevron-forward" size={20} color="muted" />
-      </Row>
+      </FigureRow>
     </TouchableCard>
   );
 }

@@ -3,7 +3,8 @@ import { getDisplayName } from '@kinbough/core/model/names';
 import type { Person } from '@kinbough/core/model/person';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Avatar } from '@/components/people/Avatar';
-import { Card, Column, Row } from '@/components/ui/layout';
+import { FigureRow } from '@/components/ui/FigureRow';
+import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/use-locale';
 import { SPACING } from '@/theme/theme';
@@ -19,18 +20,17 @@ export function MemberCard({ person, detail, children }: MemberCardProps): React
   const summary = [person && formatLifeYears(person, locale), detail].filter(Boolean).join(' · ');
   return (
     <Card style={{ padding: SPACING.sm, paddingLeft: SPACING.md }}>
-      <Row>
-        {person && <Avatar person={person} size={40} />}
-        <Column $fill $gap="none">
-          <Text variant="strong">{person ? getDisplayName(person, locale.t) : '…'}</Text>
-          {summary ? (
-            <Text variant="detail" color="muted">
-              {summary}
-            </Text>
-          ) : null}
-        </Column>
-        <Row $gap="none">{children}</Row>
-      </Row>
+      <FigureRow
+        leading={person && <Avatar person={person} size={40} />}
+        trailing={<Row $gap="none">{children}</Row>}
+      >
+        <Text variant="strong">{person ? getDisplayName(person, locale.t) : '…'}</Text>
+        {summary ? (
+          <Text variant="detail" color="muted">
+            {summary}
+          </Text>
+        ) : null}
+      </FigureRow>
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { RADII, SPACING, tintColor } from '@/theme/theme';
 export const ANNIVERSARY_ICONS = {
   birth: { name: 'gift-outline', color: 'accent' },
   marriage: { name: 'heart-outline', color: 'pink' },
-  death: { name: 'rose-outline', color: 'muted' },
+  death: { name: 'moon-outline', color: 'muted' },
 } as const;
 
 const DateTile = styled.View`

@@ -7,8 +7,9 @@ import { useState, type ReactElement } from 'react';
 import { Avatar } from '@/components/people/Avatar';
 import { PersonPicker } from '@/components/people/PersonPicker';
 import { Button } from '@/components/ui/Button';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { Card, Column, Row } from '@/components/ui/layout';
+import { Card, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCommitEdit } from '@/hooks/use-commit-edit';
@@ -41,20 +42,17 @@ export function HomePersonCard({ person }: { person: Person }): ReactElement {
           style={{ flex: 1 }}
           onPress={() => navigation.navigate('Person', { treeId, personId: person.id })}
         >
-          <Row $gap="lg">
-            <Avatar person={person} size={72} />
-            <Column $fill $gap="none">
-              <Text variant="strongLabel" color="accent">
-                {t('kinship:homePerson')}
+          <FigureRow leading={<Avatar person={person} size={72} />}>
+            <Text variant="strongLabel" color="accent">
+              {t('kinship:homePerson')}
+            </Text>
+            <Text variant="title">{getDisplayName(person, t)}</Text>
+            {lifeYears ? (
+              <Text variant="label" color="muted">
+                {lifeYears}
               </Text>
-              <Text variant="title">{getDisplayName(person, t)}</Text>
-              {lifeYears ? (
-                <Text variant="label" color="muted">
-                  {lifeYears}
-                </Text>
-              ) : null}
-            </Column>
-          </Row>
+            ) : null}
+          </FigureRow>
         </Touchable>
         {canEdit && (
           <IconButton

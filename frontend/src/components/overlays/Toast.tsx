@@ -77,7 +77,7 @@ export function Toast({
           styles.toast,
           {
             backgroundColor: colors.toast,
-            borderColor: tintColor(colors.gold, 0.4),
+            borderColor: colors.gold,
             boxShadow: `0 6px 20px ${tintColor(colors.onGold, 0.3)}`,
           },
         ]}

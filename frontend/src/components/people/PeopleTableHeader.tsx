@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useBarFontScale } from '@/hooks/use-bar-font-scale';
 import { SPACING } from '@/theme/theme';
 import { usePeopleColumns } from './use-people-columns';
 
@@ -29,6 +30,7 @@ export function PeopleTableHeader({
 }): ReactElement {
   const { t } = useTranslation();
   const columns = usePeopleColumns();
+  const barFontScale = useBarFontScale();
   return (
     <View style={styles.header}>
       {COLUMNS.map((sortColumn) => {
@@ -46,7 +48,12 @@ export function PeopleTableHeader({
             {sortColumn === 'hidden' ? (
               <Icon name="eye-off-outline" size={16} color={color} />
             ) : (
-              <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+              <Text
+                variant="caption"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={barFontScale}
+              >
                 {label}
               </Text>
             )}

@@ -67,7 +67,7 @@ export const PeopleTableRow = memo(function PeopleTableRow({
             variant="detail"
             color="secondary"
             numberOfLines={3}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.3}
             style={columns.styles.birth}
           >
             {formatVitalDate(event, locale, columns.isWide ? formatDate : formatYear)}

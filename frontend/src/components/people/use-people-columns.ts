@@ -12,7 +12,7 @@ export interface PeopleColumns {
 export function usePeopleColumns(): PeopleColumns {
   const { width, fontScale } = useWindowDimensions();
   const isWide = width >= WIDE_TABLE_WIDTH * fontScale;
-  const dateStyle = { width: (isWide ? 140 : 46) * Math.min(fontScale, 1.5) };
+  const dateStyle = { width: (isWide ? 140 : 46) * Math.min(fontScale, 1.3) };
   return {
     isWide,
     styles: { name: { flex: 1 }, birth: dateStyle, death: dateStyle, hidden: { width: 44 } },

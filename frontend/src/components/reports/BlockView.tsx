@@ -14,7 +14,7 @@ import { RichTextSpans } from './RichTextSpans';
 const MAX_INDENT = 6;
 
 const styles = StyleSheet.create({
-  paragraph: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.sm },
+  paragraph: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.sm },
   text: { flex: 1 },
   prose: { lineHeight: 25 },
   portrait: { width: 96, height: 120, borderRadius: RADII.sm, marginBottom: SPACING.sm },

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { describeSyncStatus, PHASE_ICONS } from '@/components/sync/sync-appearance';
 import { hasSyncEnded, type DisplayedSyncStatus } from '@/components/sync/use-sync-status';
 import { Banner } from '@/components/ui/Banner';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { IconDisc } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Card, Column, Row } from '@/components/ui/layout';
+import { Card } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/services/app-services';
@@ -16,20 +17,21 @@ export function SyncCard({ status }: { status: DisplayedSyncStatus }): ReactElem
   const description = describeSyncStatus(status);
   return (
     <Card>
-      <Row>
-        <IconDisc {...PHASE_ICONS[status.phase]} size={48} />
-        <Column $fill $gap="none">
-          <Text variant="heading">{description}</Text>
-          <Text variant="detail" color="muted">
-            {t(hasSyncEnded(status) ? 'trees:onDevice' : 'sharing:encryptedNote')}
-          </Text>
-        </Column>
-        <IconButton
-          icon="refresh-outline"
-          label={t('sharing:syncNow')}
-          onPress={() => cloud.session?.scheduler.retryNow()}
-        />
-      </Row>
+      <FigureRow
+        leading={<IconDisc {...PHASE_ICONS[status.phase]} size={48} />}
+        trailing={
+          <IconButton
+            icon="refresh-outline"
+            label={t('sharing:syncNow')}
+            onPress={() => cloud.session?.scheduler.retryNow()}
+          />
+        }
+      >
+        <Text variant="heading">{description}</Text>
+        <Text variant="detail" color="muted">
+          {t(hasSyncEnded(status) ? 'trees:onDevice' : 'sharing:encryptedNote')}
+        </Text>
+      </FigureRow>
       {status.fraction !== undefined && (
         <ProgressBar label={description} fraction={status.fraction} />
       )}

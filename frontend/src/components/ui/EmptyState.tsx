@@ -43,7 +43,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           {title}
         </Text>
         {message ? (
-          <Text color="muted" align="center">
+          <Text color="secondary" align="center" style={{ alignSelf: 'stretch' }}>
             {message}
           </Text>
         ) : null}

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { SPACING, tintColor, type ColorName } from '@/theme/theme';
+import { tintColor, type ColorName } from '@/theme/theme';
+import { FigureRow } from './FigureRow';
 import { Icon, type IconName } from './Icon';
-import { Column } from './layout';
 import { Text } from './Text';
 import { TouchableCard, type TouchableProps } from './Touchable';
 
@@ -20,7 +20,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 54 },
+  row: { minHeight: 54 },
 });
 
 const CHEVRON = <Icon name="chevron-forward" size={20} color="muted" />;
@@ -42,9 +42,12 @@ export function ListRow({
       {...props}
       style={[styles.row, isDestructive && { borderColor: tintColor(colors.danger, 0.4) }, style]}
     >
-      {leading}
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : iconColor} />}
-      <Column $fill $gap="none">
+      <FigureRow
+        leading={
+          leading ?? (icon && <Icon name={icon} color={isDestructive ? 'danger' : iconColor} />)
+        }
+        trailing={trailing}
+      >
         <Text variant={leading ? 'heading' : 'body'} color={isDestructive ? 'danger' : 'text'}>
           {title}
         </Text>
@@ -53,8 +56,7 @@ export function ListRow({
             {detail}
           </Text>
         ) : null}
-      </Column>
-      {trailing}
+      </FigureRow>
     </TouchableCard>
   );
 }

@@ -32,7 +32,7 @@ export function Text({
       {...props}
       style={[
         variantStyles[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         style,
       ]}
     />

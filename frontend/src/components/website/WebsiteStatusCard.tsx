@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { formatTime } from '@/components/history/format-time';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FigureRow } from '@/components/ui/FigureRow';
 import { IconDisc, type IconName } from '@/components/ui/Icon';
 import { Card, Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
@@ -68,9 +69,8 @@ export function WebsiteStatusCard({ website }: { website?: Website }): ReactElem
 
   return (
     <Card>
-      <Row>
-        <IconDisc {...STATUS_ICONS[status]} size={48} />
-        <Column $fill $gap="none" aria-live="polite">
+      <FigureRow leading={<IconDisc {...STATUS_ICONS[status]} size={48} />}>
+        <Column $gap="none" aria-live="polite">
           <Text variant="heading">{t(`publisher:status.${status}`)}</Text>
           <Text variant="detail" color="muted">
             {website?.publishedAt
@@ -78,7 +78,7 @@ export function WebsiteStatusCard({ website }: { website?: Website }): ReactElem
               : t('publisher:introduction')}
           </Text>
         </Column>
-      </Row>
+      </FigureRow>
       {website?.isOnline && <WebsiteAddress website={website} />}
     </Card>
   );
