@@ -1,6 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { sealLinkRing } from '@kinbough/core/crypto/key-ring';
 import { LIST_INVITES } from '@kinbough/core/protocol/sharing';
+import { getHomePerson } from '@kinbough/core/store/tree-reader';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Linking } from 'react-native';
 import { createLinkingOptions } from '../../frontend/app/linking';
@@ -101,6 +102,13 @@ describe('a screen that a link opened', () => {
   ])('at /%s has the stack %j', (path, expectedNames) => {
     const { getStateFromPath, config } = createLinkingOptions();
     expect(getStateFromPath(path, config).routes.map(({ name }) => name)).toEqual(expectedNames);
+  });
+
+  it('can open a tab other than its parent', async () => {
+    const { platform, tree } = await createCloudDevice();
+    renderApp(platform, `tree/${tree.id}/person/${(await getHomePerson(tree)).id}`);
+    fireEvent.press(await findText('Show in tree'));
+    expect(screen.getByRole(/tab|button/, { name: /^Tree/, selected: true })).toBeOnTheScreen();
   });
 
   it("leads through its tab and the first tab to Trees with Android's back button", async () => {

@@ -13,6 +13,7 @@ jest.mock('expo-file-system', () => {
   }
   return {
     Paths: { cache: 'file:///cache', document: 'file:///old-container' },
+    FileMode: { WriteOnly: 'w' },
     File: Entry,
     Directory: Entry,
   };
