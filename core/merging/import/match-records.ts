@@ -1,4 +1,5 @@
 import { getBaseName } from '../../gedcom/media-paths';
+import { createLocale } from '../../i18n/locale';
 import type { Job } from '../../jobs/job';
 import { mapInJob } from '../../jobs/job-collections';
 import type { Media } from '../../model/media';
@@ -102,6 +103,26 @@ async function refineMediaPairs(
   return pairs;
 }
 
+/** Pairs `incomingKeys` with each of `keyLists` in turn. The lists key the same records in different ways. */
+async function pairWithEach(
+  keyLists: KeyedRecord[][],
+  incomingKeys: KeyedRecord[],
+  job: Job,
+): Promise<IdMap> {
+  const pairs: IdMap = new Map();
+  for (const existingKeys of keyLists) {
+    const pairedIds = new Set([...pairs].flat());
+    const isUnpaired = ({ id }: KeyedRecord): boolean => !pairedIds.has(id);
+    const newPairs = await pairByContent(
+      existingKeys.filter(isUnpaired),
+      incomingKeys.filter(isUnpaired),
+      job,
+    );
+    for (const [incomingId, existingId] of newPairs) pairs.set(incomingId, existingId);
+  }
+  return pairs;
+}
+
 /** Adds to `idMap` the places, sources, media, to-dos and unread records that `tree` already has. */
 export async function matchContentRecords(
   { tree, stagingTree, masked }: { tree: Tree; stagingTree: Tree; masked: MaskedPersons },
@@ -120,20 +141,21 @@ export async function matchContentRecords(
         createKeyedRecord(record, findPersonId),
       );
     const incomingKeys = await readKeys(stagingTree);
-    let pairs = await pairByContent(await readKeys(tree), incomingKeys, kindJob);
+    const placeholder = findPlaceholder(incomingKeys.map(({ contentKey }) => contentKey).join());
+    const maskLiving = masked.ids.size > 0;
+    const keyLists = [await readKeys(tree)];
+    // An export blanks names and drops unread parts, so a record can be a copy of this tree's exported one.
+    if (placeholder || (maskLiving && kind === 'unread')) {
+      const options = {
+        locale: placeholder?.locale ?? createLocale(),
+        maskLiving,
+        includeUnread: true,
+      };
+      exportedTree ??= await createExportableTree(tree, options, kindJob);
+      keyLists.unshift(await readKeys(exportedTree));
+    }
+    let pairs = await pairWithEach(keyLists, incomingKeys, kindJob);
     if (kind === 'media') pairs = await refineMediaPairs(tree, stagingTree, pairs, kindJob);
     for (const [incomingId, existingId] of pairs) idMap.set(incomingId, existingId);
-
-    // "Letter of [private]" is a copy of the record that this tree would export under that title.
-    const blankedKeys = incomingKeys.filter(
-      ({ id, contentKey }) => !pairs.has(id) && findPlaceholder(contentKey),
-    );
-    const locale = findPlaceholder(blankedKeys[0]?.contentKey ?? '')?.locale;
-    if (!locale) continue;
-    const options = { locale, maskLiving: masked.ids.size > 0, includeUnread: true };
-    exportedTree ??= await createExportableTree(tree, options, kindJob);
-    const pairedIds = new Set(pairs.values());
-    const exportedKeys = (await readKeys(exportedTree)).filter(({ id }) => !pairedIds.has(id));
-    for (const pair of await pairByContent(exportedKeys, blankedKeys, kindJob)) idMap.set(...pair);
   }
 }
