@@ -66,13 +66,13 @@ export function RootNavigator(): ReactElement {
           </LazyScreen>
         )}
       >
-        <Stack.Screen name="TreeTabs" component={TreeTabs} />
-        {SCREENS.map(([name, { component, isEditor }]) => (
+        <Stack.Screen name="TreeTabs" getComponent={() => TreeTabs} />
+        {SCREENS.map(([name, { getComponent, isEditor }]) => (
           // Editors are not native modals, which would cover the app's toasts and dialogs on iOS.
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             options={isEditor ? { animation: editorAnimation, gestureEnabled: false } : undefined}
           />
         ))}

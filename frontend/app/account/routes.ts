@@ -13,10 +13,14 @@ declare module '@/navigation/routes' {
 
 export const accountFeature: Feature = {
   screens: {
-    Account: { component: AccountScreen, path: 'settings/account', parent: 'Settings' },
-    Passphrase: { component: PassphraseScreen, path: 'settings/passphrase', parent: 'Settings' },
+    Account: { getComponent: () => AccountScreen, path: 'settings/account', parent: 'Settings' },
+    Passphrase: {
+      getComponent: () => PassphraseScreen,
+      path: 'settings/passphrase',
+      parent: 'Settings',
+    },
     DeleteAccount: {
-      component: DeleteAccountScreen,
+      getComponent: () => DeleteAccountScreen,
       path: 'settings/delete-account',
       parent: 'Account',
     },

@@ -17,9 +17,13 @@ declare module '@/navigation/routes' {
 // The API shares the app's origin, so no screen's path starts with one of its segments, such as auth/.
 export const authFeature: Feature = {
   screens: {
-    SignIn: { component: SignInScreen, path: 'sign-in' },
-    SignInLink: { component: SignInLinkScreen, path: SIGN_IN_LINK_PATH },
-    Register: { component: RegisterScreen, path: 'register' },
-    ResetPassword: { component: ResetPasswordScreen, path: 'new-password', parent: 'SignIn' },
+    SignIn: { getComponent: () => SignInScreen, path: 'sign-in' },
+    SignInLink: { getComponent: () => SignInLinkScreen, path: SIGN_IN_LINK_PATH },
+    Register: { getComponent: () => RegisterScreen, path: 'register' },
+    ResetPassword: {
+      getComponent: () => ResetPasswordScreen,
+      path: 'new-password',
+      parent: 'SignIn',
+    },
   },
 };

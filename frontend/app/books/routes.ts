@@ -14,15 +14,15 @@ declare module '@/navigation/routes' {
 
 export const booksFeature: Feature = {
   screens: {
-    Book: { component: BookScreen, path: 'tree/:treeId/book/:bookId', parent: 'Reports' },
+    Book: { getComponent: () => BookScreen, path: 'tree/:treeId/book/:bookId', parent: 'Reports' },
     BookEditor: {
-      component: BookEditorScreen,
+      getComponent: () => BookEditorScreen,
       path: 'tree/:treeId/edit-book/:bookId?',
       parent: 'Book',
       isEditor: true,
     },
     ChapterEditor: {
-      component: ChapterEditorScreen,
+      getComponent: () => ChapterEditorScreen,
       path: 'tree/:treeId/book/:bookId/edit-chapter',
       parent: 'Book',
       isEditor: true,

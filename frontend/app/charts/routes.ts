@@ -13,15 +13,15 @@ declare module '@/navigation/routes' {
 export const chartsFeature: Feature = {
   screens: {
     ChartEditor: {
-      component: ChartEditorScreen,
+      getComponent: () => ChartEditorScreen,
       path: 'tree/:treeId/chart/:chartId',
       parent: 'Charts',
     },
     ChartExport: {
-      component: ChartExportScreen,
+      getComponent: () => ChartExportScreen,
       path: 'tree/:treeId/chart/:chartId/export',
       parent: 'ChartEditor',
     },
   },
-  tabs: { Charts: ChartsScreen },
+  tabs: { Charts: () => ChartsScreen },
 };

@@ -11,8 +11,8 @@ declare module '@/navigation/routes' {
 
 export const checksFeature: Feature = {
   screens: {
-    Checks: { component: ChecksScreen, path: 'tree/:treeId/plausibility' },
-    Anniversaries: { component: AnniversariesScreen, path: 'tree/:treeId/anniversaries' },
+    Checks: { getComponent: () => ChecksScreen, path: 'tree/:treeId/plausibility' },
+    Anniversaries: { getComponent: () => AnniversariesScreen, path: 'tree/:treeId/anniversaries' },
   },
   menuItems: [
     {

@@ -16,19 +16,23 @@ declare module '@/navigation/routes' {
 
 export const duplicatesFeature: Feature = {
   screens: {
-    Duplicates: { component: DuplicatesScreen, path: 'tree/:treeId/duplicates', parent: 'More' },
+    Duplicates: {
+      getComponent: () => DuplicatesScreen,
+      path: 'tree/:treeId/duplicates',
+      parent: 'More',
+    },
     Merge: {
-      component: MergeScreen,
+      getComponent: () => MergeScreen,
       path: 'tree/:treeId/merge/:leftId/:rightId',
       parent: 'Duplicates',
     },
     MergeResult: {
-      component: MergeResultScreen,
+      getComponent: () => MergeResultScreen,
       path: 'tree/:treeId/merged/:personId',
       parent: 'Duplicates',
     },
     ImportIntoTree: {
-      component: ImportIntoTreeScreen,
+      getComponent: () => ImportIntoTreeScreen,
       path: 'tree/:treeId/import',
       parent: 'More',
     },

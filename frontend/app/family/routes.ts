@@ -10,7 +10,7 @@ declare module '@/navigation/routes' {
 export const familyFeature: Feature = {
   screens: {
     FamilyEditor: {
-      component: FamilyEditorScreen,
+      getComponent: () => FamilyEditorScreen,
       path: 'tree/:treeId/edit-family/:familyId',
       parent: 'People',
       isEditor: true,

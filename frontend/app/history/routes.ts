@@ -13,13 +13,13 @@ declare module '@/navigation/routes' {
 
 export const historyFeature: Feature = {
   screens: {
-    History: { component: HistoryScreen, path: 'tree/:treeId/history', parent: 'More' },
+    History: { getComponent: () => HistoryScreen, path: 'tree/:treeId/history', parent: 'More' },
     HistoryEdit: {
-      component: HistoryEditScreen,
+      getComponent: () => HistoryEditScreen,
       path: 'tree/:treeId/history/:editId',
       parent: 'History',
     },
-    Trash: { component: TrashScreen, path: 'tree/:treeId/trash', parent: 'More' },
+    Trash: { getComponent: () => TrashScreen, path: 'tree/:treeId/trash', parent: 'More' },
   },
   menuItems: [
     {

@@ -10,7 +10,7 @@ declare module '@/navigation/routes' {
 export const householdFeature: Feature = {
   screens: {
     Household: {
-      component: HouseholdScreen,
+      getComponent: () => HouseholdScreen,
       path: 'tree/:treeId/household',
       parent: 'More',
       isEditor: true,

@@ -15,15 +15,23 @@ declare module '@/navigation/routes' {
 
 export const mediaFeature: Feature = {
   screens: {
-    MediaGallery: { component: MediaGalleryScreen, path: 'tree/:treeId/media', parent: 'More' },
-    Media: { component: MediaScreen, path: 'tree/:treeId/media/:mediaId', parent: 'MediaGallery' },
+    MediaGallery: {
+      getComponent: () => MediaGalleryScreen,
+      path: 'tree/:treeId/media',
+      parent: 'More',
+    },
+    Media: {
+      getComponent: () => MediaScreen,
+      path: 'tree/:treeId/media/:mediaId',
+      parent: 'MediaGallery',
+    },
     MediaViewer: {
-      component: MediaViewerScreen,
+      getComponent: () => MediaViewerScreen,
       path: 'tree/:treeId/media/:mediaId/view',
       parent: 'Media',
     },
     MediaEditor: {
-      component: MediaEditorScreen,
+      getComponent: () => MediaEditorScreen,
       path: 'tree/:treeId/edit-media/:mediaId',
       parent: 'Media',
       isEditor: true,

@@ -1,4 +1,4 @@
 import type { Feature } from '@/navigation/routes';
 import { PeopleScreen } from './people';
 
-export const peopleFeature: Feature = { screens: {}, tabs: { People: PeopleScreen } };
+export const peopleFeature: Feature = { screens: {}, tabs: { People: () => PeopleScreen } };

@@ -21,15 +21,19 @@ declare module '@/navigation/routes' {
 
 export const personFeature: Feature = {
   screens: {
-    Person: { component: PersonScreen, path: 'tree/:treeId/person/:personId', parent: 'People' },
+    Person: {
+      getComponent: () => PersonScreen,
+      path: 'tree/:treeId/person/:personId',
+      parent: 'People',
+    },
     PersonEditor: {
-      component: PersonEditorScreen,
+      getComponent: () => PersonEditorScreen,
       path: 'tree/:treeId/edit-person/:personId?',
       parent: 'Person',
       isEditor: true,
     },
     AddRelative: {
-      component: AddRelativeScreen,
+      getComponent: () => AddRelativeScreen,
       path: 'tree/:treeId/person/:personId/add-relative',
       parent: 'Person',
       isEditor: true,

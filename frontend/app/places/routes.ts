@@ -15,16 +15,20 @@ declare module '@/navigation/routes' {
 
 export const placesFeature: Feature = {
   screens: {
-    Places: { component: PlacesScreen, path: 'tree/:treeId/places', parent: 'More' },
-    Place: { component: PlaceScreen, path: 'tree/:treeId/place/:placeId', parent: 'Places' },
+    Places: { getComponent: () => PlacesScreen, path: 'tree/:treeId/places', parent: 'More' },
+    Place: {
+      getComponent: () => PlaceScreen,
+      path: 'tree/:treeId/place/:placeId',
+      parent: 'Places',
+    },
     PlaceEditor: {
-      component: PlaceEditorScreen,
+      getComponent: () => PlaceEditorScreen,
       path: 'tree/:treeId/edit-place/:placeId?',
       parent: 'Place',
       isEditor: true,
     },
     PlaceLookup: {
-      component: PlaceLookupScreen,
+      getComponent: () => PlaceLookupScreen,
       path: 'tree/:treeId/place-lookup',
       parent: 'Places',
     },

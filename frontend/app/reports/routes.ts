@@ -11,6 +11,8 @@ declare module '@/navigation/routes' {
 }
 
 export const reportsFeature: Feature = {
-  screens: { Report: { component: ReportScreen, path: 'tree/:treeId/report', parent: 'Reports' } },
-  tabs: { Reports: ReportsScreen },
+  screens: {
+    Report: { getComponent: () => ReportScreen, path: 'tree/:treeId/report', parent: 'Reports' },
+  },
+  tabs: { Reports: () => ReportsScreen },
 };

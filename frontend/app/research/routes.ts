@@ -15,20 +15,20 @@ declare module '@/navigation/routes' {
 export const researchFeature: Feature = {
   screens: {
     RecordSearch: {
-      component: RecordSearchScreen,
+      getComponent: () => RecordSearchScreen,
       path: 'tree/:treeId/research/:personId/search',
       parent: 'Research',
     },
     RecordReview: {
-      component: RecordReviewScreen,
+      getComponent: () => RecordReviewScreen,
       path: 'tree/:treeId/research/:personId/match/:externalId',
       parent: 'RecordSearch',
     },
     AncestorDownload: {
-      component: AncestorDownloadScreen,
+      getComponent: () => AncestorDownloadScreen,
       path: 'tree/:treeId/research/:personId/download',
       parent: 'Research',
     },
   },
-  tabs: { Research: ResearchScreen },
+  tabs: { Research: () => ResearchScreen },
 };

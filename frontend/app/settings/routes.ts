@@ -8,7 +8,7 @@ declare module '@/navigation/routes' {
 }
 
 export const settingsFeature: Feature = {
-  screens: { Settings: { component: SettingsScreen, path: 'settings' } },
+  screens: { Settings: { getComponent: () => SettingsScreen, path: 'settings' } },
   menuItems: [
     {
       group: 'app',

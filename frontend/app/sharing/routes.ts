@@ -12,8 +12,8 @@ declare module '@/navigation/routes' {
 
 export const sharingFeature: Feature = {
   screens: {
-    Sharing: { component: SharingScreen, path: 'tree/:treeId/sharing', parent: 'More' },
-    Invitations: { component: InvitationsScreen, path: INVITATIONS_PATH },
+    Sharing: { getComponent: () => SharingScreen, path: 'tree/:treeId/sharing', parent: 'More' },
+    Invitations: { getComponent: () => InvitationsScreen, path: INVITATIONS_PATH },
   },
   menuItems: [
     {

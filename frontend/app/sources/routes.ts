@@ -13,10 +13,14 @@ declare module '@/navigation/routes' {
 
 export const sourcesFeature: Feature = {
   screens: {
-    Sources: { component: SourcesScreen, path: 'tree/:treeId/sources', parent: 'More' },
-    Source: { component: SourceScreen, path: 'tree/:treeId/source/:sourceId', parent: 'Sources' },
+    Sources: { getComponent: () => SourcesScreen, path: 'tree/:treeId/sources', parent: 'More' },
+    Source: {
+      getComponent: () => SourceScreen,
+      path: 'tree/:treeId/source/:sourceId',
+      parent: 'Sources',
+    },
     SourceEditor: {
-      component: SourceEditorScreen,
+      getComponent: () => SourceEditorScreen,
       path: 'tree/:treeId/edit-source/:sourceId?',
       parent: 'Source',
       isEditor: true,

@@ -10,9 +10,9 @@ declare module '@/navigation/routes' {
 
 export const spreadsheetFeature: Feature = {
   screens: {
-    SpreadsheetImport: { component: SpreadsheetImportScreen, path: 'import-spreadsheet' },
+    SpreadsheetImport: { getComponent: () => SpreadsheetImportScreen, path: 'import-spreadsheet' },
     SpreadsheetIntoTree: {
-      component: SpreadsheetIntoTreeScreen,
+      getComponent: () => SpreadsheetIntoTreeScreen,
       path: 'tree/:treeId/import-spreadsheet',
       parent: 'More',
     },

@@ -27,13 +27,13 @@ const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const TAB_COMPONENTS: Record<TabName, ComponentType> = Object.assign(
-  { More: MoreScreen },
+const TAB_COMPONENT_GETTERS: Record<TabName, () => ComponentType> = Object.assign(
+  { More: () => MoreScreen },
   ...FEATURES.map(({ tabs }) => tabs),
 );
 
 const TAB_NAMES = (Object.keys(TAB_DEFINITIONS) as TabName[]).filter(
-  (name) => name in TAB_COMPONENTS,
+  (name) => name in TAB_COMPONENT_GETTERS,
 );
 
 export function TreeTabs(): ReactElement {
@@ -73,7 +73,7 @@ export function TreeTabs(): ReactElement {
       })}
     >
       {TAB_NAMES.map((name) => (
-        <Tab.Screen key={name} name={name} component={TAB_COMPONENTS[name]} />
+        <Tab.Screen key={name} name={name} getComponent={TAB_COMPONENT_GETTERS[name]} />
       ))}
     </Tab.Navigator>
   );

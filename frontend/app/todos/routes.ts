@@ -11,9 +11,9 @@ declare module '@/navigation/routes' {
 
 export const todosFeature: Feature = {
   screens: {
-    Todos: { component: TodosScreen, path: 'tree/:treeId/todos', parent: 'More' },
+    Todos: { getComponent: () => TodosScreen, path: 'tree/:treeId/todos', parent: 'More' },
     TodoEditor: {
-      component: TodoEditorScreen,
+      getComponent: () => TodoEditorScreen,
       path: 'tree/:treeId/edit-todo/:todoId?',
       parent: 'Todos',
       isEditor: true,

@@ -13,9 +13,9 @@ declare module '@/navigation/routes' {
 
 export const transferFeature: Feature = {
   screens: {
-    Backup: { component: BackupScreen, path: 'tree/:treeId/backup', parent: 'More' },
-    Export: { component: ExportScreen, path: 'tree/:treeId/export', parent: 'More' },
-    ImportReceipt: { component: ImportReceiptScreen, path: 'tree/:treeId/import-receipt' },
+    Backup: { getComponent: () => BackupScreen, path: 'tree/:treeId/backup', parent: 'More' },
+    Export: { getComponent: () => ExportScreen, path: 'tree/:treeId/export', parent: 'More' },
+    ImportReceipt: { getComponent: () => ImportReceiptScreen, path: 'tree/:treeId/import-receipt' },
   },
   menuItems: [
     {

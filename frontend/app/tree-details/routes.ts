@@ -10,7 +10,7 @@ declare module '@/navigation/routes' {
 export const treeDetailsFeature: Feature = {
   screens: {
     TreeDetails: {
-      component: TreeDetailsScreen,
+      getComponent: () => TreeDetailsScreen,
       path: 'tree/:treeId/details',
       parent: 'More',
       isEditor: true,

@@ -1,4 +1,4 @@
 import type { Feature } from '@/navigation/routes';
 import { TreeScreen } from './tree';
 
-export const treeFeature: Feature = { screens: {}, tabs: { Tree: TreeScreen } };
+export const treeFeature: Feature = { screens: {}, tabs: { Tree: () => TreeScreen } };

@@ -8,7 +8,7 @@ declare module '@/navigation/routes' {
 }
 
 export const treesFeature: Feature = {
-  screens: { Trees: { component: StartScreen, path: '' } },
+  screens: { Trees: { getComponent: () => StartScreen, path: '' } },
   menuItems: [
     {
       group: 'app',

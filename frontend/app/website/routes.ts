@@ -9,7 +9,7 @@ declare module '@/navigation/routes' {
 
 export const websiteFeature: Feature = {
   screens: {
-    Website: { component: WebsiteScreen, path: 'tree/:treeId/website', parent: 'More' },
+    Website: { getComponent: () => WebsiteScreen, path: 'tree/:treeId/website', parent: 'More' },
   },
   menuItems: [
     {

@@ -36,7 +36,8 @@ export type TabProps<Name extends keyof TabParamList> = BottomTabScreenProps<Tab
 export type AppNavigation = NativeStackNavigationProp<StackParamList>;
 
 export interface ScreenDefinition<Name extends RouteName> {
-  component: ComponentType<ScreenProps<Name>>;
+  /** Metro inlines imports, so the screen's modules run only when this is first called. */
+  getComponent: () => ComponentType<ScreenProps<Name>>;
   /** The address pattern. A `:treeId` parameter makes `useTree` available to the screen. */
   path: string;
   /**
@@ -63,7 +64,7 @@ export interface MenuItem {
 /** What one subject contributes to navigation. */
 export interface Feature {
   screens: { [Name in RouteName]?: ScreenDefinition<Name> };
-  tabs?: { [Name in keyof TabParamList]?: ComponentType<TabProps<Name>> };
+  tabs?: { [Name in keyof TabParamList]?: () => ComponentType<TabProps<Name>> };
   menuItems?: MenuItem[];
 }
 
