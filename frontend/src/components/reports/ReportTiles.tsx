@@ -24,7 +24,12 @@ export function ReportTiles({ types, onSelect }: ReportTilesProps): ReactElement
           key={type}
           aria-label={t(`reports:type.${type}.name`)}
           accessibilityHint={t(`reports:type.${type}.description`)}
-          style={{ flexGrow: 1, gap: SPACING.xs, justifyContent: 'flex-start' }}
+          style={{
+            flexGrow: 1,
+            gap: SPACING.xs,
+            justifyContent: 'flex-start',
+            paddingHorizontal: SPACING.md,
+          }}
           onPress={() => onSelect(type)}
         >
           <IconDisc
@@ -32,7 +37,7 @@ export function ReportTiles({ types, onSelect }: ReportTilesProps): ReactElement
             color={getReportIcon(type).iconColor}
             size={44}
           />
-          <Text variant="strong" style={{ marginTop: SPACING.xs }}>
+          <Text variant="strongLabel" style={{ marginTop: SPACING.xs }}>
             {t(`reports:type.${type}.name`)}
           </Text>
           <Text variant="detail" color="muted">
