@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { withTiming, type SharedValue } from 'react-native-reanimated';
 import Svg, { G } from 'react-native-svg';
+import { MIN_TOUCH_SIZE } from '@/theme/theme';
 import {
   centerCamera,
-  getFitScale,
+  getFitCamera,
   getVisibleRect,
   zoomCamera,
   type Camera,
@@ -37,6 +38,8 @@ interface ZoomableCanvasProps extends CanvasHandlers {
   /** What the view starts on and recentres to. Without it the view starts with all of `bounds`. */
   focus?: Rect;
   focusScale?: number;
+  /** Fits `bounds` to the whole view, as suits a map, instead of to the part below the zoom pill. */
+  fillsView?: boolean;
   /** Returns the react-native-svg elements within `viewport`, in content coordinates. */
   renderContent: (viewport: Viewport) => ReactNode;
   /** Returns views that lie over the drawing and follow the camera, such as drag handles. */
@@ -53,12 +56,13 @@ function SizedCanvas({
   bounds,
   focus,
   focusScale = 1,
+  fillsView,
   renderContent,
   renderOverlay,
   ref,
   ...handlers
 }: ZoomableCanvasProps & { view: Size }): ReactElement {
-  const fitCamera = centerCamera(bounds, view, Math.min(getFitScale(bounds, view), 2));
+  const fitCamera = getFitCamera(bounds, view, fillsView ? 0 : MIN_TOUCH_SIZE);
   const minScale = Math.min(DEFAULT_MIN_SCALE, fitCamera.scale);
   const { camera, drawnCamera } = useCamera(
     focus ? centerCamera(focus, view, focusScale) : fitCamera,

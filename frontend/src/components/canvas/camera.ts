@@ -18,6 +18,7 @@ export interface Camera extends Point {
 const MAX_SCALE = 5;
 
 const FIT_MARGIN = 16;
+const MAX_FIT_SCALE = 2;
 
 export function convertToContent(camera: Camera, point: Point): Point {
   'worklet';
@@ -58,12 +59,12 @@ export function containsRect(outer: Rect, inner: Rect): boolean {
   );
 }
 
-export function getFitScale(rect: Size, view: Size): number {
+function getFitScale(rect: Size, view: Size): number {
   const scale = Math.min(
     (view.width - 2 * FIT_MARGIN) / rect.width,
     (view.height - 2 * FIT_MARGIN) / rect.height,
   );
-  return scale > 0 ? Math.min(scale, MAX_SCALE) : 1;
+  return scale > 0 ? Math.min(scale, MAX_FIT_SCALE) : 1;
 }
 
 export function centerCamera(rect: Rect, view: Size, scale: number): Camera {
@@ -72,4 +73,11 @@ export function centerCamera(rect: Rect, view: Size, scale: number): Camera {
     y: view.height / 2 - (rect.y + rect.height / 2) * scale,
     scale,
   };
+}
+
+/** Returns the camera that shows all of `rect` in the part of `view` below `topInset`. */
+export function getFitCamera(rect: Rect, view: Size, topInset: number): Camera {
+  const area = { width: view.width, height: view.height - topInset };
+  const camera = centerCamera(rect, area, getFitScale(rect, area));
+  return { ...camera, y: camera.y + topInset };
 }

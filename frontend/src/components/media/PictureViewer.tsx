@@ -59,6 +59,7 @@ export function PictureViewer({ uri, label }: { uri: string; label: string }): R
   if (!image) return <LoadingState />;
   return (
     <ZoomableCanvas
+      fillsView
       label={label}
       bounds={{ x: 0, y: 0, width: image.width, height: image.height }}
       renderContent={() => null}

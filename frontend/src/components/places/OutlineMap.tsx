@@ -140,6 +140,7 @@ export function OutlineMap({ markers, onSelect }: MapProps): ReactElement {
   return (
     <View style={{ flex: 1, backgroundColor: getSeaColor(theme) }}>
       <ZoomableCanvas
+        fillsView
         label={t('places:map.label', { count: markers.length })}
         bounds={bounds}
         renderContent={renderContent}

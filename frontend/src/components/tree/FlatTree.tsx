@@ -1,4 +1,4 @@
-import { CARD_HEIGHT, type TreeCard } from '@kinbough/core/explorer/card-block';
+import type { TreeCard } from '@kinbough/core/explorer/card-block';
 import { buildConnectors } from '@kinbough/core/explorer/connectors';
 import { layoutTree } from '@kinbough/core/explorer/layout-tree';
 import { containsPoint, getBoundingRect, intersectsRect } from '@kinbough/core/paper/geometry';
@@ -28,12 +28,6 @@ interface FlatTreeProps {
 
 function moveRect({ x, y, width, height }: Rect, offset: Point): Rect {
   return { x: x + offset.x, y: y + offset.y, width, height };
-}
-
-/** Includes a margin above the cards, so that the zoom pill does not cover the top row of a fitted tree. */
-function getTreeBounds(cards: TreeCard[]): Rect {
-  const bounds = getBoundingRect(cards);
-  return { ...bounds, y: bounds.y - CARD_HEIGHT, height: bounds.height + CARD_HEIGHT };
 }
 
 /**
@@ -123,7 +117,7 @@ export function FlatTree({
     <ZoomableCanvas
       ref={canvasRef}
       label={label}
-      bounds={moveRect(getTreeBounds(layout.cards), origin)}
+      bounds={moveRect(getBoundingRect(layout.cards), origin)}
       focus={focusRect}
       focusScale={0.85}
       onTap={handleTap}
