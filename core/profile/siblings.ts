@@ -1,3 +1,4 @@
+import flatMap from 'lodash/flatMap';
 import {
   getChildIds,
   getPartnerIds,
@@ -54,10 +55,11 @@ export function listSiblings<Relative extends { id: string }>(
 ): Sibling<Relative>[] {
   const families = [...parentFamilies, ...parentUnions];
   const ownRelations = getParentRelations(personId, families);
-  const siblingIds = new Set(families.flatMap(getChildIds));
+  const siblingIds = new Set(flatMap(families, getChildIds));
   siblingIds.delete(personId);
   return [...siblingIds]
-    .flatMap((id) => persons.get(id) ?? [])
+    .map((id) => persons.get(id))
+    .filter((person) => person !== undefined)
     .map((person) => ({
       person,
       kind: getSiblingKind(ownRelations, getParentRelations(person.id, families)),

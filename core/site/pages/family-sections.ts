@@ -48,12 +48,14 @@ function renderUnion(
   t: Translate,
 ): Html | undefined {
   const partner = personsById.get(getOtherPartnerId(union, personId) ?? '');
-  const childCards = union.children.flatMap((link) => {
+  const childCards: Html[] = [];
+  for (const link of union.children) {
     const person = personsById.get(link.childId);
-    return person
-      ? renderLink({ person, relation: getRelationToParent(union, link, personId) }, t)
-      : [];
-  });
+    if (person)
+      childCards.push(
+        renderLink({ person, relation: getRelationToParent(union, link, personId) }, t),
+      );
+  }
   if (!partner) return renderSection(t('site:person.children'), renderList('stack', childCards));
   return renderSection(
     t(childCards.length > 0 ? 'site:person.partnerAndChildren' : 'site:person.partner'),

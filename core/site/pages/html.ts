@@ -38,3 +38,17 @@ export function html(template: TemplateStringsArray, ...values: Content[]): Html
     markup += serializeContent(values[index]) + parts[index + 1];
   return new Html(markup);
 }
+
+/** Returns a function that renders each `key` object once, for markup that many pages share. */
+export function memoizeHtml<Key extends object>(render: (key: Key) => Html): (key: Key) => Html {
+  const cache = new WeakMap<Key, Html>();
+  return (key) => {
+    let result = cache.get(key);
+    if (!result) {
+      // Trimming also makes the engine join the concatenated pieces once, instead of for each page.
+      result = new Html(render(key).markup.trim());
+      cache.set(key, result);
+    }
+    return result;
+  };
+}

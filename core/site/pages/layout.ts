@@ -1,6 +1,6 @@
 import type { Locale } from '../../i18n/locale';
 import { SITE_SECTIONS } from '../site-format';
-import { html, type Content, type Html } from './html';
+import { html, memoizeHtml, type Content, type Html } from './html';
 import { MENU_PAGES, type Page, type PageContext } from './page';
 
 interface DocumentOptions {
@@ -29,7 +29,7 @@ function renderDocument(
     </html>`.markup;
 }
 
-function renderMenu({ home, t }: PageContext, currentPage: Page['menuPage']): Html {
+function renderMenu({ home, t }: PageContext, currentPage?: Page['menuPage']): Html {
   const absentPages: string[] = SITE_SECTIONS.filter((section) => !home.sections.includes(section));
   const links = MENU_PAGES.filter((name) => !absentPages.includes(name)).map(
     (name) =>
@@ -39,6 +39,9 @@ function renderMenu({ home, t }: PageContext, currentPage: Page['menuPage']): Ht
   );
   return html`<nav class="menu" aria-label="${t('site:menu')}">${links}</nav>`;
 }
+
+/** Person pages, which are nearly all of a site, highlight no entry. */
+const renderPlainMenu = memoizeHtml(renderMenu);
 
 export function renderLayout(context: PageContext, { title, menuPage, content }: Page): string {
   const { home, t, allowsIndexing } = context;
@@ -51,7 +54,7 @@ export function renderLayout(context: PageContext, { title, menuPage, content }:
     html`<header class="masthead">
         <div class="container">
           <a class="brand" href="index.html"><img src="icon.svg" alt="" />${home.title}</a>
-          ${renderMenu(context, menuPage)}
+          ${menuPage ? renderMenu(context, menuPage) : renderPlainMenu(context)}
         </div>
       </header>
       <main class="container">${content}</main>

@@ -1,7 +1,7 @@
 import type { Translate } from '../../i18n/locale';
 import { getThumbnailFileName, SITE_LIST_PAGE_SIZE } from '../site-format';
 import type { SitePerson, SitePicture, SiteRecordOf } from '../site-records';
-import { html, type Content, type Html } from './html';
+import { html, memoizeHtml, type Content, type Html } from './html';
 
 /** Returns undefined when there is no content. */
 export function renderSection(title: string, content: Content): Html | undefined {
@@ -56,16 +56,10 @@ function createPersonCard(person: SitePerson, remark?: string): Html {
 }
 
 /** A person's card is on the pages of all their relatives, places and sources. */
-const plainCards = new WeakMap<SitePerson, Html>();
+const renderPlainCard = memoizeHtml(createPersonCard);
 
 export function renderPersonCard(person: SitePerson, remark?: string): Html {
-  if (remark) return createPersonCard(person, remark);
-  let card = plainCards.get(person);
-  if (!card) {
-    card = createPersonCard(person);
-    plainCards.set(person, card);
-  }
-  return card;
+  return remark ? createPersonCard(person, remark) : renderPlainCard(person);
 }
 
 export function renderPersonGrid(

@@ -37,7 +37,7 @@ async function renderCitations(
   if (!citations) return undefined;
   const sources = await reader.getRecords(
     'source',
-    citations.flatMap(({ sourceId }) => sourceId ?? []),
+    citations.map(({ sourceId }) => sourceId).filter((id) => id !== undefined),
   );
   const items = citations.map(({ sourceId, sourceText, page }, index) => {
     const source = sources.find(({ id }) => id === sourceId);
