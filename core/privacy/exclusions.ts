@@ -3,12 +3,13 @@ import type { TreeGraph } from '../graph/tree-graph';
 import type { Job } from '../jobs/job';
 import { getPortraitCandidateIds } from '../media/portraits';
 import { getPartnerIds, type Family, type Partners } from '../model/family';
-import type { Person } from '../model/person';
+import type { Person, PersonName } from '../model/person';
 import type { TreeRecord } from '../model/record';
 import type { Tree } from '../store/tree';
 import { getTreeSettings, readRecordsInPages } from '../store/tree-reader';
 import type { ExportOptions } from './export-options';
 import { isLiving } from './living';
+import { readMarriedNamePages } from './married-names';
 import { NameMatcher } from './name-matcher';
 import { collectScopeIds } from './scope';
 
@@ -37,6 +38,8 @@ export class Exclusions {
   isRestricted = false;
 
   private readonly removedIds = new Set<string>();
+  /** The names of the hidden and the masked persons. */
+  private readonly namesByPersonId = new Map<string, PersonName[]>();
   private livingById?: Map<string, boolean>;
 
   /** Reads only the records that have a hidden entry or are masked. */
@@ -74,7 +77,8 @@ export class Exclusions {
       if (job.shouldYield()) await job.reportProgress(0.6);
     }
     if (maskLiving)
-      await exclusions.maskLivingPersons(tree, graph, today, job.createSubJob(0.6, 1));
+      await exclusions.maskLivingPersons(tree, graph, today, job.createSubJob(0.6, 0.9));
+    await exclusions.addMarriedNames(tree, graph, job.createSubJob(0.9, 1));
     return exclusions;
   }
 
@@ -113,10 +117,17 @@ export class Exclusions {
     if (record.kind !== 'person') return;
     if (record.hiddenFromExport) {
       this.hiddenPersonCount++;
+      this.namesByPersonId.set(record.id, record.names);
       this.addPrivateMedia(record);
     }
     for (const name of record.names) {
       if (record.hiddenFromExport || name.hiddenFromExport) this.privateNames.addName(name);
+    }
+  }
+
+  private async addMarriedNames(tree: Tree, graph: TreeGraph, job: Job): Promise<void> {
+    for await (const page of readMarriedNamePages(tree, graph, this.namesByPersonId, job)) {
+      for (const name of page) this.privateNames.addInferredName(name);
     }
   }
 
@@ -167,6 +178,7 @@ export class Exclusions {
     for await (const page of readRecordsInPages(tree, 'person', livingIds, job)) {
       for (const person of page) {
         for (const name of person.names) this.privateNames.addName(name);
+        this.namesByPersonId.set(person.id, person.names);
         if (person.importedId) this.privateImportedIds.add(person.importedId);
         this.addPrivateMedia(person);
       }

@@ -101,7 +101,7 @@ function filterFamily(storedFamily: Family, context: FilterContext): Family {
 function filterPlace(place: Place, context: FilterContext): void {
   place.altNames &&= filterItems(place.altNames, context);
   for (const entry of [place, ...(place.altNames ?? [])])
-    entry.name = context.blanker.blankText(entry.name, 2);
+    entry.name = context.blanker.blankPlaceName(entry.name);
 }
 
 /** Blanks private names in a path or URL, also where they are percent-encoded. */

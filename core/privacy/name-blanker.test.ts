@@ -2,6 +2,7 @@ import { buildPerson, createTreeOf } from '@kinbough/test/support/awkward-famili
 import range from 'lodash/range';
 import { describe, expect, test } from 'vitest';
 import { createLocale } from '../i18n/locale';
+import { getRecord } from '../store/tree-reader';
 import { createExportableTree } from './exportable-tree';
 
 const locale = createLocale();
@@ -138,6 +139,8 @@ describe('with Anna Maria Berg hidden', () => {
 
 test.each([
   ['Anna', 'Berg', ['Anna M. Berg', 'Anna, née Berg']],
+  ['Anna', 'Berg', ['Anna "Nan" Berg', 'Anna „Nan“ Berg']],
+  ['Anna', 'Berg', ['Anna Olsen, née Berg', 'Anna Olsen geb. Berg']],
   ['Jean-Pierre', 'Roux', ['J.-P. Roux']],
   ['Ana', 'Silva Santos', ['Ana Santos']],
   ['Anna', 'Schulz', ['Anna Schulzens']],
@@ -172,6 +175,11 @@ test.each([
   ['Ida', 'Berg', 'In Berg I met him'],
   ['Sarah', 'George', 'George S. Patton'],
   ['Living', 'Smith', 'L. Smith'],
+  ['Anna', 'Berg', 'Anna (Olsen) Berg'],
+  ['Anna', 'Berg', 'Anna, Eva née Berg'],
+  ['Unknown', undefined, 'Unknown cause of death'],
+  ['Private', undefined, 'Private in the 3rd Regiment'],
+  ['May', undefined, 'Buried 3 May, will proved May 1850'],
 ])('the hidden %s %s does not blank %j', async (given, surname, text) => {
   expect(await blankNames(text, [buildHiddenPerson({ given, surname })])).toBe(text);
 });
@@ -211,6 +219,23 @@ test('keeps a one-word name that is part of a visible name', async () => {
 test('blanks a one-word name but not the ordinary word', async () => {
   const records = [buildHiddenPerson({ given: 'Will' })];
   expect(await blankNames('Will left no will', records)).toBe('[private] left no will');
+});
+
+test('blanks a one-word name that is also a month, outside a date', async () => {
+  const records = [buildHiddenPerson({ given: 'May' })];
+  expect(await blankNames('His wife May (1950)', records)).toBe('His wife [private] (1950)');
+});
+
+test.each([
+  ['Richmond, Virginia, USA', 'Richmond, Virginia, USA'],
+  ['House of Virginia Richmond, Ohio', 'House of [private], Ohio'],
+])('with Virginia Richmond hidden, the place %j becomes %j', async (name, expected) => {
+  const tree = await createTreeOf([
+    buildHiddenPerson({ given: 'Virginia', surname: 'Richmond' }),
+    { kind: 'place', id: 'place', name },
+  ]);
+  const exportable = await createExportableTree(tree, { locale });
+  expect((await getRecord(exportable, 'place', 'place')).name).toBe(expected);
 });
 
 test('finds the namesake among many hidden names', async () => {

@@ -14,6 +14,18 @@ const GEDCOM_POINTER = /@([^@\s]+)@/g;
 /** Without closing brackets, the rest of the text is private. */
 const BRACKETED_TEXT = /\[\[[^]*?(?:\]\]+|$)/g;
 
+/** Tells whether `match` consists of whole jurisdictions of `placeName`, as "Richmond, Virginia" does. */
+function spansJurisdictions({ start, end }: NameMatch, placeName: string): boolean {
+  return (
+    placeName.slice(start, end).includes(',') &&
+    /(?:^|,) *$/.test(placeName.slice(0, start)) &&
+    /^\.? *(?:,|$)/.test(placeName.slice(end))
+  );
+}
+
+/** Tells whether `match`, found in `text`, means something other than a person. */
+type MatchExemption = (match: NameMatch, text: string) => boolean;
+
 /** Blanks the names of hidden and masked persons, except where the words can mean a visible person. */
 export class NameBlanker {
   private readonly visibleNames = new Namesakes();
@@ -51,11 +63,23 @@ export class NameBlanker {
     return this.exclusions.hasBracketedText ? text.replace(BRACKETED_TEXT, this.placeholder) : text;
   }
 
-  /** `minWordCount` 2 spares text that equals a one-word name, such as the place "Virginia" or the month "Jan". */
+  /** `minWordCount` 2 spares text that equals a one-word name, such as the month "Jan". */
   blankText(storedText: string, minWordCount = 1): string {
+    return this.blankMatches(storedText, ({ isSingleWord }) => isSingleWord && minWordCount > 1);
+  }
+
+  /** Spares the words that name a place and only resemble a name, such as "Virginia" and "Richmond, Virginia". */
+  blankPlaceName(placeName: string): string {
+    return this.blankMatches(
+      placeName,
+      (match, text) => match.isSingleWord || spansJurisdictions(match, text),
+    );
+  }
+
+  private blankMatches(storedText: string, isExempt: MatchExemption): string {
     if (!this.exclusions.isRestricted) return storedText;
     const text = this.blankBracketedText(storedText);
-    const matches = this.findPrivateNames(decodeEntities(text), minWordCount);
+    const matches = this.findPrivateNames(decodeEntities(text), isExempt);
     return this.replaceMatches(text, matches).replace(
       GEDCOM_POINTER,
       (pointer, importedId: string) =>
@@ -63,10 +87,10 @@ export class NameBlanker {
     );
   }
 
-  private findPrivateNames(text: string, minWordCount: number): NameMatch[] {
+  private findPrivateNames(text: string, isExempt: MatchExemption): NameMatch[] {
     const matches = this.exclusions.privateNames
       .findMatches(text)
-      .filter(({ isSingleWord }) => !isSingleWord || minWordCount === 1);
+      .filter((match) => !isExempt(match, text));
     if (matches.length === 0) return matches;
     for (const search of this.hasReadAllNames ? [] : matches.map(getNamesakeSearch)) {
       if (!this.completedSearches.has(search)) this.pendingSearches.add(search);

@@ -132,7 +132,7 @@ export function listSurnameForms(name: PersonName): NameForm[] {
 /** Lists the forms of a name that lacks the given names or the surname. */
 export function listSinglePartForms(name: PersonName): NameForm[] {
   const spelling = [name.given, name.surnamePrefix, name.surname].join(' ');
-  if (splitWords(spelling).length === 0) return [];
+  if (isPlaceholderName(spelling) || splitWords(spelling).length === 0) return [];
   const full = [spelling, `${spelling} ${name.suffix ?? ''}`].map(decodeEntities);
   return createForms(foldText, { full, everyday: [], partial: [] });
 }

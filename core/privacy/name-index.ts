@@ -82,6 +82,15 @@ export class NameIndex {
       this.addPairs([NO_GIVEN_FORM], this.surnames.addForms(listSinglePartForms(name)));
   }
 
+  /** Adds a name that no record states. It has the lowest rank, and no partial forms of the given names. */
+  addInferredName(name: PersonName): void {
+    if (this.analysesByWord.size > 0) this.analysesByWord.clear();
+    const givenForms = this.indexGivenForms(name)
+      .filter(({ rank }) => rank > FORM_RANKS.partial)
+      .map((form) => ({ ...form, rank: FORM_RANKS.partial }));
+    this.addPairs(givenForms, this.indexSurnameForms(name));
+  }
+
   /** Tells whether any name has the word `wordKey`. */
   hasWord(wordKey: string): boolean {
     return this.givenNames.hasWord(wordKey) || this.surnames.hasWord(wordKey);

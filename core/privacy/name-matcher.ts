@@ -1,3 +1,4 @@
+import { MONTH_WORDS } from '../dates/date-words';
 import type { PersonName } from '../model/person';
 import { foldText } from '../text/fold';
 import { FORM_RANKS } from './name-forms';
@@ -17,8 +18,13 @@ import type { Phrase } from './phrase-index';
 const MIN_SINGLE_WORD_LENGTH = 3;
 const MAX_CACHED_TEXTS = 10_000;
 
-/** A word for "née", or a patronymic. Texts put these before a surname, though the record lacks them. */
-const INFIX = /^(?:nee|geb|geborene|nata|nacida|.{2,}(?:ич|[оеіє]вн|ичн)(?:[ауеыиі]|ем|ои)?)$/;
+/** A word for "née". */
+const BIRTH_NAME_MARK = /^(?:nee|geb|geborene|nata|nacida)$/;
+const PATRONYMIC = /^.{2,}(?:ич|[оеіє]вн|ичн)(?:[ауеыиі]|ем|ои)?$/;
+const OPENING_QUOTE = /^ ["'“‘„«]$/;
+const CLOSING_QUOTE = /^["'”’“»] $/;
+const NUMBER = /^\d+$/;
+const DATE_SEPARATOR = /^(?:\.? |-)$/;
 
 export interface NameMatch extends IndexedName, WordRange {
   start: number;
@@ -29,10 +35,12 @@ export interface NameMatch extends IndexedName, WordRange {
   isSingleWord: boolean;
 }
 
+/** As in "Anna Berg", "Anna née Berg" and "Anna Olsen née Berg". */
+type PairLayout = 'adjacent' | 'aroundInfix' | 'aroundMarriedName';
+
 /** Words that spell an indexed name. Their case and punctuation are not yet checked. */
 type Candidate = { name: IndexedName; surname: Phrase } & (
-  | { layout: 'joined' | 'singlePart'; given?: undefined }
-  | { layout: 'adjacent' | 'aroundInfix'; given: Phrase }
+  { layout: 'joined' | 'singlePart'; given?: undefined } | { layout: PairLayout; given: Phrase }
 );
 
 function isSingleWord({ layout, name }: Candidate): boolean {
@@ -43,15 +51,31 @@ function isInflected({ given, surname }: Candidate): boolean {
   return Boolean(given?.inflection ?? surname.inflection);
 }
 
-/** A person recorded as "Son" or "Unknown" must not blank the ordinary word. */
-function isOrdinaryWord(words: readonly Word[], { key, inflection, firstIndex }: Phrase): boolean {
-  if (inflection || key.length < MIN_SINGLE_WORD_LENGTH) return true;
-  return startsInLowerCase(words[firstIndex].text);
+function isMonthInDate(words: readonly Word[], index: number): boolean {
+  const { text, separatorBefore, separatorAfter } = words[index];
+  const isDatePart = (word: Word | undefined, separator: string): boolean =>
+    NUMBER.test(word?.text ?? '') && DATE_SEPARATOR.test(separator);
+  return (
+    MONTH_WORDS.has(foldText(text)) &&
+    (isDatePart(words[index - 1], separatorBefore) || isDatePart(words[index + 1], separatorAfter))
+  );
 }
 
-/** Accepts "Anna née Berg" and, for a person recorded without a middle name, "Anna M. Berg". */
+/** A person recorded as "Will" or "May" must not blank the ordinary word. */
+function isOrdinaryWord(words: readonly Word[], { key, inflection, firstIndex }: Phrase): boolean {
+  if (inflection || key.length < MIN_SINGLE_WORD_LENGTH) return true;
+  return startsInLowerCase(words[firstIndex].text) || isMonthInDate(words, firstIndex);
+}
+
+function isBirthNameMark(word: string | undefined): boolean {
+  return word !== undefined && BIRTH_NAME_MARK.test(foldText(word));
+}
+
+/** Accepts "née", a patronymic, a nickname in quotes and, for a person recorded without a middle name, an initial. */
 function isInfix(words: readonly Word[], index: number, { rank }: IndexedName): boolean {
-  if (INFIX.test(foldText(words[index].text))) return true;
+  const { text, separatorBefore, separatorAfter } = words[index];
+  if (isBirthNameMark(text) || PATRONYMIC.test(foldText(text))) return true;
+  if (OPENING_QUOTE.test(separatorBefore) && CLOSING_QUOTE.test(separatorAfter)) return true;
   const isOneClause = !endsClause(words[index - 1]) && !endsClause(words[index]);
   return rank === FORM_RANKS.full && isOneClause && isInitial(words, index);
 }
@@ -65,6 +89,10 @@ function isMention(words: readonly Word[], candidate: Candidate): boolean {
       return !isSingleWord(candidate) || !isOrdinaryWord(words, surname);
     case 'aroundInfix':
       return isInfix(words, given.lastIndex + 1, name);
+    case 'aroundMarriedName':
+      return (
+        !endsClause(words[given.lastIndex]) && !startsInLowerCase(words[given.lastIndex + 1].text)
+      );
     case 'adjacent': {
       const isUnmistakable = name.rank > FORM_RANKS.partial && !isInflected(candidate);
       return isUnmistakable || isWrittenAsName(words, given, surname);
@@ -110,6 +138,12 @@ export class NameMatcher {
     this.index.addName(name);
   }
 
+  /** Adds a name that its bearer probably uses, though no record states it. */
+  addInferredName(name: PersonName): void {
+    if (this.textsWithoutNames.size > 0) this.textsWithoutNames.clear();
+    this.index.addInferredName(name);
+  }
+
   /** Tells whether any name has the word `foldedWord`. */
   hasWord(foldedWord: string): boolean {
     return this.index.hasWord(foldedWord);
@@ -148,17 +182,19 @@ export class NameMatcher {
     const candidates: Candidate[] = [];
     const singlePartName = this.index.findName(NO_GIVEN_FORM.key, surname.key);
     if (singlePartName) candidates.push({ layout: 'singlePart', name: singlePartName, surname });
-    const givenPhrases = [
-      ...this.index.findGivenNamesEndingAt(words, surname.firstIndex - 2),
-      ...this.index.findGivenNamesEndingAt(words, surname.firstIndex - 1),
-      ...this.index.findGivenNames(words, surname.lastIndex + 1),
-    ];
-    for (const given of givenPhrases) {
-      const name = this.index.findName(given.key, surname.key);
-      if (!name || !haveMatchingInflections(given, surname)) continue;
-      const layout = given.lastIndex === surname.firstIndex - 2 ? 'aroundInfix' : 'adjacent';
-      candidates.push({ layout, name, given, surname });
-    }
+    const addCandidates = (layout: PairLayout, givenPhrases: Phrase[]): void => {
+      for (const given of givenPhrases) {
+        const name = this.index.findName(given.key, surname.key);
+        if (name && haveMatchingInflections(given, surname))
+          candidates.push({ layout, name, given, surname });
+      }
+    };
+    const { firstIndex, lastIndex } = surname;
+    if (isBirthNameMark(words[firstIndex - 1]))
+      addCandidates('aroundMarriedName', this.index.findGivenNamesEndingAt(words, firstIndex - 3));
+    addCandidates('aroundInfix', this.index.findGivenNamesEndingAt(words, firstIndex - 2));
+    addCandidates('adjacent', this.index.findGivenNamesEndingAt(words, firstIndex - 1));
+    addCandidates('adjacent', this.index.findGivenNames(words, lastIndex + 1));
     return candidates;
   }
 }
