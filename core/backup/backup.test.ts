@@ -118,6 +118,18 @@ test('counts the media files that are not on the device', async () => {
   expect(result).toEqual({ mediaFileCount: 2, missingMediaCount: 1 });
 });
 
+test("restores a chart's picture that has no media record", async () => {
+  const store = await openNodeStore();
+  const tree = await store.createTree({ name: 'Silva' });
+  await tree.writeMediaFile('inset.jpg', PHOTO_BYTES);
+  const items = [{ id: '1', localFileKey: 'inset.jpg' }];
+  await commitChanges(tree, [
+    createRecord({ kind: 'chart', id: 'chart', type: 'fan', layout: {}, items }),
+  ]);
+  const copy = await restoreBytes(store, await createBackup(tree));
+  expect(await copy.readMediaFile('inset.jpg')).toEqual(PHOTO_BYTES);
+});
+
 test.each([
   ['an empty file', () => new Uint8Array(), 'backup:notBackup'],
   ['another ZIP file', () => zipSync({ 'gedcom.ged': strToU8('0 HEAD') }), 'backup:notBackup'],

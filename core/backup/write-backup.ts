@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import union from 'lodash/union';
 import type { ByteSink } from '../files/byte-streams';
 import { ZipWriter } from '../files/zip-writer';
 import type { Job } from '../jobs/job';
@@ -60,7 +61,10 @@ export async function writeBackup(
   }
 
   const mediaJob = job.createSubJob(getFraction(recordCount), 1);
-  const namedFileKeys = await tree.fileReferences.listMediaFileKeys();
+  const namedFileKeys = union(
+    await tree.fileReferences.listMediaFileKeys(),
+    await tree.fileReferences.listChartFileKeys(),
+  );
   const fileKeys: string[] = [];
   for (const fileKey of namedFileKeys) {
     await mediaJob.reportProgress(fileKeys.length / namedFileKeys.length);

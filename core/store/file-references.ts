@@ -28,6 +28,16 @@ export class FileReferences {
     );
   }
 
+  /** Lists the pictures that saved charts hold without a media record. */
+  listChartFileKeys(): Promise<string[]> {
+    return selectJson(
+      this.context.database,
+      `SELECT DISTINCT json_quote(field.value) AS json FROM (${RESTORABLE_RECORDS}) CROSS JOIN json_tree(record) AS field
+       WHERE field.key = 'localFileKey' AND field.type = 'text'`,
+      [this.treeKey, 'chart', this.context.getTime() - RETENTION_MS],
+    );
+  }
+
   /** Lists the keys in any field named `fileKey` or `localFileKey` of charts, logged edits and drafts. */
   listOtherFileKeys(): Promise<string[]> {
     return selectJson(
