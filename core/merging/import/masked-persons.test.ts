@@ -76,6 +76,8 @@ describe("a tree's own masked export", () => {
     ['place', '1 RESI | 2 PLAC House of Tom Smith, York'],
     ['source', '1 SOUR @S@ | 2 PAGE To Tom Smith | 0 @S@ SOUR | 1 TITL Letters of Tom Smith'],
     ['record of another program', '0 @G@ _GROUP | 1 NAME Choir | 1 _LEADER Tom Smith'],
+    ['date phrase', '1 RESI | 2 DATE (when Tom Smith left)'],
+    ['name', '1 NAME Father of Tom /Smith/'],
     ['picture', '1 OBJE | 2 FILE tom_smith.jpg | 2 TITL With Tom Smith'],
   ])('adds no blanked copy of a %s', async (_title, lines) => {
     const { tree, importFile } = await openTree(
