@@ -71,6 +71,14 @@ describe("a tree's own masked export", () => {
     expect((await importFile(await exportText(tree, { maskLiving: true }))).editId).toBeUndefined();
   });
 
+  it("does not give a visible person a masked person's record of the same picture", async () => {
+    const picture = '1 OBJE | 2 FILE wedding.jpg';
+    const { tree, importFile } = await openTree(
+      buildGedcom(`${formatLiving('T', 'Tom /Smith/')} | ${picture} | ${JOHN} | ${picture}`),
+    );
+    expect((await importFile(await exportText(tree, { maskLiving: true }))).editId).toBeUndefined();
+  });
+
   it.each([
     ['note', '1 NOTE Told by Tom Smith in May | 1 NOTE Told by T. Smith in May'],
     ['place', '1 RESI | 2 PLAC House of Tom Smith, York'],

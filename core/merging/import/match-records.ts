@@ -144,8 +144,8 @@ export async function matchContentRecords(
     const placeholder = findPlaceholder(incomingKeys.map(({ contentKey }) => contentKey).join());
     const maskLiving = masked.ids.size > 0;
     const keyLists = [await readKeys(tree)];
-    // An export blanks names and drops unread parts, so a record can be a copy of this tree's exported one.
-    if (placeholder || (maskLiving && kind === 'unread')) {
+    // An export blanks names and drops unread parts and pictures, so a record can be a copy of this tree's exported one.
+    if (placeholder || (maskLiving && (kind === 'unread' || kind === 'media'))) {
       const options = {
         locale: placeholder?.locale ?? createLocale(),
         maskLiving,
