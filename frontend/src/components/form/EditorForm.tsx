@@ -24,6 +24,7 @@ import { hideToast } from '@/state/overlays';
 import { CommitAndCloseContext } from './editor-context';
 import { useDiscardGuard } from './use-discard-guard';
 import { getDraftName, useDraftAutosave, type Draft } from './use-draft';
+import { useStableFormik } from './use-stable-formik';
 
 /** `children` read the form through Formik's context and bring their own `ScrollContent` or list. */
 export interface EditorOptions<Values> extends PropsWithChildren {
@@ -81,18 +82,18 @@ export function EditorForm<Values extends FormikValues>({
   });
 
   const { values } = formik;
+  const isSaving = formik.isSubmitting || isSaved;
+  const stableFormik = useStableFormik(formik, isSaving);
   const hasChanges = !isSaved && !isEqual(values, initialValues);
   const currentDraft = useMemo(
     () => (hasChanges ? { initialValues, values } : undefined),
     [hasChanges, initialValues, values],
   );
-  const removeDraft = useDraftAutosave(draftKey, currentDraft);
+  const removeDraft = useDraftAutosave(draftKey, currentDraft, isSaving);
   useDiscardGuard(hasChanges, removeDraft);
 
   // Closing waits for the render in which the discard guard is off.
   const closeEditor = useEffectEvent(() => {
-    // The edit removed the draft, but an autosave may have been queued behind it.
-    void removeDraft();
     if (onSaved) onSaved(values);
     else goBack();
   });
@@ -102,15 +103,6 @@ export function EditorForm<Values extends FormikValues>({
 
   // The previous edit's toast would cover the first fields.
   useEffect(hideToast, []);
-
-  // Formik changes its state several times during a save, and each change would render every field.
-  const [formikBeforeSave, setFormikBeforeSave] = useState(formik);
-  const isSaving = formik.isSubmitting || isSaved;
-  const shownFormik = isSaving && formikBeforeSave.values === values ? formikBeforeSave : formik;
-  const saveForm = (): Promise<void> => {
-    setFormikBeforeSave(formik);
-    return formik.submitForm();
-  };
 
   const discardDraft = (): void => {
     setRestoredDraft(undefined);
@@ -122,7 +114,9 @@ export function EditorForm<Values extends FormikValues>({
       variant="editor"
       title={title}
       helpKey={helpKey}
-      actions={<Button isPill label={t('common:save')} disabled={isSaving} onPress={saveForm} />}
+      actions={
+        <Button isPill label={t('common:save')} disabled={isSaving} onPress={formik.submitForm} />
+      }
     >
       {restoredDraft && (
         <Banner
@@ -148,7 +142,7 @@ export function EditorForm<Values extends FormikValues>({
         />
       )}
       <CommitAndCloseContext value={commitAndClose}>
-        <FormikProvider value={shownFormik}>{children}</FormikProvider>
+        <FormikProvider value={stableFormik}>{children}</FormikProvider>
       </CommitAndCloseContext>
     </Screen>
   );

@@ -18,10 +18,14 @@ export function getDraftName(draftKey: string): string {
   return `draft/${DRAFT_FORMAT_VERSION}/${draftKey}`;
 }
 
-/** Stores `draft` shortly after each change; undefined removes it. Returns a function that removes it at once. */
+/**
+ * Stores `draft` shortly after each change; undefined removes it. It pauses while `isSaving`, so that
+ * no write brings back the draft that the edit removes. Returns a function that removes it at once.
+ */
 export function useDraftAutosave<Values>(
   draftKey: string,
   draft: Draft<Values> | undefined,
+  isSaving: boolean,
 ): () => Promise<void> {
   const tree = useTree();
   const saveDraft = useMemo(
@@ -36,8 +40,9 @@ export function useDraftAutosave<Values>(
   );
 
   useEffect(() => {
-    void saveDraft(draft);
-  }, [saveDraft, draft]);
+    if (isSaving) saveDraft.cancel();
+    else void saveDraft(draft);
+  }, [saveDraft, draft, isSaving]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => void saveDraft.flush());
