@@ -3,6 +3,7 @@ import { memo, useDeferredValue, type ReactElement } from 'react';
 import { PersonWarnings } from '@/components/checks/PersonWarnings';
 import { Participations } from '@/components/events/Participations';
 import { Timeline } from '@/components/events/Timeline';
+import { useHomeKinship } from '@/components/kinship/use-home-kinship';
 import { DnaSection } from '@/components/person/DnaSection';
 import { FamilySections } from '@/components/person/FamilySections';
 import { MainPersonActions, MorePersonActions } from '@/components/person/PersonActions';
@@ -18,6 +19,18 @@ import { Column } from '@/components/ui/layout';
 import { useLocale } from '@/hooks/use-locale';
 import { useCanEdit } from '@/hooks/use-tree';
 import type { ScreenProps } from '@/navigation/routes';
+
+const PersonSummary = memo(function PersonSummary({ profile }: ProfileProps): ReactElement {
+  return (
+    <>
+      <PersonHeader profile={profile} />
+      <Column>
+        <FactTiles profile={profile} />
+        <MainPersonActions profile={profile} />
+      </Column>
+    </>
+  );
+});
 
 const PersonSections = memo(function PersonSections({ profile }: ProfileProps): ReactElement {
   const personId = profile.person.id;
@@ -41,6 +54,8 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
   const { t } = useLocale();
   const canEdit = useCanEdit();
   const query = usePersonProfile(personId);
+  // Starts the header's query now, so that SQLite works while the page renders.
+  useHomeKinship(personId);
   // The top of the page shows first, and the long sections render without holding the screen.
   const deferredProfile = useDeferredValue(query.data, null);
   const editButton = canEdit && query.data && (
@@ -59,11 +74,7 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
       <QueryContent query={query}>
         {(profile) => (
           <ScrollContent key={personId}>
-            <PersonHeader profile={profile} />
-            <Column>
-              <FactTiles profile={profile} />
-              <MainPersonActions profile={profile} />
-            </Column>
+            <PersonSummary profile={profile} />
             {deferredProfile?.person.id === personId && (
               <PersonSections profile={deferredProfile} />
             )}

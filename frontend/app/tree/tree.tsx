@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TreeHome } from '@/components/home/TreeHome';
@@ -28,6 +28,10 @@ export function TreeScreen({ route, navigation }: TabProps<'Tree'>): ReactElemen
   const [isFinding, setIsFinding] = useState(false);
   const { value: view, helpKey } =
     VIEWS.find(({ value }) => value === route.params?.view) ?? VIEWS[0];
+  const setFocusId = useCallback(
+    (focusId: string | undefined) => navigation.setParams({ focusId }),
+    [navigation],
+  );
 
   return (
     <Screen
@@ -67,11 +71,7 @@ export function TreeScreen({ route, navigation }: TabProps<'Tree'>): ReactElemen
       {view === 'home' ? (
         <TreeHome />
       ) : (
-        <TreeExplorer
-          is3d={view === '3d'}
-          focusId={route.params?.focusId}
-          onFocus={(focusId) => navigation.setParams({ focusId })}
-        />
+        <TreeExplorer is3d={view === '3d'} focusId={route.params?.focusId} onFocus={setFocusId} />
       )}
       <PersonPicker
         title={t('treeView:find')}

@@ -1,7 +1,7 @@
 import { drawChartPreview, PREVIEW_BOUNDS } from '@kinbough/core/charts/preview/chart-preview';
 import { createJob, type Job } from '@kinbough/core/jobs/job';
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { SceneView } from '@/components/canvas/SceneView';
@@ -30,10 +30,13 @@ function PreviewTile({ tile, width, job }: { tile: Tile; width: number; job: Job
   const { colors } = useTheme();
   const locale = useLocale();
   const geoData = useGeoData();
+  // The tiles show first, so that their render and the previews' layout are separate tasks.
+  const hasRendered = useDeferredValue(true, false);
   const scene = useQuery({
     queryKey: ['chartPreview', type, templateId],
     queryFn: () => drawChartPreview({ type, templateId }, { locale, geoData, job }),
     structuralSharing: false,
+    enabled: hasRendered,
   }).data;
   const previewWidth = width - 2 * BORDER_WIDTH;
   return (

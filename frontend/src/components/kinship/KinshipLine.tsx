@@ -1,18 +1,12 @@
-import { describeHomeKinship } from '@kinbough/core/kinship/describe-home-kinship';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { useLocale } from '@/hooks/use-locale';
-import { useTreeQuery } from '@/hooks/use-tree-query';
 import { TEXT_STYLES } from '@/theme/theme';
+import { useHomeKinship } from './use-home-kinship';
 
-/** Says what a person is to the home person. It reserves its line while the graph loads. */
+/** Says what a person is to the home person. It reserves its line while the kinship loads. */
 export function KinshipLine({ personId }: { personId: string }): ReactElement {
-  const locale = useLocale();
-  const { data: [closest, second] = [] } = useTreeQuery(
-    ['homeKinship', personId, locale.language],
-    (tree, job) => describeHomeKinship(tree, personId, locale, job),
-  );
+  const [closest, second] = useHomeKinship(personId) ?? [];
   return (
     <View style={{ minHeight: TEXT_STYLES.strong.lineHeight }}>
       {closest ? (

@@ -1,5 +1,5 @@
 import { getDisplayName } from '@kinbough/core/model/names';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { CONTENT_COLUMN_STYLE } from '@/components/screen/content-style';
 import { NoPeopleState } from '@/components/people/NoPeopleState';
 import { QueryContent } from '@/components/screen/QueryContent';
@@ -24,11 +24,15 @@ interface TreeExplorerProps {
   onFocus: (personId: string | undefined) => void;
 }
 
-function LoadedExplorer({
+interface LoadedExplorerProps extends Omit<TreeExplorerProps, 'focusId'> {
+  neighborhood: PicturedNeighborhood;
+}
+
+const LoadedExplorer = memo(function LoadedExplorer({
   is3d,
   neighborhood,
   onFocus,
-}: TreeExplorerProps & { neighborhood: PicturedNeighborhood }): ReactElement {
+}: LoadedExplorerProps): ReactElement {
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const treeId = useTree().id;
@@ -87,11 +91,11 @@ function LoadedExplorer({
       </Column>
     </>
   );
-}
+});
 
 /** The interactive tree, flat or in 3D, with the actions for its focus person. */
-export function TreeExplorer(props: TreeExplorerProps): ReactElement {
-  const query = useNeighborhood(props.focusId);
+export function TreeExplorer({ focusId, ...props }: TreeExplorerProps): ReactElement {
+  const query = useNeighborhood(focusId);
   if (query.data === null) return <NoPeopleState />;
   return (
     <QueryContent query={query}>
