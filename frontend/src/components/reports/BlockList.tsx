@@ -81,6 +81,7 @@ export function BlockList({
 
   return (
     <VirtualizedList<number>
+      testID="report-list"
       data={startIndices}
       getItemCount={(indices: number[]) => indices[indices.length - 1]}
       getItem={(_indices, index) => index}
