@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Sheet, type SheetControl } from '@/components/overlays/Sheet';
 import { ChoiceTiles } from '@/components/ui/ChoiceTiles';
+import { useIsTextLarge } from '@/hooks/use-is-text-large';
 
 interface RoleSheetProps extends SheetControl {
   recordType: RecordType;
@@ -19,6 +20,7 @@ export function RoleSheet({
   ...control
 }: RoleSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const title = t('household:row.role', { context: recordType });
   const pendingRole = useRef<Role>(undefined);
   const reportPendingRole = (): void => {
@@ -31,7 +33,7 @@ export function RoleSheet({
       <ChoiceTiles<Role>
         isLabelHidden
         label={title}
-        columnCount={2}
+        columnCount={isTextLarge ? 1 : 2}
         choices={RECORD_ROLES[recordType].map((role) => ({
           value: role,
           label: t(`intake:role.${role}`),

@@ -39,7 +39,7 @@ export function HelpButton({ helpKey }: { helpKey: string }): ReactElement {
         {steps.map((step, index) => (
           <Row key={step} $align="flex-start">
             <StepNumber>
-              <Text variant="strong" color="onGold">
+              <Text variant="strong" color="onGold" maxFontSizeMultiplier={1.3}>
                 {index + 1}
               </Text>
             </StepNumber>

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { CONTENT_COLUMN_STYLE } from '@/components/screen/content-style';
-import { useBarFontScale } from '@/hooks/use-bar-font-scale';
 import { RADII, SPACING, tintColor, type ColorName } from '@/theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
@@ -16,6 +15,9 @@ interface BannerProps {
   isFullWidth?: boolean;
 }
 
+/** A full-width banner does not scroll, so larger text would leave the screen no room. */
+const MAX_FULL_WIDTH_FONT_SCALE = 1.4;
+
 const Frame = styled.View<{ $color: ColorName; $isFullWidth?: boolean }>`
   border-radius: ${({ $isFullWidth }) => ($isFullWidth ? 0 : RADII.md)}px;
   background-color: ${({ theme, $color }) => tintColor(theme.colors[$color === 'accent' ? 'gold' : $color], 0.14)};
@@ -28,7 +30,6 @@ export function Banner({
   action,
   isFullWidth,
 }: BannerProps): ReactElement {
-  const barFontScale = useBarFontScale();
   return (
     <Frame $color={color} $isFullWidth={isFullWidth}>
       <Row $gap="sm" style={isFullWidth ? CONTENT_COLUMN_STYLE : { paddingHorizontal: SPACING.md }}>
@@ -36,7 +37,7 @@ export function Banner({
         <Text
           aria-live="polite"
           variant="detail"
-          maxFontSizeMultiplier={isFullWidth ? barFontScale : undefined}
+          maxFontSizeMultiplier={isFullWidth ? MAX_FULL_WIDTH_FONT_SCALE : undefined}
           color={color === 'accent' ? 'accent' : 'text'}
           style={{ flex: 1, paddingVertical: 10 }}
         >

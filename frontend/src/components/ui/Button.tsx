@@ -18,6 +18,9 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   isBusy?: boolean;
 }
 
+/** A pill shares its row with other content, which a larger label would crowd out. */
+const MAX_PILL_FONT_SCALE = 1.4;
+
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
@@ -68,6 +71,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const theme = useTheme();
   const barFontScale = useBarFontScale();
+  // A primary pill is the main action of a header or toolbar.
+  const pillFontScale = variant === 'primary' ? barFontScale : MAX_PILL_FONT_SCALE;
   const {
     fill = 'transparent',
     outline = 'transparent',
@@ -91,7 +96,7 @@ export function Button({
         variant={isPill ? 'strongLabel' : 'strong'}
         color={content}
         align="center"
-        maxFontSizeMultiplier={isPill ? barFontScale : undefined}
+        maxFontSizeMultiplier={isPill ? pillFontScale : undefined}
       >
         {label}
       </Text>
