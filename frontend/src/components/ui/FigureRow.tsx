@@ -8,7 +8,7 @@ interface FigureRowProps extends PropsWithChildren {
 }
 
 /** The window width, per unit of font scale, below which words would break between the figures. */
-const MIN_INLINE_WIDTH = 190;
+const MIN_INLINE_WIDTH = 215;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
