@@ -18,6 +18,8 @@ export interface Ancestor {
   child?: Ancestor;
   family?: FamilyNode;
   relation?: ChildRelation;
+  /** Only on the first root: the union with the second root, or without one, the first dated marriage. */
+  rootUnion?: FamilyNode;
   /** Father before mother, additional parents last. Empty for a repeat and in the last generation. */
   parents: Ancestor[];
   /** Marks a second father or mother, and their ancestors. They share numbers with the first ones. */
@@ -100,6 +102,14 @@ function createParents(graph: TreeGraph, child: Ancestor, options: AncestorOptio
   return parents.concat(additionalParents.sort(compareNumbers));
 }
 
+function findRootUnion(graph: TreeGraph, [rootId, partnerId]: string[]): FamilyNode | undefined {
+  return graph
+    .getPartnerFamilies(rootId)
+    .find((family) =>
+      partnerId ? getOtherPartnerId(family, rootId) === partnerId : family.marriage,
+    );
+}
+
 function expandRoots(
   graph: TreeGraph,
   rootIds: string[],
@@ -113,6 +123,7 @@ function expandRoots(
       ? [{ person, number: firstNumber + index, generation: 1, parents: [], isAdditional: false }]
       : [];
   });
+  if (ancestors.length > 0) ancestors[0].rootUnion = findRootUnion(graph, rootIds);
   const firstAppearances = new Map<PersonNode, Ancestor>();
   // The loop also visits the entries that it appends.
   for (const ancestor of ancestors) {

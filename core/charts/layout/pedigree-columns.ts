@@ -155,12 +155,13 @@ export class PedigreeColumns {
     options: PedigreeOptions,
   ): Rect {
     const firstOfCouple = ancestor.child?.parents.find(({ family }) => family === ancestor.family);
+    const union = firstOfCouple === ancestor ? ancestor.family : ancestor.rootUnion;
     const box = this.cards.addCard({
       personId: ancestor.person.id,
       x,
       y: node.start,
       lineage: getAncestorLineage(ancestor),
-      familyId: !firstOfCouple || firstOfCouple === ancestor ? ancestor.family?.id : undefined,
+      familyId: union?.id,
       number: ancestor.number,
       marker: this.getMarker(node, ancestor, options),
       isEmphasized: !ancestor.child,

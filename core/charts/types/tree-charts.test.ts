@@ -37,6 +37,30 @@ function sortIdsBy(chart, axis, ids) {
   return [...ids].sort((a, b) => boxes[a][axis] - boxes[b][axis]);
 }
 
+describe("the root's marriage", () => {
+  async function listMarriageTexts(type, layout = {}) {
+    const tree = await createTreeOf([
+      buildPerson(ROOT_ID, 'Ana/Test', 'f'),
+      buildPerson('first', 'Ben/Test', 'm'),
+      buildPerson('second', 'Carl/Test', 'm'),
+      buildFamily(['first', ROOT_ID], [], { marriage: '1870' }),
+      buildFamily(['second', ROOT_ID], [], { marriage: '1880' }),
+    ]);
+    const chart = await buildTestChart(tree, type, { fields: ['marriage'], ...layout });
+    return listTexts(chart).filter((text) => text.startsWith('m. '));
+  }
+
+  test.each(['ahnentafel', 'fan'])('is the first one in the %s chart', async (type) => {
+    expect(await listMarriageTexts(type)).toEqual(['m. 1870']);
+  });
+
+  test("is the couple's own in a double ahnentafel", async () => {
+    expect(await listMarriageTexts('double-ahnentafel', { partnerId: 'second' })).toEqual([
+      'm. 1880',
+    ]);
+  });
+});
+
 describe('ahnentafel', () => {
   test('keeps qualifiers and labels a baptism or burial that stands in', async () => {
     expect(listTexts(await buildTestChart('adoption', 'ahnentafel'))).toEqual(

@@ -53,7 +53,7 @@ function createText(
   const details = listDetails(
     label,
     settings.fields,
-    labels.marriages.get(ancestor.family?.id ?? ''),
+    labels.marriages.get((ancestor.family ?? ancestor.rootUnion)?.id ?? ''),
   );
   if (ancestor.repeatOf && !settings.expandsRepeats)
     details.unshift([locale.t('charts:seeNumber', { number: ancestor.repeatOf.number })]);
