@@ -23,12 +23,13 @@ export function describeFinding(
   finding: Finding,
   persons: ReadonlyMap<string, Person>,
   locale: Locale,
+  getPersonName = (person: Person): string => getDisplayName(person, locale.t),
 ): DescribedFinding {
   const { t } = locale;
   const { rule, events, personIds } = finding;
   const getName = (id: string): string => {
     const person = persons.get(id);
-    return person ? getDisplayName(person, t) : t('model:unnamed');
+    return person ? getPersonName(person) : t('model:unnamed');
   };
   const values = events.map(({ ownerId, type, date }) => {
     const needsName = personIds.length > 1 && personIds.includes(ownerId);

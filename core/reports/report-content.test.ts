@@ -233,6 +233,21 @@ it('shows the clashing values in the plausibility report', async () => {
   ]);
 });
 
+it('uses the birth name in every column of the plausibility report', async () => {
+  const names = [
+    { id: '1', type: 'married', given: 'Ana', surname: 'Lund' },
+    { id: '2', type: 'birth', given: 'Ana_Maria', surname: 'Berg' },
+  ];
+  const tree = await createTreeOf([
+    { ...buildPerson(ROOT_ID, '', 'f', { birth: '1950' }), names },
+    buildPerson('child', 'Ben/Lund', 'm', { birth: '1940' }),
+    buildFamily([undefined, ROOT_ID], ['child']),
+  ]);
+  expect(await readReportLines(tree, 'plausibility', { parts: ['people', 'values'] })).toEqual([
+    'Ana Maria Berg, Ben Lund | Birth of Ana Maria Berg: 1950; Birth of Ben Lund: 1940',
+  ]);
+});
+
 it('lists people with a placeholder for a surname last', async () => {
   const tree = await createTreeOf([
     buildPerson('a', 'Ana/_____', 'f'),

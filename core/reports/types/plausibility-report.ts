@@ -7,6 +7,7 @@ import { createParagraph } from '../document';
 import { buildSortedTables, type ListItem } from '../lists/sorted-table';
 import type { CellGetters } from '../parts';
 import type { ReportType } from '../report-type';
+import { toPlainText } from '../rich-text';
 
 interface FindingItem extends ListItem {
   finding: DescribedFinding;
@@ -59,7 +60,9 @@ export const plausibilityReport: ReportType = {
       findings,
       job.createSubJob(0.9, 0.95),
       (finding, index): FindingItem => {
-        const described = describeFinding(finding, records.persons, locale);
+        const described = describeFinding(finding, records.persons, locale, ({ id }) =>
+          toPlainText(records.getName(id)),
+        );
         return {
           finding: described,
           sortKey: index,
