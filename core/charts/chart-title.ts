@@ -1,11 +1,11 @@
 import type { Locale } from '../i18n/locale';
 import type { ChartDoc } from '../model/chart-doc';
-import { formatName, getBirthName, getPrimaryName } from '../model/names';
+import { formatName } from '../model/names';
 import type { PersonName } from '../model/person';
 import { getRecord, getTreeSettings, type TreeReader } from '../store/tree-reader';
 import { findChartDefinition } from './catalogue';
 import { normalizeName } from '../text/normalize-name';
-import { getGivenWordings } from './data/person-label';
+import { getChartName, getGivenWordings } from './data/person-label';
 import { getChartSettings, hasOption } from './settings';
 
 const MAX_NAME_LENGTH = 48;
@@ -34,11 +34,7 @@ export async function getChartTitle(
     });
   const readName = async (personId: string | undefined): Promise<string | undefined> => {
     const person = await getRecord(reader, 'person', personId);
-    return (
-      person &&
-      (formatTitleName(usesBirthNames ? getBirthName(person) : getPrimaryName(person)) ||
-        t('model:unnamed'))
-    );
+    return person && (formatTitleName(getChartName(person, usesBirthNames)) || t('model:unnamed'));
   };
   const name = await readName(doc.rootPersonId);
   const otherName = await readName(otherPersonId ?? partnerId);

@@ -6,10 +6,17 @@ const PLACEHOLDERS = new Set(
     ' ',
   ),
 );
+/** These can be real surnames. */
+const GIVEN_NAME_PLACEHOLDER = /^(son|dau|child|boy|girl)\.?$/i;
 const NON_LETTERS = /[ -@[-`{-~…–—]/g;
 
 /** Tells whether `name` is empty or only stands for a missing name, such as "N.N." or "???". */
 export function isPlaceholderName(name: string): boolean {
   const letters = foldText(name).replace(NON_LETTERS, '');
   return letters === '' || PLACEHOLDERS.has(letters);
+}
+
+/** Like `isPlaceholderName`, and also true for the words entered for an unnamed child, such as "Son". */
+export function isPlaceholderGivenName(name: string): boolean {
+  return isPlaceholderName(name) || GIVEN_NAME_PLACEHOLDER.test(name);
 }

@@ -12,14 +12,14 @@ import {
   type EventOwner,
   type LifeEvent,
 } from '../../model/event';
-import { formatSurname, getBirthName, getPrimaryName } from '../../model/names';
+import { formatSurname } from '../../model/names';
 import type { Person } from '../../model/person';
 import { getPlaceNameInYear, type Place } from '../../model/place';
 import { getPlaceCountryCode } from '../../places/countries';
 import { splitPlaceName } from '../../places/place-names';
 import { normalizeName } from '../../text/normalize-name';
 import type { ChartContext } from '../chart';
-import type { PersonLabel, Wordings } from './person-label';
+import { getChartName, type PersonLabel, type Wordings } from './person-label';
 
 export interface ChartLabels {
   persons: Map<string, PersonLabel>;
@@ -62,7 +62,7 @@ function createLabel(
   { settings, locale }: ChartContext,
 ): PersonLabel {
   const { fields } = settings;
-  const name = settings.usesBirthNames ? getBirthName(person) : getPrimaryName(person);
+  const name = getChartName(person, settings.usesBirthNames);
   const surname = normalizeName(formatSurname(name));
   const birth = getBirthOrBaptism(person);
   const birthPlace = places.get(birth?.placeId);

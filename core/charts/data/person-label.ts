@@ -1,6 +1,7 @@
 import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
-import type { Sex } from '../../model/person';
+import { getBirthName, getPrimaryName } from '../../model/names';
+import type { Person, PersonName, Sex } from '../../model/person';
 
 /** The wordings of one line of text, longest first. */
 export type Wordings = string[];
@@ -58,4 +59,8 @@ export function getNameWordings(label: PersonLabel): Wordings {
 /** Returns the first given name with the surname, or all given names when there is no surname. */
 export function getShortName({ given, surname }: PersonLabel): string {
   return surname ? `${getGivenWordings(given).pop()} ${surname}`.trim() : given;
+}
+
+export function getChartName(person: Person, usesBirthNames: boolean): PersonName | undefined {
+  return usesBirthNames ? getBirthName(person) : getPrimaryName(person);
 }

@@ -1,4 +1,9 @@
-import { buildPerson, createTreeOf } from '@kinbough/test/support/awkward-families';
+import {
+  buildFamily,
+  buildPerson,
+  createTreeOf,
+  ROOT_ID,
+} from '@kinbough/test/support/awkward-families';
 import { buildTestChart, listShapes, listTexts } from '@kinbough/test/support/charts';
 import { describe, expect, test } from 'vitest';
 import { listPersonBoxes } from '../scenes';
@@ -20,6 +25,32 @@ describe('timeline', () => {
     const texts = listTexts(await buildTestChart('half-siblings', 'timeline', { scope: 'person' }));
     expect(texts.join('|')).toContain('1890|Age: about 40|Burial · Frank Root (father)');
   });
+
+  test('names the kin of one person by birth name', async () => {
+    const names = [
+      { id: '1', type: 'married', given: 'Ana', surname: 'Lund' },
+      { id: '2', type: 'birth', given: 'Ana_Maria', surname: 'Berg' },
+    ];
+    const tree = await createTreeOf([
+      buildPerson(ROOT_ID, 'Ben/Lund', 'm', { birth: '1900', death: '1980' }),
+      { ...buildPerson('mother', '', 'f', { death: '1950' }), names },
+      buildFamily([undefined, 'mother'], [ROOT_ID]),
+    ]);
+    const texts = listTexts(await buildTestChart(tree, 'timeline', { scope: 'person' }));
+    expect(texts).toContain('Death · Ana Maria Berg (mother)');
+  });
+
+  test("formats the imported place names of one person's events", async () => {
+    const tree = await createTreeOf([
+      { kind: 'place', id: 'oslo', name: 'Oslo,,Norway' },
+      {
+        ...buildPerson(ROOT_ID, 'Ben/Lund', 'm'),
+        events: [{ id: '1', type: 'birth', placeId: 'oslo' }],
+      },
+    ]);
+    const texts = listTexts(await buildTestChart(tree, 'timeline', { scope: 'person' }));
+    expect(texts).toContain('Oslo, Norway');
+  });
 });
 
 describe('name distribution', () => {
@@ -29,6 +60,7 @@ describe('name distribution', () => {
       buildPerson('2', 'Bob/SMITH', 'm', { birth: '1900' }),
       buildPerson('3', 'Ann/Smyth', 'f'),
       buildPerson('4', 'Dan/N.N.', 'm'),
+      buildPerson('son', 'Son_1/', 'm'),
       {
         ...buildPerson('5', '', 'f'),
         names: [
@@ -47,6 +79,7 @@ describe('name distribution', () => {
     [{}, ['Smith 2', 'Hall 1', 'Smyth 1']],
     [{ groupsSpellings: true }, ['Smith / Smyth 3', 'Hall 1']],
     [{ namePart: 'given', sex: 'f' }, ['Ann 2']],
+    [{ namePart: 'given', sex: 'm' }, ['Bob 1', 'Dan 1']],
     [{ period: [1750, 1850] }, ['Smith 1']],
   ])('counts birth names with %j', async (settings, expected) => {
     expect(await countNames(settings)).toEqual(expected);

@@ -4,7 +4,7 @@ import type { Translate } from '../../i18n/locale';
 import { getBirthOrBaptism, getDeathOrBurial } from '../../model/event';
 import { getPrimaryName } from '../../model/names';
 import type { Person, Sex } from '../../model/person';
-import { isPlaceholderName } from '../../text/placeholder-name';
+import { isPlaceholderGivenName } from '../../text/placeholder-name';
 import { SINGLETON_ID } from '../site-format';
 import type { SiteRecordOf } from '../site-records';
 
@@ -60,7 +60,7 @@ export class SiteStatistics {
     const [firstName] = (getPrimaryName(person)?.given ?? '').split(' ');
     if (birthYear !== undefined && birthYear > 0) addCount(this.birthYears, birthYear);
     if (lifespan !== undefined && lifespan <= MAX_PLAUSIBLE_AGE) addCount(this.lifespans, lifespan);
-    if (!isPlaceholderName(firstName)) addCount(this.givenNames, firstName);
+    if (!isPlaceholderGivenName(firstName)) addCount(this.givenNames, firstName);
     addCount(this.sexes, person.sex);
   }
 

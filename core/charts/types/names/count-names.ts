@@ -8,7 +8,7 @@ import { getBirthOrBaptism } from '../../../model/event';
 import { formatSurname, getBirthName } from '../../../model/names';
 import type { Sex } from '../../../model/person';
 import { foldText } from '../../../text/fold';
-import { isPlaceholderName } from '../../../text/placeholder-name';
+import { isPlaceholderGivenName, isPlaceholderName } from '../../../text/placeholder-name';
 import type { ChartContext } from '../../chart';
 import { getYearRange, isInPeriod } from '../../data/years';
 
@@ -78,8 +78,9 @@ export async function countNames(context: ChartContext): Promise<NameCounts> {
   const { namePart, sex, period, groupsSpellings } = settings;
   const bearers = await cache.getValue('nameBearers', [], () => loadBearers(context));
   const maskedName = locale.t('privacy:living');
+  const isPlaceholder = namePart === 'given' ? isPlaceholderGivenName : isPlaceholderName;
   const getKey = memoize((name: string) => {
-    if (name === maskedName || isPlaceholderName(name)) return undefined;
+    if (name === maskedName || isPlaceholder(name)) return undefined;
     return groupsSpellings ? getSoundKey(foldText(name)) : name.toLowerCase();
   });
   const groups = new Map<string, { personIds: string[]; spellingCounts: Map<string, number> }>();

@@ -8,12 +8,15 @@ import { listRelatives } from '../../../kinship/list-relatives';
 import { getBirthOrBaptism, getDeathOrBurial, type LifeEvent } from '../../../model/event';
 import { getEventLabel } from '../../../model/event-label';
 import { getOtherPartnerId } from '../../../model/family';
-import { getDisplayName } from '../../../model/names';
+import { formatName } from '../../../model/names';
 import type { Person } from '../../../model/person';
 import { getPlaceNameInYear } from '../../../model/place';
 import { wrapText } from '../../../paper/measure-text';
+import { formatPlaceName } from '../../../places/place-names';
 import { buildTimeline } from '../../../profile/timeline';
+import { normalizeName } from '../../../text/normalize-name';
 import type { ChartContext, ChartElement, Drawing } from '../../chart';
+import { getChartName } from '../../data/person-label';
 import { formatPath } from '../../draw/paths';
 import { fitLine, getLineHeight, stackLines, type TextLine } from '../../draw/text';
 import type { ChartStyle } from '../../style/chart-style';
@@ -35,7 +38,7 @@ const SPINE_MARGIN = 16;
 const ASSUMED_LIFE_DAYS = 90 * 365;
 
 async function listEntries(
-  { reader, locale, job }: ChartContext,
+  { reader, settings, locale, job }: ChartContext,
   root: Person,
 ): Promise<StoryEntry[]> {
   const { t, language } = locale;
@@ -57,7 +60,11 @@ async function listEntries(
   );
 
   const getName = (person: Person): string =>
-    [getDisplayName(person, t), person.hiddenFromExport && t('charts:hidden')]
+    [
+      normalizeName(formatName(getChartName(person, settings.usesBirthNames))) ||
+        t('model:unnamed'),
+      person.hiddenFromExport && t('charts:hidden'),
+    ]
       .filter(Boolean)
       .join(' · ');
 
@@ -168,7 +175,10 @@ export async function drawLifeStory(context: ChartContext, root: Person): Promis
     ];
     const textLines = [
       ...wrapText(heading, main.font, TEXT_WIDTH, 2).map((text) => ({ ...main, text })),
-      ...fitDetail(place && getPlaceNameInYear(place, getYear(event.date)), TEXT_WIDTH),
+      ...fitDetail(
+        place && formatPlaceName(getPlaceNameInYear(place, getYear(event.date))),
+        TEXT_WIDTH,
+      ),
     ];
     const row = createRow(style, entry, y, dateLines, textLines);
     y += row.height;
