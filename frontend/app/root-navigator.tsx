@@ -14,6 +14,7 @@ import { TreeScope } from '@/components/screen/TreeScope';
 import type { StackParamList } from '@/navigation/routes';
 import { useServices } from '@/services/app-services';
 import { showError } from '@/services/errors';
+import { cancelConfirmations } from '@/state/overlays';
 import type { Theme } from '@/theme/theme';
 import { useSignInRedirect } from './auth/use-sign-in-redirect';
 import { createLinkingOptions } from './linking';
@@ -58,6 +59,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator
         initialRouteName="Trees"
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        // The browser's back button and deep links navigate while a dialog is open.
+        screenListeners={{ focus: cancelConfirmations }}
         screenLayout={({ route, children }) => (
           <LazyScreen>
             <TreeScope params={route.params}>

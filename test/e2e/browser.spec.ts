@@ -78,6 +78,24 @@ test('the back button retraces tabs and screens', async ({ page }) => {
   }
 });
 
+test('the back button closes the sheet of the tab that it leaves', async ({ page }) => {
+  await openSampleTree(page);
+  await openTab(page, 'Charts');
+  await getButton(page, 'Fan chart').click();
+  await page.getByRole('dialog').waitFor();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('the back button cancels the confirmation of the screen that it leaves', async ({ page }) => {
+  await openSampleTree(page);
+  await openPerson(page, 'Arthur Alder');
+  await getButton(page, 'Delete person').click();
+  await page.getByRole('dialog').waitFor();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('the back button asks before it discards changes', async ({ page }) => {
   await editArthursName(page);
 

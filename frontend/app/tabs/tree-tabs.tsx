@@ -9,6 +9,7 @@ import { ScreenBoundary } from '@/components/screen/ScreenBoundary';
 import { Icon } from '@/components/ui/Icon';
 import { useTree } from '@/hooks/use-tree';
 import type { TabParamList } from '@/navigation/routes';
+import { cancelConfirmations } from '@/state/overlays';
 import { TEXT_STYLES } from '@/theme/theme';
 import { FEATURES } from '../features';
 import { MoreScreen } from './more';
@@ -50,6 +51,7 @@ export function TreeTabs(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior={BACK_BEHAVIOR}
+      screenListeners={{ focus: cancelConfirmations }}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       screenOptions={({ route }) => ({
         headerShown: false,

@@ -63,6 +63,12 @@ export function showDialog<Value>(request: DialogRequest<Value>): Promise<Value 
   });
 }
 
+/** Cancels the dialogs that have actions. Notices and errors stay open. */
+export function cancelConfirmations(): void {
+  for (const dialog of useOverlays.getState().dialogs)
+    if (dialog.actions.length > 0) dialog.close();
+}
+
 export async function confirmAction({
   title,
   message,

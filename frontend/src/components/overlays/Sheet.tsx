@@ -1,4 +1,12 @@
-import { useEffect, useId, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  useId,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -70,7 +78,11 @@ function SheetContent({ title, hasList, footer, onClose, children }: SheetProps)
   const insets = useSafeAreaInsets();
   const sheetId = useId();
   const isCentered = useWindowDimensions().width > MAX_CONTENT_WIDTH;
+  const navigation = useContext(NavigationContext);
   useRestoreFocus();
+
+  // The browser's back button and deep links blur a screen without unmounting its modal.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   useEffect(() => {
     useOverlays.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
