@@ -27,5 +27,7 @@ it('shows a failed load and keeps the current language', async () => {
   updateSettings({ language: 'es' });
   await applyPreferredLanguage();
   expect(i18n.language).toBe('en');
-  expect(useOverlays.getState().dialogs[0].message).toContain('Network request failed');
+  expect(useOverlays.getState().dialogs[0].message).toContain(
+    'This language could not be downloaded',
+  );
 });

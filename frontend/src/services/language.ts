@@ -1,4 +1,5 @@
 import { isLanguage, type Language } from '@kinbough/core/i18n/languages';
+import { UserError } from '@kinbough/core/i18n/user-error';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { i18n } from '@/i18n';
@@ -25,8 +26,8 @@ export async function applyPreferredLanguage(): Promise<void> {
       i18n.addResourceBundle(language, namespace, texts);
     // The preference can change while the texts load.
     if (language === getPreferredLanguage()) await i18n.changeLanguage(language);
-  } catch (error) {
-    showError(error);
+  } catch {
+    showError(new UserError('settings:languageNotLoaded'));
   }
 }
 
