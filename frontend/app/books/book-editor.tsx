@@ -14,7 +14,6 @@ import { ScrollContent } from '@/components/screen/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useTreeSettings } from '@/hooks/use-record';
-import { useIsOwner } from '@/hooks/use-tree';
 import type { ScreenProps } from '@/navigation/routes';
 import { useSettings } from '@/state/settings';
 
@@ -30,7 +29,6 @@ const schema = object({
 export function BookEditorScreen({ route, navigation }: ScreenProps<'BookEditor'>): ReactElement {
   const { t } = useTranslation();
   const { treeId, bookId } = route.params;
-  const isOwner = useIsOwner();
   const ownAuthorName = useSettings((settings) => settings.authorName);
   const defaultAuthorName = useTreeSettings().data?.authorName ?? ownAuthorName;
 
@@ -83,7 +81,7 @@ export function BookEditorScreen({ route, navigation }: ScreenProps<'BookEditor'
           autoCapitalize="words"
         />
         <Section isForm title={t('books:titlePage.crest')}>
-          {isOwner && <CrestField name="crestMediaId" />}
+          <CrestField name="crestMediaId" />
           <Text variant="detail" color="muted">
             {t('books:titlePage.crestHint')}
           </Text>

@@ -1,3 +1,4 @@
+import { RELATIVE_KINDS } from '@kinbough/core/editing/link-relatives';
 import {
   buildPersonEdit,
   getRelativeRecords,
@@ -6,6 +7,7 @@ import {
   type PersonEditorValues,
 } from '@kinbough/core/editing/person-edit';
 import { createRelativeValues, getDefaultRelativeKind } from '@kinbough/core/editing/relative-form';
+import { SEXES } from '@kinbough/core/model/person';
 import type { Tree } from '@kinbough/core/store/tree';
 import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
@@ -35,7 +37,10 @@ function AddRelativeFields(): ReactElement {
 
 /** The Person editor's form, reduced to one new family link. */
 export function AddRelativeScreen({ route }: ScreenProps<'AddRelative'>): ReactElement {
-  const { personId, relation, sex, familyId } = route.params;
+  const { personId, familyId } = route.params;
+  // Parameters that come from a URL can hold any string.
+  const relation = RELATIVE_KINDS.find((value) => value === route.params.relation);
+  const sex = SEXES.find((value) => value === route.params.sex);
   const { t } = useTranslation();
   const loadValues = async (tree: Tree): Promise<PersonEditorValues | null> => {
     const values = await loadPersonEditorValues(tree, personId);

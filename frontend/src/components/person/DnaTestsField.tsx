@@ -21,8 +21,8 @@ import { MarkerTable } from './MarkerTable';
 function DnaTestFields({ name, test }: { name: string; test: DnaTestValues }): ReactElement {
   const { t } = useTranslation();
   const hasHaplogroup = test.kind !== 'atDNA' || Boolean(test.haplogroup);
-  const hasMarkers = test.kind === 'yDNA' || Boolean(test.markersText);
-  const hasMatch = test.kind === 'atDNA' || Boolean(test.matchName || test.sharedCmText);
+  const hasMarkers = test.kind !== 'atDNA' || Boolean(test.markersText);
+  const hasSharedCm = test.kind === 'atDNA' || Boolean(test.sharedCmText);
   return (
     <>
       <FormChoiceTiles
@@ -41,21 +41,21 @@ function DnaTestFields({ name, test }: { name: string; test: DnaTestValues }): R
           autoCorrect={false}
         />
       )}
-      {hasMatch && (
-        <FieldRow>
-          <FormTextField
-            name={`${name}.matchName`}
-            label={t('person:dna.matchName')}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
+      <FieldRow>
+        <FormTextField
+          name={`${name}.matchName`}
+          label={t('person:dna.matchName')}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        {hasSharedCm && (
           <FormTextField
             name={`${name}.sharedCmText`}
             label={t('person:dna.sharedCm')}
             inputMode="decimal"
           />
-        </FieldRow>
-      )}
+        )}
+      </FieldRow>
       <FieldRow>
         <FormTextField name={`${name}.lab`} label={t('person:dna.lab')} />
         <DateField
@@ -70,7 +70,7 @@ function DnaTestFields({ name, test }: { name: string; test: DnaTestValues }): R
             multiline
             name={`${name}.markersText`}
             label={t('person:dna.markers')}
-            hint={t('person:dna.markersHint')}
+            hint={t('person:dna.markersHint', { context: test.kind })}
             autoCapitalize="characters"
             autoCorrect={false}
           />

@@ -14,7 +14,7 @@ const Cell = styled.View`
   border-radius: ${RADII.sm}px;
 `;
 
-/** A yDNA test's markers, each name above its value. */
+/** A DNA test's markers, each name above its value. */
 export function MarkerTable({ markers = [] }: { markers?: DnaMarker[] }): ReactElement | null {
   const { t } = useTranslation();
   if (markers.length === 0) return null;

@@ -1,6 +1,7 @@
 import type { Translate } from '@kinbough/core/i18n/locale';
 import type { Place, PlaceAltName } from '@kinbough/core/model/place';
 import { formatCoordinates } from '@kinbough/core/places/coordinates';
+import { getCountryName, getPlaceCountryCode } from '@kinbough/core/places/countries';
 import { splitPlaceName } from '@kinbough/core/places/place-names';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -28,10 +29,11 @@ export function PlaceDetails({
   place: Place;
   onEdit: () => void;
 }): ReactElement {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const canEdit = useCanEdit();
   const [title, ...largerParts] = splitPlaceName(place.name);
   const { coordinates, altNames } = place;
+  const countryCode = getPlaceCountryCode(place);
   return (
     <>
       <Column>
@@ -54,6 +56,11 @@ export function PlaceDetails({
           />
         )}
       </Column>
+      {countryCode && (
+        <Section title={t('places:country')}>
+          <TextCard title={getCountryName(countryCode, language)} />
+        </Section>
+      )}
       {altNames && (
         <Section title={t('places:altNames.title')}>
           {altNames.map((altName) => {
