@@ -19,13 +19,48 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useServices } from '@/services/app-services';
 import { useSettings } from '@/state/settings';
 
+/** Every edit changes a tree's summary, so only this part of the screen subscribes to them. */
+function TreeList({ addTreeButtons }: { addTreeButtons: ReactElement }): ReactElement {
+  const { t } = useTranslation();
+  const treeList = useTreeList();
+  const cloudTrees = useCloudTrees();
+  const openSample = useOpenSample();
+  return (
+    <QueryContent query={treeList}>
+      {(trees) =>
+        trees.length === 0 && cloudTrees.length === 0 ? (
+          <EmptyState
+            icon="leaf-outline"
+            title={t('trees:empty.title')}
+            message={t('trees:empty.message')}
+          >
+            {addTreeButtons}
+            <Button
+              variant="link"
+              icon="eye-outline"
+              label={t('welcome:trySample')}
+              onPress={openSample}
+            />
+          </EmptyState>
+        ) : (
+          <>
+            <Column>
+              {trees.map((summary) => (
+                <TreeRow key={summary.id} summary={summary} />
+              ))}
+            </Column>
+            {addTreeButtons}
+          </>
+        )
+      }
+    </QueryContent>
+  );
+}
+
 export function TreesScreen(): ReactElement {
   const { t } = useTranslation();
   const { store } = useServices();
   const navigation = useAppNavigation();
-  const treeList = useTreeList();
-  const cloudTrees = useCloudTrees();
-  const openSample = useOpenSample();
   const [isNaming, setIsNaming] = useState(false);
 
   const createTree = async (name: string): Promise<void> => {
@@ -67,34 +102,7 @@ export function TreesScreen(): ReactElement {
     >
       <ScrollContent>
         <IncomingTrees />
-        <QueryContent query={treeList}>
-          {(trees) =>
-            trees.length === 0 && cloudTrees.length === 0 ? (
-              <EmptyState
-                icon="leaf-outline"
-                title={t('trees:empty.title')}
-                message={t('trees:empty.message')}
-              >
-                {addTreeButtons}
-                <Button
-                  variant="link"
-                  icon="eye-outline"
-                  label={t('welcome:trySample')}
-                  onPress={openSample}
-                />
-              </EmptyState>
-            ) : (
-              <>
-                <Column>
-                  {trees.map((summary) => (
-                    <TreeRow key={summary.id} summary={summary} />
-                  ))}
-                </Column>
-                {addTreeButtons}
-              </>
-            )
-          }
-        </QueryContent>
+        <TreeList addTreeButtons={addTreeButtons} />
       </ScrollContent>
       <TreeNameSheet
         title={t('trees:newTree')}

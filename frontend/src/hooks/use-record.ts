@@ -13,6 +13,7 @@ export function useRecord<Kind extends RecordKind>(
   return useTreeQuery(
     ['record', kind, id],
     async (tree) => (await getRecord(tree, kind, id)) ?? null,
+    { structuralSharing: true },
   );
 }
 

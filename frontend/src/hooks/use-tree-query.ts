@@ -21,6 +21,10 @@ interface TreeQueryOptions {
   enabled?: boolean;
   /** Keeps showing the last result while the result for a new `key` loads. */
   keepPrevious?: boolean;
+  /** Reads again after each change even while the screen is not focused. */
+  refetchesUnfocused?: boolean;
+  /** Keeps the previous result when the new one is equal. It suits small, plain data. */
+  structuralSharing?: boolean;
   onProgress?: (fraction: number) => void;
 }
 
@@ -31,15 +35,21 @@ interface TreeQueryOptions {
 export function useTreeQuery<Data>(
   key: unknown[],
   loadData: LoadData<Data>,
-  { enabled, keepPrevious, onProgress }: TreeQueryOptions = {},
+  {
+    enabled,
+    keepPrevious,
+    refetchesUnfocused = false,
+    structuralSharing = false,
+    onProgress,
+  }: TreeQueryOptions = {},
 ): UseQueryResult<Data> {
   const tree = useTree();
   return useQuery({
     queryKey: [...getTreeQueryKey(tree.id), ...key],
     queryFn: ({ signal }) => loadData(tree, createJob({ signal, onProgress })),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
-    structuralSharing: false,
-    subscribed: useIsFocused(),
+    structuralSharing,
+    subscribed: useIsFocused() || refetchesUnfocused,
     enabled,
   });
 }
