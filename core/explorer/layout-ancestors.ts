@@ -61,7 +61,7 @@ function positionParents(cards: TreeCard[], unions: CardUnion[]): CardBlock {
 }
 
 /** Lays out every set of parents, birth or not, above `focus`. */
-export function layoutAncestors(
+export function layOutAncestors(
   graph: TreeGraph,
   focus: TreeCard,
 ): { cards: CardBlock; unions: CardUnion[] } {

@@ -64,7 +64,7 @@ function positionFamily(
 }
 
 /** Lays out `focus` with every partner, and each union's own children below it. */
-export function layoutDescendants(
+export function layOutDescendants(
   neighborhood: Neighborhood,
   focus: TreeCard,
 ): { cards: CardBlock; unions: CardUnion[] } {

@@ -5,7 +5,7 @@ import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import type { TreeCard } from './card-block';
 import { getChildConnectorKind, type ConnectorKind } from './connectors';
-import { layoutTree } from './layout-tree';
+import { layOutTree } from './layout-tree';
 import type { Neighborhood } from './neighborhood';
 
 const MIN_LAYER_PITCH = 150;
@@ -50,8 +50,8 @@ function getMidpoint([first, second = first]: Point3d[]): Point3d {
 }
 
 /** Bends each row of the flat layout into a ring, which keeps families together. Each person appears once. */
-export function layoutLayers(neighborhood: Neighborhood): LayeredTree {
-  const { focus, cards, unions } = layoutTree(neighborhood);
+export function layOutLayers(neighborhood: Neighborhood): LayeredTree {
+  const { focus, cards, unions } = layOutTree(neighborhood);
   const result: LayeredTree = {
     layers: [],
     nodes: [{ personId: focus.personId, x: 0, y: 0, z: 0 }],

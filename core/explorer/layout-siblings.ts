@@ -15,7 +15,7 @@ function createChildCards(graph: TreeGraph, familyId: string, focus: TreeCard): 
  * Adds the siblings to `parentUnions`, older ones left of `focusRow` and younger ones right.
  * Half-siblings stand further out, on the side of the shared parent, in the unions returned.
  */
-export function layoutSiblings(
+export function layOutSiblings(
   graph: TreeGraph,
   focus: TreeCard,
   focusRow: TreeCard[],

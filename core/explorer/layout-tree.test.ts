@@ -11,8 +11,8 @@ import times from 'lodash/times';
 import { expect, it } from 'vitest';
 import { intersectsRect } from '../paper/geometry';
 import { buildConnectors } from './connectors';
-import { layoutLayers } from './layout-layers';
-import { layoutTree } from './layout-tree';
+import { layOutLayers } from './layout-layers';
+import { layOutTree } from './layout-tree';
 import { loadNeighborhood } from './neighborhood';
 
 const findOverlaps = (cards) =>
@@ -34,7 +34,7 @@ it.each(AWKWARD_FAMILY_NAMES)(
   async (name) => {
     const tree = await createAwkwardTree(name);
     for (const personId of (await tree.getGraph()).persons.keys()) {
-      expect(findOverlaps(layoutTree(await loadNeighborhood(tree, personId)).cards)).toEqual([]);
+      expect(findOverlaps(layOutTree(await loadNeighborhood(tree, personId)).cards)).toEqual([]);
     }
   },
 );
@@ -52,7 +52,7 @@ it('lets no cards overlap in randomly linked families, loops included', async ()
         personIds,
         families.map((members, index) => ({ ...buildFamily(...members), id: `f${index}` })),
       );
-      expect(findOverlaps(layoutTree(neighborhood).cards)).toEqual([]);
+      expect(findOverlaps(layOutTree(neighborhood).cards)).toEqual([]);
     }),
   );
 });
@@ -66,7 +66,7 @@ it('puts siblings in birth order and half-siblings on the side of the shared par
       buildFamily([undefined, 'mother'], ['maternal']),
     ],
   );
-  expect(getRow(layoutTree(neighborhood), 0)).toEqual([
+  expect(getRow(layOutTree(neighborhood), 0)).toEqual([
     'paternal',
     'older',
     'me',
@@ -76,7 +76,7 @@ it('puts siblings in birth order and half-siblings on the side of the shared par
 });
 
 it('keeps the children of each union on the side of that partner', async () => {
-  const layout = layoutTree(
+  const layout = layOutTree(
     await loadFamily(
       ['me', 'first', 'second', 'firstChild', 'secondChild'],
       [
@@ -96,7 +96,7 @@ it('draws an adoption with no solid line', async () => {
     ['me', 'father'],
     [buildFamily(['father', undefined], [['me', 'adopted']])],
   );
-  const connectors = buildConnectors(neighborhood.graph, layoutTree(neighborhood).unions);
+  const connectors = buildConnectors(neighborhood.graph, layOutTree(neighborhood).unions);
   expect(connectors).toEqual({ birth: '', partners: '', nonBirth: expect.stringMatching(/^M/) });
 });
 
@@ -109,7 +109,7 @@ it('shows a shared ancestor once in the 3D tree', async () => {
     ],
   );
   expect(
-    layoutLayers(neighborhood).nodes.filter(({ personId }) => personId === 'ancestor'),
+    layOutLayers(neighborhood).nodes.filter(({ personId }) => personId === 'ancestor'),
   ).toHaveLength(1);
 });
 
@@ -122,7 +122,7 @@ it.each([
     ['focus', 'child', ...grandchildIds],
     [buildFamily(['focus'], ['child']), buildFamily(['child'], grandchildIds)],
   );
-  expect(getRow(layoutTree(neighborhood), 2)).toHaveLength(expectedCount);
+  expect(getRow(layOutTree(neighborhood), 2)).toHaveLength(expectedCount);
 });
 
 it('keeps the parents’ layer in position when the children’s ring grows', async () => {
@@ -132,7 +132,7 @@ it('keeps the parents’ layer in position when the children’s ring grows', as
       ['focus', 'parent', ...childIds],
       [buildFamily(['parent'], ['focus']), buildFamily(['focus'], childIds)],
     );
-    return layoutLayers(neighborhood).nodes.find(({ personId }) => personId === 'parent').y;
+    return layOutLayers(neighborhood).nodes.find(({ personId }) => personId === 'parent').y;
   }
   expect(await getParentY(40)).toBe(await getParentY(1));
 });

@@ -1,9 +1,9 @@
 import type { TreeGraph } from '../graph/tree-graph';
 import { getPartnerIds } from '../model/family';
 import { shiftBlock, createCard, type CardUnion, type TreeCard } from './card-block';
-import { layoutAncestors } from './layout-ancestors';
-import { layoutDescendants } from './layout-descendants';
-import { layoutSiblings } from './layout-siblings';
+import { layOutAncestors } from './layout-ancestors';
+import { layOutDescendants } from './layout-descendants';
+import { layOutSiblings } from './layout-siblings';
 import type { Neighborhood } from './neighborhood';
 
 export interface TreeLayout {
@@ -14,15 +14,15 @@ export interface TreeLayout {
 }
 
 /** Lays out the interactive tree around the neighbourhood's focus person. */
-export function layoutTree(neighborhood: Neighborhood): TreeLayout {
+export function layOutTree(neighborhood: Neighborhood): TreeLayout {
   const { graph, focusId } = neighborhood;
   const focus = createCard(focusId, 0);
-  const descendants = layoutDescendants(neighborhood, focus);
+  const descendants = layOutDescendants(neighborhood, focus);
   shiftBlock(descendants.cards, -focus.x);
-  const ancestors = layoutAncestors(graph, focus);
+  const ancestors = layOutAncestors(graph, focus);
   const focusRow = descendants.cards.filter(({ generation }) => generation === 0);
   const parentUnions = ancestors.unions.filter(({ children }) => children[0] === focus);
-  const parts = [descendants, ancestors, layoutSiblings(graph, focus, focusRow, parentUnions)];
+  const parts = [descendants, ancestors, layOutSiblings(graph, focus, focusRow, parentUnions)];
   return {
     focus,
     cards: parts.flatMap(({ cards }) => cards),

@@ -31,9 +31,9 @@ async function describeTree(tree) {
 }
 
 const exportAll = (tree) => exportText(tree, { includeHidden: true });
-const reimport = async (tree) => (await importContent(await exportAll(tree))).tree;
+const reimportTree = async (tree) => (await importContent(await exportAll(tree))).tree;
 
-const optional = (arbitrary) => fc.option(arbitrary, { nil: undefined });
+const makeOptional = (arbitrary) => fc.option(arbitrary, { nil: undefined });
 const withIds = (arbitrary) =>
   fc
     .array(arbitrary, { minLength: 1, maxLength: 3 })
@@ -50,15 +50,15 @@ const prose = textOf(
   25,
 );
 const annotations = {
-  hiddenFromExport: optional(fc.constant(true)),
-  notes: optional(withIds(fc.record({ text: prose }))),
-  citations: optional(
+  hiddenFromExport: makeOptional(fc.constant(true)),
+  notes: makeOptional(withIds(fc.record({ text: prose }))),
+  citations: makeOptional(
     withIds(
       fc.record({
         sourceId: fc.constant('source'),
-        page: optional(word),
-        quality: optional(fc.nat(3)),
-        transcription: optional(prose),
+        page: makeOptional(word),
+        quality: makeOptional(fc.nat(3)),
+        transcription: makeOptional(prose),
       }),
     ),
   ),
@@ -75,34 +75,34 @@ const date = fc.record({
     'to',
   ),
   y: fc.integer({ min: 1, max: 2100 }),
-  m: optional(fc.integer({ min: 1, max: 12 })),
+  m: makeOptional(fc.integer({ min: 1, max: 12 })),
   calendar: fc.constantFrom(undefined, 'julian', 'hebrew', 'french'),
   raw: fc.constant('as typed'),
 });
 const event = fc.record({
   type: fc.constantFrom(...PERSON_EVENT_TYPES, ...FACT_TYPES, 'custom'),
-  customLabel: optional(word),
-  date: optional(date),
-  description: optional(prose),
-  cause: optional(word),
+  customLabel: makeOptional(word),
+  date: makeOptional(date),
+  description: makeOptional(prose),
+  cause: makeOptional(word),
   ...annotations,
 });
 const name = fc.record({
-  type: optional(fc.constantFrom(...NAME_TYPES)),
-  prefix: optional(word),
+  type: makeOptional(fc.constantFrom(...NAME_TYPES)),
+  prefix: makeOptional(word),
   given: word,
-  nickname: optional(word),
-  surnamePrefix: optional(word),
-  surname: optional(word),
-  suffix: optional(word),
+  nickname: makeOptional(word),
+  surnamePrefix: makeOptional(word),
+  surname: makeOptional(word),
+  suffix: makeOptional(word),
   ...annotations,
 });
-const relation = optional(fc.constantFrom(...CHILD_RELATIONS));
+const relation = makeOptional(fc.constantFrom(...CHILD_RELATIONS));
 const treeRecords = fc
   .record({
     person: fc.record({
       sex: fc.constantFrom(...SEXES),
-      living: optional(fc.boolean()),
+      living: makeOptional(fc.boolean()),
       names: withIds(name),
       events: withIds(event),
       ...annotations,
@@ -131,14 +131,14 @@ async function buildTree(records) {
 
 it('brings back every kind of data that the app holds', async () => {
   const tree = await createCompleteTree();
-  expect(await describeTree(await reimport(tree))).toEqual(await describeTree(tree));
+  expect(await describeTree(await reimportTree(tree))).toEqual(await describeTree(tree));
 });
 
 it('brings back arbitrary names, events, notes and child links', async () => {
   await fc.assert(
     fc.asyncProperty(treeRecords, async (records) => {
       const tree = await buildTree(records);
-      expect(await describeTree(await reimport(tree))).toEqual(await describeTree(tree));
+      expect(await describeTree(await reimportTree(tree))).toEqual(await describeTree(tree));
     }),
     { numRuns: RUN_COUNT },
   );

@@ -30,7 +30,7 @@ function getTerms(families, fromId, toId) {
 
 const MARRIED = { marriage: '1900' };
 
-const CLAN = [
+const FAMILIES = [
   buildFamily(['adam', 'eva'], ['ben', 'clara'], MARRIED),
   buildFamily(['ben', 'berta'], ['dan'], MARRIED),
   buildFamily(['carl', 'clara'], ['emma'], MARRIED),
@@ -56,33 +56,35 @@ describe('findKinships', () => {
     ['dan', 'carl', "aunt's husband"],
     ['ben', 'ben', 'same person'],
   ])('from %s to %s gives "%s"', (fromId, toId, expected) => {
-    expect(getTerms(CLAN, fromId, toId)).toEqual([expected]);
+    expect(getTerms(FAMILIES, fromId, toId)).toEqual([expected]);
   });
 
   it('returns the ancestral couple and both paths', () => {
-    const [{ steps }] = findKinships(buildGraph(CLAN), 'fred', 'emma');
+    const [{ steps }] = findKinships(buildGraph(FAMILIES), 'fred', 'emma');
     expect(steps).toMatchObject([
       { ancestorIds: ['adam', 'eva'], fromPath: ['fred', 'dan', 'ben'], toPath: ['emma', 'clara'] },
     ]);
   });
 
   it('finds nothing between islands', () => {
-    expect(getTerms([...CLAN, buildFamily(['xavier'], ['yves'])], 'ben', 'yves')).toEqual([]);
+    expect(getTerms([...FAMILIES, buildFamily(['xavier'], ['yves'])], 'ben', 'yves')).toEqual([]);
   });
 
   it('lists both routes of double cousins', () => {
-    const families = [...CLAN, buildFamily(['otto', 'olga'], ['carl'])];
+    const families = [...FAMILIES, buildFamily(['otto', 'olga'], ['carl'])];
     expect(getTerms(families, 'dan', 'emma')).toEqual(['first cousin', 'first cousin']);
   });
 
   it('says half when the other parents differ', () => {
-    expect(getTerms([...CLAN, buildFamily(['adam', 'lila'], ['max'])], 'ben', 'max')).toEqual([
+    expect(getTerms([...FAMILIES, buildFamily(['adam', 'lila'], ['max'])], 'ben', 'max')).toEqual([
       'half-brother',
     ]);
   });
 
   it('does not say half when the other parent is unknown', () => {
-    expect(getTerms([...CLAN, buildFamily(['adam'], ['max'])], 'ben', 'max')).toEqual(['brother']);
+    expect(getTerms([...FAMILIES, buildFamily(['adam'], ['max'])], 'ben', 'max')).toEqual([
+      'brother',
+    ]);
   });
 
   it('connects siblings whose parents are not recorded', () => {
@@ -95,7 +97,7 @@ describe('findKinships', () => {
     ['step', 'stepfather', 'step-grandfather'],
     ['foster', 'foster father', 'foster grandfather'],
   ])('names a link that is %s along the whole route', (relation, father, grandfather) => {
-    const families = [...CLAN, buildFamily(['ben'], [['max', relation]])];
+    const families = [...FAMILIES, buildFamily(['ben'], [['max', relation]])];
     expect(['ben', 'adam'].flatMap((id) => getTerms(families, 'max', id))).toEqual([
       father,
       grandfather,
@@ -103,12 +105,12 @@ describe('findKinships', () => {
   });
 
   it('puts a birth route before a shorter adoptive one', () => {
-    const families = [...CLAN, buildFamily(['ben'], [['emma', 'adopted']])];
+    const families = [...FAMILIES, buildFamily(['ben'], [['emma', 'adopted']])];
     expect(getTerms(families, 'emma', 'ben')).toEqual(['uncle', 'adoptive father']);
   });
 
   it('names a married cousin both ways', () => {
-    const families = [...CLAN, buildFamily(['dan', 'emma'], [], MARRIED)];
+    const families = [...FAMILIES, buildFamily(['dan', 'emma'], [], MARRIED)];
     expect(getTerms(families, 'dan', 'emma')).toEqual(['wife', 'first cousin']);
   });
 
@@ -118,12 +120,12 @@ describe('findKinships', () => {
   });
 
   it('calls a later wife of the father a stepmother', () => {
-    const families = [...CLAN, buildFamily(['ben', 'lila'], [], { marriage: '1920' })];
+    const families = [...FAMILIES, buildFamily(['ben', 'lila'], [], { marriage: '1920' })];
     expect(getTerms(families, 'dan', 'lila')).toEqual(['stepmother']);
   });
 
   it('does not call an earlier wife of the father a stepmother', () => {
-    const families = [...CLAN, buildFamily(['ben', 'lila'], [], { marriage: '1880' })];
+    const families = [...FAMILIES, buildFamily(['ben', 'lila'], [], { marriage: '1880' })];
     expect(getTerms(families, 'dan', 'lila')).toEqual(["father's wife"]);
   });
 
@@ -139,7 +141,7 @@ describe('findKinships', () => {
 
 describe('listRelatives', () => {
   async function listTerms(rootId, options) {
-    const relatives = await listRelatives(buildGraph(CLAN), rootId, options, createJob());
+    const relatives = await listRelatives(buildGraph(FAMILIES), rootId, options, createJob());
     return relatives.map(({ personId, kinship }) => `${personId}: ${formatKinship(kinship, 'en')}`);
   }
 
@@ -180,7 +182,7 @@ describe('on random graphs with loops', () => {
   });
 
   it('the list of relatives gives each person a route as close as the pairwise search', async () => {
-    const summarize = (kinship) => [
+    const summarizeKinship = (kinship) => [
       getKinshipDistance(kinship),
       kinship.steps[0].relation === 'birth',
     ];
@@ -190,7 +192,7 @@ describe('on random graphs with loops', () => {
           const closest = findKinships(graph, rootId, relative.personId).find(
             ({ steps }) => steps[0].type === 'lineage',
           );
-          expect(summarize(relative.kinship)).toEqual(summarize(closest));
+          expect(summarizeKinship(relative.kinship)).toEqual(summarizeKinship(closest));
         }
       }),
       { numRuns: 200 },

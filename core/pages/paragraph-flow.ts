@@ -81,12 +81,12 @@ export class ParagraphFlow {
 
     const slices = lines.map((line, index): Slice => {
       const isLast = index === lines.length - 1;
-      const wouldStrandLine = !isLast && (index === 0 || index === lines.length - 2);
+      const isWidowOrOrphan = !isLast && (index === 0 || index === lines.length - 2);
       const introducesNext = role === 'lead' || (role === 'remark' && followsHeading);
       return {
         height,
         spaceBefore: index === 0 ? spaceBefore : 0,
-        keepsWithNext: wouldStrandLine || introducesNext || (index + 1) * height < portraitHeight,
+        keepsWithNext: isWidowOrOrphan || introducesNext || (index + 1) * height < portraitHeight,
         draw: (canvas, y) => {
           const baseline = y + getBaselineOffset(font, height);
           if (index === 0 && label)

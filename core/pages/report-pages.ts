@@ -11,7 +11,7 @@ import { createTypography } from './typography';
 /** More than any page holds. */
 const PREVIEW_ITEM_COUNT = 120;
 
-export function listBookmarks(pages: readonly FlowedPage[]): Bookmark[] {
+function listBookmarks(pages: readonly FlowedPage[]): Bookmark[] {
   const bookmarks: Bookmark[] = [];
   pages.forEach((page, pageIndex) => {
     for (const { slice } of page)

@@ -25,7 +25,7 @@ export interface Slice {
 
 export type FlowedPage = { slice: Slice; y: number }[];
 
-export function createCanvas(): PageCanvas {
+function createCanvas(): PageCanvas {
   return { shapes: [], personIds: new Set(), placeIds: new Set() };
 }
 

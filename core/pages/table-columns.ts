@@ -3,7 +3,7 @@ import { measureText } from '../paper/measure-text';
 import type { Font } from '../paper/scene';
 import type { Column } from '../reports/document';
 import { toPlainText } from '../reports/rich-text';
-import type { ColumnSurvey } from '../reports/table-columns';
+import type { ColumnAnalysis } from '../reports/table-columns';
 import { measureRichText } from './text-lines';
 
 /** The space between a cell's edge and its text, in ems. */
@@ -41,7 +41,7 @@ interface GrowingColumn {
 function measureColumn(
   column: Column,
   index: number,
-  { sampleRows }: ColumnSurvey,
+  { sampleRows }: ColumnAnalysis,
   { width, em, fonts }: TableMetrics,
 ): GrowingColumn {
   if (column.kind === 'bar') return { width: BAR_SHARE * width, textWidths: [] };
@@ -87,12 +87,14 @@ function growColumns(columns: GrowingColumn[], spareWidth: number, em: number): 
 /** Shares the table's width among the columns that have content, so that as few cells as possible wrap. */
 export function layOutColumns(
   columns: Column[],
-  survey: ColumnSurvey,
+  analysis: ColumnAnalysis,
   metrics: TableMetrics,
 ): PlacedColumn[] {
-  const { usedIndices } = survey;
+  const { usedIndices } = analysis;
   const padding = 2 * CELL_PADDING * metrics.em;
-  const growing = usedIndices.map((index) => measureColumn(columns[index], index, survey, metrics));
+  const growing = usedIndices.map((index) =>
+    measureColumn(columns[index], index, analysis, metrics),
+  );
   const remainder = growColumns(
     growing,
     metrics.width - sum(growing.map(({ width }) => width + padding)),
@@ -114,16 +116,16 @@ export function layOutColumns(
 /** Like `layOutColumns`, but puts a long last column below the others, across the table's width. */
 export function layOutStackedColumns(
   columns: Column[],
-  survey: ColumnSurvey,
+  analysis: ColumnAnalysis,
   metrics: TableMetrics,
 ): PlacedColumn[] {
-  const usedIndices = survey.usedIndices.slice(0, -1);
-  const index = survey.usedIndices[usedIndices.length];
+  const usedIndices = analysis.usedIndices.slice(0, -1);
+  const index = analysis.usedIndices[usedIndices.length];
   if (usedIndices.length === 0 || !columns[index].isLong)
-    return layOutColumns(columns, survey, metrics);
+    return layOutColumns(columns, analysis, metrics);
   const x = BELOW_ROW_INDENT * metrics.em;
   return [
-    ...layOutColumns(columns, { ...survey, usedIndices }, metrics),
+    ...layOutColumns(columns, { ...analysis, usedIndices }, metrics),
     { ...columns[index], index, x, width: metrics.width - x, isBelowRow: true },
   ];
 }

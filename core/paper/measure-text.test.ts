@@ -2,7 +2,7 @@ import { readNodeFont } from '@kinbough/dev/node/node-fonts';
 import fontkit from '@pdf-lib/fontkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { fitText, measureText, truncateText, wrapText } from './measure-text';
+import { measureText, truncateText, wrapText } from './measure-text';
 
 const FONT = { family: 'serif', size: 10 };
 
@@ -16,14 +16,6 @@ describe('measureText', () => {
 
   it('reserves a full em for each Chinese character', () => {
     expect(measureText('王小明', FONT)).toBe(30);
-  });
-});
-
-describe('fitText', () => {
-  it('takes the first candidate that fits', () => {
-    expect(
-      fitText(['Anna Maria Test', 'Anna Test', 'A. T.'], FONT, measureText('Anna Test', FONT)),
-    ).toBe('Anna Test');
   });
 });
 

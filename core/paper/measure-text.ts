@@ -62,14 +62,6 @@ export function truncateText(text: string, font: Font, maxWidth: number): string
   return length > 0 ? text.slice(0, length).trimEnd() + ELLIPSIS : '';
 }
 
-/** Returns the first of `candidates` (longest first) that fits, or else the last one truncated. */
-export function fitText(candidates: readonly string[], font: Font, maxWidth: number): string {
-  return (
-    candidates.find((candidate) => measureText(candidate, font) <= maxWidth) ??
-    truncateText(candidates[candidates.length - 1] ?? '', font, maxWidth)
-  );
-}
-
 /** Returns `font`, reduced until `text` fits `maxWidth`, but not below `minSize`. */
 export function shrinkFontToFit(text: string, font: Font, maxWidth: number, minSize: number): Font {
   const width = measureText(text, font);

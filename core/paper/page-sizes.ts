@@ -20,7 +20,7 @@ export type StandardPageSizeId = keyof typeof PORTRAIT_SIZES_MM;
 export type PageSizeId = StandardPageSizeId | 'custom';
 export type Orientation = 'portrait' | 'landscape';
 
-export const STANDARD_PAGE_SIZE_IDS = Object.keys(PORTRAIT_SIZES_MM) as StandardPageSizeId[];
+const STANDARD_PAGE_SIZE_IDS = Object.keys(PORTRAIT_SIZES_MM) as StandardPageSizeId[];
 export const PAGE_SIZE_IDS: PageSizeId[] = [...STANDARD_PAGE_SIZE_IDS, 'custom'];
 export const ORIENTATIONS: Orientation[] = ['portrait', 'landscape'];
 

@@ -32,7 +32,7 @@ export interface PersonFacts {
 }
 
 /** A family as one of its partners has it. */
-export interface UnionFacts {
+interface UnionFacts {
   familyId: string;
   partner: PersonFacts;
   birthChildren: PersonFacts[];

@@ -113,6 +113,6 @@ describe('buildTimeline', () => {
       { ...root, events, preferredEvents: [{ id: 'birth', eventId: '2' }] },
       [],
     );
-    expect(timeline.map(({ rivalry }) => rivalry)).toEqual(['alternative', 'preferred']);
+    expect(timeline.map(({ preference }) => preference)).toEqual(['alternative', 'preferred']);
   });
 });

@@ -17,7 +17,7 @@ export interface TimelineEntry {
   union?: Family;
   age?: Age;
   /** Set when several events of a type that happens once compete. */
-  rivalry?: 'preferred' | 'alternative';
+  preference?: 'preferred' | 'alternative';
 }
 
 const LIFE_STAGES = ['birth', 'baptism', 'life', 'death', 'afterDeath'] as const;
@@ -53,7 +53,7 @@ function getTimelineDay(event: LifeEvent, birthDay: number, deathDay: number): n
   }
 }
 
-function getRivalry(owner: EventOwner, event: LifeEvent): TimelineEntry['rivalry'] {
+function getPreference(owner: EventOwner, event: LifeEvent): TimelineEntry['preference'] {
   const happensOnce =
     getLifeStage(event) !== 'life' || owner.preferredEvents?.some(({ id }) => id === event.type);
   if (!happensOnce || !owner.events.some((other) => other !== event && other.type === event.type))
@@ -70,7 +70,7 @@ export function buildTimeline(person: Person, unions: Family[]): TimelineEntry[]
       event,
       union,
       age: hasAge ? getAge(birth?.date, event.date) : undefined,
-      rivalry: getRivalry(union ?? person, event),
+      preference: getPreference(union ?? person, event),
     };
   };
   const entries = person.events.map((event) => createEntry(event));

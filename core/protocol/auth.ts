@@ -9,7 +9,7 @@ import {
   UUID_FIELD,
 } from './fields';
 
-export const CODE_PURPOSES = ['signIn', 'register', 'resetPassword'] as const;
+const CODE_PURPOSES = ['signIn', 'register', 'resetPassword'] as const;
 
 export type CodePurpose = (typeof CODE_PURPOSES)[number];
 

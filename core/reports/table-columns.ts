@@ -4,14 +4,14 @@ import { hasText } from './rich-text';
 const MAX_SAMPLE_SIZE = 250;
 
 /** What sizing the columns of all tables with the same `columns` array needs. */
-export interface ColumnSurvey {
+export interface ColumnAnalysis {
   /** The indices of the columns that have content. */
   usedIndices: number[];
   /** Rows spread evenly over the tables. */
   sampleRows: Row[];
 }
 
-function surveyColumns(columns: Column[], tables: Table[]): ColumnSurvey {
+function analyzeColumns(columns: Column[], tables: Table[]): ColumnAnalysis {
   const isUsed = (index: number): boolean =>
     tables.some(({ rows }) => rows.some(({ cells, isBlank }) => isBlank ?? hasText(cells[index])));
   const usedIndices = Array.from(columns.keys()).filter(isUsed);
@@ -27,7 +27,7 @@ function surveyColumns(columns: Column[], tables: Table[]): ColumnSurvey {
 /** Returns a function that gives each table of `blocks` the result of `sizeColumns`, computed once per `columns` array. */
 export function createColumnSizer<Sizes>(
   blocks: readonly Block[],
-  sizeColumns: (columns: Column[], survey: ColumnSurvey) => Sizes,
+  sizeColumns: (columns: Column[], analysis: ColumnAnalysis) => Sizes,
 ): (table: Table) => Sizes {
   const sizesByColumns = new Map<Column[], Sizes>();
   return ({ columns }) => {
@@ -36,7 +36,7 @@ export function createColumnSizer<Sizes>(
       const tables = blocks.filter(
         (block): block is Table => block.type === 'table' && block.columns === columns,
       );
-      sizes = sizeColumns(columns, surveyColumns(columns, tables));
+      sizes = sizeColumns(columns, analyzeColumns(columns, tables));
       sizesByColumns.set(columns, sizes);
     }
     return sizes;

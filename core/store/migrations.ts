@@ -96,7 +96,7 @@ const MIGRATIONS: string[] = [
   `,
 ];
 
-export const DATABASE_VERSION = MIGRATIONS.length;
+const DATABASE_VERSION = MIGRATIONS.length;
 
 export async function migrateDatabase(database: Database): Promise<void> {
   const [{ user_version: storedVersion }] = await database.selectRows<{ user_version: number }>(

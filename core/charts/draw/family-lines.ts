@@ -6,7 +6,7 @@ import type { ChartStyle } from '../style/chart-style';
 import { drawRoutes, type Route } from './connectors';
 import { getCenter, inflateRect, type Point } from './paths';
 
-export interface PlacedChild {
+interface PlacedChild {
   box: Rect;
   isDashed: boolean;
   /** For a child in a stack: the x of the vertical line from which it is entered at the side. */

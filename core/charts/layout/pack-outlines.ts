@@ -12,7 +12,7 @@ export interface Outline {
   width: number;
 }
 
-export interface RowPosition {
+interface RowPosition {
   x: number;
   rowIndex: number;
 }

@@ -25,8 +25,8 @@ export interface ChartStyle extends ChartTemplate, TextColors {
   getBoxColors(color: string): BoxColors;
 }
 
-export const NAME_SIZE = 10;
-export const DETAIL_SIZE = 8;
+const NAME_SIZE = 10;
+const DETAIL_SIZE = 8;
 
 /** The serif face has a small x-height. */
 const FAMILY_SCALES = { sans: 1, serif: 1.18 };

@@ -1,3 +1,5 @@
+import { parseColorChannels } from '../../paper/color-channels';
+
 const MIN_CONTRAST = 4.5;
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
@@ -6,15 +8,10 @@ export function isHexColor(value: unknown): value is string {
   return typeof value === 'string' && /^#[0-9a-f]{6}$/i.test(value);
 }
 
-function parseChannels(color: string): number[] {
-  const value = parseInt(color.slice(1), 16);
-  return [value >> 16, (value >> 8) & 255, value & 255];
-}
-
 /** Returns the colour that lies `fraction` (0 to 1) of the way from `from` to `to`. */
 export function mixColors(from: string, to: string, fraction: number): string {
-  const toChannels = parseChannels(to);
-  const digits = parseChannels(from).map((channel, index) =>
+  const toChannels = parseColorChannels(to);
+  const digits = parseColorChannels(from).map((channel, index) =>
     Math.round(channel + (toChannels[index] - channel) * fraction)
       .toString(16)
       .padStart(2, '0'),
@@ -23,7 +20,7 @@ export function mixColors(from: string, to: string, fraction: number): string {
 }
 
 function getLuminance(color: string): number {
-  const [red, green, blue] = parseChannels(color).map((channel) =>
+  const [red, green, blue] = parseColorChannels(color).map((channel) =>
     channel <= 10 ? channel / 255 / 12.92 : ((channel / 255 + 0.055) / 1.055) ** 2.4,
   );
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;

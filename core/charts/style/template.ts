@@ -1,10 +1,9 @@
 import type { ColorMode } from '../../model/chart-doc';
 import type { FontFamily } from '../../paper/scene';
 
-export type BoxShape =
-  'plaque' | 'rounded' | 'stripe' | 'leaf' | 'pill' | 'square' | 'ruled' | 'bevel';
-export type ConnectorStyle = 'elbow' | 'rounded' | 'curve';
-export type FrameStyle = 'none' | 'line' | 'double' | 'deco' | 'leaves' | 'band';
+type BoxShape = 'plaque' | 'rounded' | 'stripe' | 'leaf' | 'pill' | 'square' | 'ruled' | 'bevel';
+type ConnectorStyle = 'elbow' | 'rounded' | 'curve';
+type FrameStyle = 'none' | 'line' | 'double' | 'deco' | 'leaves' | 'band';
 
 export interface ChartTemplate {
   id: string;

@@ -8,7 +8,7 @@ export interface Dialect {
   isVersion7: boolean;
 }
 
-export interface SyntaxProblem {
+interface SyntaxProblem {
   kind: 'invalidCharacter' | 'malformedLine' | 'skippedLevel';
   line: number;
   text: string;
@@ -38,7 +38,7 @@ function decodeValue(node: GedcomNode, { isAnsel, isVersion7 }: Dialect): void {
 }
 
 /** Stray text is usually the rest of a note in which a program left a line break. */
-function attachStrayText(previousNode: GedcomNode, text: string, line: number): void {
+function attachTextWithoutLevel(previousNode: GedcomNode, text: string, line: number): void {
   const holdsText = previousNode.tag === 'NOTE' || previousNode.tag === 'TEXT';
   if (holdsText && !previousNode.value.startsWith('@')) previousNode.value += `\n${text}`;
   else previousNode.children.push(createNode('_TEXT', text, line));
@@ -71,7 +71,7 @@ export function parseRecord(text: string, firstLine: number, dialect: Dialect): 
     if (isProse || (level === 0) !== (depth === 0)) {
       if (lineText === '' || BLANK_LINE.test(lineText)) continue;
       problems.push({ kind: 'malformedLine', line, text: lineText });
-      if (depth > 0) attachStrayText(openNodes[depth - 1], lineText, line);
+      if (depth > 0) attachTextWithoutLevel(openNodes[depth - 1], lineText, line);
       continue;
     }
 

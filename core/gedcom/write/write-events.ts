@@ -70,7 +70,7 @@ function writeEvent(
   writeAnnotations(context, 2, event, RESTRICTION_MARK);
 }
 
-/** GEDCOM marks the preferred event by putting it in front of its rivals. */
+/** GEDCOM marks the preferred event by putting it in front of its alternatives. */
 function sortPreferredFirst({ events, preferredEvents }: EventOwner): LifeEvent[] {
   if (!preferredEvents) return events;
   const sortedEvents = [...events];

@@ -18,7 +18,7 @@ export type Affinity =
   | 'stepParent'
   | 'stepChild';
 
-export interface NounPosition {
+interface NounPosition {
   /** The noun owns the next one in a chain, as "wife" does in "wife's uncle". */
   isPossessor: boolean;
   /** The noun takes "your". */

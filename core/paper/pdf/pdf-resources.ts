@@ -1,4 +1,5 @@
 import { PDFName, type PDFDict, type PDFDocument, type PDFRef } from 'pdf-lib';
+import { parseColorChannels } from '../color-channels';
 import type { Job } from '../../jobs/job';
 import type { FontFaceId, ReadFont } from '../font-faces';
 import type { RasterizeText, RasterText, ReadImage } from '../printing';
@@ -47,7 +48,7 @@ export class PdfResources {
   formatColor(color: string): string {
     let operands = this.colors.get(color);
     if (!operands) {
-      const channels = [1, 3, 5].map((start) => parseInt(color.slice(start, start + 2), 16) || 0);
+      const channels = parseColorChannels(color);
       operands = channels.map((channel) => (channel / 255).toFixed(3)).join(' ');
       this.colors.set(color, operands);
     }

@@ -1,4 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { parseColorChannels } from '../../paper/color-channels';
 import { layOutColumns, type PlacedColumn } from '../../pages/table-columns';
 import { createTypography, type Typography } from '../../pages/typography';
 import type { PaperImage } from '../../paper/printing';
@@ -49,7 +50,7 @@ function formatFont(
 }
 
 function formatColor(color: string): string {
-  const [red, green, blue] = [1, 3, 5].map((start) => parseInt(color.slice(start, start + 2), 16));
+  const [red, green, blue] = parseColorChannels(color);
   return `\\red${red}\\green${green}\\blue${blue};`;
 }
 

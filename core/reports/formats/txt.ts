@@ -1,6 +1,6 @@
 import type { Block, Cell, Column, ReportDocument } from '../document';
 import { toPlainText } from '../rich-text';
-import { createColumnSizer, type ColumnSurvey } from '../table-columns';
+import { createColumnSizer, type ColumnAnalysis } from '../table-columns';
 import { BYTE_ORDER_MARK } from './text-sink';
 
 /** A longer cell is not cut. It pushes the rest of its row to the right. */
@@ -15,7 +15,7 @@ function formatCell(cell: Cell): string {
   return toPlainText(cell).replace(/\s*\n\s*/g, ' ');
 }
 
-function sizeColumns(columns: Column[], { usedIndices, sampleRows }: ColumnSurvey): TextColumn[] {
+function sizeColumns(columns: Column[], { usedIndices, sampleRows }: ColumnAnalysis): TextColumn[] {
   return usedIndices
     .filter((index) => columns[index].kind !== 'bar')
     .map((index) => {

@@ -87,12 +87,12 @@ function buildEvents(
   labelColumnId: string,
 ): Block[] {
   const { records, notes, locale } = context;
-  const rows = entries.map(({ event, union, age, rivalry }) => ({
+  const rows = entries.map(({ event, union, age, preference }) => ({
     cells: [
       [
         ...appendParenthesis(
           records.getEventLabel(event),
-          rivalry === 'alternative' ? locale.t('reports:alternative') : '',
+          preference === 'alternative' ? locale.t('reports:alternative') : '',
         ),
         ...notes.citeEntries(event),
       ],

@@ -11,7 +11,7 @@ export interface PageContext {
 }
 
 /** What a file name and its query string ask for. */
-export interface PageRequest {
+interface PageRequest {
   id: string;
   pageNumber: number;
   query: string;

@@ -52,7 +52,7 @@ export interface ScreenDefinition<Name extends RouteName> {
 export const MENU_GROUPS = ['records', 'tools', 'sharing', 'adding', 'app'] as const;
 
 /** A row of the More tab. */
-export interface MenuItem {
+interface MenuItem {
   group: (typeof MENU_GROUPS)[number];
   titleKey: string;
   icon: IconName;

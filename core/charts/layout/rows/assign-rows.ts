@@ -39,7 +39,7 @@ export async function findGroups(blocks: Block[], job: Job): Promise<Block[][]> 
 }
 
 /** Removes blocks with a single link until none is left. Returns each with that link, outermost first. */
-async function peelBranches(group: Block[], job: Job): Promise<Map<Block, Link>> {
+async function pruneBranches(group: Block[], job: Job): Promise<Map<Block, Link>> {
   const peeled = new Map<Block, Link>();
   const queue = [...group];
   for (const block of queue) {
@@ -121,7 +121,7 @@ export function isDirectLink(link: Link): boolean {
 
 /** Gives each block of a connected `group` its row, from 0. */
 export async function assignRows(group: Block[], job: Job): Promise<void> {
-  const branches = await peelBranches(group, job);
+  const branches = await pruneBranches(group, job);
   await resolveConflicts(
     group.filter((block) => !branches.has(block)),
     job,

@@ -29,7 +29,7 @@ export const LANE_STEP = 8;
 const DROP_HEIGHT = 12;
 
 /** Twins are birth siblings whose exact birth dates are at most a day apart. */
-export function areTwins(a: Link, b: Link): boolean {
+function areTwins(a: Link, b: Link): boolean {
   const [first, second] = [a, b].map(({ child, relation }) => {
     const birth = child.person?.birth;
     return relation === 'birth' && birth && birth[0] === birth[1] ? birth[0] : NaN;
@@ -37,7 +37,7 @@ export function areTwins(a: Link, b: Link): boolean {
   return Math.abs(first - second) <= 1;
 }
 
-export function countSlashes({ events }: EventOwner): number {
+function countSlashes({ events }: EventOwner): number {
   if (events.some(({ type }) => type === 'divorce' || type === 'annulment')) return 2;
   return events.some(({ type }) => type === 'separation') ? 1 : 0;
 }

@@ -5,7 +5,7 @@ import { isInPeriod } from '../../data/years';
 import { getLineParents } from '../../../graph/parent-line';
 import type { GeoEvent, Geography, Site } from './load-geography';
 
-export interface Arc {
+interface Arc {
   from: Site;
   to: Site;
   count: number;

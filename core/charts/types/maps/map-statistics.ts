@@ -59,7 +59,7 @@ export function findExtent(
 }
 
 /** Totals the chart's measure by area. Surnames and lifespans count at the place of birth. */
-export async function tallyMeasure<Area>(
+export async function aggregateMeasure<Area>(
   { settings: { measure, period }, job }: ChartContext,
   events: readonly GeoEvent[],
   areasByPlaceId: ReadonlyMap<string | undefined, Area | undefined>,

@@ -17,7 +17,7 @@ import { buildCirclePath, inflateRect, type Point } from '../../draw/paths';
 import { mixColors } from '../../style/colors';
 import { createColorScale } from './color-scale';
 import { loadGeography, type Geography } from './load-geography';
-import { findCommonestSurname, findExtent, tallyMeasure, type Tally } from './map-statistics';
+import { findCommonestSurname, findExtent, aggregateMeasure, type Tally } from './map-statistics';
 import {
   createMarkerEntry,
   drawMarkerLabels,
@@ -79,7 +79,7 @@ async function createCountryLayer(
   const countryCodes = await cache.getValue('countryCodes', [], async () =>
     completeCountryCodes(context, geography, await geoData.loadOutlines('coarse')),
   );
-  const { tallies, ...counts } = await tallyMeasure(
+  const { tallies, ...counts } = await aggregateMeasure(
     context,
     geography.events,
     countryCodes,
@@ -112,7 +112,7 @@ async function createCircleLayer(
   projection: GeoProjection,
 ): Promise<MapLayer> {
   const { settings, style, locale } = context;
-  const { tallies, ...counts } = await tallyMeasure(
+  const { tallies, ...counts } = await aggregateMeasure(
     context,
     geography.events,
     geography.sites,
@@ -209,7 +209,7 @@ export const statisticMapChart: ChartDefinition = {
         ? settings.surname?.trim() || findCommonestSurname(geography.events)
         : '';
     // The extent ignores the period, so that the map stands still while the period changes.
-    const allTime = await tallyMeasure(
+    const allTime = await aggregateMeasure(
       { ...context, settings: { ...settings, period: undefined } },
       geography.events,
       geography.sites,

@@ -70,7 +70,7 @@ async function listEntries(
 
   let previousDay = -Infinity;
   const entries = buildTimeline(root, [...unions.values()])
-    .filter(({ rivalry }) => rivalry !== 'alternative')
+    .filter(({ preference }) => preference !== 'alternative')
     .map(({ event, union, age }): StoryEntry => {
       const partner = union && persons.get(getOtherPartnerId(union, root.id) ?? '');
       const detail = partner ? getName(partner) : event.description;

@@ -39,7 +39,7 @@ function EventSummary({
 }: EntryProps & { footnote: string }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const { event, union, rivalry } = entry;
+  const { event, union, preference } = entry;
   const partnerIds = union ? getPartnerIds(union).filter((id) => id !== profile.person.id) : [];
   const name = joinNames(profile, partnerIds, t);
   const age = formatAge(entry.age, t);
@@ -58,15 +58,15 @@ function EventSummary({
       <IconDisc
         name={getEventIcon(event.type)}
         size={36}
-        color={rivalry === 'alternative' ? 'muted' : 'accent'}
+        color={preference === 'alternative' ? 'muted' : 'accent'}
       />
       <Column $fill $gap="none" style={{ justifyContent: 'center' }}>
         <Row $wrap $gap="sm">
           <Text variant="strong">{getEventLabel(event, t)}</Text>
-          {rivalry && (
+          {preference && (
             <Badge
-              color={rivalry === 'preferred' ? 'gold' : 'muted'}
-              label={t(`person:events.${rivalry}`)}
+              color={preference === 'preferred' ? 'gold' : 'muted'}
+              label={t(`person:events.${preference}`)}
             />
           )}
           {event.hiddenFromExport && <Badge color="muted" label={t('person:privacy.hidden')} />}

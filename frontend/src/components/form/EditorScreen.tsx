@@ -10,7 +10,7 @@ import { EditorForm, type EditorOptions } from './EditorForm';
 import { getDraftName, type Draft } from './use-draft';
 
 interface EditorScreenProps<Values> extends EditorOptions<Values> {
-  /** Reads the form's starting values, which must survive JSON. Null means the record is gone. */
+  /** Reads the form's starting values, which must survive JSON. Null means the record no longer exists. */
   loadValues: (tree: Tree) => Promise<Values | null>;
 }
 

@@ -1,6 +1,6 @@
 import type { TreeCard } from '@kinbough/core/explorer/card-block';
 import { buildConnectors } from '@kinbough/core/explorer/connectors';
-import { layoutTree } from '@kinbough/core/explorer/layout-tree';
+import { layOutTree } from '@kinbough/core/explorer/layout-tree';
 import { containsPoint, getBoundingRect, intersectsRect } from '@kinbough/core/paper/geometry';
 import type { Rect } from '@kinbough/core/paper/scene';
 import { selectionAsync } from 'expo-haptics';
@@ -62,7 +62,7 @@ export function FlatTree({
   const locale = useLocale();
   const { colors } = useTheme();
   const { graph, persons, portraitKeys, focusId } = neighborhood;
-  const layout = useMemo(() => layoutTree(neighborhood), [neighborhood]);
+  const layout = useMemo(() => layOutTree(neighborhood), [neighborhood]);
   const connectors = useMemo(() => buildConnectors(graph, layout.unions), [graph, layout]);
   const portraitUris = useMediaUris([...portraitKeys.values()]);
   const [origin, anchorCard] = useFocusOrigin(focusId);

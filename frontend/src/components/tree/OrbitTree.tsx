@@ -1,4 +1,4 @@
-import { layoutLayers } from '@kinbough/core/explorer/layout-layers';
+import { layOutLayers } from '@kinbough/core/explorer/layout-layers';
 import type { Neighborhood } from '@kinbough/core/explorer/neighborhood';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,7 +35,7 @@ function SizedOrbitTree({
   onFocus,
   onOpen,
 }: OrbitTreeProps & { view: Size }): ReactElement {
-  const layeredTree = useMemo(() => layoutLayers(neighborhood), [neighborhood]);
+  const layeredTree = useMemo(() => layOutLayers(neighborhood), [neighborhood]);
   const framing = useMemo(() => getFraming(layeredTree, view), [layeredTree, view]);
   const orbit = useSharedValue(INITIAL_ORBIT);
   const surfaceRef = useRef<View>(null);
