@@ -12,6 +12,7 @@ type Reference = Pick<Citation, 'sourceId' | 'sourceText' | 'page'>;
 /** Numbers the citations of one report in order of first use. The same source and page share a number. */
 export class SourceNotes {
   private readonly references: Reference[] = [];
+  private readonly sourceIds = new Set<string>();
   private readonly numbersByKey = new Map<string, number>();
 
   constructor(private readonly isEnabled: boolean) {}
@@ -33,12 +34,11 @@ export class SourceNotes {
 
   /** Returns the section of notes. A source is described in full once, and by its title afterwards. */
   async buildSection(reader: TreeReader, t: Translate, job: Job): Promise<Block[]> {
-    const sourceIds = new Set(this.references.flatMap(({ sourceId }) => sourceId ?? []));
     const sources = new Map<string | undefined, Source>();
     for await (const page of readRecordsInPages(
       reader,
       'source',
-      [...sourceIds],
+      [...this.sourceIds],
       job.createSubJob(0, 0.5),
     )) {
       for (const source of page) sources.set(source.id, source);
@@ -77,6 +77,7 @@ export class SourceNotes {
     const number =
       this.numbersByKey.get(key) ?? this.references.push({ sourceId, sourceText, page });
     this.numbersByKey.set(key, number);
+    if (sourceId) this.sourceIds.add(sourceId);
     return number;
   }
 }
