@@ -1,16 +1,26 @@
-import { appendFileSync, openAsBlob } from 'node:fs';
+import { appendFileSync, closeSync, openSync, readSync } from 'node:fs';
 import { open, rm, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import type { ByteSink, InputFile } from '@kinbough/core/files/byte-streams';
 
+// Reads and writes are synchronous, as those of expo-file-system's handles are on phones.
+
+function readFileRange(path: string, offset: number, length: number): Uint8Array {
+  const descriptor = openSync(path, 'r');
+  try {
+    const bytes = new Uint8Array(length);
+    return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
+  } finally {
+    closeSync(descriptor);
+  }
+}
+
 export async function openInputFile(path: string): Promise<InputFile> {
   const { size } = await stat(path);
-  const blob = await openAsBlob(path);
   return {
     name: basename(path),
     size,
-    readBytes: async (offset, length) =>
-      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+    readBytes: async (offset, length) => readFileRange(path, offset, length),
   };
 }
 
@@ -21,7 +31,6 @@ export async function writeOutputFile<Result>(
 ): Promise<Result> {
   const handle = await open(path, 'w');
   try {
-    // Synchronous, as expo-file-system's writes are on phones.
     return await write({ writeBytes: async (bytes) => appendFileSync(handle.fd, bytes) });
   } catch (error) {
     if ((await handle.stat()).isFile()) await rm(path);

@@ -17,10 +17,10 @@ function createBindings(sql: string, params: SqlValue[]): unknown[] {
   return [Object.fromEntries(params.map((value, index) => [index + 1, value]))];
 }
 
-/** Opens SQLite under Node with the journal settings that phones use. `path` may be `:memory:`. */
+/** Opens SQLite under Node with the settings that phones use. `path` may be `:memory:`. */
 export function openSqliteConnection(path: string): NodeSqlConnection {
   const database = new Sqlite(path);
-  database.exec(`${PAGE_SIZE_PRAGMA}; ${WAL_PRAGMAS}`);
+  database.exec(`${PAGE_SIZE_PRAGMA}; ${WAL_PRAGMAS}; PRAGMA temp_store = MEMORY`);
   const prepareStatement = memoize((sql: string) => database.prepare(sql));
   return {
     async executeScript(sql) {
