@@ -16,17 +16,23 @@ export function blankFields<Field extends string>(
   }
 }
 
-/** Returns the items that are not hidden and that `isKept` accepts, each with its annotations filtered. */
+/**
+ * Returns the items that are not hidden and that `isKept` accepts, each with its annotations filtered.
+ * It reuses the array `items`, since it runs for every collection of an export.
+ */
 export function filterItems<Item extends Entry>(
   items: Item[],
   context: FilterContext,
   isKept?: (item: Item) => boolean,
 ): Item[] {
-  const keptItems = items.filter(
-    (item) => (context.includeHidden || !item.hiddenFromExport) && (!isKept || isKept(item)),
-  );
-  for (const item of keptItems) filterAnnotations(item, context);
-  return keptItems;
+  let keptCount = 0;
+  for (let index = 0; index < items.length; index++) {
+    const item = items[index];
+    if ((item.hiddenFromExport && !context.includeHidden) || (isKept && !isKept(item))) continue;
+    filterAnnotations(item, context);
+    items[keptCount++] = item;
+  }
+  return keptCount === items.length ? items : items.slice(0, keptCount);
 }
 
 function filterCitations(citations: Citation[], context: FilterContext): Citation[] {

@@ -26,11 +26,18 @@ function findBreakIndex(text: string, start: number, maxBytes: number): number {
   return /[\udc00-\udfff]/.test(text[end]) && end > start + 1 ? end - 1 : end;
 }
 
+/** The texts that lines with one level and tag start with. */
+interface LineStarts {
+  emptyLine: string;
+  valueStart: string;
+  pointerStart: string;
+}
+
 /** Collects GEDCOM 5.5.1 lines. It escapes values and splits them into CONT and CONC lines. */
 export class LineWriter {
   private text = '';
-  /** The level and tag that start a line, by tag and then level. */
-  private readonly headsByTag = new Map<string, string[]>();
+  /** By tag and then level. */
+  private readonly startsByTag = new Map<string, LineStarts[]>();
   private readonly cachedTexts = new Map<object, string>();
 
   get length(): number {
@@ -58,39 +65,44 @@ export class LineWriter {
   }
 
   writeLine(level: number, tag: string, value?: string): void {
-    this.writeValue(this.getHead(level, tag), level, tag, value);
+    const { emptyLine, valueStart } = this.getLineStarts(level, tag);
+    if (!value) this.text += emptyLine;
+    else if (
+      valueStart.length + value.length * MAX_BYTES_PER_CODE_UNIT <= MAX_LINE_BYTES &&
+      !SPECIAL_CHARACTER.test(value)
+    )
+      this.text = this.text + valueStart + value + '\n';
+    else this.writeParagraphs(`${level} ${tag}`, level, tag, value);
   }
 
   writePointer(level: number, tag: string, xref: string): void {
-    this.text += `${this.getHead(level, tag)} @${xref}@\n`;
+    this.text = this.text + this.getLineStarts(level, tag).pointerStart + xref + '@\n';
   }
 
   writeRecordLine(xref: string | undefined, tag: string, value?: string): void {
-    this.writeValue(xref === undefined ? `0 ${tag}` : `0 @${xref}@ ${tag}`, 0, tag, value);
+    const head = xref === undefined ? `0 ${tag}` : `0 @${xref}@ ${tag}`;
+    if (value) this.writeParagraphs(head, 0, tag, value);
+    else this.text += `${head}\n`;
   }
 
-  private getHead(level: number, tag: string): string {
-    let heads = this.headsByTag.get(tag);
-    if (!heads) {
-      heads = [];
-      this.headsByTag.set(tag, heads);
+  private getLineStarts(level: number, tag: string): LineStarts {
+    let startsByLevel = this.startsByTag.get(tag);
+    if (!startsByLevel) {
+      startsByLevel = [];
+      this.startsByTag.set(tag, startsByLevel);
     }
-    return (heads[level] ??= `${level} ${tag}`);
+    return (startsByLevel[level] ??= {
+      emptyLine: `${level} ${tag}\n`,
+      valueStart: `${level} ${tag} `,
+      pointerStart: `${level} ${tag} @`,
+    });
   }
 
-  private writeValue(head: string, level: number, tag: string, value: string | undefined): void {
-    if (!value) this.text += `${head}\n`;
-    else if (
-      head.length + value.length * MAX_BYTES_PER_CODE_UNIT < MAX_LINE_BYTES &&
-      !SPECIAL_CHARACTER.test(value)
-    ) {
-      this.text += `${head} ${value}\n`;
-    } else {
-      const paragraphs = escapeValue(tag, value).split(/\r\n|\r|\n/);
-      paragraphs.forEach((paragraph, index) =>
-        this.writeParagraph(index === 0 ? head : `${level + 1} CONT`, level, paragraph),
-      );
-    }
+  private writeParagraphs(head: string, level: number, tag: string, value: string): void {
+    const paragraphs = escapeValue(tag, value).split(/\r\n|\r|\n/);
+    paragraphs.forEach((paragraph, index) =>
+      this.writeParagraph(index === 0 ? head : `${level + 1} CONT`, level, paragraph),
+    );
   }
 
   private writeParagraph(firstHead: string, level: number, paragraph: string): void {
