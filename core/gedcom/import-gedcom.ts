@@ -14,7 +14,7 @@ import { ImportContext } from './read/import-context';
 import { RecordReader } from './read/record-reader';
 import { RecordSaver } from './read/record-saver';
 import { findChild, getChildText } from './syntax/gedcom-node';
-import { readRecordTexts, type RecordTextBatch } from './syntax/record-texts';
+import { createRecordTextReader } from './syntax/record-texts';
 
 export interface ImportOptions {
   store: Store;
@@ -81,8 +81,7 @@ async function populateTree(
   const gedcomShare = gedcomWeight / (gedcomWeight + sumBy(attachments, 'size'));
   const indexShare = gedcomShare * INDEX_PROGRESS_SHARE;
   const createId = writer.tree.ids.createUuidSequence(seedUuid);
-  const readBatches = (): AsyncIterable<RecordTextBatch> =>
-    readRecordTexts(source, encoding, replacesInvalidBytes);
+  const readBatches = createRecordTextReader(source, encoding, replacesInvalidBytes);
   const index = await FileIndex.build(
     readBatches(),
     encoding,

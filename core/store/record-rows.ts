@@ -32,12 +32,12 @@ const WRITE_STATEMENTS = {
                                     has_hidden_entry, has_private_pointer, stamp, stamps, fields, record)
     SELECT key->>0, ?1, key->>1, key->>2, key->>3, key->>4, key->>5, key->>6,
            key->>7, key->>8, key->>9, key->>10, key->>11, value
-    FROM json_each(?2)`,
+    FROM json_each('{' || ?2 || '}')`,
   staleIndexRows: `DELETE FROM record_index WHERE +tree_key = ?1 AND row_id IN (SELECT value FROM json_each(?2))`,
   indexRows: `
     INSERT INTO record_index (row_id, tree_key, kind, sort_name, search_text, birth_day, death_day, is_hidden, node)
     SELECT key->>0, ?1, key->>1, key->>2, key->>3, key->>4, key->>5, key->>6, value
-    FROM json_each(?2)`,
+    FROM json_each('{' || ?2 || '}')`,
   staleLinks: `
     DELETE FROM person_links WHERE (tree_key, person_id, role, row_id) IN
     (SELECT CAST(?1 AS INTEGER), CAST(value->>0 AS TEXT), CAST(value->>1 AS TEXT), CAST(value->>2 AS INTEGER) FROM json_each(?2))`,
@@ -161,7 +161,7 @@ async function writeStep(
     const statementRows = rows[name as StatementName];
     if (statementRows.length === 0) continue;
     const json = WIDE_STATEMENT_NAMES.has(name)
-      ? `{${statementRows.join(',')}}`
+      ? statementRows.join(',')
       : JSON.stringify(statementRows);
     await connection.executeStatement(sql, [treeKey, json]);
   }

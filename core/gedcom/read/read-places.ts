@@ -37,8 +37,11 @@ function keepDeviatingMap(
 ): void {
   const coordinates = parseCoordinates(mapNode);
   if (!mapNode || !coordinates) return;
+  const hasDetails = mapNode.children.length > 2;
+  const { lat, lng } = coordinates;
+  if (!hasDetails && lat === placeCoordinates?.lat && lng === placeCoordinates.lng) return;
   const placeValue = placeCoordinates && serializeCoordinates(placeCoordinates);
-  if (mapNode.children.length > 2 || serializeCoordinates(coordinates) !== placeValue)
+  if (hasDetails || serializeCoordinates(coordinates) !== placeValue)
     keepOriginals(context, entry, 'MAP', placeValue, [mapNode]);
 }
 

@@ -2,6 +2,7 @@ import { UserError } from '../../i18n/user-error';
 import { MAX_LEVEL, MAX_LINE_LENGTH } from '../limits';
 import { composeAnselMarks, REPLACEMENT_CHARACTER } from './character-tables';
 import { createNode, type GedcomNode } from './gedcom-node';
+import { parseLineHead } from './line-head';
 
 export interface Dialect {
   isAnsel: boolean;
@@ -22,8 +23,6 @@ export interface ParsedRecord {
 }
 
 const LINE_END = /\r\n|\n\r|\r|\n/;
-/** A file pasted from a web page can have no-break spaces as delimiters. */
-const LINE = /^\s*(\d+)[ \t\xa0]+(?:@([^@]+)@[ \t\xa0]*)?([A-Za-z_]\S*)(?:[ \t\xa0]([^]*))?$/;
 const POINTER = /^\s*@([^@#\s][^@\n]*)@\s*$/;
 /** DOS programs end a file with the character 0x1A. */
 const BLANK_LINE = /^[\s\0\x1a]*$/;
@@ -61,13 +60,13 @@ export function parseRecord(text: string, firstLine: number, dialect: Dialect): 
       throw new UserError('gedcom:lineTooLong', { line, limit: MAX_LINE_LENGTH });
     if (hasInvalidCharacter && lineText.includes(REPLACEMENT_CHARACTER))
       problems.push({ kind: 'invalidCharacter', line, text: lineText });
-    const match = LINE.exec(lineText);
-    const level = match ? Number(match[1]) : 0;
+    const head = parseLineHead(lineText);
+    const level = head ? head.level : 0;
     if (level > MAX_LEVEL && depth > MAX_LEVEL)
       throw new UserError('gedcom:nestingTooDeep', { line, limit: MAX_LEVEL });
     const skipsLevel = depth > 0 && level > openLevels[depth - 1] + 1;
     // Prose such as "12 children" has the shape of a line, but neither its level nor a tag's capitals.
-    const isProse = !match || level > MAX_LEVEL || (skipsLevel && /[a-z]/.test(match[3]));
+    const isProse = !head || level > MAX_LEVEL || (skipsLevel && /[a-z]/.test(head.writtenTag));
     if (isProse || (level === 0) !== (depth === 0)) {
       if (lineText === '' || BLANK_LINE.test(lineText)) continue;
       problems.push({ kind: 'malformedLine', line, text: lineText });
@@ -75,8 +74,8 @@ export function parseRecord(text: string, firstLine: number, dialect: Dialect): 
       continue;
     }
 
-    const tag = match[3].toUpperCase();
-    const value = match[4] ?? '';
+    const { tag } = head;
+    const value = lineText.slice(head.valueStart);
     const isContinuation = tag === 'CONC' || tag === 'CONT';
     // WikiTree writes CONC at the level of the note that it continues.
     const continuesSibling =
@@ -93,7 +92,7 @@ export function parseRecord(text: string, firstLine: number, dialect: Dialect): 
     }
 
     const node = createNode(tag, value, line);
-    if (depth === 0) node.xref = match[2];
+    if (depth === 0) node.xref = head.xref;
     else {
       if (skipsLevel) problems.push({ kind: 'skippedLevel', line, text: lineText });
       openNodes[depth - 1].children.push(node);

@@ -18,6 +18,7 @@ export interface RecordTextBatch {
 }
 
 const RECORD_START = /[\r\n][ \t\xa0\ufeff]*0[ \t\xa0]+[@\w]/g;
+const MAX_CACHED_BYTES = 16 * 1024 * 1024;
 
 async function* readTextChunks(
   source: ByteSource,
@@ -63,4 +64,22 @@ export async function* readRecordTexts(
     yield { texts, fraction: chunk.fraction };
   }
   yield { texts: [remainder], fraction: 1 };
+}
+
+/** Returns a function that runs `readRecordTexts`. Only the first complete run decodes a small file. */
+export function createRecordTextReader(
+  source: ByteSource,
+  encoding: GedcomEncoding,
+  replacesInvalidBytes?: boolean,
+): () => AsyncIterable<RecordTextBatch> {
+  let cachedBatches: RecordTextBatch[] | undefined;
+  return async function* () {
+    if (cachedBatches) return yield* cachedBatches;
+    const batches: RecordTextBatch[] | undefined = source.size <= MAX_CACHED_BYTES ? [] : undefined;
+    for await (const batch of readRecordTexts(source, encoding, replacesInvalidBytes)) {
+      batches?.push(batch);
+      yield batch;
+    }
+    cachedBatches = batches;
+  };
 }
