@@ -113,3 +113,7 @@ it('parses every formatted date back to itself, in every language and format', (
     { numRuns: 5000 },
   );
 });
+
+it('keeps "ab 1850" as text when the language is unknown', () => {
+  expect(parseDate('ab 1850')).toEqual({ qualifier: 'exact', raw: 'ab 1850' });
+});

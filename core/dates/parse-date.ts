@@ -1,9 +1,10 @@
+import type { Language } from '../i18n/languages';
 import type { DateFormat } from '../i18n/locale';
 import type { DatePart, DateQualifier, GenDate } from '../model/gen-date';
 import { buildKeywordPattern, normalizeDateText } from './date-words';
 import { parseDatePart, type DateProblem, type NumericOrder } from './parse-date-part';
 import { parseSpan } from './parse-span';
-import { MONTH_CODES } from './vocabulary';
+import { AB_KEYWORDS, MONTH_CODES } from './vocabulary';
 
 export interface DateReading {
   date: GenDate;
@@ -49,6 +50,7 @@ const STANDARD_QUALIFIERS: Record<string, DateQualifier> = {
 };
 /** Ahnenblatt writes every numeric date as a phrase. */
 const WHOLE_PHRASE = /^\(([^()]+)\)$/;
+const AB_PREFIX = /^ab(?=[ \d])/;
 const TRAILING_PHRASE = /^([^(]+?) ?\(.*\)$/;
 
 function buildDate(qualifier: DateQualifier, raw: string, [start, end]: DatePart[]): GenDate {
@@ -103,19 +105,21 @@ function readNormalizedDate(
 
 /**
  * Reads a typed or imported date. Without `order`, an all-numeric date whose day and month could
- * be swapped is reported as ambiguous.
+ * be swapped is reported as ambiguous. Without the writer's `language`, "ab 1850" is unreadable.
  */
-export function readDate(raw: string, order?: NumericOrder): DateReading {
+export function readDate(raw: string, order?: NumericOrder, language?: Language): DateReading {
   const standardDate = parseStandardDate(raw);
   if (standardDate) return { date: standardDate };
   if (raw.length > MAX_DATE_LENGTH)
     return { date: { qualifier: 'exact', raw }, problem: 'unreadable' };
-  return readNormalizedDate(normalizeDateText(raw.replace(WHOLE_PHRASE, '$1')), raw, order);
+  const text = normalizeDateText(raw.replace(WHOLE_PHRASE, '$1'));
+  const abKeyword = language && AB_KEYWORDS[language];
+  return readNormalizedDate(abKeyword ? text.replace(AB_PREFIX, abKeyword) : text, raw, order);
 }
 
 /** Does what `readDate` does, for callers that need no reason for a failure. */
-export function parseDate(raw: string, order?: NumericOrder): GenDate {
-  return readDate(raw, order).date;
+export function parseDate(raw: string, order?: NumericOrder, language?: Language): GenDate {
+  return readDate(raw, order, language).date;
 }
 
 /** Returns how a user with `dateFormat` means "03/04/1901". The year-first format does not say. */

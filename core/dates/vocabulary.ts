@@ -31,7 +31,7 @@ export const DATE_VOCABULARIES: Record<Language, DateVocabulary> = {
       'January February March April May June July August September October November December',
     ),
     shortMonths: splitWords('Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'),
-    about: ['abt', 'about', 'ab', 'around', 'approx', 'circa', 'cir', 'ca', 'c', '~'],
+    about: ['abt', 'about', 'around', 'approx', 'circa', 'cir', 'ca', 'c', '~'],
     calculated: ['cal', 'calc', 'calculated'],
     estimated: ['est', 'estimated'],
     before: ['bef', 'before', '<'],
@@ -153,6 +153,9 @@ export const DATE_VOCABULARIES: Record<Language, DateVocabulary> = {
     bc: ['a.C.'],
   },
 };
+
+/** "ab 1850" is "about 1850" in English and "from 1850" in German, so it is in neither vocabulary. */
+export const AB_KEYWORDS: Partial<Record<Language, DateKeyword>> = { en: 'about', de: 'from' };
 
 /** GEDCOM's codes of the Gregorian and Julian months. */
 export const MONTH_CODES = splitWords('JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC');

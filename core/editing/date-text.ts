@@ -3,10 +3,14 @@ import { getNumericOrder, parseDate, readDate } from '../dates/parse-date';
 import type { Locale } from '../i18n/locale';
 import type { GenDate } from '../model/gen-date';
 
-/** Returns the date's own text, unless this user's date format would read that text as another date. */
+export function parseTypedDate(text: string, { dateFormat, language }: Locale): GenDate {
+  return parseDate(text, getNumericOrder(dateFormat), language);
+}
+
+/** Returns the date's own text, unless this user's `locale` would read that text as another date. */
 export function getEditableDateText(date: GenDate, locale: Locale): string {
   const formattedDate = formatDate(date, locale);
-  const rereadDate = parseDate(date.raw, getNumericOrder(locale.dateFormat));
+  const rereadDate = parseTypedDate(date.raw, locale);
   return formatDate(rereadDate, locale) === formattedDate ? date.raw : formattedDate;
 }
 

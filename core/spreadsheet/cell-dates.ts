@@ -9,6 +9,7 @@ import type { Job } from '../jobs/job';
 import { forEachInJob } from '../jobs/job-collections';
 import type { EventType } from '../model/event';
 import type { GenDate } from '../model/gen-date';
+import { countKnownHeadings, isGermanDateHeading } from './headings';
 import type { Spreadsheet } from './read-spreadsheet';
 import type { RowProblemKind } from './row-problem';
 import { getMaxYear } from './serial-dates';
@@ -58,7 +59,21 @@ function findDateProblem({ y, calendar, raw }: GenDate): RowProblemKind | undefi
   return y > getMaxYear() ? 'futureDate' : undefined;
 }
 
-export function readCellDate(cell: string, order: NumericOrder | undefined): CellDate {
+/**
+ * Returns German when `dateHeadings` are German, or show no language and `userLanguage` is German.
+ * No other language is assumed, because German cells can stand under English headings.
+ */
+export function findDateLanguage(
+  dateHeadings: readonly string[],
+  userLanguage: Language,
+): Language | undefined {
+  const isGerman =
+    dateHeadings.some(isGermanDateHeading) ||
+    (userLanguage === 'de' && countKnownHeadings(dateHeadings) === 0);
+  return isGerman ? 'de' : undefined;
+}
+
+export function readCellDate(cell: string, order?: NumericOrder, language?: Language): CellDate {
   const { prefix = '', eventType } =
     listEventPrefixes().find((entry) => cell.startsWith(entry.prefix)) ?? {};
   const raw = cell
@@ -67,7 +82,7 @@ export function readCellDate(cell: string, order: NumericOrder | undefined): Cel
     .replace(FORMATTED_YEAR, '$1$2')
     .replace(TIME_SUFFIX, '')
     .replace(COMPACT_DATE, '$1-$2-$3');
-  const date = parseDate(raw, order);
+  const date = parseDate(raw, order, language);
   const problem = findDateProblem(date);
   if (problem) return { date: { qualifier: 'exact', raw }, problem, eventType };
   return { date, problem: hasInvalidDay(date) ? 'invalidDay' : undefined, eventType };

@@ -26,6 +26,22 @@ it.each(LANGUAGES)('reads the whole template in %s', async (language) => {
   ]);
 });
 
+describe('the date "ab 1850"', () => {
+  it.each(['birthDate', 'baptismDate', 'deathDate', 'burialDate'])(
+    'means "from" under the German heading of %s',
+    async (field) => {
+      const heading = createLocale('de').t(`intake:field.${field}`);
+      const { events } = await convertPerson(`Name;${heading}\nHans;ab 1850`);
+      expect(events[0].date).toMatchObject({ qualifier: 'from', y: 1850 });
+    },
+  );
+
+  it('is reported under an English heading', async () => {
+    const { problems } = await convertCsv('Name;Born\nHans;ab 1850');
+    expect(problems).toMatchObject([{ kind: 'unreadableDate' }]);
+  });
+});
+
 describe('cells', () => {
   it.each([
     ['Hart, John Henry Jr', { given: 'John Henry', surname: 'Hart', suffix: 'Jr' }],

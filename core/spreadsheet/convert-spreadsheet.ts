@@ -7,7 +7,7 @@ import type { Person } from '../model/person';
 import type { Place } from '../model/place';
 import type { TreeRecord } from '../model/record';
 import type { Source } from '../model/source';
-import { findDateOrder, formatDateReading } from './cell-dates';
+import { findDateLanguage, findDateOrder, formatDateReading } from './cell-dates';
 import type { ColumnField } from './headings';
 import { readFamilies } from './read-families';
 import { readPersons } from './read-persons';
@@ -15,7 +15,12 @@ import type { Spreadsheet } from './read-spreadsheet';
 import type { RowProblem } from './row-problem';
 import { findSerialDates, formatSerialDate } from './serial-dates';
 import { SheetContext } from './sheet-context';
-import { listDataRows, listHeadings, type SheetLayout } from './sheet-layout';
+import {
+  listDataRows,
+  listDateColumnIndexes,
+  listHeadings,
+  type SheetLayout,
+} from './sheet-layout';
 
 /** The unsaved records that a spreadsheet stands for. */
 export interface SheetRecords {
@@ -71,10 +76,12 @@ export async function convertSpreadsheet(
   }
 
   const headings = listHeadings(sheet, layout, t);
+  const dateHeadings = listDateColumnIndexes(layout).map((index) => headings[index]);
   const context = new SheetContext({
     columns,
     headings,
     dateOrder,
+    dateLanguage: findDateLanguage(dateHeadings, language),
     numberReading,
     serialDates,
     createId: ids.createUuidSequence(),

@@ -95,6 +95,8 @@ const REPEATABLE_FIELDS = new Set<ColumnField>([
   'labelledNote',
   'ignored',
 ]);
+const GERMAN_DATE_HEADING_KEY =
+  /^geb$|^gest$|gebur|geboren|tauf|^tod(es|$)|sterbe|storben|begrab|heirat|hochzeit/;
 const REMARK = /\([^()]*\)|\[[^[\]]*\]/g;
 const SEPARATORS = /[\s!-@[-`{-~’°º–]+/;
 const FILLER_WORDS = new Set('of the d de du la del della di do da'.split(' '));
@@ -122,6 +124,10 @@ const getFieldsByKey = once((): Map<string, ColumnField> => {
 /** Counts the distinct fields that `cells` name when they are read as headings. */
 export function countKnownHeadings(cells: readonly string[]): number {
   return new Set(cells.flatMap((cell) => getFieldsByKey().get(getHeadingKey(cell)) ?? [])).size;
+}
+
+export function isGermanDateHeading(heading: string): boolean {
+  return GERMAN_DATE_HEADING_KEY.test(getHeadingKey(heading));
 }
 
 /** Gives the column at `index` the meaning `field`. A column that loses that meaning is kept as a note. */

@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize';
 import type { NumericOrder } from '../dates/parse-date-part';
+import type { Language } from '../i18n/languages';
 import type { Translate } from '../i18n/locale';
 import { normalizeText } from '../merging/equal-facts';
 import type { EventType, LifeEvent } from '../model/event';
@@ -23,6 +24,7 @@ interface SheetOptions {
   columns: readonly ColumnField[];
   headings: readonly string[];
   dateOrder?: NumericOrder;
+  dateLanguage?: Language;
   numberReading?: NumberReading;
   serialDates: SerialDateEvidence;
   createId: () => string;
@@ -48,9 +50,9 @@ export class SheetContext {
   );
   private readonly getTextKey = memoize(normalizeText);
   private readonly readDate = memoize((cell: string): CellDate => {
-    const { dateOrder, numberReading, serialDates } = this.options;
+    const { dateOrder, dateLanguage, numberReading, serialDates } = this.options;
     const isSerial = isSerialDate(cell, serialDates, numberReading);
-    return readCellDate(isSerial ? formatSerialDate(cell) : cell, dateOrder);
+    return readCellDate(isSerial ? formatSerialDate(cell) : cell, dateOrder, dateLanguage);
   });
 
   constructor(readonly options: SheetOptions) {

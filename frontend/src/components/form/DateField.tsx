@@ -1,5 +1,8 @@
-import { describeDateReading, getEditableDateText } from '@kinbough/core/editing/date-text';
-import { getNumericOrder, parseDate } from '@kinbough/core/dates/parse-date';
+import {
+  describeDateReading,
+  getEditableDateText,
+  parseTypedDate,
+} from '@kinbough/core/editing/date-text';
 import type { GenDate } from '@kinbough/core/model/gen-date';
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
@@ -26,7 +29,7 @@ export function DateField({
     name,
   );
   const changeText = (text: string): void =>
-    void setValue(text.trim() ? parseDate(text, getNumericOrder(locale.dateFormat)) : undefined);
+    void setValue(text.trim() ? parseTypedDate(text, locale) : undefined);
   return (
     <TextField
       {...focusProps}
