@@ -11,7 +11,6 @@ import { PAPER_COLOR } from '../pages/typography';
 import { REPORT_TYPES, type ReportTypeId } from '../reports/catalogue';
 import { createReportDoc, type ParamChanges } from '../reports/report-docs';
 import type { Tree } from '../store/tree';
-import { normalizeName } from '../text/normalize-name';
 import type { BookContents, ChapterDoc } from './book-contents';
 import { DEFAULT_BOOK_STYLE_ID, setChapters } from './book-edits';
 
@@ -41,7 +40,7 @@ export async function createFamilyBook(
   const hasGrandparents = ancestors.some(({ generation }) => generation > 2);
   const hasDescendants = descendants.length > 1;
 
-  const name = normalizeName(getDisplayName(person, t));
+  const name = getDisplayName(person, t);
   const book: Book = {
     kind: 'book',
     id: tree.ids.createUuid(),

@@ -61,7 +61,7 @@ export async function listNameEntries(
     for (const person of persons) {
       const name = getBirthName(person);
       if (!name || !formatName(name) || tree.isMasked(person.id)) continue;
-      const group = normalizeName(formatSurname(name)) || locale.t('reports:book.noSurname');
+      const group = formatSurname(name) || locale.t('reports:book.noSurname');
       const years = formatLifeYears(person, locale);
       const text = [normalizeName(name.given) || '—', name.suffix, years && `(${years})`]
         .filter(Boolean)

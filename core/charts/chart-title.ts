@@ -14,7 +14,7 @@ const MAX_NAME_LENGTH = 48;
 function formatTitleName(name: PersonName | undefined): string {
   if (!name) return '';
   const wordings = getGivenWordings(normalizeName(name.given)).map((given) =>
-    normalizeName(formatName({ ...name, given })),
+    formatName({ ...name, given }),
   );
   return wordings.find(({ length }) => length <= MAX_NAME_LENGTH) ?? wordings[wordings.length - 1];
 }

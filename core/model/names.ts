@@ -1,4 +1,6 @@
 import type { Translate } from '../i18n/locale';
+import { normalizeName } from '../text/normalize-name';
+import { isWithheldName } from '../text/placeholder-name';
 import type { Person, PersonName } from './person';
 
 function joinParts(parts: (string | undefined)[]): string {
@@ -19,13 +21,25 @@ export function getBirthName(person: Person): PersonName | undefined {
   return person.names.find((name) => name.type === undefined) ?? primaryName;
 }
 
-export function formatSurname(name: PersonName | undefined): string {
-  return joinParts([name?.surnamePrefix, name?.surname]);
+/** Tells whether an export replaced the given names of `person`, and left no date to identify them by. */
+export function isAnonymized({ names, events }: Person): boolean {
+  return (
+    isWithheldName(names.at(0)?.given ?? '') && events.every(({ date }) => date?.y === undefined)
+  );
 }
 
-/** Formats given names, surname and suffix. The result is empty for an absent name. */
-export function formatName(name: PersonName | undefined): string {
+export function formatSurname(name: PersonName | undefined): string {
+  return normalizeName(joinParts([name?.surnamePrefix, name?.surname]));
+}
+
+/** Joins given names, surname and suffix as they are stored, for editors and the search index. */
+export function joinNameParts(name: PersonName | undefined): string {
   return joinParts([name?.given, name?.surnamePrefix, name?.surname, name?.suffix]);
+}
+
+/** Formats given names, surname and suffix for display. The result is empty for an absent name. */
+export function formatName(name: PersonName | undefined): string {
+  return normalizeName(joinNameParts(name));
 }
 
 /** Formats the person's primary name. The result is empty for an unnamed person. */

@@ -7,7 +7,7 @@ import {
 } from '../graph/nodes';
 import { getBirthOrBaptism, getDeathOrBurial } from '../model/event';
 import { getPartnerIds } from '../model/family';
-import { formatName, getPrimaryName } from '../model/names';
+import { getPrimaryName, joinNameParts } from '../model/names';
 import type { Person } from '../model/person';
 import type { TreeRecord } from '../model/record';
 import { foldText } from '../text/fold';
@@ -47,7 +47,7 @@ function indexTexts(texts: (string | undefined)[]): IndexEntry {
 function indexPerson(person: Person): IndexEntry {
   const primaryName = getPrimaryName(person);
   const nameTexts = [];
-  for (const name of person.names) nameTexts.push(name.prefix, formatName(name), name.nickname);
+  for (const name of person.names) nameTexts.push(name.prefix, joinNameParts(name), name.nickname);
   return {
     // Two spaces sort "Berg, Anna" before "Berg Olsen, Anna".
     sortName: createSortName(`${primaryName?.surname ?? ''}  ${primaryName?.given ?? ''}`),

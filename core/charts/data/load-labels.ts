@@ -63,7 +63,7 @@ function createLabel(
 ): PersonLabel {
   const { fields } = settings;
   const name = getChartName(person, settings.usesBirthNames);
-  const surname = normalizeName(formatSurname(name));
+  const surname = formatSurname(name);
   const birth = getBirthOrBaptism(person);
   const birthPlace = places.get(birth?.placeId);
   const shownPlaces = fields.includes('places') ? places : undefined;

@@ -88,7 +88,7 @@ export class ReportRecords {
 
   /** Keeps only the name of `person`, for lists that cannot hold every record. */
   addName(person: Person): void {
-    const text = normalizeName(formatName(getBirthName(person))) || this.getLabel('model:unnamed');
+    const text = formatName(getBirthName(person)) || this.getLabel('model:unnamed');
     this.names.set(person.id, { text, personId: person.id });
   }
 

@@ -14,7 +14,6 @@ import { getPlaceNameInYear } from '../../../model/place';
 import { wrapText } from '../../../paper/measure-text';
 import { formatPlaceName } from '../../../places/place-names';
 import { buildTimeline } from '../../../profile/timeline';
-import { normalizeName } from '../../../text/normalize-name';
 import type { ChartContext, ChartElement, Drawing } from '../../chart';
 import { getChartName } from '../../data/person-label';
 import { formatPath } from '../../draw/paths';
@@ -61,8 +60,7 @@ async function listEntries(
 
   const getName = (person: Person): string =>
     [
-      normalizeName(formatName(getChartName(person, settings.usesBirthNames))) ||
-        t('model:unnamed'),
+      formatName(getChartName(person, settings.usesBirthNames)) || t('model:unnamed'),
       person.hiddenFromExport && t('charts:hidden'),
     ]
       .filter(Boolean)

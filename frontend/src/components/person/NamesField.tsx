@@ -1,5 +1,5 @@
 import { isBlankItem } from '@kinbough/core/editing/form-values';
-import { formatName } from '@kinbough/core/model/names';
+import { joinNameParts } from '@kinbough/core/model/names';
 import { NAME_TYPES, type PersonName } from '@kinbough/core/model/person';
 import { useField } from 'formik';
 import { useRef, type ReactElement } from 'react';
@@ -143,7 +143,7 @@ export function NamesField({
           isPill
           variant="neutral"
           label={t('person:names.useSurname', {
-            surname: formatName({ id: '', surname, surnamePrefix }),
+            surname: joinNameParts({ id: '', surname, surnamePrefix }),
           })}
           style={{ alignSelf: 'flex-end' }}
           onPress={() => setItems([{ ...firstName, surname, surnamePrefix }, ...otherNames])}
@@ -152,9 +152,9 @@ export function NamesField({
       {otherNames.map((name, otherIndex) => (
         <Disclosure
           key={name.id}
-          title={formatName(name) || t('person:names.another')}
+          title={joinNameParts(name) || t('person:names.another')}
           detail={name.type && t(`model:nameType.${name.type}`)}
-          isInitiallyOpen={!formatName(name)}
+          isInitiallyOpen={!joinNameParts(name)}
         >
           <MainNameFields personName={personName} index={otherIndex + 1} />
           <NameDetailFields personName={personName} index={otherIndex + 1} />

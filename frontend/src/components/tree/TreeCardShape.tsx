@@ -5,6 +5,7 @@ import type { TreeGraph } from '@kinbough/core/graph/tree-graph';
 import type { Locale } from '@kinbough/core/i18n/locale';
 import { formatSurname, getPrimaryName } from '@kinbough/core/model/names';
 import { SEXES, type Person } from '@kinbough/core/model/person';
+import { normalizeName } from '@kinbough/core/text/normalize-name';
 import { shrinkFontToFit, truncateText } from '@kinbough/core/paper/measure-text';
 import type { Font } from '@kinbough/core/paper/scene';
 import { memo, type ReactElement } from 'react';
@@ -54,7 +55,7 @@ const MARK_PATHS = {
 function getCardLines(person: Person, locale: Locale, width: number): CardLine[] {
   const name = getPrimaryName(person);
   const [firstLine = locale.t('model:unnamed'), secondLine = ''] = [
-    name?.given,
+    normalizeName(name?.given),
     formatSurname(name),
   ].filter(Boolean);
   const lines: CardLine[] = [
