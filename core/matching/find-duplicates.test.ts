@@ -55,6 +55,25 @@ it('lists two misspelt names with the same years of birth and death', async () =
   expect(await listPairs(records)).toEqual([['a', 'b']]);
 });
 
+describe('two masked partners of one person', () => {
+  const records = [
+    father,
+    buildPerson('a', 'Living/Smith', 'f'),
+    buildPerson('b', 'Private/Smith', 'f'),
+    buildPerson('child', 'Nora/Smith', 'f'),
+    buildFamily(['father', 'a'], ['child']),
+    buildFamily(['father', 'b'], ['child']),
+  ];
+
+  it('are not listed', async () => {
+    expect(await listPairs(records)).toEqual([]);
+  });
+
+  it('are not offered after a merge', async () => {
+    expect(await findRelatedDuplicates(await createTreeWith(records), 'father')).toEqual([]);
+  });
+});
+
 describe('two children of one couple', () => {
   const listSiblings = ([nameA, datesA], [nameB, datesB]) =>
     listPairs([
@@ -136,6 +155,7 @@ it('finds nine in ten planted duplicates, and nine in ten listed pairs are plant
 
 it.each([
   ['York, Yorkshire, England', 'York, England', 1],
+  ['Buenos Aires,,Argentina', 'Buenos Aires, Argentina', 1],
   ['York, England', 'York, Pennsylvania', 0],
   ['New York, New York, USA', 'New York, USA', 0],
 ])('pairs the places "%s" and "%s" %i times', async (nameA, nameB, pairCount) => {

@@ -80,7 +80,11 @@ export async function findDuplicates(
   if (kind === 'source')
     return findNamesakes(await readAllRecords(reader, kind), describeSource, job);
   const profilesById = await loadProfiles(reader, job.createSubJob(0, 0.4));
-  const pairs = await scanPairs([...profilesById.values()], job.createSubJob(0.4, 1));
+  const pairs = await scanPairs(
+    [...profilesById.values()],
+    job.createSubJob(0.4, 1),
+    (a, b) => !(a.isAnonymized && b.isAnonymized),
+  );
   return pairs.map(({ a, b, match }) => ({ ids: [a.id, b.id], match }));
 }
 

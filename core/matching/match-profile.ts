@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize';
 import { getDayRange, type DayRange } from '../dates/day-range';
 import { getBirthOrBaptism, getDeathOrBurial, type LifeEvent } from '../model/event';
+import { isAnonymized } from '../model/names';
 import type { Person, PersonName, Sex } from '../model/person';
 import { isPlaceholderName } from '../text/placeholder-name';
 import type { MatchSubject } from './match-subject';
@@ -27,6 +28,7 @@ export interface MatchProfile {
   surnames: NameToken[];
   /** What tells namesakes apart, such as "jr" or "viii". */
   ordinal?: string;
+  isAnonymized: boolean;
   birth?: VitalFact;
   death?: VitalFact;
   parents: MatchProfile[];
@@ -81,6 +83,7 @@ export class ProfileBuilder {
       givenNames: [],
       surnames: [],
       ordinal: undefined,
+      isAnonymized: isAnonymized(person),
       birth: this.buildVitalFact(getBirthOrBaptism(person), placeNames),
       death: this.buildVitalFact(getDeathOrBurial(person), placeNames),
       parents: [],

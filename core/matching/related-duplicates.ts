@@ -1,3 +1,4 @@
+import { isAnonymized } from '../model/names';
 import type { Tree } from '../store/tree';
 import { partitionPairs } from './dismissed-pairs';
 import type { DuplicatePair } from './find-duplicates';
@@ -21,6 +22,7 @@ export async function findRelatedDuplicates(tree: Tree, personId: string): Promi
     const relatives = [...(await loadMatchSubjects(tree, relativeIds)).values()];
     relatives.forEach((left, index) => {
       for (const right of relatives.slice(index + 1)) {
+        if (isAnonymized(left.person) && isAnonymized(right.person)) continue;
         const match = scoreMatch(left, right);
         if (match.weight >= MIN_WEIGHTS[relativeKind])
           pairs.push({ relativeKind, ids: [left.person.id, right.person.id], match });

@@ -151,3 +151,21 @@ describe("a masked person in a relative's file", () => {
     expect(await listFamilies(tree)).toContain('Living: Nora');
   });
 });
+
+describe.each(['Living /Smith/', 'Private /Smith/', '<Private> /Smith/'])(
+  "another program's %s",
+  (name) => {
+    const buildMaskedFile = (lines) => buildGedcom(lines.replace('Living //', name));
+
+    it('is not added beside the person in their position', async () => {
+      const { importFile } = await openTree(buildGedcom(JOHN_AND_TOM));
+      expect((await importFile(buildMaskedFile(JOHN_AND_MASKED))).editId).toBeUndefined();
+    });
+
+    it('passes their relatives to the person in their position', async () => {
+      const { tree, importFile } = await openTree(buildGedcom(JOHN_AND_TOM));
+      await importFile(buildMaskedFile(WITH_GRANDCHILD), 'merge');
+      expect(await listFamilies(tree)).toEqual(['John: Tom', 'Tom: Nora']);
+    });
+  },
+);

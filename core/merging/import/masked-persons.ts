@@ -2,9 +2,10 @@ import once from 'lodash/once';
 import { getAllLocales } from '../../i18n/all-locales';
 import { getPartnerIds, type Family } from '../../model/family';
 import { formatName } from '../../model/names';
-import type { Person } from '../../model/person';
+import type { Person, PersonName } from '../../model/person';
 import type { Tree } from '../../store/tree';
 import { foldText } from '../../text/fold';
+import { isWithheldName } from '../../text/placeholder-name';
 
 /** The persons of a file whom its export reduced to a placeholder. */
 export interface MaskedPersons {
@@ -23,9 +24,15 @@ function hasDetails({ events, notes, citations, media }: Person | Family): boole
   return [events, notes, citations, media].some((items) => items?.length);
 }
 
+/** Other programs replace only the given names: "Living /Smith/". */
+function isMaskedName(name: PersonName): boolean {
+  return (
+    isWithheldName(name.given ?? '') || listPlaceholderNames().includes(foldText(formatName(name)))
+  );
+}
+
 function isMasked(person: Person): boolean {
-  const names = person.names.map((name) => foldText(formatName(name)));
-  return names.every((name) => listPlaceholderNames().includes(name)) && !hasDetails(person);
+  return person.names.every(isMaskedName) && !hasDetails(person);
 }
 
 export async function findMaskedPersons(stagingTree: Tree): Promise<MaskedPersons> {
