@@ -2,7 +2,6 @@ import type { Translate } from '@kinbough/core/i18n/locale';
 import type { Place, PlaceAltName } from '@kinbough/core/model/place';
 import { formatCoordinates } from '@kinbough/core/places/coordinates';
 import { getCountryName, getPlaceCountryCode } from '@kinbough/core/places/countries';
-import { splitPlaceName } from '@kinbough/core/places/place-names';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/layout';
@@ -11,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { TextCard } from '@/components/ui/TextCard';
 import { useLocale } from '@/hooks/use-locale';
 import { useCanEdit } from '@/hooks/use-tree';
+import { describePlaceName } from './describe-place-name';
 import { MapPreview } from './MapPreview';
 
 function describeYears({ fromYear, toYear }: PlaceAltName, t: Translate): string {
@@ -31,7 +31,7 @@ export function PlaceDetails({
 }): ReactElement {
   const { t, language } = useLocale();
   const canEdit = useCanEdit();
-  const [title, ...largerParts] = splitPlaceName(place.name);
+  const { title, subtitle } = describePlaceName(place.name, t);
   const { coordinates, altNames } = place;
   const countryCode = getPlaceCountryCode(place);
   return (
@@ -41,7 +41,7 @@ export function PlaceDetails({
           <Text role="heading" variant="screenTitle">
             {title}
           </Text>
-          {largerParts.length > 0 && <Text color="secondary">{largerParts.join(', ')}</Text>}
+          {subtitle ? <Text color="secondary">{subtitle}</Text> : null}
         </Column>
         {coordinates && <MapPreview coordinates={coordinates} />}
         <Text selectable variant="detail" color="muted">

@@ -1,15 +1,15 @@
 import type { Place } from '@kinbough/core/model/place';
-import { splitPlaceName } from '@kinbough/core/places/place-names';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconDisc } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { describePlaceName } from './describe-place-name';
 
 export function PlaceRow({ place, onPress }: { place: Place; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [title = t('model:unnamed'), ...largerParts] = splitPlaceName(place.name);
+  const { title, subtitle } = describePlaceName(place.name, t);
   const details = [
-    largerParts.join(', '),
+    subtitle,
     ...(place.altNames ?? []).map(({ name }) => name),
     !place.coordinates && t('places:noCoordinates'),
     place.hiddenFromExport && t('library:hiddenFromExports'),
