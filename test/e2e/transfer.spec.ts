@@ -1,6 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { getButton, getText, openMenuItem, openPerson, openTab, startOffline } from './support/app';
-import { saveForm } from './support/editors';
+import { fillFields, saveForm } from './support/editors';
 import { expect, test } from './support/fixtures';
 import { chooseFile, downloadFile, exportGedcomText, importFile } from './support/import';
 
@@ -126,4 +126,17 @@ test('back up, wipe and restore keeps hidden persons and relinked media', async 
   await page.getByRole('radio', { name: 'GEDZIP' }).click();
   const entries = unzipSync((await downloadFile(page, 'Export')).buffer);
   expect(Object.values(entries).map((bytes) => strFromU8(bytes))).toContain('%PDF last will');
+});
+
+test('a toast sits below the Export button', async ({ page }) => {
+  await importFile(page, { name: 'Family.ged', buffer: Buffer.from(FAMILY_LINES.join('\n')) });
+  await openMenuItem(page, 'Tree details');
+  await fillFields(page, { 'Tree name': 'Müller' });
+  await saveForm(page);
+  await openMenuItem(page, 'Export GEDCOM');
+  const exportButton = getButton(page, 'Export');
+  await exportButton.evaluate((element) => element.scrollIntoView());
+  const buttonBox = await exportButton.boundingBox();
+  const toastBox = await page.getByRole('status').filter({ hasText: 'Undo' }).boundingBox();
+  expect(toastBox.y).toBeGreaterThan(buttonBox.y + buttonBox.height);
 });

@@ -10,12 +10,10 @@ import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { hideToast, type ToastRequest } from '@/state/overlays';
 import { RADII, SPACING, tintColor } from '@/theme/theme';
 import { SlideIn } from './SlideIn';
+import { useToastClearance } from './toast-clearance';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
-
-/** Clears the tab bar and the floating button or row of actions above it. */
-const BOTTOM_CLEARANCE = 140;
 
 /** Clears the header. The toast moves there while a sheet or the keyboard takes the bottom. */
 const TOP_CLEARANCE = 66;
@@ -65,8 +63,9 @@ export function Toast({
 }): ReactElement {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const bottomClearance = useToastClearance();
   const isAtTop = useIsKeyboardVisible() || isInSheet;
-  const position = isAtTop ? { top: top + TOP_CLEARANCE } : { bottom: bottom + BOTTOM_CLEARANCE };
+  const position = isAtTop ? { top: top + TOP_CLEARANCE } : { bottom: bottom + bottomClearance };
   const { message, action } = toast;
 
   return (

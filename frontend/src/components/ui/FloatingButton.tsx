@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
+import {
+  DEFAULT_TOAST_CLEARANCE,
+  useRequestToastClearance,
+} from '@/components/overlays/toast-clearance';
 import { useBottomInset, useContentMargin } from '@/components/screen/content-style';
 import { SPACING, tintColor } from '@/theme/theme';
 import { IconButton } from './IconButton';
@@ -17,6 +21,7 @@ export function FloatingButton({
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const contentMargin = useContentMargin();
+  useRequestToastClearance(DEFAULT_TOAST_CLEARANCE);
   return (
     <IconButton
       icon="add"
