@@ -31,6 +31,16 @@ it('shows the offline banner, and that inviting needs a connection', async () =>
 });
 
 it.each([
+  ['the website publisher', (treeId) => `tree/${treeId}/website`],
+  ['Invitations', () => 'invitations'],
+])('says once that %s needs a connection', async (_title, getPath) => {
+  const { platform, tree } = await createDeviceWithCloudTree('owner');
+  renderApp(platform, getPath(tree.id));
+  await findText(/^Needs a connection\. Check/);
+  expect(screen.getAllByText(/^Needs a connection/)).toHaveLength(1);
+});
+
+it.each([
   [undefined, /Ask its owner to make you an editor/],
   ['removed', /You are no longer a member of this tree/],
   ['deleted', /until you keep it as your own tree/],

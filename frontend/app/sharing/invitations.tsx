@@ -21,7 +21,7 @@ export function InvitationsScreen(): ReactElement {
       <ScrollContent>
         <OpenInAppButton path={INVITATIONS_PATH} />
         <SignInGate message={t('sharing:invitations.signInReason')}>
-          <NeedsConnectionBanner />
+          {!invites.error && <NeedsConnectionBanner />}
           <QueryContent query={invites}>
             {(list) =>
               list.length > 0 ? (

@@ -69,7 +69,7 @@ export function Publisher(): ReactElement {
     // Each successful publish resets the form and returns to the status at the top.
     <ScrollContent key={data?.website?.publishedAt}>
       <SignInGate message={t('publisher:signInReason')}>
-        <NeedsConnectionBanner />
+        {!query.error && <NeedsConnectionBanner />}
         <QueryContent query={query}>
           {({ website }) => (
             <>
