@@ -85,3 +85,12 @@ test('an account can be deleted', async ({ page }) => {
   await getButton(page, 'Delete for good').click();
   await expect(getText(page, 'Your account has been deleted')).toBeVisible();
 });
+
+test('cancelling the sign-out dialog returns the focus', async ({ page }) => {
+  const email = await signIn(page);
+  await getButton(page, 'Settings').click();
+  await page.getByRole('button', { name: email }).click();
+  await getButton(page, 'Sign out').press('Enter');
+  await getButton(page, 'Cancel').press('Enter');
+  await expect(getButton(page, 'Sign out')).toBeFocused();
+});

@@ -83,3 +83,11 @@ test('a crest chosen in a discarded form leaves no record', async ({ page }) => 
   await openMenuItem(page, 'Photos and documents');
   await expect(getText(page, 'No photos or documents yet')).toBeVisible();
 });
+
+test('closing the picker of existing photos returns the focus', async ({ page }) => {
+  await openMenuItem(page, 'Tree details');
+  await getButton(page, 'Choose a crest').press('Enter');
+  await getButton(page, 'Use one from this tree').press('Enter');
+  await getField(page, 'Search').press('Escape');
+  await expect(getButton(page, 'Choose a crest')).toBeFocused();
+});

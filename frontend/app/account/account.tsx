@@ -50,6 +50,10 @@ export function AccountScreen(): ReactElement {
     },
     onError: (error) => showError(error),
   });
+  // The row stays enabled, because a disabled control loses the focus that the dialog must return.
+  const startSignOut = (): void => {
+    if (!signOut.isPending) signOut.mutate();
+  };
   return (
     <Screen title={t('account:title')} helpKey="account:help">
       <ScrollContent>
@@ -89,8 +93,7 @@ export function AccountScreen(): ReactElement {
               icon="log-out-outline"
               iconColor="warning"
               title={t('account:signOut.action')}
-              disabled={signOut.isPending}
-              onPress={() => signOut.mutate()}
+              onPress={startSignOut}
             />
             {isSignedIn && (
               <ListRow
