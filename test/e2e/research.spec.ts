@@ -81,6 +81,10 @@ test('connects, searches, merges, downloads ancestors and undoes', async ({ page
     await getButton(page, 'Research this person').click();
   });
 
+  await test.step('the link says when it was last fetched', async () => {
+    await expect(page.getByRole('button', { name: /Last fetched: \w+, \d\d:\d\d/ })).toBeVisible();
+  });
+
   await test.step('downloads four generations, and undoes that', async () => {
     await page.getByRole('button', { name: 'Download ancestors' }).click();
     await getButton(page, 'Start the download').click();

@@ -53,3 +53,16 @@ it("offers an editor the crest on a book's title page", async () => {
   renderApp(platform, `tree/${tree.id}/edit-book`);
   expect(await screen.findByText('Choose a crest', {}, WAIT_OPTIONS)).toBeOnTheScreen();
 });
+
+it('shows in Tree details when the tree was created', async () => {
+  const { platform, tree } = await createSampleDevice();
+  const connection = await platform.openDatabase();
+  await connection.executeStatement('UPDATE trees SET created_at = ?', [
+    new Date(2020, 2, 3, 9, 30).getTime(),
+  ]);
+  updateSettings({ hasSeenWelcome: true });
+  renderApp(platform, `tree/${tree.id}/details`);
+  expect(
+    await screen.findByText(/^Added to this device: .*2020, 09:30$/, {}, WAIT_OPTIONS),
+  ).toBeOnTheScreen();
+});

@@ -4,10 +4,10 @@ import type { NewRecordValues } from '@kinbough/core/records/new-records';
 import { buildSaveChanges } from '@kinbough/core/records/save-record';
 import { getTreeSettings } from '@kinbough/core/store/tree-reader';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { EditorScreen } from '@/components/form/EditorScreen';
 import { FormTextField } from '@/components/form/fields';
+import { formatTime } from '@/components/history/format-time';
 import { CrestField } from '@/components/media/CrestField';
 import { ImportedDetails } from '@/components/notes/ImportedDetails';
 import { NotesField } from '@/components/notes/NotesField';
@@ -16,7 +16,9 @@ import { ScrollContent } from '@/components/screen/ScrollContent';
 import { Column } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/hooks/use-locale';
 import { useTreeSettings } from '@/hooks/use-record';
+import { useTreeSummary } from '@/hooks/use-tree';
 
 interface TreeDetailsValues extends NewRecordValues {
   settings: TreeSettings;
@@ -27,7 +29,9 @@ const schema = object({
 });
 
 export function TreeDetailsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
+  const createdAt = useTreeSummary('createdAt');
   const storedSettings = useTreeSettings().data;
   return (
     <EditorScreen<TreeDetailsValues>
@@ -76,6 +80,11 @@ export function TreeDetailsScreen(): ReactElement {
           <NotesField name="settings.notes" />
           {storedSettings && <ImportedDetails unread={getUnreadDetails(storedSettings)} />}
         </Section>
+        {createdAt !== undefined && (
+          <Text variant="detail" color="muted">
+            {t('library:treeDetails.createdAt', { time: formatTime(createdAt, locale) })}
+          </Text>
+        )}
       </ScrollContent>
     </EditorScreen>
   );

@@ -1,10 +1,12 @@
-import type { Person } from '@kinbough/core/model/person';
+import type { Locale } from '@kinbough/core/i18n/locale';
+import type { ExternalLink, Person } from '@kinbough/core/model/person';
 import { getExternalLink } from '@kinbough/core/research/external-links';
 import type { RecordsProvider } from '@kinbough/core/research/remote-records';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { formatTime } from '@/components/history/format-time';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { useLocale } from '@/hooks/use-locale';
 import { useCanEdit, useTree } from '@/hooks/use-tree';
 import { useAppNavigation } from '@/navigation/routes';
 import { showError } from '@/services/errors';
@@ -16,14 +18,23 @@ export interface PersonResearchProps {
   provider: RecordsProvider;
 }
 
+/** `lastFetched` is 0 for a link from a GEDCOM file that gave no time. */
+function describeLink({ externalId, lastFetched }: ExternalLink, locale: Locale): string {
+  const lines = [locale.t('records:actions.reviewDetail', { externalId })];
+  if (lastFetched > 0)
+    lines.push(locale.t('records:actions.lastFetched', { time: formatTime(lastFetched, locale) }));
+  return lines.join('\n');
+}
+
 export function RecordsActions({ person, provider }: PersonResearchProps): ReactElement {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   const navigation = useAppNavigation();
   const params = { treeId: useTree().id, personId: person.id };
   const canEdit = useCanEdit();
   const displayName = useRecordsAccount().data?.displayName;
   const disconnectAccount = useDisconnectAccount();
-  const externalId = getExternalLink(person, provider)?.externalId;
+  const link = getExternalLink(person, provider);
   const textParams = { provider: provider.name };
 
   async function confirmDisconnect(): Promise<void> {
@@ -42,12 +53,14 @@ export function RecordsActions({ person, provider }: PersonResearchProps): React
         label={t('records:actions.search', textParams)}
         onPress={() => navigation.navigate('RecordSearch', params)}
       />
-      {externalId !== undefined && (
+      {link && (
         <ListRow
           icon="git-compare-outline"
           title={t('records:actions.review')}
-          detail={t('records:actions.reviewDetail', { externalId })}
-          onPress={() => navigation.navigate('RecordReview', { ...params, externalId })}
+          detail={describeLink(link, locale)}
+          onPress={() =>
+            navigation.navigate('RecordReview', { ...params, externalId: link.externalId })
+          }
         />
       )}
       {canEdit && (
