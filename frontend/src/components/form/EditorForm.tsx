@@ -7,15 +7,18 @@ import {
   useEffect,
   useEffectEvent,
   useMemo,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { Schema } from 'yup';
 import { Screen } from '@/components/screen/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/layout';
 import { useCommitEdit } from '@/hooks/use-commit-edit';
 import { useTree } from '@/hooks/use-tree';
 import { useGoBack } from '@/navigation/use-go-back';
@@ -73,6 +76,7 @@ export function EditorForm<Values extends FormikValues>({
     initialValues: draft?.values ?? storedValues,
     validationSchema,
     async onSubmit(values) {
+      Keyboard.dismiss();
       try {
         await commitAndClose(await buildEdit(values, initialValues, tree));
       } catch (error) {
@@ -90,7 +94,7 @@ export function EditorForm<Values extends FormikValues>({
     [hasChanges, initialValues, values],
   );
   const removeDraft = useDraftAutosave(draftKey, currentDraft, isSaving);
-  useDiscardGuard(hasChanges, removeDraft);
+  useDiscardGuard(hasChanges, { isSaving, onDiscard: removeDraft });
 
   // Closing waits for the render in which the discard guard is off.
   const closeEditor = useEffectEvent(() => {
@@ -104,6 +108,16 @@ export function EditorForm<Values extends FormikValues>({
   // The previous edit's toast would cover the first fields.
   useEffect(hideToast, []);
 
+  // A busy JavaScript thread can receive a second press before the render that disables the button.
+  const isSubmitPending = useRef(false);
+  const saveForm = async (): Promise<void> => {
+    if (isSubmitPending.current) return;
+    isSubmitPending.current = true;
+    await formik.submitForm().finally(() => {
+      isSubmitPending.current = false;
+    });
+  };
+
   const discardDraft = (): void => {
     setRestoredDraft(undefined);
     formik.resetForm({ values: storedValues });
@@ -114,9 +128,7 @@ export function EditorForm<Values extends FormikValues>({
       variant="editor"
       title={title}
       helpKey={helpKey}
-      actions={
-        <Button isPill label={t('common:save')} disabled={isSaving} onPress={formik.submitForm} />
-      }
+      actions={<Button isPill label={t('common:save')} disabled={isSaving} onPress={saveForm} />}
     >
       {restoredDraft && (
         <Banner
@@ -128,6 +140,7 @@ export function EditorForm<Values extends FormikValues>({
               isPill
               variant="link"
               label={t('common:discard.confirm')}
+              disabled={isSaving}
               onPress={discardDraft}
             />
           }
@@ -141,9 +154,17 @@ export function EditorForm<Values extends FormikValues>({
           message={t('common:errors.invalidForm')}
         />
       )}
-      <CommitAndCloseContext value={commitAndClose}>
-        <FormikProvider value={stableFormik}>{children}</FormikProvider>
-      </CommitAndCloseContext>
+      {/* Input during a save would be lost when the editor closes. */}
+      <Column
+        $fill
+        $gap="none"
+        collapsable={false}
+        style={{ pointerEvents: isSaving ? 'none' : 'auto' }}
+      >
+        <CommitAndCloseContext value={commitAndClose}>
+          <FormikProvider value={stableFormik}>{children}</FormikProvider>
+        </CommitAndCloseContext>
+      </Column>
     </Screen>
   );
 }
