@@ -120,3 +120,14 @@ test('a family book takes a list, a text chapter and a dragged order into its PD
   const [, pageNumber] = pages[1].match(/The harbour (\d+)/);
   expect(pages[pageNumber - 1]).toContain('Arthur mended nets.');
 });
+
+test('an unsaved report keeps its options after a reload', async ({ page }) => {
+  await openSampleTree(page);
+  await openReport(page, 'List of people');
+  await getButton(page, 'Options').click();
+  await getField(page, 'Your own title (optional)').fill('Reunion guests');
+  await getButton(page, 'Done').click();
+  await page.waitForURL(/draftId=/);
+  await page.reload();
+  await expect(getText(page, 'Reunion guests')).toBeVisible();
+});

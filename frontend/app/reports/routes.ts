@@ -5,8 +5,14 @@ import { ReportsScreen } from './reports';
 
 declare module '@/navigation/routes' {
   interface RouteParams {
-    /** Opens the saved `reportId`, or else a new report of `type` about `personId` or the home person. */
-    Report: { treeId: string; reportId?: string; type?: ReportTypeId; personId?: string };
+    /** Opens the saved `reportId`, the unsaved `draftId`, or else a new report of `type` about `personId` or the home person. */
+    Report: {
+      treeId: string;
+      reportId?: string;
+      draftId?: string;
+      type?: ReportTypeId;
+      personId?: string;
+    };
   }
 }
 

@@ -33,6 +33,8 @@ interface ReportWorkspaceProps {
   initialDoc: ReportDoc;
   /** Receives the id of the report while it is stored, and undefined while it is not. */
   onStoredIdChange: (reportId: string | undefined) => void;
+  /** Receives the report after each change that is not saved to the tree. */
+  onUnsavedChange: (doc: ReportDoc) => void;
 }
 
 function hasTypedText({ params, styleOverrides }: ReportDoc): boolean {
@@ -43,6 +45,7 @@ function hasTypedText({ params, styleOverrides }: ReportDoc): boolean {
 export function ReportWorkspace({
   initialDoc,
   onStoredIdChange,
+  onUnsavedChange,
 }: ReportWorkspaceProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
@@ -52,7 +55,7 @@ export function ReportWorkspace({
   const commitEdit = useCommitEdit();
   const goBack = useGoBack();
   const [localDoc, setLocalDoc] = useState(initialDoc);
-  const [hasUnsavedText, setHasUnsavedText] = useState(false);
+  const [hasUnsavedText, setHasUnsavedText] = useState(hasTypedText(initialDoc));
   const [openSheet, setOpenSheet] = useState<SheetName>();
   const [progress, setProgress] = useState(0);
   const storedDoc = useRecord('report', initialDoc.id).data;
@@ -86,8 +89,12 @@ export function ReportWorkspace({
   };
   const applyChanges = (changedDoc: ReportDoc): void => {
     setLocalDoc(changedDoc);
-    if (canEdit && storedDoc) void saveReport(changedDoc);
-    else setHasUnsavedText(hasTypedText(changedDoc));
+    if (canEdit && storedDoc) {
+      void saveReport(changedDoc);
+    } else {
+      setHasUnsavedText(hasTypedText(changedDoc));
+      onUnsavedChange(changedDoc);
+    }
   };
   const controlSheet = (name: SheetName): SheetControl => ({
     isOpen: openSheet === name,
