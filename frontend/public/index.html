@@ -25,6 +25,10 @@
         outline: 3px solid #3b82d0;
         outline-offset: -1px;
       }
+      /* A dialog's panel takes the first focus, but is not a control. */
+      [role='dialog'] [tabindex='-1']:not([role]) {
+        outline: none;
+      }
     </style>
   </head>
   <body>

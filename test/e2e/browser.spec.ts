@@ -123,3 +123,17 @@ test("after a reload, the header's back button leads through the parent screens"
   await getButton(page, 'Back').click();
   await expect(page).toHaveURL(/\/people$/);
 });
+
+test("a dialog's panel takes the focus without a focus ring", async ({ page }) => {
+  await editArthursName(page);
+  await getButton(page, 'Close').press('Enter');
+  await expect(page.getByRole('dialog').locator(':focus')).toHaveCSS('outline-style', 'none');
+});
+
+test('the tab labels use the font of the other text', async ({ page }) => {
+  await openSampleTree(page);
+  const expectedFont = await getText(page, 'Home').evaluate(
+    (element) => getComputedStyle(element).fontFamily,
+  );
+  await expect(getText(page, 'More')).toHaveCSS('font-family', expectedFont);
+});

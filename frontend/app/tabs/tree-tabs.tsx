@@ -62,6 +62,8 @@ export function TreeTabs(): ReactElement {
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
           ...(contentMargin > 0 ? TEXT_STYLES.label : { fontSize: 11, lineHeight: 14 }),
+          // The navigator's default differs from the font of all other text in the browser.
+          fontFamily: 'System',
           fontWeight: '500',
           minWidth: isNarrow ? MIN_LABEL_WIDTH : undefined,
         },

@@ -49,7 +49,7 @@ export function DownloadForm({ person, provider, onStart }: DownloadFormProps): 
         detail={externalId}
         onPress={() => navigation.navigate('RecordReview', { ...params, externalId })}
       />
-      <Column $gap="sm">
+      <Column $gap="none">
         <Stepper
           label={t('records:download.generations')}
           value={generationCount}

@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     paddingHorizontal: SPACING.xs,
   },
+  detail: { paddingHorizontal: SPACING.xs },
 });
 
 /** Returns at most `columnCount` columns: as many as fit the user's text size, in even rows. */
@@ -80,7 +81,7 @@ export function ChoiceTiles<Value>({
                   {choice.label}
                 </Text>
                 {choice.detail ? (
-                  <Text variant="caption" color="secondary" align="center">
+                  <Text variant="caption" color="secondary" align="center" style={styles.detail}>
                     {choice.detail}
                   </Text>
                 ) : null}
