@@ -1,7 +1,7 @@
 import { object, string } from 'yup';
 import type { Role } from '../store/tree-rows';
 import { defineEndpoint } from './endpoint';
-import { EMAIL_FIELD, UUID_FIELD } from './fields';
+import { EMAIL_FIELD, LANGUAGE_FIELD, UUID_FIELD } from './fields';
 import { RING_PAYLOAD_FIELD, SEALED_RING_SCHEMA, TREE_INPUT, type SealedRing } from './trees';
 
 export const COLLABORATOR_ROLES = ['editor', 'viewer'] as const;
@@ -78,6 +78,8 @@ export const CREATE_INVITE = defineEndpoint<{ inviteId: string; isMailSent: bool
   TREE_INPUT.concat(INVITEE_SCHEMA).shape({
     sealedRing: SEALED_RING_SCHEMA,
     linkRing: RING_PAYLOAD_FIELD,
+    /** The language of the mail. The default is the one that the owner signed in with. */
+    language: LANGUAGE_FIELD.optional(),
   }),
 );
 

@@ -1,6 +1,7 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { KEY_BYTES } from '../crypto/cipher';
 import { openLinkRing, sealLinkRing, type KeyRing } from '../crypto/key-ring';
+import type { Language } from '../i18n/languages';
 import {
   CREATE_INVITE,
   GET_INVITEE_KEY,
@@ -31,6 +32,7 @@ export async function sendInvite(
   ring: KeyRing,
   email: string,
   role: CollaboratorRole,
+  language?: Language,
 ): Promise<SentInvite> {
   const namedRing = { ...ring, treeName: (await getTreeSettings(tree)).name };
   const { publicKey } = await context.callEndpoint(GET_INVITEE_KEY, { treeId, email });
@@ -39,6 +41,7 @@ export async function sendInvite(
     treeId,
     email,
     role,
+    language,
     sealedRing: await sealRingFromAccount(context, namedRing, publicKey),
     linkRing: await sealLinkRing(context.cipher, namedRing, secret),
   });

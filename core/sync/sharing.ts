@@ -1,4 +1,5 @@
 import { getSafetyCode } from '../crypto/key-pair';
+import type { Language } from '../i18n/languages';
 import { createApiError } from '../protocol/api-error';
 import {
   ACCEPT_INVITE,
@@ -54,12 +55,16 @@ export class TreeSharing {
   }
 
   /** `email` must be in the form that `EMAIL_FIELD` casts to. */
-  async inviteMember(email: string, role: CollaboratorRole): Promise<SentInvite> {
+  async inviteMember(
+    email: string,
+    role: CollaboratorRole,
+    language?: Language,
+  ): Promise<SentInvite> {
     const { cloudTree } = this;
     requireKeyPair(cloudTree.context);
     return cloudTree.runExclusive(async () => {
       const ring = await getWritableRing(cloudTree, await pullBatches(cloudTree));
-      const invite = await sendInvite(cloudTree, ring, email, role);
+      const invite = await sendInvite(cloudTree, ring, email, role, language);
       await this.recordChanges([upsertMemberRecord(email, { role, publicKey: null })]);
       return invite;
     });

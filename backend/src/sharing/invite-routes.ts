@@ -35,7 +35,8 @@ export function registerInviteRoutes(router: Router, context: ServerContext): vo
     return { publicKey: keys?.publicKey ?? decoyPublicKey };
   });
 
-  router.addRoute(CREATE_INVITE, async ({ treeId, email, ...invite }, caller, request) => {
+  router.addRoute(CREATE_INVITE, async (input, caller, request) => {
+    const { treeId, email, language = caller.language, ...invite } = input;
     await consumeRateLimit(context, INVITES_PER_USER, caller.userId);
     const columns = {
       ...invite,
@@ -57,7 +58,7 @@ export function registerInviteRoutes(router: Router, context: ServerContext): vo
         .executeTakeFirstOrThrow(() => createApiError('alreadyMember'));
       await notifyMembers(transaction, treeId);
     });
-    const mail = composeMail(email, caller.language, 'invite', {
+    const mail = composeMail(email, language, 'invite', {
       owner: caller.email,
       link: `${context.appUrl}/${INVITATIONS_PATH}`,
       days: INVITE_LIFETIME_DAYS,

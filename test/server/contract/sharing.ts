@@ -41,6 +41,12 @@ export function describeSharingContract(server) {
       ]);
     });
 
+    it('mails an invite in the language of the request', async () => {
+      const invite = createInvite(tree, await createClient(server), 'viewer');
+      await callAsOwner(CREATE_INVITE, { ...invite, language: 'de' });
+      expect(server.mails.at(-1).subject).toBe('Einladung zu einem Stammbaum');
+    });
+
     it('does not let a removed member use the invite again', async () => {
       const member = await addMember(server, tree, 'editor');
       await callAsOwner(REMOVE_MEMBER, { memberId: member.memberId });

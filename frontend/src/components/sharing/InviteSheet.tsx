@@ -11,6 +11,7 @@ import { Sheet, type SheetControl } from '@/components/overlays/Sheet';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useLocale } from '@/hooks/use-locale';
 import { useTree } from '@/hooks/use-tree';
 import { useServices } from '@/services/app-services';
 import { showError } from '@/services/errors';
@@ -26,12 +27,17 @@ type InviteResult = SentInvite & { email: string };
 
 function InviteForm({ onSent }: { onSent: (result: InviteResult) => void }): ReactElement {
   const { t } = useTranslation();
+  const { language } = useLocale();
   const { cloud } = useServices();
   const tree = useTree();
 
   const inviteMember = async (values: InviteValues): Promise<void> => {
     const { email, role } = INVITEE_SCHEMA.cast(values);
-    const invite = await new TreeSharing(cloud.getEngine(), tree.id).inviteMember(email, role);
+    const invite = await new TreeSharing(cloud.getEngine(), tree.id).inviteMember(
+      email,
+      role,
+      language,
+    );
     onSent({ ...invite, email });
   };
 

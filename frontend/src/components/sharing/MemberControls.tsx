@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { useLocale } from '@/hooks/use-locale';
 import { useTree } from '@/hooks/use-tree';
 import { useServices } from '@/services/app-services';
 import { CLOUD_QUERY_KEY } from '@/services/cloud/sync-session';
@@ -22,6 +23,7 @@ export function MemberControls({
   role: CollaboratorRole;
 }): ReactElement {
   const { t } = useTranslation();
+  const { language } = useLocale();
   const { cloud, queryClient } = useServices();
   const tree = useTree();
   const { mutate: applyChange, isPending } = useMutation({
@@ -55,7 +57,9 @@ export function MemberControls({
         <Button
           label={t('sharing:member.inviteAgain')}
           disabled={isPending}
-          onPress={() => applyChange((sharing) => sharing.inviteMember(member.email, role))}
+          onPress={() =>
+            applyChange((sharing) => sharing.inviteMember(member.email, role, language))
+          }
         />
       )}
       <RoleTiles
