@@ -19,10 +19,14 @@ class VersionReader implements SiteReader {
     ids: readonly string[],
   ): Promise<SiteRecordOf<Kind>[]> {
     if (ids.length === 0) return [];
-    const rows = await this.selectRecords(kind)
+    // A new version has no statistics, so for `id = ANY(…)` PostgreSQL would scan all its records.
+    const selectRecord = this.selectRecords(kind)
       .select(['id', 'content'])
-      .where(sql<boolean>`id = ANY(${ids}::text[])`)
-      .execute();
+      .where(sql<boolean>`id = requested_id`)
+      .limit(1);
+    const { rows } = await sql<{ id: string; content: string }>`
+      SELECT id, content FROM unnest(${ids}::text[]) AS requested_id, LATERAL ${selectRecord} AS record
+    `.execute(this.database);
     const recordsById = new Map(
       rows.map(({ id, content }) => [id, JSON.parse(content) as SiteRecordOf<Kind>]),
     );
