@@ -30,14 +30,14 @@ async function listSeriousFindings(page, colorScheme, ruleIds) {
 
 /** Returns the names of the controls that are less than 44 points wide or high. */
 function listSmallTargets(page) {
-  return page
-    .locator('a, button, input, textarea, [tabindex="0"]')
-    .filter({ visible: true })
-    .evaluateAll((controls) =>
-      controls
-        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
-        .map(({ ariaLabel, textContent }) => `small target: ${ariaLabel ?? textContent}`),
-    );
+  // One script finds and measures them, because a row that remounts in between would measure 0.
+  return page.evaluate(() =>
+    [...document.querySelectorAll('a, button, input, textarea, [tabindex="0"]')]
+      .filter((control) => control.checkVisibility({ visibilityProperty: true }))
+      .filter(({ offsetWidth, offsetHeight }) => offsetWidth > 0 && offsetHeight > 0)
+      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+      .map(({ ariaLabel, textContent }) => `small target: ${ariaLabel ?? textContent}`),
+  );
 }
 
 /** The themes differ only in colour, so the dark one gets only the contrast rule. */
